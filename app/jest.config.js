@@ -1,3 +1,34 @@
+// Packages that ship ES modules, Flow or TypeScript.
+const untranspiled = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@notifee',
+  '@reduxjs',
+  '@shopify',
+  'd3-[^/]*',
+  'immer',
+  'internmap',
+  'lucide-react-native',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  resolver: 'react-native-worklets/jest/resolver',
+  // The domain's packages, such as Babel's helpers, come from the app.
+  modulePaths: ['<rootDir>/node_modules'],
+  moduleNameMapper: {
+    '^@domain/(.*)$': '<rootDir>/../domain/src/$1',
+    '^zod$': require.resolve('zod'),
+  },
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/jest/nativeModules.ts'],
+  testTimeout: 60_000,
 };

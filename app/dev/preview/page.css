@@ -1,0 +1,35 @@
+@font-face {
+  font-family: Lato-Regular;
+  src: url('../../src/assets/fonts/Lato-Regular.ttf');
+}
+@font-face {
+  font-family: Lato-Bold;
+  src: url('../../src/assets/fonts/Lato-Bold.ttf');
+}
+@font-face {
+  font-family: Lato-Black;
+  src: url('../../src/assets/fonts/Lato-Black.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone draws neither scroll bars beside content nor a ring round the field being typed in. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
