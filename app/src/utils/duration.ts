@@ -1,0 +1,44 @@
+import { i18next } from '../i18n';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const UNITS = [
+  ['days', DAY],
+  ['hours', HOUR],
+  ['minutes', MINUTE],
+  ['seconds', SECOND],
+] as const;
+
+interface Precision {
+  /** How many neighbouring units to show. */
+  parts?: 1 | 2;
+  seconds?: boolean;
+}
+
+/** Such as "2 h 48 min" or "3 days". */
+export function formatDuration(
+  milliseconds: number,
+  { parts = 2, seconds = false }: Precision = {},
+): string {
+  let rest = Math.abs(milliseconds);
+  const units = UNITS.filter(([name, size]) => size <= rest && (seconds || name !== 'seconds'));
+  const words: string[] = [];
+  for (const [name, size] of units.slice(0, parts)) {
+    const count = Math.floor(rest / size);
+    rest -= count * size;
+    if (count > 0) {
+      words.push(i18next.t(`time.${name}`, { count }));
+    }
+  }
+  return words.join(' ') || i18next.t(seconds ? 'time.seconds' : 'time.minutes', { count: 0 });
+}
+
+/** Such as "12 min ago". A time slightly ahead of the phone's clock reads "just now". */
+export function formatAge(at: number, now: number): string {
+  return now - at < MINUTE
+    ? i18next.t('time.justNow')
+    : i18next.t('time.ago', { duration: formatDuration(now - at, { parts: 1 }) });
+}

@@ -1,0 +1,4 @@
+export * from './duration';
+export * from './numbers';
+export * from './text';
+export * from './time';

@@ -1,0 +1,22 @@
+const ordinary = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 2 });
+const tiny = new Intl.NumberFormat('en-GB', { maximumSignificantDigits: 3 });
+
+/** A count or a sensor's value without float noise: 8.300000001 is "8.3", and 0.0042 is not "0". */
+export function formatNumber(value: number): string {
+  const size = Math.abs(value);
+  return (value < 0 ? '−' : '') + (size < 1 ? tiny : ordinary).format(size);
+}
+
+/** Such as "9.1 °C", never split across lines. */
+export function formatValue(value: number, unit: string): string {
+  return `${formatNumber(value)}\u00A0${unit}`.trimEnd();
+}
+
+/** Reads a typed number, with a point or a comma for decimals. Null when blank, NaN when it is no number. */
+export function parseNumber(text: string): number | null {
+  const plain = text.trim().replace(',', '.').replace(/^[−–]/, '-');
+  if (plain === '') {
+    return null;
+  }
+  return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
+}
