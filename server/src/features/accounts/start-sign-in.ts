@@ -1,0 +1,50 @@
+import { SIGN_IN_CODE_LIFETIME } from '@domain/api/accounts';
+import { MINUTE } from '@domain/durations';
+import type { Mail } from '../../platform/mailer';
+import { spendQuota } from '../../platform/quota';
+import { Refusal } from '../../platform/refusal';
+import type { Services } from '../../platform/services';
+import { deleteRow } from '../../store/rows';
+import { changeSignIn, issueCode } from './sign-in-codes';
+import { callsFrom, codesSentTo } from './sign-in-quotas';
+
+function codeMail(to: string, code: string): Mail {
+  return {
+    to,
+    subject: 'Your Wrenchline sign-in code',
+    text: [
+      `Your sign-in code is ${code}`,
+      `It works once, within ${SIGN_IN_CODE_LIFETIME / MINUTE} minutes.`,
+      'If you did not ask for it, you can ignore this message.',
+    ].join('\n\n'),
+  };
+}
+
+/** Mails the code directly: the outbox would have to store it. */
+export async function startSignIn(services: Services, email: string, ip: string): Promise<void> {
+  const { mailer, log } = services;
+  if (!mailer) {
+    throw new Refusal(
+      503,
+      'mail_not_configured',
+      'This server cannot send e-mail yet. Ask whoever runs it for a sign-in code.',
+    );
+  }
+
+  const { code, sendId } = await changeSignIn(services, email, async (db, now) => {
+    await spendQuota(db, callsFrom(ip), now);
+    return {
+      sendId: await spendQuota(db, codesSentTo(email), now),
+      code: await issueCode(db, email, now),
+    };
+  });
+
+  try {
+    await mailer.send(codeMail(email, code));
+  } catch (err) {
+    log.error({ err }, 'A sign-in code could not be mailed');
+    // Retrying through an outage must not lock anyone out once it is over.
+    await changeSignIn(services, email, db => deleteRow(db, 'quotaUses', sendId));
+    throw new Refusal(503, 'mail_unavailable', 'The code could not be sent. Try again shortly.');
+  }
+}

@@ -1,0 +1,45 @@
+import { MINUTE } from '@domain/durations';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { notFound } from '../platform/refusal';
+import type { Api } from '../platform/routing';
+import type { Services } from '../platform/services';
+import { answerError } from './answer-errors';
+import { featureRoutes } from './features';
+import { guardRoutes } from './guard-routes';
+import { publishOpenApi } from './publish-openapi';
+
+/** The whole API, not yet listening. */
+export async function buildApi(services: Services): Promise<Api> {
+  const loggerInstance: FastifyBaseLogger = services.log;
+  const api = Fastify({
+    loggerInstance,
+    // A line for every reading would drown the log, and a URL may hold an ingest key.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: services.settings.trustProxy,
+    requestTimeout: 5 * MINUTE,
+    exposeHeadRoutes: false,
+    frameworkErrors: answerError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(answerError);
+  api.setNotFoundHandler(() => Promise.reject(notFound()));
+  guardRoutes(api, services);
+  await publishOpenApi(api);
+
+  for (const [feature, addRoutes] of Object.entries(featureRoutes)) {
+    await api.register(async (scope: Api) => {
+      scope.addHook('onRoute', route => {
+        route.schema = { ...route.schema, tags: [feature] };
+      });
+      await addRoutes(scope, services);
+    });
+  }
+  return api;
+}

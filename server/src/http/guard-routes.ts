@@ -1,0 +1,47 @@
+import { can } from '@domain/permissions';
+import type { FastifyRequest } from 'fastify';
+import { identifyCaller } from '../features/accounts/identify-caller';
+import { authenticate } from '../features/accounts/sessions';
+import { forbidden, unauthenticated } from '../platform/refusal';
+import type { Access, Api } from '../platform/routing';
+import { changeOrganization, viewOrganization } from '../platform/scope';
+import type { Services } from '../platform/services';
+
+async function admit(
+  services: Services,
+  request: FastifyRequest,
+  access: Exclude<Access, 'public' | 'own-credential'>,
+): Promise<void> {
+  const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  if (!token) throw unauthenticated();
+  request.account = await authenticate(services, token);
+  if (access === 'account') return;
+
+  const caller = await identifyCaller(
+    services,
+    request.account,
+    request.headers['x-organization-id']?.toString(),
+  );
+  if (access !== 'member' && !can(caller.role, access)) throw forbidden();
+  request.view = (useCase, ...input) =>
+    useCase({ ...viewOrganization(services, caller.orgId), caller }, ...input);
+  request.change = (useCase, ...input) =>
+    changeOrganization(services, caller.orgId, change => useCase({ ...change, caller }, ...input));
+}
+
+/** Checks each route's `access` before its body is read. A route without one stops the start. */
+export function guardRoutes(api: Api, services: Services): void {
+  api.decorateRequest('account');
+  api.decorateRequest('view');
+  api.decorateRequest('change');
+
+  api.addHook('onRoute', route => {
+    const access = route.config?.access;
+    if (!access) throw new Error(`${route.url} does not say who may call it.`);
+    if (access === 'public' || access === 'own-credential') return;
+    route.onRequest = [
+      request => admit(services, request, access),
+      ...[route.onRequest ?? []].flat(),
+    ];
+  });
+}

@@ -1,0 +1,56 @@
+import type { Permission } from '@domain/permissions';
+import type { FastifyBaseLogger, FastifyInstance, FastifyReply } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import type { Created } from './create-once';
+import type { Account, MemberChange, MemberView } from './scope';
+import type { Services } from './services';
+
+/**
+ * Who may call a route: anyone, anyone signed in, any active member, or members with a
+ * permission. An `own-credential` route checks something other than a sign-in, such as a key.
+ */
+export type Access = 'public' | 'own-credential' | 'account' | 'member' | Permission;
+
+type Runner<Scope> = <Input extends unknown[], Result>(
+  useCase: (scope: Scope, ...input: Input) => Promise<Result>,
+  ...input: Input
+) => Promise<Result>;
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+
+  interface FastifyRequest {
+    account: Account;
+    /** Runs a use case that reads the caller's organisation. */
+    view: Runner<MemberView>;
+    /** Runs a use case that changes the caller's organisation, as one transaction. */
+    change: Runner<MemberChange>;
+  }
+}
+
+export type Api = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** A feature's routes. Hooks and body parsers that it adds apply to those routes alone. */
+export type Routes = (api: Api, services: Services) => void | Promise<void>;
+
+export function createdResponses<Schema>(schema: Schema): { 200: Schema; 201: Schema } {
+  return { 200: schema, 201: schema };
+}
+
+export async function answerCreated<Resource>(
+  reply: Pick<FastifyReply, 'statusCode'>,
+  creating: Promise<Created<Resource>>,
+): Promise<Resource> {
+  const { resource, isReplay } = await creating;
+  reply.statusCode = isReplay ? 200 : 201;
+  return resource;
+}

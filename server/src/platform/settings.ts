@@ -1,0 +1,78 @@
+import { pickBy } from 'es-toolkit';
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+import type { DatabaseLocation } from '../store/store';
+
+const environmentSchema = z.object({
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4600),
+  HOST: z
+    .union([z.ipv6(), z.hostname()], 'must be an IP address or a host name')
+    .default('127.0.0.1'),
+  DATA_DIR: z.string().default('./data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+    .optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./, error: 'must look like smtp://host:port' })
+    .optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(/^.+@.+$/, 'must hold an e-mail address')
+    .optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must look like https://host' }).optional(),
+  TRUST_PROXY: z
+    .union(
+      [
+        z.stringbool(),
+        z
+          .string()
+          .transform(list => list.split(/\s*,\s*/))
+          .pipe(
+            z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')])),
+          ),
+      ],
+      'must be true, false, loopback or a list of proxy addresses',
+    )
+    .default(false),
+  SIGNUP: z.enum(['open', 'invite-only'], 'must be open or invite-only').default('open'),
+});
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  database: DatabaseLocation;
+  smtpUrl: string | undefined;
+  mailFrom: string;
+  /** Without a trailing slash. */
+  publicUrl: string;
+  trustProxy: boolean | string[];
+  signup: 'open' | 'invite-only';
+}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  // Compose files and unit files leave a setting unset by making it empty.
+  const { data, error } = environmentSchema.safeParse(pickBy(environment, Boolean));
+  if (error) {
+    throw new Error(
+      error.issues.map(issue => `${String(issue.path[0])} ${issue.message}.`).join('\n'),
+    );
+  }
+
+  const dataDir = resolve(data.DATA_DIR);
+  const publicUrl = data.PUBLIC_URL?.replace(/\/+$/, '') ?? `http://localhost:${data.PORT}`;
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir,
+    database: data.DATABASE_URL
+      ? { kind: 'postgres', url: data.DATABASE_URL }
+      : { kind: 'sqlite', file: join(dataDir, 'wrenchline.db') },
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM ?? `Wrenchline <wrenchline@${new URL(publicUrl).hostname}>`,
+    publicUrl,
+    trustProxy: data.TRUST_PROXY,
+    signup: data.SIGNUP,
+  };
+}

@@ -1,0 +1,21 @@
+import type { Kysely, Selectable } from 'kysely';
+import type { AccountTables } from './schema/accounts';
+import type { AssetTables } from './schema/assets';
+import type { MonitoringTables } from './schema/monitoring';
+import type { NotificationTables } from './schema/notifications';
+import type { PeopleTables } from './schema/people';
+import type { WorkOrderTables } from './schema/work-orders';
+
+export interface Tables
+  extends
+    AccountTables,
+    PeopleTables,
+    AssetTables,
+    WorkOrderTables,
+    MonitoringTables,
+    NotificationTables {}
+
+/** A read-only handle or an open transaction. */
+export type Db = Kysely<Tables>;
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

@@ -1,0 +1,39 @@
+import Database from 'better-sqlite3';
+import type { QueryResult } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { workerData } from 'node:worker_threads';
+import type { SqliteReply, SqliteRequest, SqliteTarget } from './sqlite-messages';
+
+const { file, readonly } = workerData as SqliteTarget;
+const database = new Database(file, { readonly, timeout: 10_000 });
+if (!readonly) {
+  database.pragma('journal_mode = WAL');
+  // With the default, NORMAL, a power cut can take acknowledged commits with it.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+}
+
+const statements = new LRUCache<string, Database.Statement>({
+  max: 300,
+  memoMethod: sql => database.prepare(sql),
+});
+
+function execute(sql: string, parameters: readonly unknown[]): QueryResult<unknown> {
+  // SQLite rolls back by itself on a full disk, and a second rollback would hide that cause.
+  if (sql === 'rollback' && !database.inTransaction) return { rows: [] };
+  const statement = statements.memo(sql);
+  return statement.reader
+    ? { rows: statement.all(parameters) }
+    : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+}
+
+export default function answer(request: SqliteRequest): SqliteReply<unknown> {
+  try {
+    if (request !== 'close') return execute(request.sql, request.parameters);
+    database.close();
+    return { rows: [] };
+  } catch (error) {
+    if (!(error instanceof Database.SqliteError)) throw error;
+    return { error: { code: error.code, message: error.message } };
+  }
+}

@@ -1,0 +1,29 @@
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import type { Db } from '../db';
+import type { Connections } from './connections';
+import { ThreadedSqliteDriver } from './sqlite-driver';
+import type { SqliteTarget } from './sqlite-messages';
+
+/** SQLite can roll schema changes back, although Kysely assumes that it can't. */
+class TransactionalDdlAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+function open(target: SqliteTarget): Db {
+  return new Kysely({
+    dialect: {
+      createDriver: () => new ThreadedSqliteDriver(target),
+      createAdapter: () => new TransactionalDdlAdapter(),
+      createIntrospector: db => new SqliteIntrospector(db),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+    },
+  });
+}
+
+export function connectSqlite(file: string): Connections {
+  const writers = open({ file, readonly: false });
+  // No second connection can reach a database in memory.
+  return { writers, readers: file === ':memory:' ? writers : open({ file, readonly: true }) };
+}

@@ -1,0 +1,88 @@
+import type { Db } from '../db';
+import {
+  flag,
+  index,
+  instant,
+  integer,
+  nullable,
+  owned,
+  reference,
+  serialKey,
+  table,
+  text,
+  textKey,
+} from './ddl';
+
+export async function up(db: Db): Promise<void> {
+  await table(db, 'organizations', {
+    id: textKey,
+    name: text,
+    timeZone: text,
+    createdAt: instant,
+  }).execute();
+
+  await table(db, 'members', {
+    ...owned,
+    authUserId: nullable(reference('accounts')),
+    email: text,
+    displayName: text,
+    foldedName: text,
+    role: text,
+    status: text,
+    alertMail: `${flag} default 1`,
+    createdAt: instant,
+  }).execute();
+  await index(db, 'members', ['orgId', 'email']).unique().execute();
+  await index(db, 'members', ['authUserId']).execute();
+
+  await table(db, 'teams', {
+    ...owned,
+    name: text,
+    foldedName: text,
+    description: text,
+    createdAt: instant,
+  }).execute();
+  await index(db, 'teams', ['orgId', 'foldedName']).unique().execute();
+
+  await table(db, 'teamMembers', {
+    teamId: reference('teams'),
+    memberId: reference('members'),
+    roundRobinOrder: integer,
+  })
+    .addPrimaryKeyConstraint('teamMembers_key', ['teamId', 'memberId'])
+    .execute();
+  await index(db, 'teamMembers', ['memberId']).execute();
+
+  await table(db, 'invitations', {
+    ...owned,
+    email: text,
+    role: text,
+    invitedBy: reference('members'),
+    status: text,
+    expiresAt: instant,
+    sentCount: integer,
+    isLatest: flag,
+    createdAt: instant,
+  }).execute();
+  await index(db, 'invitations', ['email', 'orgId']).execute();
+
+  await table(db, 'invitationTeams', {
+    invitationId: reference('invitations'),
+    teamId: reference('teams'),
+  })
+    .addPrimaryKeyConstraint('invitationTeams_key', ['invitationId', 'teamId'])
+    .execute();
+
+  await table(db, 'auditEntries', {
+    sequence: serialKey(db),
+    orgId: owned.orgId,
+    actorId: reference('members'),
+    subject: text,
+    subjectId: text,
+    subjectName: text,
+    action: text,
+    changes: text,
+    at: instant,
+  }).execute();
+  await index(db, 'auditEntries', ['orgId', 'sequence']).execute();
+}

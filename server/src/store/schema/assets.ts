@@ -1,0 +1,65 @@
+import type { AssignMode, Comparator, Priority } from '@domain/vocabulary';
+import type { Generated } from 'kysely';
+import type { Flag } from '../flag';
+import type { Owned } from './owned';
+
+interface Archivable extends Owned {
+  archivedAt: number | null;
+  createdAt: number;
+}
+
+export interface AssetTables {
+  sites: Archivable & { name: string; foldedName: string; timeZone: string };
+  assets: Archivable & {
+    siteId: string;
+    teamId: string | null;
+    name: string;
+    foldedName: string;
+    category: string;
+    location: string;
+    tag: string;
+    foldedTag: string;
+    serialNumber: string;
+    make: string;
+    model: string;
+    notes: string;
+    /** Every searchable field, case-folded. */
+    searchText: string;
+  };
+  sensors: Archivable & {
+    /** Stands for the sensor in the readings table, where a UUID would triple each row. */
+    key: Generated<number>;
+    assetId: string;
+    externalDeviceId: string;
+    foldedDeviceId: string;
+    name: string;
+    foldedName: string;
+    metric: string;
+    foldedMetric: string;
+    unit: string;
+    offlineAfterMinutes: number;
+    reportsOnChange: Flag;
+    validMin: number | null;
+    validMax: number | null;
+  };
+  workflowRules: Archivable & {
+    sensorId: string | null;
+    assetId: string | null;
+    metric: string | null;
+    foldedMetric: string | null;
+    comparator: Comparator;
+    threshold: number;
+    sustainMinutes: number;
+    titleTemplate: string;
+    priority: Priority;
+    teamId: string;
+    assignMode: AssignMode;
+    fixedMemberId: string | null;
+    cooldownMinutes: number;
+    /** Null switches escalation off. */
+    escalateAfterMinutes: number | null;
+    enabled: Flag;
+    lastFiredAt: number | null;
+    rrCursor: number;
+  };
+}

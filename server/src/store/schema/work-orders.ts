@@ -1,0 +1,46 @@
+import type { OrderEventType, OrderSource, OrderStatus, Priority } from '@domain/vocabulary';
+import type { Generated } from 'kysely';
+import type { Owned } from './owned';
+
+export interface WorkOrderTables {
+  workOrders: Owned & {
+    number: number;
+    version: number;
+    title: string;
+    foldedTitle: string;
+    description: string;
+    siteId: string | null;
+    assetId: string | null;
+    priority: Priority;
+    status: OrderStatus;
+    teamId: string | null;
+    assigneeId: string | null;
+    dueAt: number | null;
+    source: OrderSource;
+    ruleId: string | null;
+    sensorId: string | null;
+    /** JSON: a copy of the triggering reading, which later edits to the sensor can't alter. */
+    trigger: string | null;
+    resolutionNote: string | null;
+    cancelReason: string | null;
+    createdBy: string | null;
+    createdAt: number;
+    completedAt: number | null;
+  };
+  workOrderEvents: Owned & {
+    /** Orders the events of one instant. */
+    sequence: Generated<number>;
+    workOrderId: string;
+    actorId: string | null;
+    type: OrderEventType;
+    fromStatus: OrderStatus | null;
+    toStatus: OrderStatus | null;
+    teamId: string | null;
+    assigneeId: string | null;
+    text: string | null;
+    /** JSON: `FieldChange[]`. */
+    changes: string | null;
+    at: number;
+    deviceAt: number | null;
+  };
+}

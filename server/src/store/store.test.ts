@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { test } from '../../test/fixtures';
+import { byDialect } from './dialects/by-dialect';
+import { InvalidCursorError, selectPage } from './paging';
+import { findRow, insertRow } from './rows';
+import { containsText } from './search';
+
+const account = (id, createdAt = 0) => ({ id, email: id, createdAt });
+
+async function accountsWith(server, accounts) {
+  const { store } = server.services;
+  await store.write('test', db => db.insertInto('accounts').values(accounts).execute());
+  return store.read.selectFrom('accounts').selectAll();
+}
+
+test('a commit waits for the disk', async ({ server }) => {
+  await server.services.store.write('test', async db => {
+    const [query, expected] = byDialect(db, {
+      sqlite: [sql`pragma synchronous`, { synchronous: 2 }],
+      postgres: [sql`show synchronous_commit`, { synchronous_commit: 'on' }],
+    });
+    expect((await query.execute(db)).rows).toEqual([expected]);
+  });
+});
+
+test('a write that fails is never seen, while it runs or after', async ({ server }) => {
+  const { store } = server.services;
+  const writing = store.write('test', async db => {
+    await insertRow(db, 'accounts', account('a'));
+    expect(await findRow(store.read, 'accounts', 'a')).toBeUndefined();
+    throw new Error('changed my mind');
+  });
+  await expect(writing).rejects.toThrow('changed my mind');
+  expect(await findRow(store.read, 'accounts', 'a')).toBeUndefined();
+});
+
+test('paging visits tied rows once each, and refuses a cursor that it did not make', async ({
+  server,
+}) => {
+  const query = await accountsWith(server, [
+    account('a', 5),
+    account('b', 5),
+    account('c', 5),
+    account('d', 1),
+  ]);
+  const sorting = {
+    keys: [
+      { integer: 'createdAt', of: row => row.createdAt },
+      { text: 'id', of: row => row.id },
+    ],
+    direction: 'desc',
+  };
+
+  const first = await selectPage(query, sorting, { limit: 2 });
+  const second = await selectPage(query, sorting, { limit: 2, cursor: first.nextCursor });
+  expect([...first.items, ...second.items].map(row => row.id)).toEqual(['c', 'b', 'a', 'd']);
+  expect(second.nextCursor).toBeNull();
+  for (const cursor of ['nonsense', btoa('["a","a"]')]) {
+    await expect(selectPage(query, sorting, { cursor })).rejects.toThrow(InvalidCursorError);
+  }
+});
+
+test('search takes wildcards as text', async ({ server }) => {
+  const query = await accountsWith(
+    server,
+    ['50% full', 'a_b', 'stop!', 'axb'].map(id => account(id)),
+  );
+  for (const [words, id] of [
+    ['%', '50% full'],
+    ['A_B', 'a_b'],
+    ['!', 'stop!'],
+  ]) {
+    expect(await query.where(containsText('email', words)).execute()).toMatchObject([{ id }]);
+  }
+});

@@ -1,0 +1,41 @@
+import { pino } from 'pino';
+import { test as base, inject } from 'vitest';
+import { startLocalServer, type LocalServer } from '../../dev/rig/local-server';
+import { MovableClock } from '../../dev/rig/movable-clock';
+import { createDatabase } from '../../dev/rig/postgres';
+import { Scene } from '../../dev/rig/scene';
+
+const START = Date.parse('2027-01-07T09:00:00Z');
+
+interface Fixtures {
+  /** An empty PostgreSQL database, or nothing in the run on SQLite. */
+  databaseUrl: string | undefined;
+  logLines: string[];
+  server: LocalServer;
+  org: Scene;
+}
+
+/** Each test gets its own server and database, and a clock that stands still until it is moved. */
+export const test = base.extend<Fixtures>({
+  databaseUrl: async ({}, use) => {
+    const clusterUrl = inject('postgresUrl');
+    const database = clusterUrl && (await createDatabase(clusterUrl));
+    await use(database?.url);
+    await database?.drop();
+  },
+  logLines: async ({ onTestFailed }, use) => {
+    const lines = [];
+    onTestFailed(() => console.error(lines.join('')));
+    await use(lines);
+  },
+  server: async ({ databaseUrl, logLines }, use) => {
+    const server = await startLocalServer({
+      settings: databaseUrl && { database: { kind: 'postgres', url: databaseUrl } },
+      clock: new MovableClock(() => START),
+      log: pino({}, { write: line => logLines.push(line) }),
+    });
+    await use(server);
+    await server.stop();
+  },
+  org: async ({ server }, use) => use(await Scene.create(server)),
+});

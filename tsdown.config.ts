@@ -1,0 +1,10 @@
+import { defineConfig } from 'tsdown';
+
+export default defineConfig({
+  entry: {
+    wrenchline: 'server/src/cli/wrenchline.ts',
+    'sqlite-thread': 'server/src/store/dialects/sqlite-thread.ts',
+  },
+  fixedExtension: false,
+  logLevel: 'warn',
+});
