@@ -12,6 +12,7 @@ export const colors = {
   secondary: '#5E677A',
   muted: '#626770',
   slate: '#536884',
+  inverse: '#FFFFFF',
   white: '#FFFFFF',
 
   danger: '#CF1322',

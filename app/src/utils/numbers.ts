@@ -18,5 +18,9 @@ export function parseNumber(text: string): number | null {
   if (plain === '') {
     return null;
   }
+  if (/^\D?[1-9]\d{0,2},\d{3}$/.test(text.trim())) {
+    // "1,200" is 1.2 to some and 1200 to others.
+    return NaN;
+  }
   return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 }

@@ -1,3 +1,4 @@
+export * from './charts';
 export * from './common';
 export * from './enums';
 export * from './kit';

@@ -6,7 +6,7 @@ export const kit = {
   choose: 'Choose',
   required: 'Fill this in.',
   chooseOne: 'Choose one.',
-  notANumber: 'Enter a number, such as 8 or 2.5.',
+  notANumber: 'Enter a number, such as 2.5 or 1200.',
   tooShort: 'Use at least {{limit}} characters.',
   tooLong: 'Use at most {{limit}} characters.',
   tooSmall: 'Enter {{limit}} or more.',

@@ -1,0 +1,2 @@
+export * from './SensorChart';
+export * from './Sparkline';

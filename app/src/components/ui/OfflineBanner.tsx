@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useConnection } from '../../hooks/useConnection';
+import { colors, radii, spacing } from '../../theme';
+import { formatAge } from '../../utils';
+import { Icon, WifiOffIcon } from '../icons';
+import { Row } from './Row';
+import { Strong } from './Strong';
+import { Text } from './Text';
+import { useNow } from './useTime';
+
+interface Props {
+  /** When the copy on screen came from the server. */
+  savedAt?: number;
+}
+
+/** Shows only while the server can't be reached. It brings its own gutters, to sit under a header. */
+export function OfflineBanner({ savedAt }: Props) {
+  const { t } = useTranslation();
+  const { isOnline, waitingCount } = useConnection();
+  const now = useNow();
+  if (isOnline) {
+    return null;
+  }
+  return (
+    <Row accessible role="status" aria-live="polite" style={styles.banner}>
+      <Icon icon={WifiOffIcon} color="queued" size={17} />
+      <Text variant="meta" color="queued" style={styles.message}>
+        <Strong color="queued">{t('kit.connection.offline')}</Strong>
+        {savedAt !== undefined &&
+          ` · ${t('kit.connection.saved', { age: formatAge(savedAt, now) })}`}
+      </Text>
+      {waitingCount > 0 && (
+        <Text variant="meta" weight="heavy" color="queued" align="right" style={styles.waiting}>
+          {t('kit.connection.waiting', { count: waitingCount })}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 36,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.queuedEdge,
+    backgroundColor: colors.queuedFill,
+  },
+  message: { flex: 1 },
+  waiting: { maxWidth: '42%' },
+});

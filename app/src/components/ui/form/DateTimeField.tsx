@@ -1,0 +1,99 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { colors } from '../../../theme';
+import { fromWallClock, toWallClock } from '../../../utils';
+import { CalendarIcon } from '../../icons';
+import { Button } from '../Button';
+import { Sheet } from '../overlay/Sheet';
+import { useTime } from '../useTime';
+import { PickerBox } from './PickerBox';
+import { type FieldProps, useField } from './useField';
+
+interface Props {
+  /** The site's zone; the organisation's by default. */
+  timeZone?: string | null;
+  placeholder?: string;
+}
+
+/** Holds an ISO instant, as the API's schemas take it, or null. */
+export function DateTimeField<Values extends FieldValues, Output>({
+  control,
+  name,
+  timeZone,
+  placeholder,
+  ...box
+}: FieldProps<Values, Output> & Props) {
+  const { t } = useTranslation();
+  const time = useTime(timeZone);
+  const { field, error } = useField({ control, name });
+  const [draft, setDraft] = useState<Date | null>(null);
+  const chosen = field.value ? Date.parse(field.value) : null;
+  const choose = (date: Date) => field.onChange(date.toISOString());
+
+  function open() {
+    const sameHourTomorrow = toWallClock(time.now, time.timeZone).add(1, 'day').startOf('hour');
+    const start = new Date(chosen ?? fromWallClock(sameHourTomorrow, time.timeZone));
+    if (Platform.OS !== 'android') {
+      return setDraft(start);
+    }
+    // Android has a dialog for the day and another for the time.
+    const ask = (mode: 'date' | 'time', value: Date, then: (date: Date) => void) =>
+      DateTimePickerAndroid.open({
+        mode,
+        value,
+        is24Hour: true,
+        timeZoneName: time.timeZone,
+        onValueChange: (_, date) => then(date),
+      });
+    ask('date', start, day => ask('time', day, choose));
+  }
+
+  return (
+    <>
+      <PickerBox
+        {...box}
+        error={error}
+        icon={CalendarIcon}
+        placeholder={placeholder ?? t('kit.form.chooseDate')}
+        text={chosen === null ? undefined : time.dayTime(chosen)}
+        onPress={open}
+        onClear={box.required ? undefined : () => field.onChange(null)}
+      />
+      <Sheet
+        visible={draft !== null}
+        title={box.label}
+        subtitle={draft ? time.dayTime(draft.getTime()) : undefined}
+        onClose={() => setDraft(null)}
+      >
+        {draft && (
+          <>
+            <DateTimePicker
+              mode="datetime"
+              display="inline"
+              themeVariant="light"
+              accentColor={colors.brand}
+              timeZoneName={time.timeZone}
+              value={draft}
+              onValueChange={(_, date) => setDraft(date)}
+              style={styles.picker}
+            />
+            <Button
+              label={t('common.done')}
+              onPress={() => {
+                choose(draft);
+                setDraft(null);
+              }}
+            />
+          </>
+        )}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});

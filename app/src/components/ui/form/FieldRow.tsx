@@ -1,0 +1,27 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import { useIsCramped } from '../useIsCramped';
+
+interface Props {
+  children: ReactNode;
+}
+
+/** Short fields side by side, or one above the other when there is no room. */
+export function FieldRow({ children }: Props) {
+  const isCramped = useIsCramped();
+  return (
+    <View style={isCramped ? styles.stack : styles.row}>
+      {Children.map(
+        children,
+        child => child && <View style={!isCramped && styles.cell}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  stack: { gap: spacing.lg - 2 },
+  cell: { flex: 1 },
+});

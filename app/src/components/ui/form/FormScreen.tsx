@@ -1,0 +1,103 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { DetailHeader } from '../DetailHeader';
+import { FooterBar } from '../FooterBar';
+import { OfflineBanner } from '../OfflineBanner';
+import { Dialog } from '../overlay/Dialog';
+import { Screen } from '../Screen';
+import { ScrollBody } from '../ScrollBody';
+import { Text } from '../Text';
+import { useSubmit } from './useSubmit';
+
+interface Props<Values extends FieldValues, Output, Saved> {
+  title: string;
+  subtitle?: string;
+  creating?: boolean;
+  form: UseFormReturn<Values, unknown, Output>;
+  onSubmit: (values: Output) => Promise<Saved>;
+  /** Leaves the form, which no longer asks about its changes. Goes back by default. */
+  onSaved?: (saved: Saved) => void;
+  submitLabel?: string;
+  /** A button to the left of the main one. */
+  secondaryAction?: ReactNode;
+  footerNote?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every form: sections over a pinned button, and a question before changes are lost. */
+export function FormScreen<Values extends FieldValues, Output, Saved>({
+  title,
+  subtitle,
+  creating,
+  form,
+  onSubmit,
+  onSaved,
+  submitLabel,
+  secondaryAction,
+  footerNote,
+  children,
+}: Props<Values, Output, Saved>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  const { isDirty, errors } = form.formState;
+
+  const { submit, isSubmitting } = useSubmit(form, async values => {
+    const saved = await onSubmit(values);
+    isSaved.current = true;
+    if (navigation.isFocused()) {
+      (onSaved ?? (() => navigation.goBack()))(saved);
+    }
+  });
+
+  usePreventRemove(isDirty, ({ data }) =>
+    isSaved.current ? navigation.dispatch(data.action) : setLeaving(data.action),
+  );
+
+  function discard() {
+    setLeaving(null);
+    if (leaving) {
+      navigation.dispatch(leaving);
+    }
+  }
+
+  const note =
+    Object.keys(errors).length > 0 ? (
+      <Text variant="meta" color="danger" align="center">
+        {t('kit.form.checkFields')}
+      </Text>
+    ) : (
+      footerNote
+    );
+
+  return (
+    <Screen>
+      <DetailHeader title={title} subtitle={subtitle} leave={creating ? 'close' : 'back'} />
+      <OfflineBanner />
+      <ScrollBody>{children}</ScrollBody>
+      <FooterBar note={note}>
+        {secondaryAction}
+        <Button
+          grow={3}
+          label={submitLabel ?? t('common.save')}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      </FooterBar>
+      <Dialog
+        destructive
+        visible={leaving !== null}
+        title={t('kit.form.discardTitle')}
+        message={t('kit.form.discardMessage')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('kit.form.keepEditing')}
+        onConfirm={discard}
+        onCancel={() => setLeaving(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useEffect, useRef } from 'react';
+import type { FieldErrors, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../../api/ApiError';
+import { showFailure, showToast } from '../overlay/toast';
+import { isFieldShown } from './useField';
+
+/**
+ * Checks and saves a form. A 422 lands at its fields; any other failure keeps the contents
+ * and offers Retry, which sends the form as it then stands.
+ */
+export function useSubmit<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  save: (values: Output) => unknown,
+) {
+  const { t } = useTranslation();
+  const hideToast = useRef<() => void>(null);
+  const isBusy = useRef(false);
+  useEffect(() => () => hideToast.current?.(), []);
+
+  function tellUnseen(problems: [name: string, message: unknown][]) {
+    const message = problems.find(([name, text]) => text && !isFieldShown(form.control, name))?.[1];
+    if (typeof message === 'string') {
+      hideToast.current = showToast({ tone: 'danger', title: t('kit.error.saveTitle'), message });
+    }
+  }
+
+  async function onValid(values: Output) {
+    try {
+      await save(values);
+    } catch (error) {
+      const problems = Object.entries(error instanceof ApiError ? error.fields : {});
+      if (problems.length === 0) {
+        hideToast.current = showFailure(error, submit);
+      }
+      problems
+        .filter(([name]) => isFieldShown(form.control, name))
+        .forEach(([name, message], index) =>
+          form.setError(name as FieldPath<Values>, { message }, { shouldFocus: index === 0 }),
+        );
+      tellUnseen(problems);
+    }
+  }
+
+  const onInvalid = (errors: FieldErrors<Values>) =>
+    tellUnseen(Object.entries(errors).map(([name, error]) => [name, error?.message]));
+
+  async function submit() {
+    // A second tap can arrive before the button is drawn as busy.
+    if (isBusy.current) {
+      return;
+    }
+    isBusy.current = true;
+    hideToast.current?.();
+    try {
+      await form.handleSubmit(onValid, onInvalid)();
+    } finally {
+      isBusy.current = false;
+    }
+  }
+
+  return { submit, isSubmitting: form.formState.isSubmitting };
+}

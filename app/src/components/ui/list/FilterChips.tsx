@@ -1,0 +1,36 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../../theme';
+import { FilterChip } from './FilterChip';
+import type { Filter, ListControls } from './useListControls';
+
+interface Props<Key extends string> {
+  filters: readonly Filter<Key>[];
+  controls: ListControls<Key>;
+}
+
+export function FilterChips<Key extends string>({ filters, controls }: Props<Key>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {filters.map(filter => (
+        <FilterChip
+          key={filter.key}
+          filter={filter}
+          chosen={controls.chosen[filter.key] ?? []}
+          onChoose={options => controls.choose(filter.key, options)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The padding keeps the chips' shadows from being cut off.
+  strip: { flexGrow: 0, marginVertical: -spacing.sm },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,132 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes, spacing } from '../../../theme';
+import { InSheetContext } from '../Input';
+import { Row } from '../Row';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { useSheetPresence } from './useSheetPresence';
+
+interface Props extends SheetHeaderProps {
+  visible: boolean;
+  /** Buttons, set in a row under the content. */
+  footer?: ReactNode;
+  /** Takes its full height and leaves scrolling to the children, as a searched list needs. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const TALL = ['80%'];
+const MOTION = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+const Scrim = (props: BottomSheetBackdropProps) => (
+  <View aria-hidden style={[StyleSheet.absoluteFill, styles.passThrough]}>
+    <BottomSheetBackdrop {...props} opacity={0.4} appearsOnIndex={0} disappearsOnIndex={-1} />
+  </View>
+);
+const Paper = ({ style }: BottomSheetBackgroundProps) => <View style={[style, styles.paper]} />;
+const Handle = () => <View style={styles.handle} />;
+
+/**
+ * The app's one bottom sheet. Its children are drawn at the root of the app,
+ * so they are handed what they need of their screen's navigation.
+ */
+export function Sheet(props: Props) {
+  // Each opening gets a sheet of its own, since one that was dismissed too early never opens again.
+  // While it slides away it keeps the content that it last had.
+  const [last, setLast] = useState({ props, visible: false, opening: 0 });
+  if (props.visible && (last.props !== props || !last.visible)) {
+    setLast({ props, visible: true, opening: last.opening + (last.visible ? 0 : 1) });
+  } else if (!props.visible && last.visible) {
+    setLast({ ...last, visible: false });
+  }
+  return last.opening > 0 && <Opening key={last.opening} {...last.props} visible={last.visible} />;
+}
+
+function Opening({ visible, onClose, footer, tall, children, ...header }: Props) {
+  const { ref, close } = useSheetPresence(visible, onClose);
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+
+  const content = (
+    <InSheetContext value>
+      <View
+        role="dialog"
+        aria-label={header.title}
+        aria-hidden={!visible}
+        onAccessibilityEscape={close}
+        style={[
+          styles.content,
+          { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+          tall && styles.tall,
+          !visible && styles.leaving,
+        ]}
+      >
+        <SheetHeader {...header} onClose={close} />
+        {children}
+        {footer && (
+          <Row gap="md" align="stretch">
+            {footer}
+          </Row>
+        )}
+      </View>
+    </InSheetContext>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={ref}
+      onDismiss={close}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      snapPoints={tall ? TALL : undefined}
+      enableDynamicSizing={!tall}
+      maxDynamicContentSize={height * 0.85}
+      topInset={insets.top}
+      keyboardBehavior={tall ? 'fillParent' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      animationConfigs={MOTION}
+      backdropComponent={Scrim}
+      backgroundComponent={Paper}
+      handleComponent={Handle}
+      style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}
+    >
+      {tall ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  passThrough: { pointerEvents: 'box-none' },
+  paper: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.white,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: spacing.md - 2,
+    marginBottom: spacing.sm,
+    borderRadius: radii.round,
+    backgroundColor: colors.handle,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  tall: { flex: 1 },
+  leaving: { pointerEvents: 'none' },
+});
