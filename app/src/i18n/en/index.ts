@@ -1,5 +1,6 @@
 export * from './charts';
 export * from './common';
 export * from './enums';
+export * from './failures';
 export * from './kit';
 export * from './time';

@@ -1,0 +1,16 @@
+import { send } from './http';
+import type { AuthService, DataService } from './types';
+
+export function createDataClient(auth: AuthService): DataService {
+  return {
+    request: (caller, request, schema) =>
+      auth.withAccessToken(caller, accessToken => {
+        const headers = {
+          ...request.headers,
+          Authorization: `Bearer ${accessToken}`,
+          ...(caller.organizationId && { 'X-Organization-Id': caller.organizationId }),
+        };
+        return send(caller.serverUrl, { ...request, headers }, schema);
+      }),
+  };
+}

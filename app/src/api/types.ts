@@ -1,0 +1,40 @@
+import type { z } from 'zod';
+
+export interface ApiRequest {
+  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  /** Arrays are sent comma-separated, and empty values are left out. */
+  query?: object;
+  body?: unknown;
+  headers?: Record<string, string>;
+  timeoutMs?: number;
+  signal?: AbortSignal;
+}
+
+/** Whose sign-in a call is made with. */
+export interface Identity {
+  serverUrl: string;
+  email: string;
+}
+
+export interface Caller extends Identity {
+  organizationId?: string;
+}
+
+/** Every method rejects with an `ApiError`. */
+export interface AuthService {
+  checkServer(serverUrl: string, timeoutMs?: number): Promise<void>;
+  sendCode(identity: Identity): Promise<void>;
+  verifyCode(identity: Identity, code: string): Promise<void>;
+  /** Runs `call` with the access token, and once more with a fresh one if it is refused with 401. */
+  withAccessToken<Result>(
+    identity: Identity,
+    call: (accessToken: string) => Promise<Result>,
+  ): Promise<Result>;
+  signOut(): Promise<void>;
+}
+
+export interface DataService {
+  /** Resolves with the reply as `schema` decodes it, or rejects with an `ApiError`. */
+  request<Reply>(caller: Caller, request: ApiRequest, schema: z.ZodType<Reply>): Promise<Reply>;
+}

@@ -1,0 +1,15 @@
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** How long a call made while offline waits to learn that the server is back. */
+export const QUICK_PROBE_TIMEOUT_MS = 1_000;
+
+/**
+ * Android cannot read back an AsyncStorage entry of about 2 MB, and holds 6 MB in all.
+ * These keep every key under 1 MB, and the cache and the queue together under 3 MB.
+ */
+export const STORAGE_LIMITS = {
+  cacheEntryBytes: 500_000,
+  cacheBytes: 1_900_000,
+  cacheEntries: 800,
+  queueBytes: 900_000,
+};

@@ -1,0 +1,70 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { omit, sortBy, sumBy } from 'es-toolkit';
+import { STORAGE_LIMITS } from '../../config/limits';
+import { type CacheEntries, type CacheEntry, toCacheEntry } from '../../services/cacheStorage';
+
+export interface CacheState {
+  /** The last good reply to each request. */
+  entries: CacheEntries;
+  /** What the member needs without signal, which is therefore the last to be evicted. */
+  pinnedKeys: string[];
+}
+
+const initialState: CacheState = { entries: {}, pinnedKeys: [] };
+
+function withinLimits({ entries, pinnedKeys }: CacheState): CacheEntries {
+  const all = Object.entries(entries);
+  const evicted: string[] = [];
+  let bytes = sumBy(all, ([, entry]) => entry.bytes);
+  const fits = () =>
+    bytes <= STORAGE_LIMITS.cacheBytes &&
+    all.length - evicted.length <= STORAGE_LIMITS.cacheEntries;
+  if (fits()) {
+    return entries;
+  }
+
+  const pinned = new Set(pinnedKeys);
+  const leastNeededFirst = sortBy(all, [([key]) => pinned.has(key), ([, entry]) => entry.savedAt]);
+  for (const [key, entry] of leastNeededFirst) {
+    if (fits()) {
+      break;
+    }
+    evicted.push(key);
+    bytes -= entry.bytes;
+  }
+  return omit(entries, evicted);
+}
+
+export const cacheSlice = createSlice({
+  name: 'cache',
+  initialState,
+  reducers: {
+    cacheRestored(state, { payload }: PayloadAction<CacheEntries>) {
+      state.entries = payload;
+    },
+    replySaved: {
+      prepare: (key: string, data: unknown, savedAt: number) => ({
+        payload: { key, entry: toCacheEntry(key, data, savedAt) },
+      }),
+      reducer(draft, { payload }: PayloadAction<{ key: string; entry: CacheEntry }>) {
+        const { key, entry } = payload;
+        const { entries, pinnedKeys } = original(draft)!;
+        return {
+          pinnedKeys,
+          entries:
+            entry.bytes > STORAGE_LIMITS.cacheEntryBytes
+              ? omit(entries, [key])
+              : withinLimits({ pinnedKeys, entries: { ...entries, [key]: entry } }),
+        };
+      },
+    },
+    replyForgotten(state, { payload }: PayloadAction<string>) {
+      delete state.entries[payload];
+    },
+    keysPinned(state, { payload }: PayloadAction<string[]>) {
+      state.pinnedKeys = payload;
+    },
+  },
+});
+
+export const { cacheRestored, replySaved, replyForgotten, keysPinned } = cacheSlice.actions;

@@ -1,0 +1,12 @@
+import type { QueueItem } from '../../../services/queueStorage';
+import type { QueueKind } from '../defineKind';
+
+const KINDS: QueueKind[] = [];
+
+export function kindOf(item: QueueItem): QueueKind {
+  const kind = KINDS.find(({ name }) => name === item.kind);
+  if (!kind) {
+    throw new Error(`The queue has no kind named "${item.kind}".`);
+  }
+  return kind;
+}

@@ -1,0 +1,53 @@
+import { api } from '../../api/api';
+import { ApiError, expectApiError } from '../../api/ApiError';
+import type { QueueItem } from '../../services/queueStorage';
+import { callServer } from '../connection/thunks';
+import { selectScope } from '../session/selectors';
+import type { AppThunk } from '../types';
+import { kindOf } from './kinds';
+import { changeQueue, removeItem } from './thunks';
+
+/** An expired token, a time-out and a rate limit say nothing against the item itself. */
+const PASSING_STATUSES = [401, 408, 429];
+
+const isFinal = ({ kind, status = 500 }: ApiError) =>
+  kind === 'refused' && status < 500 && !PASSING_STATUSES.includes(status);
+
+function setAside(item: QueueItem, error: ApiError) {
+  const conflict = kindOf(item).asConflict?.(error, item);
+  const refused = { ...item, refusal: { message: error.message, isConflict: Boolean(conflict) } };
+
+  function rewrite(other: QueueItem): QueueItem[] {
+    if (other.id === item.id) {
+      return [refused, ...(conflict?.rewrite(other) ?? [])];
+    }
+    return conflict && other.lane === item.lane && !other.refusal
+      ? conflict.rewrite(other)
+      : [other];
+  }
+
+  return changeQueue(items => items.flatMap(rewrite), conflict?.adopt);
+}
+
+/** Resolves once the item is acknowledged or set aside, and rejects if it must be tried again. */
+export const sendItem =
+  (item: QueueItem): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const scope = selectScope(getState());
+    const kind = kindOf(item);
+    const outcome = await dispatch(callServer(kind.request(item), kind.reply)).catch(
+      expectApiError,
+    );
+    if (scope !== selectScope(getState())) {
+      // Its member has left. Sending it again when they return is harmless.
+      return;
+    }
+    if (!(outcome instanceof ApiError)) {
+      await dispatch(removeItem(item.id, kind.onSent?.(outcome, item)));
+    } else if (isFinal(outcome)) {
+      await dispatch(setAside(item, outcome));
+    } else {
+      throw outcome;
+    }
+    dispatch(api.util.invalidateTags(kind.changes));
+  };

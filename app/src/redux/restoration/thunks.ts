@@ -1,0 +1,24 @@
+import { cacheRestored } from '../cache/slice';
+import { queueChanged } from '../queue/slice';
+import { selectScope } from '../session/selectors';
+import type { AppThunk } from '../types';
+import { restored } from './slice';
+
+/** Reads what the phone holds for the current member. Neither read can spoil the other. */
+export const restoreScope =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { cacheStorage, queueStorage }) => {
+    const scope = selectScope(getState());
+    const [entries, items] = await Promise.all([
+      cacheStorage.open(scope).catch(() => ({})),
+      scope ? queueStorage.read(scope).catch(() => null) : null,
+    ]);
+    if (scope !== selectScope(getState())) {
+      return;
+    }
+    dispatch(cacheRestored(entries));
+    if (items) {
+      dispatch(queueChanged(items));
+    }
+    dispatch(restored());
+  };

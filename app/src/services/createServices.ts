@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAuthClient } from '../api/authClient';
+import { createDataClient } from '../api/dataClient';
+import type { AuthService, DataService } from '../api/types';
+import { STATE_VERSION } from '../redux/migrations';
+import { type CacheStorage, createCacheStorage } from './cacheStorage';
+import { type ConnectionCues, phoneConnectionCues } from './connectionCues';
+import { inTurn, type TaskRunner } from './inTurn';
+import { createQueueStorage, type QueueStorage } from './queueStorage';
+import { type GuardedStorage, guardStorage, type PhoneStorage } from './storage';
+import { encryptedTokenStorage, type TokenStorage } from './tokenStorage';
+
+/** The parts of the phone that the data layer stands on. */
+export interface Platform {
+  storage: PhoneStorage;
+  tokenStorage: TokenStorage;
+  connectionCues: ConnectionCues;
+}
+
+/** What thunks and background jobs are handed. */
+export interface Services {
+  auth: AuthService;
+  data: DataService;
+  sessionStorage: GuardedStorage;
+  cacheStorage: CacheStorage;
+  queueStorage: QueueStorage;
+  connectionCues: ConnectionCues;
+  accountLoads: TaskRunner;
+}
+
+export function createServices({
+  storage = AsyncStorage,
+  tokenStorage = encryptedTokenStorage,
+  connectionCues = phoneConnectionCues,
+}: Partial<Platform> = {}): Services {
+  const auth = createAuthClient(tokenStorage);
+  const cacheStorage = createCacheStorage(storage, STATE_VERSION);
+  return {
+    auth,
+    data: createDataClient(auth),
+    sessionStorage: guardStorage(storage, cacheStorage.clear),
+    cacheStorage,
+    queueStorage: createQueueStorage(guardStorage(storage, cacheStorage.clear)),
+    connectionCues,
+    accountLoads: inTurn(),
+  };
+}
