@@ -19,7 +19,7 @@ function forbidImports(regex, message) {
 }
 
 export default defineConfig(
-  globalIgnores(['app', 'dist', 'data', 'test-results']),
+  globalIgnores(['app', '**/dist', 'data', 'test-results']),
   js.configs.recommended,
   tseslint.configs.strictTypeChecked,
   {
@@ -69,7 +69,7 @@ export default defineConfig(
     },
   },
   {
-    files: [...tests, '**/*.js', '*.config.ts'],
+    files: [...tests, '**/*.js', '**/*.config.ts'],
     extends: [tseslint.configs.disableTypeChecked],
     rules: {
       'max-lines': 'off',

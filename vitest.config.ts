@@ -31,6 +31,7 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
+      { extends: true, test: { name: 'dev', include: ['dev/**/*.test.ts'] } },
       { extends: true, test: { name: 'sqlite', include } },
       ...(findPostgres() ? [onPostgres] : []),
     ],

@@ -28,6 +28,8 @@ module.exports = {
   },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
+  globalSetup: '<rootDir>/dev/jest/buildStandIn.js',
+  testEnvironment: '<rootDir>/dev/jest/environment.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/jest/nativeModules.ts'],
   testTimeout: 60_000,

@@ -23,7 +23,15 @@ for (const platform of ['android', 'ios']) {
     let files;
 
     before(async () => {
-      await reactNative('bundle', `--platform=${platform}`, '--dev=false', '--minify=false', '--entry-file=index.js', `--bundle-output=${bundle}`, `--sourcemap-output=${bundle}.map`);
+      await reactNative(
+        'bundle',
+        `--platform=${platform}`,
+        '--dev=false',
+        '--minify=false',
+        '--entry-file=index.js',
+        `--bundle-output=${bundle}`,
+        `--sourcemap-output=${bundle}.map`,
+      );
       files = JSON.parse(read(`${bundle}.map`))
         .sources.filter(source => path.isAbsolute(source))
         .map(source => path.relative(fromApp(), source).replaceAll(path.sep, '/'));
@@ -33,13 +41,18 @@ for (const platform of ['android', 'ios']) {
 
     test('holds the app, the domain and their packages, and nothing from a dev folder or a test', () => {
       assert.ok(files.includes('src/App.tsx'));
-      const strays = files.filter(file => !shipped.some(root => file.startsWith(root)) || /\.test\.tsx?$/.test(file));
+      const strays = files.filter(
+        file => !shipped.some(root => file.startsWith(root)) || /\.test\.tsx?$/.test(file),
+      );
       assert.deepEqual(strays, []);
     });
 
     test('holds no demo login and nothing of the browser preview', () => {
       assert.ok(!/alderquay\.example/.test(read(bundle)));
-      assert.deepEqual(files.filter(file => /\/(react-native-web|react-dom)\//.test(file)), []);
+      assert.deepEqual(
+        files.filter(file => /\/(react-native-web|react-dom)\//.test(file)),
+        [],
+      );
     });
 
     const skip = !compiler && 'npm has no Hermes compiler for this processor';

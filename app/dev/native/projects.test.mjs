@@ -11,7 +11,9 @@ const fontFiles = [...fonts, 'OFL.txt'];
 test('every library with native code is linked on both platforms', async () => {
   const config = JSON.parse((await reactNative('config')).stdout);
   const native = Object.keys(dependencies).filter(
-    library => library !== 'react-native' && readdirSync(fromApp('node_modules', library)).some(file => file.endsWith('.podspec')),
+    library =>
+      library !== 'react-native' &&
+      readdirSync(fromApp('node_modules', library)).some(file => file.endsWith('.podspec')),
   );
   const linked = Object.values(config.dependencies)
     .filter(({ platforms }) => platforms.android && platforms.ios)
@@ -28,11 +30,18 @@ describe('the Android project', () => {
 
   test("carries the app's name, identifier and version", () => {
     assert.ok(read(`${main}/java/com/wrenchline/app/MainActivity.kt`).includes(`= "${name}"`));
-    assert.deepEqual(captures(gradle, /(?:applicationId|versionName) "(.*)"/g), ['com.wrenchline.app', version]);
+    assert.deepEqual(captures(gradle, /(?:applicationId|versionName) "(.*)"/g), [
+      'com.wrenchline.app',
+      version,
+    ]);
   });
 
   test('asks only for the network and notifications', () => {
-    assert.deepEqual(captures(manifest, /android\.permission\.(\w+)" \/>/g), ['INTERNET', 'ACCESS_NETWORK_STATE', 'POST_NOTIFICATIONS']);
+    assert.deepEqual(captures(manifest, /android\.permission\.(\w+)" \/>/g), [
+      'INTERNET',
+      'ACCESS_NETWORK_STATE',
+      'POST_NOTIFICATIONS',
+    ]);
   });
 
   test('opens app links from a browser', () => {
@@ -58,20 +67,30 @@ describe('the Android project', () => {
       ...captures(scripts, /["'](?:\$rootDir\/)?(\.\.\/[^"']+)/g),
       ...fontFiles.map(file => `${assets}/fonts/${file}`),
     ];
-    assert.deepEqual(paths.filter(file => !existsSync(fromApp('android', file))), []);
+    assert.deepEqual(
+      paths.filter(file => !existsSync(fromApp('android', file))),
+      [],
+    );
   });
 
   test('names only resources that exist', () => {
     const files = readdirSync(fromApp(main, 'res'), { recursive: true });
-    const xml = manifest + files.filter(file => file.endsWith('.xml')).map(file => read(`${main}/res/${file}`));
+    const xml =
+      manifest +
+      files.filter(file => file.endsWith('.xml')).map(file => read(`${main}/res/${file}`));
     const defined = [
       ...files.map(file => file.replace(/(-[\w-]+)?[\\/](\w+)\.\w+$/, '/$2')),
-      ...[...xml.matchAll(/<(color|string|style) name="(\w+)"/g)].map(([, kind, id]) => `${kind}/${id}`),
+      ...[...xml.matchAll(/<(color|string|style) name="(\w+)"/g)].map(
+        ([, kind, id]) => `${kind}/${id}`,
+      ),
     ];
     // AppCompat supplies those that start with abc_.
     const used = captures(xml, /[">]@(\w+\/(?!abc_)\w+)/g);
     assert.ok(used.includes('mipmap/ic_launcher'));
-    assert.deepEqual(used.filter(resource => !defined.includes(resource)), []);
+    assert.deepEqual(
+      used.filter(resource => !defined.includes(resource)),
+      [],
+    );
   });
 });
 
@@ -103,13 +122,19 @@ describe('the iOS project', () => {
 
   test("bundles the theme's fonts with their licence", () => {
     assert.deepEqual(captures(plist, /<string>(.*\.ttf)/g).sort(), fonts.toSorted());
-    assert.deepEqual(fontFiles.filter(file => !project.includes(`${file} in Resources */,`)), []);
+    assert.deepEqual(
+      fontFiles.filter(file => !project.includes(`${file} in Resources */,`)),
+      [],
+    );
   });
 
   test('names only files that exist', () => {
     const paths = captures(project, /path = "?((?:Wrenchline|\.\.)\/[^";]+)/g);
     assert.ok(paths.includes('Wrenchline/LaunchScreen.storyboard'));
-    assert.deepEqual(paths.filter(file => !existsSync(fromApp('ios', file))), []);
+    assert.deepEqual(
+      paths.filter(file => !existsSync(fromApp('ios', file))),
+      [],
+    );
   });
 
   test('has an icon that the App Store takes: 1024 pixels square, with no transparency', () => {

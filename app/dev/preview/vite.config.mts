@@ -73,7 +73,7 @@ export default defineConfig(({ mode }) => {
       },
     },
     build: {
-      outDir: fromApp('node_modules/.cache/preview'),
+      outDir: fromApp('node_modules/.cache/site/preview'),
       emptyOutDir: true,
       minify: false,
       reportCompressedSize: false,

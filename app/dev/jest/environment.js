@@ -1,0 +1,9 @@
+const { testEnvironment } = require('@react-native/jest-preset/jest-preset');
+
+/** Lends tests the server from outside Jest's sandbox, where React Native's globals don't reach. */
+module.exports = class extends require(testEnvironment) {
+  async setup() {
+    await super.setup();
+    this.global.loadStandIn = () => import('../../../dev/stand-in/dist/index.js');
+  }
+};

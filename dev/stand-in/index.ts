@@ -1,0 +1,2 @@
+export { Scene } from '../rig/scene';
+export { startStandIn } from './stand-in';

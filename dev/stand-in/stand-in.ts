@@ -1,0 +1,70 @@
+import getPort from 'get-port';
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { Socket } from 'node:net';
+import { featureTimers } from '../../server/src/http/features';
+import { startTimers } from '../../server/src/platform/timers';
+import { startLocalServer, type LocalServer } from '../rig/local-server';
+import { latestSignInCode } from '../rig/mail-catcher';
+import { createFaultyProxy, type FaultyProxy } from './faulty-proxy';
+
+const host = '127.0.0.1';
+
+export type Pages = (request: IncomingMessage, response: ServerResponse, next: () => void) => void;
+
+/** The real server on in-memory SQLite, behind a fault switch. */
+export interface StandIn extends LocalServer, Pick<FaultyProxy, 'faults' | 'requests'> {
+  /** The address to give the app. Faults apply here, and never at `url`. */
+  address: string;
+  codeSentTo: (email: string) => string | undefined;
+  /** From now on the timers run by themselves, as in production. */
+  runTimers: () => void;
+}
+
+interface Options {
+  /** Taken if it is free. */
+  port?: number;
+  /** Answers ahead of the API, and whatever the faults. */
+  pages?: Pages;
+}
+
+export async function startStandIn({
+  port: wantedPort,
+  pages = (_request, _response, next) => next(),
+}: Options = {}): Promise<StandIn> {
+  const port = await getPort({ host, port: wantedPort });
+  const address = `http://${host}:${port}`;
+  const front = createServer().listen(port, host);
+  await once(front, 'listening');
+
+  const server = await startLocalServer({
+    settings: { database: { kind: 'sqlite', file: ':memory:' }, publicUrl: address },
+  });
+  const { faults, requests, onRequest, onUpgrade } = createFaultyProxy(server.url);
+  const sockets = new Set<Socket>();
+  front
+    .on('request', (request, response) =>
+      pages(request, response, () => onRequest(request, response)),
+    )
+    .on('upgrade', onUpgrade)
+    .on('connection', socket => sockets.add(socket.on('close', () => sockets.delete(socket))));
+
+  const stopServer = server.stop;
+  let stopTimers: (() => Promise<void>) | undefined;
+
+  return Object.assign(server, {
+    address,
+    faults,
+    requests,
+    codeSentTo: (email: string) => latestSignInCode(server.mail.sentTo(email)),
+    runTimers() {
+      stopTimers = startTimers(server.services, featureTimers);
+    },
+    async stop() {
+      front.close();
+      for (const socket of sockets) socket.destroy();
+      await stopTimers?.();
+      await stopServer();
+    },
+  });
+}
