@@ -5,5 +5,5 @@ import { ApiError } from './ApiError';
 export function describeError(error: unknown): string {
   return error instanceof ApiError
     ? i18next.t(`failures.${error.code}`, { defaultValue: '' }) || error.message
-    : i18next.t('.ts.error.unknown');
+    : i18next.t('failures.unknown');
 }

@@ -8,4 +8,5 @@ export const failures = {
   session_ended: 'Your sign-in has ended. Sign in again.',
   storage: 'This phone couldn’t store that. Free up some space and try again.',
   queue_full: 'This phone holds as many unsent changes as it can. Reconnect to send them first.',
+  unknown: 'Something went wrong. Try again in a moment.',
 } as const;
