@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { id, instant, text, timeZone } from './fields';
+
+export const newSiteSchema = z.object({
+  id: id.optional(),
+  name: text(1, 80),
+  timeZone: timeZone.optional(),
+});
+export type NewSite = z.output<typeof newSiteSchema>;
+
+export const siteSchema = z.object({
+  id,
+  orgId: id,
+  name: z.string(),
+  timeZone: z.string(),
+  archivedAt: instant.nullable(),
+});
+export type Site = z.output<typeof siteSchema>;

@@ -1,0 +1,25 @@
+import type { NewSite, Site } from '@domain/api/sites';
+import { foldCase } from '@domain/fold-case';
+import { createOnce, type Created } from '../../platform/create-once';
+import { requireOwned } from '../../platform/ownership';
+import type { Change } from '../../platform/scope';
+import { findRow, insertRow } from '../../store/rows';
+
+export function createSite(change: Change, site: NewSite): Promise<Created<Site>> {
+  const { db, orgId, now } = change;
+  return createOnce(change, 'sites', site.id, {
+    async create(id) {
+      const organization = await findRow(db, 'organizations', orgId);
+      await insertRow(db, 'sites', {
+        id,
+        orgId,
+        name: site.name,
+        foldedName: foldCase(site.name),
+        timeZone: site.timeZone ?? organization?.timeZone ?? 'UTC',
+        createdAt: now,
+      });
+      change.announce({ type: 'changed', resource: 'sites', id });
+    },
+    read: id => requireOwned(change, 'sites', id),
+  });
+}
