@@ -11,6 +11,7 @@ const grants = {
   manageRules: admins,
   manageIngestKeys: admins,
   readAuditLog: admins,
+  reopenOrders: admins,
   manageTeams: adminsAndManagers,
   manageOrders: adminsAndManagers,
 };
