@@ -1,16 +1,15 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { StatusBar } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Gate } from './navigation/Gate';
+import { ScreenBoundary } from './navigation/ScreenBoundary';
+import { Providers } from './Providers';
 
 export function App() {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <BottomSheetModalProvider>
-          <StatusBar barStyle="dark-content" />
-        </BottomSheetModalProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <Providers>
+      <StatusBar barStyle="dark-content" />
+      <ScreenBoundary>
+        <Gate />
+      </ScreenBoundary>
+    </Providers>
   );
 }

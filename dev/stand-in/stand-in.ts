@@ -2,6 +2,7 @@ import getPort from 'get-port';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
+import { pino } from 'pino';
 import { featureTimers } from '../../server/src/http/features';
 import { startTimers } from '../../server/src/platform/timers';
 import { startLocalServer, type LocalServer } from '../rig/local-server';
@@ -37,7 +38,9 @@ export async function startStandIn({
   const front = createServer().listen(port, host);
   await once(front, 'listening');
 
+  const log = pino({ level: 'error' });
   const server = await startLocalServer({
+    log,
     settings: { database: { kind: 'sqlite', file: ':memory:' }, publicUrl: address },
   });
   const { faults, requests, onRequest, onUpgrade } = createFaultyProxy(server.url);
@@ -61,6 +64,8 @@ export async function startStandIn({
       stopTimers = startTimers(server.services, featureTimers);
     },
     async stop() {
+      // Requests that are cut off here go on to find the database closed.
+      log.level = 'silent';
       front.close();
       for (const socket of sockets) socket.destroy();
       await stopTimers?.();

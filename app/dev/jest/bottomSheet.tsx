@@ -1,6 +1,7 @@
 // The real sheet closes at the end of an animation, which Jest never runs, and the library's own
 // mock is always open. This one opens and closes at once.
 import mock from '@gorhom/bottom-sheet/mock';
+import { Portal, PortalProvider } from '@gorhom/portal';
 import { useImperativeHandle, useRef, useState } from 'react';
 
 function BottomSheetModal({ ref, children, onDismiss }) {
@@ -21,7 +22,7 @@ function BottomSheetModal({ ref, children, onDismiss }) {
     },
   }));
 
-  return isOpen ? children : null;
+  return isOpen ? <Portal>{children}</Portal> : null;
 }
 
-module.exports = { ...mock, BottomSheetModal };
+module.exports = { ...mock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };

@@ -4,6 +4,6 @@ const path = require('node:path');
 module.exports = async function buildStandIn() {
   execSync('npm run --silent build:stand-in', {
     cwd: path.join(__dirname, '../../..'),
-    stdio: 'inherit',
+    stdio: 'pipe',
   });
 };

@@ -1,0 +1,88 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import type { Scene } from '../../../dev/rig/scene';
+import type { StandIn } from '../../../dev/stand-in/stand-in';
+import { Gate } from '../../src/navigation/Gate';
+import { useAppNavigation, useOpenTab } from '../../src/navigation/useAppNavigation';
+import { Providers } from '../../src/Providers';
+import { signIn } from '../../src/redux/session/thunks';
+import { startStore } from '../../src/redux/startStore';
+import type { Platform } from '../../src/services/createServices';
+
+/** Importing this file gives each test its own stand-in, with one organisation on it. */
+export const rig = {} as { server: StandIn; org: Scene };
+
+beforeEach(async () => {
+  const built = await globalThis.loadStandIn();
+  rig.server = await built.startStandIn();
+  rig.org = await built.Scene.create(rig.server);
+});
+
+afterEach(async () => {
+  cleanup();
+  await rig.server.stop();
+});
+
+/** Leaves the phone's storage as it is after this person has signed in with a mailed code. */
+async function storeSession(email: string, services?: Partial<Platform>) {
+  const { server } = rig;
+  const { store, stop } = startStore(services);
+  await server.anonymous.create('/auth/email/start', { email });
+  await store.dispatch(signIn({ serverUrl: server.address, email }, server.codeSentTo(email)));
+  const storage = services?.storage ?? AsyncStorage;
+  await waitFor(async () => expect(await storage.getItem('persist:session')).toContain(email));
+  stop();
+}
+
+/** Hands a `wrenchline://` link to the running app. */
+export function tapLink(url: string) {
+  act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+}
+
+interface Options {
+  /** Who is signed in. Without it the app starts from what the phone holds, as after a restart. */
+  as?: { email: string };
+  /** The tab or screen to go to, with its parameters. */
+  open?: [name: string, params?: object];
+  /** Shown as the only screen, instead of the app's own. */
+  only?: ReactElement;
+  services?: Partial<Platform>;
+}
+
+const Stack = createNativeStackNavigator();
+
+export async function renderApp({ as, open, only, services }: Options = {}) {
+  if (as) {
+    await storeSession(as.email, services);
+  }
+
+  let controls;
+  function Controls() {
+    controls = { navigation: useAppNavigation(), openTab: useOpenTab() };
+    return null;
+  }
+
+  const app = render(
+    <Providers services={services}>
+      <Controls />
+      {only ? (
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Only">{() => only}</Stack.Screen>
+        </Stack.Navigator>
+      ) : (
+        <Gate />
+      )}
+    </Providers>,
+  );
+  await waitFor(() => expect(controls?.navigation.isReady()).toBe(true));
+
+  if (open) {
+    const { navigation, openTab } = controls;
+    const isPushed = navigation.getRootState().routeNames.includes(open[0]);
+    act(() => (isPushed ? navigation.navigate(...open) : openTab(...open)));
+  }
+  return app;
+}

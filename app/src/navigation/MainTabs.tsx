@@ -1,0 +1,27 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useMember } from '../hooks/useSession';
+import { destinationsOf } from './destinations';
+import { ScreenBoundary } from './ScreenBoundary';
+import { TabBar } from './TabBar';
+import { useRecordLinks } from './useRecordLinks';
+
+const Tabs = createBottomTabNavigator();
+
+export function MainTabs() {
+  const destinations = destinationsOf(useMember().role);
+  const renderBar = (props: BottomTabBarProps) => <TabBar {...props} destinations={destinations} />;
+  useRecordLinks();
+
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={ScreenBoundary}
+      tabBar={renderBar}
+    >
+      {destinations.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
