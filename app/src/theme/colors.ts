@@ -1,6 +1,7 @@
 /** Every text colour here keeps 4.5:1 on the page's darkest tone and on a card. */
 export const colors = {
   brand: '#0066B2',
+  markLine: '#FFC94D',
   brandTile: '#EFF6FF',
   selection: '#E6F4FF',
   selectionEdge: '#99D3FF',

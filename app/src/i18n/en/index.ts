@@ -4,4 +4,7 @@ export * from './enums';
 export * from './failures';
 export * from './kit';
 export * from './navigation';
+export * from './notSent';
+export * from './onboarding';
+export * from './signIn';
 export * from './time';

@@ -1,0 +1,18 @@
+export const notSent = {
+  title: 'Not sent',
+  count_one: '{{count}} change not sent',
+  count_other: '{{count}} changes not sent',
+  review: 'Review',
+  waiting: 'Waiting to be sent',
+  pending: 'Pending',
+  emptyTitle: 'Everything has been sent',
+  emptyMessage: 'A change that the server turns down is kept here, with whatever you typed.',
+  conflict: 'Changed by someone else',
+  conflictMessage: '{{subject}} was changed before your update arrived.',
+  noteKept: 'Your note goes on the order as a comment.',
+  dismiss: 'Dismiss',
+  discardTitle: 'Discard this change?',
+  discardMessage: 'It will be removed from this phone, with whatever you typed.',
+  comment: 'Comment',
+  statusChange: 'Change to {{status}}',
+} as const;
