@@ -11,6 +11,11 @@ export const newOrganizationSchema = z.object({
 });
 export type NewOrganization = z.output<typeof newOrganizationSchema>;
 
+export const organizationEditSchema = newOrganizationSchema
+  .pick({ name: true, timeZone: true })
+  .partial();
+export type OrganizationEdit = z.output<typeof organizationEditSchema>;
+
 export const organizationSchema = z.object({
   id,
   name: z.string(),

@@ -1,22 +1,32 @@
 import { forgetExpiredSignIns } from '../features/accounts/forget-expired';
 import { accountRoutes } from '../features/accounts/routes';
 import { assetRoutes } from '../features/assets/routes';
+import { appLinkRoutes } from '../features/app-links/routes';
 import { healthRoutes } from '../features/health/routes';
+import { invitationRoutes } from '../features/invitations/routes';
+import { deliverMail, dropStaleMail } from '../features/mail/deliver-mail';
+import { memberRoutes } from '../features/members/routes';
 import { organizationRoutes } from '../features/organizations/routes';
 import { ruleRoutes } from '../features/rules/routes';
 import { sensorRoutes } from '../features/sensors/routes';
 import { siteRoutes } from '../features/sites/routes';
+import { teamRoutes } from '../features/teams/routes';
 import type { Routes } from '../platform/routing';
 import type { Timer } from '../platform/timers';
 
 export const featureRoutes: Record<string, Routes> = {
   accounts: accountRoutes,
   assets: assetRoutes,
+  'app-links': appLinkRoutes,
   health: healthRoutes,
+  invitations: invitationRoutes,
+  members: memberRoutes,
   organizations: organizationRoutes,
+  teams: teamRoutes,
   rules: ruleRoutes,
   sensors: sensorRoutes,
   sites: siteRoutes,
 };
 
-export const featureTimers: Timer[] = [forgetExpiredSignIns];
+/** Mail comes last, so that one pass of a test sends what the other timers queued. */
+export const featureTimers: Timer[] = [forgetExpiredSignIns, dropStaleMail, deliverMail];

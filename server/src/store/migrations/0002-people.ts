@@ -33,6 +33,7 @@ export async function up(db: Db): Promise<void> {
     createdAt: instant,
   }).execute();
   await index(db, 'members', ['orgId', 'email']).unique().execute();
+  await index(db, 'members', ['orgId', 'foldedName', 'id']).execute();
   await index(db, 'members', ['authUserId']).execute();
 
   await table(db, 'teams', {
@@ -40,6 +41,9 @@ export async function up(db: Db): Promise<void> {
     name: text,
     foldedName: text,
     description: text,
+    trade: `${text} default 'general'`,
+    archived: `${flag} default 0`,
+    lastRoundRobinOrder: `${integer} default 0`,
     createdAt: instant,
   }).execute();
   await index(db, 'teams', ['orgId', 'foldedName']).unique().execute();
@@ -55,6 +59,7 @@ export async function up(db: Db): Promise<void> {
 
   await table(db, 'invitations', {
     ...owned,
+    memberId: text,
     email: text,
     role: text,
     invitedBy: reference('members'),
@@ -65,6 +70,8 @@ export async function up(db: Db): Promise<void> {
     createdAt: instant,
   }).execute();
   await index(db, 'invitations', ['email', 'orgId']).execute();
+  await index(db, 'invitations', ['memberId']).unique().execute();
+  await index(db, 'invitations', ['orgId', 'createdAt', 'id']).execute();
 
   await table(db, 'invitationTeams', {
     invitationId: reference('invitations'),
@@ -85,4 +92,17 @@ export async function up(db: Db): Promise<void> {
     at: instant,
   }).execute();
   await index(db, 'auditEntries', ['orgId', 'sequence']).execute();
+
+  await table(db, 'outbox', {
+    sequence: serialKey(db),
+    isAlert: flag,
+    to: text,
+    subject: text,
+    text,
+    html: text,
+    failures: integer,
+    dueAt: instant,
+    queuedAt: instant,
+  }).execute();
+  await index(db, 'outbox', ['isAlert', 'sequence', 'dueAt']).execute();
 }

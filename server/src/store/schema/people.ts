@@ -1,3 +1,4 @@
+import type { Trade } from '@domain/api/teams';
 import type { InvitationStatus, MemberStatus, Role } from '@domain/vocabulary';
 import type { Generated } from 'kysely';
 import type { Flag } from '../flag';
@@ -15,9 +16,21 @@ export interface PeopleTables {
     alertMail: Generated<Flag>;
     createdAt: number;
   };
-  teams: Owned & { name: string; foldedName: string; description: string; createdAt: number };
+  teams: Owned & {
+    name: string;
+    foldedName: string;
+    description: string;
+    trade: Generated<Trade>;
+    archived: Generated<Flag>;
+    /** No place is given out twice, or a rule's cursor could skip a newcomer. */
+    lastRoundRobinOrder: Generated<number>;
+    createdAt: number;
+  };
+  /** A deactivated member keeps their rows, and so their teams if they are reactivated. */
   teamMembers: { teamId: string; memberId: string; roundRobinOrder: number };
   invitations: Owned & {
+    /** Not a foreign key: the invitation outlives a member who declined it. */
+    memberId: string;
     email: string;
     role: Role;
     invitedBy: string;
@@ -40,5 +53,18 @@ export interface PeopleTables {
     /** JSON: `FieldChange[]`. */
     changes: string;
     at: number;
+  };
+  /** Mail that has yet to leave. */
+  outbox: {
+    sequence: Generated<number>;
+    isAlert: Flag;
+    to: string;
+    subject: string;
+    text: string;
+    html: string;
+    failures: number;
+    /** When it may next be tried. A process claims it by moving this ahead. */
+    dueAt: number;
+    queuedAt: number;
   };
 }

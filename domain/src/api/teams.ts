@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { growingEnum, id, instant, text } from './fields';
+import { pageOf, pageQuery } from './paging';
+
+/** The kind of work, which picks the team's icon. */
+export const trades = [
+  'general',
+  'refrigeration',
+  'ventilation',
+  'heating',
+  'plumbing',
+  'electrical',
+] as const;
+export type Trade = (typeof trades)[number];
+
+export const newTeamSchema = z.object({
+  id: id.optional(),
+  name: text(2, 60),
+  description: text(0, 500).optional(),
+  trade: z.enum(trades).optional(),
+});
+export type NewTeam = z.output<typeof newTeamSchema>;
+
+export const teamEditSchema = newTeamSchema
+  .omit({ id: true })
+  .extend({ archived: z.boolean() })
+  .partial();
+export type TeamEdit = z.output<typeof teamEditSchema>;
+
+export const teamQuery = pageQuery.extend({
+  q: text(0, 200).optional(),
+  archived: z.stringbool().optional(),
+});
+export type TeamQuery = z.output<typeof teamQuery>;
+
+export const newTeamMemberSchema = z.object({ memberId: id });
+
+export const teamSchema = z.object({
+  id,
+  orgId: id,
+  name: z.string(),
+  description: z.string(),
+  trade: growingEnum(trades),
+  archived: z.boolean(),
+  createdAt: instant,
+  /** Active members. */
+  memberCount: z.int(),
+  /** The first few of them. */
+  memberNames: z.array(z.string()),
+  openOrderCount: z.int(),
+});
+export type Team = z.output<typeof teamSchema>;
+
+/** The counts cover every team that matches, on this page or another. */
+export const teamPageSchema = pageOf(teamSchema).extend({
+  counts: z.object({ teams: z.int(), openOrders: z.int() }),
+});
+export type TeamPage = z.output<typeof teamPageSchema>;

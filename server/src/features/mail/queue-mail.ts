@@ -1,0 +1,28 @@
+import type { Change } from '../../platform/scope';
+import { toFlag } from '../../store/flag';
+import { insertRow } from '../../store/rows';
+import { letterAsHtml, letterAsText, type Letter } from './letter';
+
+interface OutgoingMail extends Letter {
+  to: string;
+  /** Alerts leave before all other mail. */
+  isAlert?: boolean;
+}
+
+/** Stores a mail in the transaction of its cause. A server without SMTP keeps none. */
+export async function queueMail(
+  { db, now, settings }: Change,
+  { to, isAlert = false, ...letter }: OutgoingMail,
+): Promise<void> {
+  if (!settings.smtpUrl) return;
+  await insertRow(db, 'outbox', {
+    isAlert: toFlag(isAlert),
+    to,
+    subject: letter.subject,
+    text: letterAsText(letter),
+    html: letterAsHtml(letter),
+    failures: 0,
+    dueAt: now,
+    queuedAt: now,
+  });
+}

@@ -1,0 +1,19 @@
+import { liveStatuses } from '@domain/vocabulary';
+import type { Db } from '../db';
+import { isAnyOf } from '../dialects/is-any-of';
+
+/** The number of live orders that each of these teams or members has, if it has any. */
+export async function selectWorkloads(
+  db: Db,
+  holder: 'teamId' | 'assigneeId',
+  ids: string[],
+): Promise<Map<string | null, number>> {
+  const rows = await db
+    .selectFrom('workOrders')
+    .select(({ fn, ref }) => [ref(holder).as('id'), fn.countAll<number>().as('count')])
+    .where(isAnyOf(db, holder, ids))
+    .where('status', 'in', liveStatuses)
+    .groupBy(holder)
+    .execute();
+  return new Map(rows.map(({ id, count }) => [id, count]));
+}
