@@ -1,0 +1,88 @@
+import type { AlertQuery } from '@domain/api/alerts';
+import type { Page } from '@domain/api/paging';
+import { sql, type InferResult } from 'kysely';
+import type { Db } from '../db';
+import { isAnyOf } from '../dialects/is-any-of';
+import { selectPage } from '../paging';
+
+type AlertFilter = Pick<AlertQuery, 'active' | 'sensorId' | 'kind'> & {
+  id?: string;
+  ruleId?: string;
+};
+
+function matching(db: Db, orgId: string, { id, ruleId, active, sensorId, kind }: AlertFilter) {
+  let alerts = db.selectFrom('alerts').where('alerts.orgId', '=', orgId);
+  if (id) alerts = alerts.where('alerts.id', '=', id);
+  if (ruleId) alerts = alerts.where('alerts.ruleId', '=', ruleId);
+  if (active !== undefined) alerts = alerts.where('endedAt', active ? 'is' : 'is not', null);
+  if (sensorId) alerts = alerts.where(isAnyOf(db, 'alerts.sensorId', sensorId));
+  if (kind) alerts = alerts.where(isAnyOf(db, 'alerts.kind', kind));
+  return alerts;
+}
+
+function described(alerts: ReturnType<typeof matching>) {
+  return alerts
+    .innerJoin('sensors', 'sensors.id', 'alerts.sensorId')
+    .innerJoin('assets', 'assets.id', 'sensors.assetId')
+    .innerJoin('sites', 'sites.id', 'assets.siteId')
+    .leftJoin('sensorStates', 'sensorStates.sensorKey', 'sensors.key')
+    .leftJoin('workOrders', 'workOrders.id', 'alerts.workOrderId')
+    .leftJoin('members', 'members.id', 'alerts.acknowledgedBy')
+    .selectAll('alerts')
+    .select(['sensors.key as sensorKey', 'sensors.name as sensorName', 'metric', 'sensors.unit'])
+    .select(['offlineAfterMinutes', 'reportsOnChange', 'lastValue', 'lastReadingAt'])
+    .select(['sensors.assetId', 'assets.name as assetName'])
+    .select(['assets.siteId', 'sites.name as siteName', 'sites.timeZone'])
+    .select(['workOrders.number as workOrderNumber', 'members.displayName as acknowledgedByName']);
+}
+
+type DescribedAlert = InferResult<ReturnType<typeof described>>[number];
+
+export function selectAlerts(
+  db: Db,
+  orgId: string,
+  query: AlertQuery & AlertFilter,
+): Promise<Page<DescribedAlert>> {
+  return selectPage(
+    described(matching(db, orgId, query)),
+    {
+      keys: [
+        { integer: 'alerts.firedAt', of: alert => alert.firedAt },
+        { text: 'alerts.id', of: alert => alert.id },
+      ],
+      direction: 'desc',
+    },
+    query,
+  );
+}
+
+export async function countAlerts(db: Db, orgId: string, filter: AlertFilter): Promise<number> {
+  const { count } = await matching(db, orgId, filter)
+    .select(db.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Ends the matching active alerts. A device's clock may run ahead, and none ends before it fired. */
+export async function endAlerts(
+  db: Db,
+  orgId: string,
+  filter: AlertFilter,
+  now: number,
+): Promise<void> {
+  await db
+    .updateTable('alerts')
+    .set({ endedAt: sql`case when "firedAt" > ${now} then "firedAt" else ${now} end` })
+    .where('id', 'in', matching(db, orgId, { ...filter, active: true }).select('alerts.id'))
+    .execute();
+}
+
+/** The rule's alerts, of one sensor or of all, no longer wait for an order. */
+export async function stopWaiting(db: Db, ruleId: string, sensorId?: string): Promise<void> {
+  const ofRule = db
+    .updateTable('alerts')
+    .set({ waitingTrigger: null })
+    .where('ruleId', '=', ruleId)
+    .where('waitingTrigger', 'is not', null);
+  await (sensorId ? ofRule.where('sensorId', '=', sensorId) : ofRule).execute();
+}

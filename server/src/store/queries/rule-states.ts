@@ -1,0 +1,130 @@
+import type { Condition } from '@domain/rules/condition';
+import { sustainedAt, type Run } from '@domain/rules/evaluate';
+import { sql } from 'kysely';
+import { insertBulk } from '../bulk';
+import type { Db, Row } from '../db';
+import { isAnyOf } from '../dialects/is-any-of';
+import type { DueSensor } from './sensor-states';
+
+/** One enabled rule watching one sensor. */
+export interface Watch extends Omit<Row<'ruleStates'>, 'run' | 'sustainedAt'> {
+  sensorId: string;
+  condition: Condition;
+  run: Run | null;
+}
+
+/** Joins `workflowRules` and `sensors` by a rule's scope. */
+export const coversSensor = sql<boolean>`(
+  "workflowRules"."sensorId" = sensors.id or (
+    "workflowRules"."assetId" = sensors."assetId"
+    and "workflowRules"."foldedMetric" = sensors."foldedMetric"
+  )
+)`;
+
+function rulesWatching(db: Db, sensorKeys: number[]) {
+  return db
+    .selectFrom('sensors')
+    .innerJoin('workflowRules', join => join.on(coversSensor))
+    .where(isAnyOf(db, 'sensors.key', sensorKeys))
+    .where('sensors.archivedAt', 'is', null)
+    .where('workflowRules.archivedAt', 'is', null)
+    .where('enabled', '=', 1);
+}
+
+export async function selectWatches(db: Db, sensorKeys: number[]): Promise<Watch[]> {
+  if (sensorKeys.length === 0) return [];
+  const rows = await rulesWatching(db, sensorKeys)
+    .leftJoin('ruleStates', join =>
+      join.onRef('ruleId', '=', 'workflowRules.id').onRef('sensorKey', '=', 'sensors.key'),
+    )
+    .select(['sensors.key', 'sensors.id as sensorId', 'workflowRules.id as ruleId'])
+    .select(['comparator', 'threshold', 'sustainMinutes', 'reportsOnChange'])
+    .select(['run', 'activeAlertId', 'lastAlertedAt', 'repeatNotifiedAt'])
+    .select(['lateSince', 'judgeLateAt'])
+    .execute();
+  return rows.map(row => ({
+    sensorKey: row.key,
+    sensorId: row.sensorId,
+    ruleId: row.ruleId,
+    condition: {
+      comparator: row.comparator,
+      threshold: row.threshold,
+      sustainMinutes: row.sustainMinutes,
+      reportsOnChange: row.reportsOnChange === 1,
+    },
+    run: row.run === null ? null : (JSON.parse(row.run) as Run),
+    activeAlertId: row.activeAlertId,
+    lastAlertedAt: row.lastAlertedAt,
+    repeatNotifiedAt: row.repeatNotifiedAt,
+    lateSince: row.lateSince,
+    judgeLateAt: row.judgeLateAt,
+  }));
+}
+
+export function selectWatchingTeams(
+  db: Db,
+  sensorKeys: number[],
+): Promise<{ sensorKey: number; teamId: string }[]> {
+  return rulesWatching(db, sensorKeys).select(['key as sensorKey', 'teamId']).distinct().execute();
+}
+
+export function saveWatches(db: Db, watches: Watch[]): Promise<void> {
+  return insertBulk(db, {
+    table: 'ruleStates',
+    columns: {
+      ruleId: 'text',
+      sensorKey: 'integer',
+      run: 'text',
+      sustainedAt: 'bigint',
+      activeAlertId: 'text',
+      lastAlertedAt: 'bigint',
+      repeatNotifiedAt: 'bigint',
+      lateSince: 'bigint',
+      judgeLateAt: 'bigint',
+    },
+    rows: watches.map(({ run, ...watch }) => ({
+      ...watch,
+      run: run && JSON.stringify(run),
+      sustainedAt: run?.firedAt === null ? sustainedAt(watch.condition, run) : null,
+    })),
+    replacing: ['ruleId', 'sensorKey'],
+  });
+}
+
+/** The rules that remember something of a sensor, whether or not they still watch it. */
+export function selectRememberedPairs(
+  db: Db,
+  sensorKeys: number[],
+): Promise<{ ruleId: string; sensorKey: number }[]> {
+  return db
+    .selectFrom('ruleStates')
+    .select(['ruleId', 'sensorKey'])
+    .where(isAnyOf(db, 'sensorKey', sensorKeys))
+    .execute();
+}
+
+/** Forgets a rule's runs and unjudged late readings, for one sensor or for all. */
+export async function forgetRuns(db: Db, ruleId: string, sensorKey?: number): Promise<void> {
+  for (const table of ['ruleStates', 'lateReadings'] as const) {
+    const ofRule = db.deleteFrom(table).where('ruleId', '=', ruleId);
+    await (sensorKey === undefined ? ofRule : ofRule.where('sensorKey', '=', sensorKey)).execute();
+  }
+}
+
+/** Sensors that report on change, quiet since `quietSince`, whose last value has stood long enough. */
+export function selectHoldingSensors(
+  db: Db,
+  { now, quietSince }: { now: number; quietSince: number },
+  among?: number[],
+): Promise<DueSensor[]> {
+  const holding = db
+    .selectFrom('ruleStates')
+    .innerJoin('sensors', 'key', 'ruleStates.sensorKey')
+    .innerJoin('sensorStates', 'sensorStates.sensorKey', 'key')
+    .select(['orgId', 'key as sensorKey'])
+    .distinct()
+    .where('sustainedAt', '<=', now)
+    .where('reportsOnChange', '=', 1)
+    .where('lastReceivedAt', '<=', quietSince);
+  return (among ? holding.where(isAnyOf(db, 'key', among)) : holding).execute();
+}
