@@ -1,6 +1,6 @@
 import type { Page } from '@domain/api/paging';
 import type { Draft } from '@reduxjs/toolkit';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { patchSavedReplies } from '../redux/cache/thunks';
 import type { AppThunk } from '../redux/types';
 import { api } from './api';
@@ -50,12 +50,18 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
     const pages = loaded.data?.pages as Reply[] | undefined;
     const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
 
-    const { fetchNextPage, hasNextPage } = query;
-    const loadMore = useCallback(() => {
-      if (hasNextPage) {
-        fetchNextPage();
+    // A page asked for during a background update is fetched after it, instead of being ignored.
+    const { fetchNextPage, hasNextPage, isFetching } = query;
+    const [wantsMore, setWantsMore] = useState(false);
+    const loadMore = useCallback(() => setWantsMore(true), []);
+    useEffect(() => {
+      if (wantsMore && !isFetching) {
+        setWantsMore(false);
+        if (hasNextPage) {
+          fetchNextPage();
+        }
       }
-    }, [fetchNextPage, hasNextPage]);
+    }, [fetchNextPage, hasNextPage, isFetching, wantsMore]);
 
     return {
       ...loaded,

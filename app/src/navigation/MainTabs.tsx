@@ -1,8 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMember } from '../hooks/useSession';
+import { useRefusalToasts } from '../screens/not-sent/useRefusalToasts';
+import { useInvitationLink } from '../screens/setup/useInvitationLink';
 import { destinationsOf } from './destinations';
 import { ScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
+import { useAppNavigation } from './useAppNavigation';
 import { useRecordLinks } from './useRecordLinks';
 
 const Tabs = createBottomTabNavigator();
@@ -10,7 +13,10 @@ const Tabs = createBottomTabNavigator();
 export function MainTabs() {
   const destinations = destinationsOf(useMember().role);
   const renderBar = (props: BottomTabBarProps) => <TabBar {...props} destinations={destinations} />;
+  const navigation = useAppNavigation();
   useRecordLinks();
+  useInvitationLink(id => navigation.navigate('AcceptInvite', { id }));
+  useRefusalToasts();
 
   return (
     <Tabs.Navigator

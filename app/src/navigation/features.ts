@@ -1,4 +1,6 @@
+import { notSent } from '../screens/not-sent/routes';
+import { setup } from '../screens/setup/routes';
 import type { Feature } from './routes';
 
 /** In the order of the tab bar and the More sheet. */
-export const features: Feature[] = [];
+export const features: Feature[] = [setup, notSent];

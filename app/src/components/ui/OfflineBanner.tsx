@@ -1,12 +1,14 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useConnection } from '../../hooks/useConnection';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { formatAge } from '../../utils';
-import { Icon, WifiOffIcon } from '../icons';
+import { ChevronRightIcon, CloudOffIcon, Icon, WifiOffIcon } from '../icons';
 import { Row } from './Row';
 import { Strong } from './Strong';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useNow } from './useTime';
 
 interface Props {
@@ -14,8 +16,7 @@ interface Props {
   savedAt?: number;
 }
 
-/** Shows only while the server can't be reached. It brings its own gutters, to sit under a header. */
-export function OfflineBanner({ savedAt }: Props) {
+function OfflineLine({ savedAt }: Props) {
   const { t } = useTranslation();
   const { isOnline, waitingCount } = useConnection();
   const now = useNow();
@@ -39,6 +40,36 @@ export function OfflineBanner({ savedAt }: Props) {
   );
 }
 
+function NotSentLine({ count }: { count: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.dispatch(CommonActions.navigate('NotSent'))}>
+      <Row style={[styles.banner, styles.notSent]}>
+        <Icon icon={CloudOffIcon} color="danger" size={17} />
+        <Text variant="meta" weight="heavy" color="danger" style={styles.message}>
+          {t('notSent.count', { count })}
+        </Text>
+        <Icon icon={ChevronRightIcon} color="danger" size={17} />
+      </Row>
+    </Touchable>
+  );
+}
+
+/**
+ * Shows while the server can't be reached, or has turned down a queued change.
+ * It brings its own gutters, to sit under a header.
+ */
+export function OfflineBanner({ savedAt }: Props) {
+  const { notSentCount } = useConnection();
+  return (
+    <>
+      <OfflineLine savedAt={savedAt} />
+      {notSentCount > 0 && <NotSentLine count={notSentCount} />}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   banner: {
     minHeight: 36,
@@ -50,6 +81,11 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.queuedEdge,
     backgroundColor: colors.queuedFill,
+  },
+  notSent: {
+    minHeight: sizes.target,
+    borderColor: colors.dangerEdge,
+    backgroundColor: colors.dangerFill,
   },
   message: { flex: 1 },
   waiting: { maxWidth: '42%' },

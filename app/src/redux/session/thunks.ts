@@ -1,4 +1,4 @@
-import { meSchema } from '@domain/api/accounts';
+import { type Me, meSchema } from '@domain/api/accounts';
 import { noop } from 'es-toolkit';
 import type { Identity } from '../../api/types';
 import { callServer } from '../connection/thunks';
@@ -29,16 +29,17 @@ export const signIn =
 
 /** Reloads memberships and invitations, and moves to `organizationId` if one is given. */
 export const loadAccount =
-  (organizationId?: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { accountLoads }) => {
+  (organizationId?: string): AppThunk<Promise<Me>> =>
+  (dispatch, getState, { accountLoads }) => {
     const { serverUrl, email } = getState().session;
     // In turn, or an older reply could take away a membership that a newer one had brought.
-    await accountLoads(async () => {
+    return accountLoads(async () => {
       const account = await dispatch(callServer(ME, meSchema));
       const { session } = getState();
       if (session.serverUrl === serverUrl && session.email === email) {
         dispatch(accountLoaded({ account, organizationId }));
       }
+      return account;
     });
   };
 

@@ -1,0 +1,70 @@
+import { displayName, newOrganizationSchema } from '@domain/api/organizations';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCreateOrganization } from '../../../api/account';
+import { ArrowRightIcon, Building2Icon, GlobeIcon, UserRoundIcon } from '../../../components/icons';
+import { phoneTimeZone, timeZoneOptions } from '../../../components/pickers/timeZoneOptions';
+import {
+  Button,
+  FormSection,
+  PickerField,
+  TextField,
+  useSubmit,
+  useZodForm,
+} from '../../../components/ui';
+import { useSessionActions } from '../../../hooks/useSessionActions';
+import { newId } from '../../../services/newId';
+
+const schema = newOrganizationSchema.omit({ id: true }).extend({ displayName });
+
+export function OrganizationForm() {
+  const { t } = useTranslation();
+  const { reloadAccount } = useSessionActions();
+  const [create] = useCreateOrganization();
+  const [id] = useState(newId);
+  const form = useZodForm(schema, { name: '', timeZone: phoneTimeZone(), displayName: '' });
+  const { submit, isSubmitting } = useSubmit(form, async values => {
+    await create({ id, ...values });
+    await reloadAccount(id);
+  });
+
+  return (
+    <>
+      <FormSection>
+        <TextField
+          required
+          control={form.control}
+          name="name"
+          label={t('onboarding.create.name')}
+          icon={Building2Icon}
+          autoCapitalize="words"
+        />
+        <PickerField
+          required
+          control={form.control}
+          name="timeZone"
+          label={t('onboarding.create.timeZone')}
+          hint={t('onboarding.create.timeZoneHint')}
+          icon={GlobeIcon}
+          options={timeZoneOptions}
+        />
+        <TextField
+          required
+          control={form.control}
+          name="displayName"
+          label={t('onboarding.yourName')}
+          hint={t('onboarding.yourNameHint')}
+          icon={UserRoundIcon}
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+      </FormSection>
+      <Button
+        label={t('onboarding.create.submit')}
+        trailingIcon={ArrowRightIcon}
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+}
