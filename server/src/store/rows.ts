@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type { Insertable, Kysely, Updateable } from 'kysely';
 import type { Db, Row, Tables } from './db';
 import type { Owned } from './schema/owned';
@@ -34,6 +35,15 @@ export async function insertRow<Table extends keyof Tables>(
   row: Insertable<Tables[Table]>,
 ): Promise<void> {
   await db.insertInto(table).values(row).execute();
+}
+
+/** Goes in batches, because both databases limit the parameters of one statement. */
+export async function insertRows<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  rows: Insertable<Tables[Table]>[],
+): Promise<void> {
+  for (const batch of chunk(rows, 500)) await db.insertInto(table).values(batch).execute();
 }
 
 /** Columns given as `undefined` stay as they are. */

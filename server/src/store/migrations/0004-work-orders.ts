@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../db';
 import {
   index,
@@ -11,6 +12,37 @@ import {
   table,
   text,
 } from './ddl';
+
+const ranges = ['status', 'priority', 'source'];
+
+/** Each covers the filters that are less selective than its own. See `work-order-matches.ts`. */
+const listIndexes = {
+  organization: { key: ['orgId', ...ranges], covers: [] },
+  team: { key: ['teamId', ...ranges, 'orgId'], covers: [] },
+  site: { key: ['siteId', ...ranges, 'orgId'], covers: ['teamId'] },
+  assignee: { key: ['assigneeOrNone', ...ranges, 'orgId'], covers: ['siteId', 'teamId'] },
+  asset: { key: ['assetId', ...ranges, 'orgId'], covers: [] },
+};
+
+const listSorts = { newest: ['number', 'dueOrNever'], due: ['dueOrNever', 'number'] };
+
+async function indexOrders(db: Db): Promise<void> {
+  const isLive = sql<boolean>`status in ('open', 'in_progress', 'on_hold')`;
+  await index(db, 'workOrders', ['orgId', 'number']).unique().execute();
+  await index(db, 'workOrders', ['orgId', 'foldedTitle', 'number']).execute();
+  await index(db, 'workOrders', ['assigneeId', 'status']).where(isLive).execute();
+  await index(db, 'workOrders', ['ruleId', 'sensorId']).where(isLive).execute();
+  await index(db, 'workOrders', ['escalateAt']).where('escalateAt', 'is not', null).execute();
+  for (const [scope, { key, covers }] of Object.entries(listIndexes)) {
+    for (const [sort, sortKey] of Object.entries(listSorts)) {
+      await db.schema
+        .createIndex(`workOrders_${scope}_${sort}`)
+        .on('workOrders')
+        .columns([...key, ...sortKey, ...covers])
+        .execute();
+    }
+  }
+}
 
 export async function up(db: Db): Promise<void> {
   await table(db, 'workOrders', {
@@ -36,8 +68,12 @@ export async function up(db: Db): Promise<void> {
     createdBy: nullable(reference('members')),
     createdAt: instant,
     completedAt: nullable(instant),
+    escalateAt: nullable(instant),
+    escalateTo: nullable(text),
+    assigneeOrNone: `text generated always as (coalesce("assigneeId", 'none')) stored`,
+    dueOrNever: `bigint generated always as (coalesce("dueAt", ${Number.MAX_SAFE_INTEGER})) stored`,
   }).execute();
-  await index(db, 'workOrders', ['orgId', 'number']).unique().execute();
+  await indexOrders(db);
 
   await table(db, 'workOrderEvents', {
     sequence: serialKey(db),

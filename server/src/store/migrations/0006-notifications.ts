@@ -1,5 +1,16 @@
 import type { Db } from '../db';
-import { flag, index, instant, ownedUnique, reference, serialKey, table, text } from './ddl';
+import {
+  flag,
+  index,
+  instant,
+  nullable,
+  ownedUnique,
+  reference,
+  serialKey,
+  table,
+  text,
+  textKey,
+} from './ddl';
 
 export async function up(db: Db): Promise<void> {
   await table(db, 'notifications', {
@@ -7,6 +18,7 @@ export async function up(db: Db): Promise<void> {
     ...ownedUnique,
     memberId: reference('members'),
     kind: text,
+    topic: nullable(text),
     title: text,
     body: text,
     targetType: text,
@@ -15,4 +27,12 @@ export async function up(db: Db): Promise<void> {
     createdAt: instant,
   }).execute();
   await index(db, 'notifications', ['memberId', 'sequence']).execute();
+  await index(db, 'notifications', ['memberId', 'read', 'sequence']).execute();
+
+  await table(db, 'deviceRegistrations', {
+    pushId: textKey,
+    memberId: reference('members'),
+    platform: text,
+    enabled: flag,
+  }).execute();
 }

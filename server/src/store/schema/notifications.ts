@@ -1,3 +1,4 @@
+import type { NotificationTarget } from '@domain/api/notifications';
 import type { NotificationKind } from '@domain/vocabulary';
 import type { Generated } from 'kysely';
 import type { Flag } from '../flag';
@@ -8,11 +9,13 @@ export interface NotificationTables {
     sequence: Generated<number>;
     memberId: string;
     kind: NotificationKind;
+    topic: string | null;
     title: string;
     body: string;
-    targetType: string;
+    targetType: NotificationTarget;
     targetId: string;
     read: Flag;
     createdAt: number;
   };
+  deviceRegistrations: { pushId: string; memberId: string; platform: string; enabled: Flag };
 }

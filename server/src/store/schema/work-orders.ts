@@ -1,5 +1,5 @@
 import type { OrderEventType, OrderSource, OrderStatus, Priority } from '@domain/vocabulary';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Owned } from './owned';
 
 export interface WorkOrderTables {
@@ -26,6 +26,12 @@ export interface WorkOrderTables {
     createdBy: string | null;
     createdAt: number;
     completedAt: number | null;
+    /** When, and to whom, the order next escalates if nobody has answered it. */
+    escalateAt: number | null;
+    escalateTo: 'managers' | 'admins' | null;
+    /** These two stand in for null, which neither equals nor sorts alike in both databases. */
+    assigneeOrNone: GeneratedAlways<string>;
+    dueOrNever: GeneratedAlways<number>;
   };
   workOrderEvents: Owned & {
     /** Orders the events of one instant. */

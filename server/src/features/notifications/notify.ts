@@ -1,0 +1,93 @@
+import type { NotificationTarget } from '@domain/api/notifications';
+import type { NotificationKind } from '@domain/vocabulary';
+import { randomUUID } from 'node:crypto';
+import type { Caller, Change } from '../../platform/scope';
+import { selectActiveRecipients } from '../../store/queries/recipients';
+import { insertRows } from '../../store/rows';
+import { appLink } from '../app-links/app-link';
+import type { Letter } from '../mail/letter';
+import { queueMail } from '../mail/queue-mail';
+
+/** A member's change, or with no caller one that the server makes by itself. */
+export type AnyChange = Change & { caller?: Caller };
+
+export interface Message {
+  kind: NotificationKind;
+  topic?: string;
+  title: string;
+  body: string;
+  targetType: NotificationTarget;
+  targetId: string;
+  /** Sends it by mail too, which reaches a closed app. An alert is mailed even without this. */
+  mail?: { subject: string; facts: [label: string, value: string][] };
+}
+
+type Recipients = readonly (string | null)[];
+
+export type Delivery = [Recipients, Message];
+
+interface Sent {
+  id: string;
+  memberId: string;
+}
+
+function linkTo({ settings }: Change, { targetType, targetId }: Message): Letter['link'] {
+  switch (targetType) {
+    case 'work_order':
+      return { label: 'Open the work order', url: appLink(settings, `work-orders/${targetId}`) };
+    case 'asset':
+      return { label: 'Open the asset', url: appLink(settings, `assets/${targetId}`) };
+    default:
+      return undefined;
+  }
+}
+
+function mailMessage(change: Change, to: string, message: Message): Promise<void> {
+  return queueMail(change, {
+    to,
+    subject: message.title,
+    ...message.mail,
+    paragraphs: [message.body],
+    link: linkTo(change, message),
+    isAlert: true,
+    footnote: 'You can switch these mails off in the app, under Settings.',
+  });
+}
+
+/**
+ * Tells people of one event. Whoever is named more than once gets the first message that names
+ * them; the actor and inactive members get none.
+ */
+export async function notifyEach(change: AnyChange, deliveries: Delivery[]): Promise<Sent[]> {
+  const { db, orgId, now, caller } = change;
+  const messages = new Map<string, Message>();
+  for (const [recipients, message] of deliveries) {
+    for (const id of recipients) {
+      if (id && id !== caller?.id && !messages.has(id)) messages.set(id, message);
+    }
+  }
+  if (messages.size === 0) return [];
+
+  const rows = [];
+  for (const member of await selectActiveRecipients(db, [...messages.keys()])) {
+    const message = messages.get(member.id);
+    if (!message) continue;
+    const { mail, ...content } = message;
+    const id = randomUUID();
+    rows.push({ ...content, id, orgId, memberId: member.id, read: 0 as const, createdAt: now });
+    change.announce({ type: 'notified', memberId: member.id, notificationId: id });
+    if (member.alertMail && (mail || content.kind === 'alert')) {
+      await mailMessage(change, member.email, message);
+    }
+  }
+  await insertRows(db, 'notifications', rows);
+  return rows;
+}
+
+export function notify(
+  change: AnyChange,
+  recipients: Recipients,
+  message: Message,
+): Promise<Sent[]> {
+  return notifyEach(change, [[recipients, message]]);
+}

@@ -1,0 +1,129 @@
+import type { WorkOrder } from '@domain/api/work-orders';
+import { liveStatuses } from '@domain/vocabulary';
+import { sql, type ExpressionBuilder, type Insertable } from 'kysely';
+import type { Db, Row, Tables } from '../db';
+import { isAnyOf } from '../dialects/is-any-of';
+
+/** Spelt out, because a partial index can't serve a query that passes these as parameters. */
+export const isLiveOrder = sql<boolean>`"workOrders".status in (${sql.join(
+  liveStatuses.map(status => sql.lit(status)),
+)})`;
+
+export type NamedOrder = Row<'workOrders'> &
+  Pick<WorkOrder, 'assetName' | 'siteName' | 'teamName' | 'assigneeName' | 'timeZone'>;
+
+// Subqueries, unlike joins, can also be returned by an insert.
+function names(eb: ExpressionBuilder<Tables, 'workOrders'>) {
+  const asset = eb.selectFrom('assets').whereRef('assets.id', '=', 'workOrders.assetId');
+  const site = eb.selectFrom('sites').whereRef('sites.id', '=', 'workOrders.siteId');
+  const team = eb.selectFrom('teams').whereRef('teams.id', '=', 'workOrders.teamId');
+  const assignee = eb.selectFrom('members').whereRef('members.id', '=', 'workOrders.assigneeId');
+  const organization = eb
+    .selectFrom('organizations')
+    .whereRef('organizations.id', '=', 'workOrders.orgId');
+  return [
+    asset.select('assets.name').as('assetName'),
+    site.select('sites.name').as('siteName'),
+    team.select('teams.name').as('teamName'),
+    assignee.select('members.displayName').as('assigneeName'),
+    eb.fn
+      .coalesce(site.select('sites.timeZone'), organization.select('organizations.timeZone'))
+      .$castTo<string>()
+      .as('timeZone'),
+  ] as const;
+}
+
+function namedOrders(db: Db) {
+  return db.selectFrom('workOrders').selectAll().select(names);
+}
+
+export function getNamedOrder(db: Db, id: string): Promise<NamedOrder> {
+  return namedOrders(db).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+export function selectOrdersByNumber(
+  db: Db,
+  orgId: string,
+  numbers: number[],
+): Promise<NamedOrder[]> {
+  return namedOrders(db)
+    .where('orgId', '=', orgId)
+    .where(isAnyOf(db, 'number', numbers))
+    .execute();
+}
+
+/** The order as one member stands to it. */
+export function findOrderFor(
+  db: Db,
+  member: Pick<Row<'members'>, 'id' | 'orgId'>,
+  id: string,
+): Promise<
+  (NamedOrder & { createdByName: string | null; sharedTeamId: string | null }) | undefined
+> {
+  return namedOrders(db)
+    .select(eb => [
+      eb
+        .selectFrom('members')
+        .select('displayName')
+        .whereRef('members.id', '=', 'workOrders.createdBy')
+        .as('createdByName'),
+      eb
+        .selectFrom('teamMembers')
+        .select('teamMembers.teamId')
+        .whereRef('teamMembers.teamId', '=', 'workOrders.teamId')
+        .where('memberId', '=', member.id)
+        .as('sharedTeamId'),
+    ])
+    .where('id', '=', id)
+    .where('orgId', '=', member.orgId)
+    .executeTakeFirst();
+}
+
+/** Gives the order its organisation's next number. */
+export function insertOrder(
+  db: Db,
+  order: Omit<Insertable<Tables['workOrders']>, 'number'>,
+): Promise<NamedOrder> {
+  const number = db
+    .selectFrom('workOrders')
+    .select(sql<number>`coalesce(max(number), 0) + 1`.as('next'))
+    .where('orgId', '=', order.orgId);
+  return db
+    .insertInto('workOrders')
+    .values({ ...order, number })
+    .returningAll()
+    .returning(names)
+    .executeTakeFirstOrThrow();
+}
+
+/** The newest, since an order may be reopened beside its successor. */
+export function findLiveRuleOrder(
+  db: Db,
+  ruleId: string,
+  sensorId: string,
+): Promise<Row<'workOrders'> | undefined> {
+  return db
+    .selectFrom('workOrders')
+    .selectAll()
+    .where('ruleId', '=', ruleId)
+    .where('sensorId', '=', sensorId)
+    .where(isLiveOrder)
+    .orderBy('number', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+export function unassignLiveOrders(
+  db: Db,
+  assigneeId: string,
+  teamId: string | undefined,
+): Promise<NamedOrder[]> {
+  return db
+    .updateTable('workOrders')
+    .set(eb => ({ assigneeId: null, version: eb('version', '+', 1) }))
+    .where(eb => eb.and({ assigneeId, teamId }))
+    .where(isLiveOrder)
+    .returningAll()
+    .returning(names)
+    .execute();
+}
