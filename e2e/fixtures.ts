@@ -34,7 +34,8 @@ export const test = base.extend<Fixtures>({
     { auto: true },
   ],
   server: async ({}, use) => {
-    const server = await (await built()).startStandIn({ pages: previewPages() });
+    const server = await (await built()).startStandIn();
+    server.pages = previewPages();
     await use(server);
     await server.stop();
   },

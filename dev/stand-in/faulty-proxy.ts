@@ -42,7 +42,7 @@ export function createFaultyProxy(target: string): FaultyProxy {
       const reply = order ? await new ApiClient(target, () => credentials).get(order) : undefined;
       answerJson(response, 409, {
         code: 'conflict',
-        message: 'Changed by someone else.',
+        message: 'Changed by someone else',
         current: reply?.body as unknown,
       });
     },

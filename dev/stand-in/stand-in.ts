@@ -13,26 +13,21 @@ const host = '127.0.0.1';
 
 export type Pages = (request: IncomingMessage, response: ServerResponse, next: () => void) => void;
 
+const noPages: Pages = (_request, _response, next) => next();
+
 /** The real server on in-memory SQLite, behind a fault switch. */
 export interface StandIn extends LocalServer, Pick<FaultyProxy, 'faults' | 'requests'> {
   /** The address to give the app. Faults apply here, and never at `url`. */
   address: string;
+  /** Answers ahead of the API, and whatever the faults. */
+  pages: Pages;
   codeSentTo: (email: string) => string | undefined;
   /** From now on the timers run by themselves, as in production. */
   runTimers: () => void;
 }
 
-interface Options {
-  /** Taken if it is free. */
-  port?: number;
-  /** Answers ahead of the API, and whatever the faults. */
-  pages?: Pages;
-}
-
-export async function startStandIn({
-  port: wantedPort,
-  pages = (_request, _response, next) => next(),
-}: Options = {}): Promise<StandIn> {
+/** `wantedPort` is taken if it is free. */
+export async function startStandIn(wantedPort?: number): Promise<StandIn> {
   const port = await getPort({ host, port: wantedPort });
   const address = `http://${host}:${port}`;
   const front = createServer().listen(port, host);
@@ -47,7 +42,7 @@ export async function startStandIn({
   const sockets = new Set<Socket>();
   front
     .on('request', (request, response) =>
-      pages(request, response, () => onRequest(request, response)),
+      standIn.pages(request, response, () => onRequest(request, response)),
     )
     .on('upgrade', onUpgrade)
     .on('connection', socket => sockets.add(socket.on('close', () => sockets.delete(socket))));
@@ -55,7 +50,8 @@ export async function startStandIn({
   const stopServer = server.stop;
   let stopTimers: (() => Promise<void>) | undefined;
 
-  return Object.assign(server, {
+  const standIn: StandIn = Object.assign(server, {
+    pages: noPages,
     address,
     faults,
     requests,
@@ -72,4 +68,5 @@ export async function startStandIn({
       await stopServer();
     },
   });
+  return standIn;
 }

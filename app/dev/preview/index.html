@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Wrenchline</title>
-    <link rel="icon" href="../../src/assets/mark.svg" />
+    <link rel="icon" href="/mark.svg" />
   </head>
   <body>
     <div id="root"></div>

@@ -1,14 +1,14 @@
 @font-face {
   font-family: Lato-Regular;
-  src: url('../../src/assets/fonts/Lato-Regular.ttf');
+  src: url('/fonts/Lato-Regular.ttf');
 }
 @font-face {
   font-family: Lato-Bold;
-  src: url('../../src/assets/fonts/Lato-Bold.ttf');
+  src: url('/fonts/Lato-Bold.ttf');
 }
 @font-face {
   font-family: Lato-Black;
-  src: url('../../src/assets/fonts/Lato-Black.ttf');
+  src: url('/fonts/Lato-Black.ttf');
 }
 
 html,

@@ -52,6 +52,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: import.meta.dirname,
     base: '/preview/',
+    publicDir: fromApp('src/assets'),
     cacheDir: fromApp('node_modules/.vite'),
     plugins: [twins, react(), worklets],
     define,
