@@ -1,9 +1,5 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@domain/durations';
 import { i18next } from '../i18n';
-
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
 
 const UNITS = [
   ['days', DAY],

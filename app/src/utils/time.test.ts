@@ -1,5 +1,6 @@
+import { HOUR, MINUTE, SECOND } from '@domain/durations';
 import dayjs from 'dayjs';
-import { formatAge, formatDuration, fromWallClock, HOUR, MINUTE, SECOND, timeFormat } from '.';
+import { formatAge, formatDuration, fromWallClock, timeFormat } from '.';
 
 const at = Date.parse;
 const phoneZone = Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -1,7 +1,7 @@
+import { DAY, MINUTE } from '@domain/durations';
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { i18next } from '../i18n';
-import { DAY, MINUTE } from './duration';
 
 dayjs.extend(utc);
 

@@ -1,8 +1,8 @@
+import { SECOND } from '@domain/durations';
 import { bisector } from 'd3-array';
 import { useEffect, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
-import { SECOND } from '../../utils';
 import { Text } from '../ui';
 import type { Frame } from './Plot';
 import type { Point } from './series';

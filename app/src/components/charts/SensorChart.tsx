@@ -1,9 +1,10 @@
+import type { Limit, Reading } from '@domain/rules/condition';
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Line } from 'react-native-svg';
 import { colors, spacing } from '../../theme';
-import { formatNumber, formatValue, MINUTE } from '../../utils';
+import { formatNumber, formatValue } from '../../utils';
 import { useTime } from '../ui';
 import { type Axis, paddedRange, timeTicks, valueAxis } from './axes';
 import { Bands } from './Bands';
@@ -12,27 +13,20 @@ import { Legend } from './Legend';
 import { Marker } from './Marker';
 import { type Frame, Plot } from './Plot';
 import { Scrubber } from './Scrubber';
-import {
-  findExcursions,
-  isPast,
-  type Point,
-  type Span,
-  splitAtGaps,
-  type Threshold,
-} from './series';
+import { findExcursions, isPastAny, type Point, type Span, splitAtGaps } from './series';
 import { ThresholdLine } from './ThresholdLine';
 import { Trace } from './Trace';
 
 interface Props extends Span {
   name: string;
   unit: string;
-  /** Oldest first. */
-  readings: readonly { recordedAt: number; value: number }[];
-  thresholds?: readonly Threshold[];
+  /** Oldest first. For a `stepped` line, the first may be from before the period. */
+  readings: readonly Reading[];
+  thresholds?: readonly Limit[];
   timeZone?: string | null;
-  /** The longest wait between readings that is not a gap: the sensor's offline limit. */
-  silenceMinutes?: number;
-  /** For a sensor that reports on change: each value holds until the next, so it has no gaps. */
+  /** Where the sensor was silent. Thinned readings can't tell, so the server says. */
+  gaps?: readonly Span[];
+  /** For a sensor that reports on change: each value holds until the next. */
   stepped?: boolean;
   /** The stretches to tint; by default, wherever the readings are past a threshold. */
   excursions?: readonly Span[];
@@ -40,10 +34,10 @@ interface Props extends Span {
   /** The reading that the chart is about, which is also named on the time axis. */
   highlight?: Point;
   /** `bare` has no value axis, and only `full` has a legend. */
-  size?: keyof typeof HEIGHTS;
+  size?: keyof typeof CHART_HEIGHTS;
 }
 
-const HEIGHTS = { bare: 104, short: 128, full: 212 };
+export const CHART_HEIGHTS = { bare: 104, short: 128, full: 212 };
 const LONGEST_UNIT_ON_AXIS = 3;
 
 export function SensorChart({
@@ -54,7 +48,7 @@ export function SensorChart({
   to,
   thresholds = [],
   timeZone,
-  silenceMinutes = 15,
+  gaps = [],
   stepped,
   excursions,
   markers = [],
@@ -69,10 +63,12 @@ export function SensorChart({
     .map(({ recordedAt, value }) => ({ at: recordedAt, value }));
   const latest = points.at(-1);
   const end = Math.max(to, latest?.at ?? to);
-  const { runs, gaps } =
-    stepped && latest
-      ? { runs: [[...points, { ...latest, at: end }]], gaps: [] }
-      : splitAtGaps(points, silenceMinutes * MINUTE, end);
+  const held = stepped ? readings.findLast(reading => reading.recordedAt < from) : undefined;
+  const course = held ? [{ at: from, value: held.value }, ...points] : points;
+  const runs = splitAtGaps(
+    stepped ? [...course, ...course.slice(-1).map(last => ({ ...last, at: end }))] : course,
+    gaps,
+  );
   const tinted = excursions ?? runs.flatMap(run => findExcursions(run, thresholds));
   const marked = highlight ? [...markers, highlight] : markers;
 
@@ -95,8 +91,7 @@ export function SensorChart({
     ],
   };
 
-  const colorOf = (point: Point) =>
-    thresholds.some(limit => isPast(point.value, limit)) ? 'danger' : 'brand';
+  const colorOf = (point: Point) => (isPastAny(thresholds, point.value) ? 'danger' : 'brand');
   const gapEdges = new Set(gaps.flatMap(gap => [gap.from, gap.to]));
 
   const renderMarks = (frame: Frame) => (
@@ -137,7 +132,7 @@ export function SensorChart({
       {marked.map((point, index) => (
         <Marker key={index} frame={frame} point={point} color="danger" />
       ))}
-      {!latest && !highlight && (
+      {runs.length === 0 && !highlight && (
         <ChartLabel
           anchor="middle"
           x={(frame.left + frame.right) / 2}
@@ -153,7 +148,7 @@ export function SensorChart({
     <View style={styles.chart}>
       <Plot
         label={t('charts.label', { name, from: time.dayTime(from), to: time.dayTime(end) })}
-        height={HEIGHTS[size]}
+        height={CHART_HEIGHTS[size]}
         xAxis={xAxis}
         yAxis={yAxis}
         renderOverlay={frame => (

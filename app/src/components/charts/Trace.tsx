@@ -1,16 +1,18 @@
+import { isUpperLimit, type Limit } from '@domain/rules/condition';
 import { max, min } from 'd3-array';
 import { area, curveMonotoneX, curveStepAfter, line } from 'd3-shape';
+import { partition } from 'es-toolkit';
 import { useId } from 'react';
 import { ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../theme';
 import type { Frame } from './Plot';
-import { isUpperLimit, type Point, type Threshold } from './series';
+import type { Point } from './series';
 
 interface Props {
   frame: Frame;
   /** Unbroken stretches of the line. */
   runs: readonly Point[][];
-  thresholds?: readonly Threshold[];
+  thresholds?: readonly Limit[];
   /** Holds each value until the next. */
   stepped?: boolean;
 }
@@ -32,14 +34,11 @@ export function Trace({ frame: { x, y, right, bottom }, runs, thresholds = [], s
   const path = placed.map(line().curve(curve)).join('');
   const areaTo = (level: number) => placed.map(area().y0(level).curve(curve)).join('');
 
-  const level = (limit: Threshold) => y(limit.threshold);
-  const ceiling = max(thresholds.filter(isUpperLimit), level) ?? 0;
+  const level = (limit: Limit) => y(limit.threshold);
+  const [upper, lower] = partition(thresholds, limit => isUpperLimit(limit.comparator));
+  const ceiling = max(upper, level) ?? 0;
   const foot = bottom + STROKE.strokeWidth;
-  const floor =
-    min(
-      thresholds.filter(limit => !isUpperLimit(limit)),
-      level,
-    ) ?? foot;
+  const floor = min(lower, level) ?? foot;
   const zones = [
     { name: 'within', from: ceiling, to: floor },
     { name: 'above', from: 0, to: ceiling, limit: ceiling },

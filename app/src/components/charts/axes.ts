@@ -1,5 +1,6 @@
+import { DAY, HOUR, MINUTE } from '@domain/durations';
 import { extent, nice, ticks } from 'd3-array';
-import { DAY, fromWallClock, HOUR, MINUTE, type TimeFormat, toWallClock } from '../../utils';
+import { fromWallClock, type TimeFormat, toWallClock } from '../../utils';
 import type { Span } from './series';
 
 export interface Tick {

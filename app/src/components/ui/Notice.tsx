@@ -1,6 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii, spacing, type Tone, tones } from '../../theme';
-import { Icon, type IconGlyph, TriangleAlertIcon } from '../icons';
+import { Icon, type IconGlyph, TriangleAlertIcon, XIcon } from '../icons';
+import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -10,10 +12,18 @@ interface Props {
   aside?: string;
   tone?: Tone;
   icon?: IconGlyph;
+  onClose?: () => void;
 }
 
 /** A tinted strip inside a card or a sheet. */
-export function Notice({ message, aside, tone = 'danger', icon = TriangleAlertIcon }: Props) {
+export function Notice({
+  message,
+  aside,
+  tone = 'danger',
+  icon = TriangleAlertIcon,
+  onClose,
+}: Props) {
+  const { t } = useTranslation();
   return (
     <Row style={[styles.notice, { backgroundColor: tones[tone].fill }]}>
       <Icon icon={icon} tone={tone} size={16} />
@@ -24,6 +34,9 @@ export function Notice({ message, aside, tone = 'danger', icon = TriangleAlertIc
         <Text variant="meta" tone={tone}>
           {aside}
         </Text>
+      )}
+      {onClose && (
+        <IconButton variant="plain" icon={XIcon} label={t('common.close')} onPress={onClose} />
       )}
     </Row>
   );

@@ -1,6 +1,7 @@
+import { SECOND } from '@domain/durations';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useTimeZone } from '../../hooks/useSession';
-import { SECOND, type TimeFormat, timeFormat } from '../../utils';
+import { type TimeFormat, timeFormat } from '../../utils';
 
 const TICK = 10 * SECOND;
 

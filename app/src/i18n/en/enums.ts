@@ -7,6 +7,7 @@ export const enums = {
     cancelled: 'Cancelled',
   },
   priority: { low: 'Low', medium: 'Medium', high: 'High', urgent: 'Urgent' },
+  alertKind: { threshold: 'Past a threshold', offline: 'No readings' },
   source: { manual: 'Manual', sensor: 'Sensor' },
   role: { admin: 'Admin', manager: 'Manager', technician: 'Technician' },
   memberStatus: { active: 'Active', invited: 'Invited', deactivated: 'Deactivated' },

@@ -4,6 +4,8 @@ export const kit = {
   clearNamed: 'Clear {{name}}',
   searchNamed: 'Search {{name}}',
   choose: 'Choose',
+  openOrders_one: '{{count}} open order',
+  openOrders_other: '{{count}} open orders',
   required: 'Fill this in.',
   chooseOne: 'Choose one.',
   notANumber: 'Enter a number, such as 2.5 or 1200.',

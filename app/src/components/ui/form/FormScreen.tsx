@@ -1,15 +1,15 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { DetailHeader } from '../DetailHeader';
 import { FooterBar } from '../FooterBar';
 import { OfflineBanner } from '../OfflineBanner';
-import { Dialog } from '../overlay/Dialog';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScrollBody';
 import { Text } from '../Text';
+import { LeaveGuard } from './LeaveGuard';
 import { useSubmit } from './useSubmit';
 
 interface Props<Values extends FieldValues, Output, Saved> {
@@ -43,7 +43,6 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSaved = useRef(false);
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const { isDirty, errors } = form.formState;
 
   const { submit, isSubmitting } = useSubmit(form, async values => {
@@ -53,17 +52,6 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
       (onSaved ?? (() => navigation.goBack()))(saved);
     }
   });
-
-  usePreventRemove(isDirty, ({ data }) =>
-    isSaved.current ? navigation.dispatch(data.action) : setLeaving(data.action),
-  );
-
-  function discard() {
-    setLeaving(null);
-    if (leaving) {
-      navigation.dispatch(leaving);
-    }
-  }
 
   const note =
     Object.keys(errors).length > 0 ? (
@@ -88,16 +76,7 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
           onPress={submit}
         />
       </FooterBar>
-      <Dialog
-        destructive
-        visible={leaving !== null}
-        title={t('kit.form.discardTitle')}
-        message={t('kit.form.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('kit.form.keepEditing')}
-        onConfirm={discard}
-        onCancel={() => setLeaving(null)}
-      />
+      <LeaveGuard hasChanges={isDirty} isSaved={isSaved} />
     </Screen>
   );
 }

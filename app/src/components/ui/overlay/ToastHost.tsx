@@ -1,9 +1,10 @@
+import { SECOND } from '@domain/durations';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, spacing, tones } from '../../../theme';
-import { joinFacts, SECOND } from '../../../utils';
+import { joinFacts } from '../../../utils';
 import { CheckIcon, CircleAlertIcon, InfoIcon, TriangleAlertIcon } from '../../icons';
 import { IconTile } from '../IconTile';
 import { Row } from '../Row';

@@ -1,3 +1,4 @@
+import { foldCase } from '@domain/fold-case';
 import type { Paged } from '../../../api/results';
 import { type EnumName, enumLabel } from '../../../i18n';
 import type { IconGlyph } from '../../icons';
@@ -38,7 +39,7 @@ export function localSearch<Choice extends Option>(
   return {
     useSearch: text => ({
       items: options.filter(({ label, detail = '' }) =>
-        `${label} ${detail}`.toLowerCase().includes(text.toLowerCase()),
+        foldCase(`${label} ${detail}`).includes(foldCase(text)),
       ),
     }),
   };
@@ -49,4 +50,9 @@ export function enumOptions<Value extends string>(
   values: readonly Value[],
 ): Option<Value>[] {
   return values.map(value => ({ value, label: enumLabel(name, value) }));
+}
+
+/** The option for an id and a name that a record may or may not have. */
+export function knownOption(value?: string | null, label?: string | null): Option | undefined {
+  return value && label ? { value, label } : undefined;
 }
