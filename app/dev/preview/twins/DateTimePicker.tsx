@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { fromWallClock, toWallClock } from '../../../src/utils';
 
 const inputs = {
   date: { type: 'date', format: 'YYYY-MM-DD' },
@@ -9,6 +10,7 @@ const inputs = {
 interface Props {
   value: Date;
   mode?: keyof typeof inputs;
+  timeZoneName: string;
   accessibilityLabel?: string;
   onValueChange: (event: object, date: Date) => void;
 }
@@ -16,13 +18,16 @@ interface Props {
 export default function DateTimePicker({
   value,
   mode = 'date',
+  timeZoneName,
   accessibilityLabel,
   onValueChange,
 }: Props) {
   const { type, format } = inputs[mode];
+  const wall = toWallClock(value.getTime(), timeZoneName);
 
   function pick(text: string) {
-    const picked = new Date(dayjs(value).format(inputs.datetime.format.replace(format, text)));
+    const typed = dayjs.utc(wall.format(inputs.datetime.format.replace(format, text)));
+    const picked = new Date(fromWallClock(typed, timeZoneName));
     onValueChange({ nativeEvent: { timestamp: picked.getTime() } }, picked);
   }
 
@@ -30,7 +35,7 @@ export default function DateTimePicker({
     <input
       type={type}
       aria-label={accessibilityLabel}
-      value={dayjs(value).format(format)}
+      value={wall.format(format)}
       onChange={({ target }) => target.value && pick(target.value)}
       style={style}
     />

@@ -63,7 +63,7 @@ export function SensorChart({
     .map(({ recordedAt, value }) => ({ at: recordedAt, value }));
   const latest = points.at(-1);
   const end = Math.max(to, latest?.at ?? to);
-  const held = stepped ? readings.findLast(reading => reading.recordedAt < from) : undefined;
+  const held = stepped ? readings.find(reading => reading.recordedAt < from) : undefined;
   const course = held ? [{ at: from, value: held.value }, ...points] : points;
   const runs = splitAtGaps(
     stepped ? [...course, ...course.slice(-1).map(last => ({ ...last, at: end }))] : course,

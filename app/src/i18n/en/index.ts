@@ -1,3 +1,4 @@
+export * from './alerts';
 export * from './charts';
 export * from './common';
 export * from './enums';
@@ -6,5 +7,7 @@ export * from './kit';
 export * from './navigation';
 export * from './notSent';
 export * from './onboarding';
+export * from './overview';
 export * from './signIn';
 export * from './time';
+export * from './workOrders';

@@ -71,6 +71,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
         {draft && (
           <>
             <DateTimePicker
+              accessibilityLabel={box.label}
               mode="datetime"
               display="inline"
               themeVariant="light"
