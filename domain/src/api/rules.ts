@@ -1,47 +1,78 @@
 import { z } from 'zod';
+import { titlePlaceholders, unknownPlaceholders } from '../rules/title';
 import { assignModes, comparators, priorities } from '../vocabulary';
-import { growingEnum, id, instant, text } from './fields';
+import { archivableQuery, archiving } from './archiving';
+import { commaList, growingEnum, id, instant, text } from './fields';
+import { pageOf } from './paging';
 import { metric } from './sensors';
 
 export const DEFAULT_ESCALATION_MINUTES = 15;
 const MINUTES_IN_A_DAY = 1440;
+const LONGEST_COOLDOWN_MINUTES = 365 * MINUTES_IN_A_DAY;
 
-export const newRuleSchema = z.object({
-  id: id.optional(),
+const ruleScope = z.object({
   sensorId: id.nullish(),
   assetId: id.nullish(),
   metric: metric.nullish(),
+});
+/** One sensor, or every sensor of a metric on an asset. */
+export type RuleScope = z.output<typeof ruleScope>;
+
+export const ruleConditionSchema = ruleScope.extend({
   comparator: z.enum(comparators),
   threshold: z.number(),
   sustainMinutes: z.int().min(0).max(MINUTES_IN_A_DAY),
-  titleTemplate: text(1, 120),
+});
+export type RuleCondition = z.output<typeof ruleConditionSchema>;
+
+export const newRuleSchema = ruleConditionSchema.extend({
+  id: id.optional(),
+  titleTemplate: text(1, 200).refine(
+    template => unknownPlaceholders(template).length === 0,
+    `Only ${titlePlaceholders.join(' and ')} can be filled in`,
+  ),
   priority: z.enum(priorities),
   teamId: id,
   assignMode: z.enum(assignModes),
   fixedMemberId: id.nullish(),
-  cooldownMinutes: z
-    .int()
-    .min(0)
-    .max(30 * MINUTES_IN_A_DAY),
+  cooldownMinutes: z.int().min(0).max(LONGEST_COOLDOWN_MINUTES),
+  /** Null switches escalation off. */
   escalateAfterMinutes: z.int().min(1).max(MINUTES_IN_A_DAY).nullish(),
   enabled: z.boolean().optional(),
 });
 export type NewRule = z.output<typeof newRuleSchema>;
 
+export const rulePatchSchema = newRuleSchema.omit({ id: true }).partial().extend(archiving);
+export type RulePatch = z.output<typeof rulePatchSchema>;
+
+export const ruleQuery = archivableQuery.extend({ assetId: commaList(id).optional() });
+export type RuleQuery = z.output<typeof ruleQuery>;
+
 export const ruleSchema = z.object({
   id,
   orgId: id,
   sensorId: id.nullable(),
+  sensorName: z.string().nullable(),
   assetId: id.nullable(),
   metric: z.string().nullable(),
+  /** The asset of either kind of scope. */
+  assetName: z.string(),
+  assetCategory: z.string(),
+  siteId: id,
+  siteName: z.string(),
+  timeZone: z.string(),
+  /** Null while the rule covers no sensor. */
+  unit: z.string().nullable(),
   comparator: growingEnum(comparators),
   threshold: z.number(),
   sustainMinutes: z.int(),
   titleTemplate: z.string(),
   priority: growingEnum(priorities),
   teamId: id,
+  teamName: z.string(),
   assignMode: growingEnum(assignModes),
   fixedMemberId: id.nullable(),
+  fixedMemberName: z.string().nullable(),
   cooldownMinutes: z.int(),
   escalateAfterMinutes: z.int().nullable(),
   enabled: z.boolean(),
@@ -50,3 +81,9 @@ export const ruleSchema = z.object({
   archivedAt: instant.nullable(),
 });
 export type Rule = z.output<typeof ruleSchema>;
+
+export const rulePageSchema = pageOf(ruleSchema).extend({
+  /** On the first page only. */
+  summary: z.object({ total: z.int(), enabled: z.int(), uncoveredSensors: z.int() }).optional(),
+});
+export type RulePage = z.output<typeof rulePageSchema>;

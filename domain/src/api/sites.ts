@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { archiving } from './archiving';
 import { id, instant, text, timeZone } from './fields';
 
 export const newSiteSchema = z.object({
@@ -8,11 +9,15 @@ export const newSiteSchema = z.object({
 });
 export type NewSite = z.output<typeof newSiteSchema>;
 
+export const sitePatchSchema = newSiteSchema.omit({ id: true }).partial().extend(archiving);
+export type SitePatch = z.output<typeof sitePatchSchema>;
+
 export const siteSchema = z.object({
   id,
   orgId: id,
   name: z.string(),
   timeZone: z.string(),
+  assetCount: z.int(),
   archivedAt: instant.nullable(),
 });
 export type Site = z.output<typeof siteSchema>;

@@ -1,34 +1,38 @@
-import { DEFAULT_ESCALATION_MINUTES, type NewRule, type Rule } from '@domain/api/rules';
-import { foldCase } from '@domain/fold-case';
+import type { NewRule, Rule } from '@domain/api/rules';
 import { createOnce, type Created } from '../../platform/create-once';
-import { requireOwned, requireReferenced } from '../../platform/ownership';
-import type { Change } from '../../platform/scope';
-import { toFlag } from '../../store/flag';
+import type { Change, MemberChange } from '../../platform/scope';
 import { insertRow } from '../../store/rows';
+import { noteRuleChange } from './note-change';
+import { readRule } from './read-rules';
+import { checkAssignment, columnsOf, ruleDefaults, type RuleFields } from './rule-fields';
+import { requireScope } from './rule-scope';
 
-export function createRule(change: Change, rule: NewRule): Promise<Created<Rule>> {
-  return createOnce(change, 'workflowRules', rule.id, {
+/** Before every member's `roundRobinOrder`, so that the first in the team goes first. */
+const NOBODY_YET = -1;
+
+export async function insertRule(
+  { db, orgId, now }: Change,
+  id: string,
+  rule: RuleFields,
+): Promise<void> {
+  await insertRow(db, 'workflowRules', {
+    ...columnsOf(rule),
+    id,
+    orgId,
+    rrCursor: NOBODY_YET,
+    createdAt: now,
+  });
+}
+
+export function createRule(change: MemberChange, fields: NewRule): Promise<Created<Rule>> {
+  return createOnce(change, 'workflowRules', fields.id, {
     async create(id) {
-      const { sensorId, assetId, fixedMemberId } = rule;
-      if (sensorId) await requireReferenced(change, 'sensors', sensorId, 'sensorId');
-      if (assetId) await requireReferenced(change, 'assets', assetId, 'assetId');
-      if (fixedMemberId) await requireReferenced(change, 'members', fixedMemberId, 'fixedMemberId');
-      await requireReferenced(change, 'teams', rule.teamId, 'teamId');
-      await insertRow(change.db, 'workflowRules', {
-        escalateAfterMinutes: DEFAULT_ESCALATION_MINUTES,
-        ...rule,
-        id,
-        orgId: change.orgId,
-        foldedMetric: rule.metric ? foldCase(rule.metric) : null,
-        enabled: toFlag(rule.enabled ?? true),
-        rrCursor: -1,
-        createdAt: change.now,
-      });
-      change.announce({ type: 'changed', resource: 'rules', id });
+      const rule = { ...ruleDefaults, ...fields };
+      await requireScope(change, rule);
+      await checkAssignment(change, rule);
+      await insertRule(change, id, rule);
+      await noteRuleChange(change, await readRule(change, id), 'created');
     },
-    async read(id) {
-      const row = await requireOwned(change, 'workflowRules', id);
-      return { ...row, enabled: row.enabled === 1 };
-    },
+    read: id => readRule(change, id),
   });
 }

@@ -1,28 +1,28 @@
-import { DEFAULT_OFFLINE_MINUTES, type NewSensor, type Sensor } from '@domain/api/sensors';
-import { foldCase } from '@domain/fold-case';
+import { DEFAULT_OFFLINE_MINUTES, type NewSensor, type SensorDetail } from '@domain/api/sensors';
 import { createOnce, type Created } from '../../platform/create-once';
-import { requireReferenced } from '../../platform/ownership';
-import type { Change } from '../../platform/scope';
+import type { MemberChange } from '../../platform/scope';
 import { toFlag } from '../../store/flag';
 import { insertRow } from '../../store/rows';
+import { noteSensorChange } from './note-change';
 import { readSensor } from './read-sensors';
+import { checkSensor, foldedSensorColumns } from './sensor-fields';
 
-export function createSensor(change: Change, sensor: NewSensor): Promise<Created<Sensor>> {
-  return createOnce(change, 'sensors', sensor.id, {
+export function createSensor(
+  change: MemberChange,
+  fields: NewSensor,
+): Promise<Created<SensorDetail>> {
+  return createOnce(change, 'sensors', fields.id, {
     async create(id) {
-      await requireReferenced(change, 'assets', sensor.assetId, 'assetId');
+      const sensor = { offlineAfterMinutes: DEFAULT_OFFLINE_MINUTES, ...fields, id };
+      await checkSensor(change, sensor);
       await insertRow(change.db, 'sensors', {
-        offlineAfterMinutes: DEFAULT_OFFLINE_MINUTES,
         ...sensor,
-        id,
+        ...foldedSensorColumns(sensor),
         orgId: change.orgId,
-        foldedName: foldCase(sensor.name),
-        foldedMetric: foldCase(sensor.metric),
-        foldedDeviceId: foldCase(sensor.externalDeviceId),
         reportsOnChange: toFlag(sensor.reportsOnChange ?? false),
         createdAt: change.now,
       });
-      change.announce({ type: 'changed', resource: 'sensors', id });
+      await noteSensorChange(change, sensor, 'created');
     },
     read: id => readSensor(change, id),
   });

@@ -1,23 +1,66 @@
-import { newSensorSchema, sensorSchema } from '@domain/api/sensors';
+import { idParams } from '@domain/api/fields';
+import { pageOf } from '@domain/api/paging';
+import {
+  newSensorSchema,
+  readingsPageSchema,
+  readingsQuery,
+  sensorDetailSchema,
+  sensorPatchSchema,
+  sensorQuery,
+  sensorSchema,
+} from '@domain/api/sensors';
 import { answerCreated, createdResponses, type Routes } from '../../platform/routing';
 import { createSensor } from './create-sensor';
-import { idParams } from '@domain/api/fields';
-import { readSensor } from './read-sensors';
+import { editSensor } from './edit-sensor';
+import { listReadings } from './list-readings';
+import { listSensors, readSensor } from './read-sensors';
 
 export const sensorRoutes: Routes = api => {
+  api.get('/sensors', {
+    config: { access: 'member' },
+    schema: {
+      summary: 'List sensors, asset by asset',
+      querystring: sensorQuery,
+      response: { 200: pageOf(sensorSchema) },
+    },
+    handler: ({ view, query }) => view(listSensors, query),
+  });
+
   api.post('/sensors', {
     config: { access: 'manageAssets' },
     schema: {
       summary: 'Add a sensor',
       body: newSensorSchema,
-      response: createdResponses(sensorSchema),
+      response: createdResponses(sensorDetailSchema),
     },
     handler: ({ change, body }, reply) => answerCreated(reply, change(createSensor, body)),
   });
 
   api.get('/sensors/:id', {
     config: { access: 'member' },
-    schema: { summary: 'Read a sensor', params: idParams, response: { 200: sensorSchema } },
+    schema: { summary: 'Read a sensor', params: idParams, response: { 200: sensorDetailSchema } },
     handler: ({ view, params }) => view(readSensor, params.id),
+  });
+
+  api.patch('/sensors/:id', {
+    config: { access: 'manageAssets' },
+    schema: {
+      summary: 'Edit, archive or restore a sensor',
+      params: idParams,
+      body: sensorPatchSchema,
+      response: { 200: sensorDetailSchema },
+    },
+    handler: ({ change, params, body }) => change(editSensor, params.id, body),
+  });
+
+  api.get('/sensors/:id/readings', {
+    config: { access: 'member' },
+    schema: {
+      summary: "List a sensor's readings, or with `points` thin them for a chart",
+      params: idParams,
+      querystring: readingsQuery,
+      response: { 200: readingsPageSchema },
+    },
+    handler: ({ view, params, query }) => view(listReadings, params.id, query),
   });
 };

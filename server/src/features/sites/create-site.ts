@@ -1,9 +1,9 @@
 import type { NewSite, Site } from '@domain/api/sites';
 import { foldCase } from '@domain/fold-case';
 import { createOnce, type Created } from '../../platform/create-once';
-import { requireOwned } from '../../platform/ownership';
 import type { Change } from '../../platform/scope';
 import { findRow, insertRow } from '../../store/rows';
+import { readSite } from './read-sites';
 
 export function createSite(change: Change, site: NewSite): Promise<Created<Site>> {
   const { db, orgId, now } = change;
@@ -20,6 +20,6 @@ export function createSite(change: Change, site: NewSite): Promise<Created<Site>
       });
       change.announce({ type: 'changed', resource: 'sites', id });
     },
-    read: id => requireOwned(change, 'sites', id),
+    read: id => readSite(change, id),
   });
 }

@@ -20,7 +20,7 @@ const archivable = { archivedAt: nullable(instant), createdAt: instant };
 
 export async function up(db: Db): Promise<void> {
   await table(db, 'sites', { ...owned, ...named, timeZone: text, ...archivable }).execute();
-  await index(db, 'sites', ['orgId', 'foldedName']).execute();
+  await index(db, 'sites', ['orgId', 'foldedName', 'id']).unique().execute();
 
   await table(db, 'assets', {
     ...owned,
@@ -28,6 +28,7 @@ export async function up(db: Db): Promise<void> {
     siteId: reference('sites'),
     teamId: nullable(reference('teams')),
     category: text,
+    foldedCategory: text,
     location: text,
     tag: text,
     foldedTag: text,
@@ -40,6 +41,7 @@ export async function up(db: Db): Promise<void> {
   }).execute();
   await index(db, 'assets', ['orgId', 'foldedName', 'id']).execute();
   await index(db, 'assets', ['siteId', 'foldedName', 'id']).execute();
+  await index(db, 'assets', ['siteId', 'foldedTag']).execute();
 
   await table(db, 'sensors', {
     key: serialKey(db),

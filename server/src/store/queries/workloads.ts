@@ -2,10 +2,10 @@ import { liveStatuses } from '@domain/vocabulary';
 import type { Db } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
 
-/** The number of live orders that each of these teams or members has, if it has any. */
+/** The number of live orders that each of these teams, members or assets has, if any. */
 export async function selectWorkloads(
   db: Db,
-  holder: 'teamId' | 'assigneeId',
+  holder: 'teamId' | 'assigneeId' | 'assetId',
   ids: string[],
 ): Promise<Map<string | null, number>> {
   const rows = await db

@@ -16,6 +16,7 @@ export interface AssetTables {
     name: string;
     foldedName: string;
     category: string;
+    foldedCategory: string;
     location: string;
     tag: string;
     foldedTag: string;
