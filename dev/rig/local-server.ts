@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino, type Logger } from 'pino';
+import { issueHostCode } from '../../server/src/features/accounts/issue-host-code';
 import { buildApi } from '../../server/src/http/build-api';
 import { featureTimers } from '../../server/src/http/features';
 import type { Api } from '../../server/src/platform/routing';
@@ -11,15 +12,14 @@ import { readSettings, type Settings } from '../../server/src/platform/settings'
 import { ApiClient } from './api-client';
 import { startMailCatcher, type MailCatcher } from './mail-catcher';
 import { MovableClock } from './movable-clock';
+import type { Host } from './sign-in';
 
 /** The real server in this process, with its mail caught. Its timers run only when asked. */
-export interface LocalServer {
-  url: string;
+export interface LocalServer extends Host {
   api: Api;
   services: Services;
   clock: MovableClock;
   mail: MailCatcher;
-  anonymous: ApiClient;
   /** Moves the clock on, then runs every timer once. */
   pass: (duration?: number) => Promise<void>;
   /** Keeps the database and the address, and forgets everything held in memory. */
@@ -66,6 +66,7 @@ export async function startLocalServer({
     clock,
     mail,
     anonymous: new ApiClient(url),
+    issueCode: email => issueHostCode(server.services, email),
     async pass(duration = 0) {
       clock.advance(duration);
       for (const timer of featureTimers) await timer.run(server.services);

@@ -3,7 +3,7 @@ import type { Role } from '@domain/vocabulary';
 import { kebabCase, once } from 'es-toolkit';
 import { withBearer, type ApiClient, type Resource } from './api-client';
 import type { LocalServer } from './local-server';
-import { clientOf } from './sign-in';
+import { clientOf, type Host } from './sign-in';
 
 /** A signed-in member. `id` is the member's. */
 export type Person = ApiClient & { id: string; email: string; name: string };
@@ -11,19 +11,23 @@ export type Person = ApiClient & { id: string; email: string; name: string };
 type Fields = Record<string, unknown>;
 
 /** One organisation, filled through the API. Whatever a step is not told, it makes up. */
-export class Scene {
+export class Scene<Server extends Host = LocalServer> {
   #count = 0;
   readonly #someSite = once(() => this.addSite());
   readonly #someTeam = once(() => this.addTeam());
 
   private constructor(
-    readonly server: LocalServer,
+    readonly server: Server,
     readonly id: string,
     readonly admin: Person,
     private readonly mailDomain: string,
   ) {}
 
-  static async create(server: LocalServer, name = 'Alder Quay', timeZone = 'UTC'): Promise<Scene> {
+  static async create<Server extends Host>(
+    server: Server,
+    name = 'Alder Quay',
+    timeZone = 'UTC',
+  ): Promise<Scene<Server>> {
     const mailDomain = `${kebabCase(name)}.example`;
     const admin = { email: `helen@${mailDomain}`, name: 'Helen Osei' };
     const client = clientOf(server, admin.email);

@@ -1,17 +1,24 @@
 import type { TokenPair } from '@domain/api/accounts';
 import { MINUTE } from '@domain/durations';
-import { issueHostCode } from '../../server/src/features/accounts/issue-host-code';
+import type { Clock } from '../../server/src/platform/clock';
 import { ApiClient } from './api-client';
-import type { LocalServer } from './local-server';
+
+/** A server, in this process or another, and its host's way of letting people in. */
+export interface Host {
+  url: string;
+  clock: Clock;
+  anonymous: ApiClient;
+  issueCode: (email: string) => Promise<string>;
+}
 
 /** Signs in with a code from the host, which is quicker than waiting for a mail. */
-export async function signIn(server: LocalServer, email: string): Promise<TokenPair> {
-  const code = await issueHostCode(server.services, email);
+export async function signIn(server: Host, email: string): Promise<TokenPair> {
+  const code = await server.issueCode(email);
   return server.anonymous.create<TokenPair>('/auth/email/verify', { email, code });
 }
 
 /** A client that stays signed in however far the clock is moved. */
-export function clientOf(server: LocalServer, email: string, orgId?: string): ApiClient {
+export function clientOf(server: Host, email: string, orgId?: string): ApiClient {
   let session: { since: number; tokens: Promise<TokenPair> } | undefined;
   return new ApiClient(server.url, async () => {
     const now = server.clock.now();

@@ -1,9 +1,10 @@
-import { pino } from 'pino';
 import { test as base, inject } from 'vitest';
+import { createInstallation, type Installation } from '../../dev/rig/installation';
 import { startLocalServer, type LocalServer } from '../../dev/rig/local-server';
 import { MovableClock } from '../../dev/rig/movable-clock';
 import { createDatabase } from '../../dev/rig/postgres';
 import { Scene } from '../../dev/rig/scene';
+import { createLog } from '../src/platform/log';
 
 const START = Date.parse('2027-01-07T09:00:00Z');
 
@@ -13,6 +14,8 @@ interface Fixtures {
   logLines: string[];
   server: LocalServer;
   org: Scene;
+  /** The built command, on that same kind of database. */
+  installation: Installation;
 }
 
 /** Each test gets its own server and database, and a clock that stands still until it is moved. */
@@ -32,10 +35,15 @@ export const test = base.extend<Fixtures>({
     const server = await startLocalServer({
       settings: databaseUrl && { database: { kind: 'postgres', url: databaseUrl } },
       clock: new MovableClock(() => START),
-      log: pino({}, { write: line => logLines.push(line) }),
+      log: createLog({ write: line => logLines.push(line) }),
     });
     await use(server);
     await server.stop();
+  },
+  installation: async ({ databaseUrl }, use) => {
+    const installation = await createInstallation({ databaseUrl });
+    await use(installation);
+    await installation.remove();
   },
   org: async ({ server }, use) => use(await Scene.create(server)),
 });

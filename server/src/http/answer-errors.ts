@@ -1,8 +1,18 @@
+import { SECOND } from '@domain/durations';
+import { throttle } from 'es-toolkit';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { invalid, Refusal } from '../platform/refusal';
+import { isOutage } from '../store/dialects/is-outage';
 import { InvalidCursorError } from '../store/paging';
 
 const MOST_FIELDS_NAMED = 20;
+
+// An outage fails every request alike, and the log may share the disk that is full.
+const logOutage = throttle(
+  ({ log }: FastifyRequest, err: Error) => log.error({ err }, 'The database is unavailable'),
+  SECOND,
+  { edges: ['leading'] },
+);
 
 function invalidFields({ validation = [], validationContext = 'body' }: FastifyError): Refusal {
   const fields: Record<string, string> = {};
@@ -22,6 +32,15 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
     return new Refusal(413, 'too_large', `The body is over the limit of ${megabytes} MB.`);
   }
   if (statusCode < 500) return new Refusal(statusCode, 'bad_request', message);
+  if (isOutage(error)) {
+    logOutage(request, error);
+    return new Refusal(
+      503,
+      'storage_unavailable',
+      'The server cannot use its database at the moment. Try again shortly.',
+      { retryAfterSeconds: 5 },
+    );
+  }
 
   // The route's pattern is logged in place of the URL, which may hold an ingest key.
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');

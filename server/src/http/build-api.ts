@@ -9,6 +9,7 @@ import { notFound } from '../platform/refusal';
 import type { Api } from '../platform/routing';
 import type { Services } from '../platform/services';
 import { answerError } from './answer-errors';
+import { drainOnClose } from './drain-on-close';
 import { featureRoutes } from './features';
 import { guardRoutes } from './guard-routes';
 import { publishOpenApi } from './publish-openapi';
@@ -23,6 +24,8 @@ export async function buildApi(services: Services): Promise<Api> {
     trustProxy: services.settings.trustProxy,
     requestTimeout: 5 * MINUTE,
     exposeHeadRoutes: false,
+    // A request that has arrived is served, also during a shutdown.
+    return503OnClosing: false,
     frameworkErrors: answerError,
   }).withTypeProvider<ZodTypeProvider>();
 
@@ -30,6 +33,7 @@ export async function buildApi(services: Services): Promise<Api> {
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => Promise.reject(notFound()));
+  drainOnClose(api);
   guardRoutes(api, services);
   await publishOpenApi(api);
 

@@ -10,6 +10,8 @@ export interface Mail {
 
 export interface Mailer {
   send(mail: Mail): Promise<void>;
+  /** Connects and signs in, without sending anything. */
+  verify(): Promise<unknown>;
 }
 
 export function createMailer(smtpUrl: string, from: string): Mailer {
@@ -21,6 +23,7 @@ export function createMailer(smtpUrl: string, from: string): Mailer {
     socketTimeout: 30 * SECOND,
   });
   return {
+    verify: () => transport.verify(),
     async send(mail) {
       await transport.sendMail({ ...mail, from });
     },

@@ -1,9 +1,11 @@
 import { mkdir } from 'node:fs/promises';
 import type { Logger } from 'pino';
+import type { Db } from '../store/db';
 import { openStore, type Store } from '../store/store';
 import { systemClock, type Clock } from './clock';
 import { Hints } from './hints';
 import { createMailer, type Mailer } from './mailer';
+import { relayHints } from './relay-hints';
 import type { Settings } from './settings';
 
 /** Everything outside the process, and the time. */
@@ -15,21 +17,28 @@ export interface Services {
   hints: Hints;
   /** Absent until the host sets `SMTP_URL`. */
   mailer: Mailer | undefined;
+  /** The names of this process's timers that have stopped succeeding. */
+  stalledTimers: Set<string>;
 }
 
 export async function openServices(
   settings: Settings,
   log: Logger,
   clock = systemClock,
+  prepareDatabase?: (db: Db) => Promise<void>,
 ): Promise<Services> {
   const { database, dataDir, smtpUrl, mailFrom } = settings;
   if (database.kind === 'sqlite') await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const store = await openStore(database, log, prepareDatabase);
+  const hints = new Hints();
+  if (database.kind === 'postgres') relayHints(hints, store, log);
   return {
     settings,
     clock,
     log,
-    store: await openStore(database, log),
-    hints: new Hints(),
+    store,
+    hints,
+    stalledTimers: new Set(),
     mailer: smtpUrl ? createMailer(smtpUrl, mailFrom) : undefined,
   };
 }

@@ -36,6 +36,10 @@ const environmentSchema = z.object({
     )
     .default(false),
   SIGNUP: z.enum(['open', 'invite-only'], 'must be open or invite-only').default('open'),
+  METRICS_TOKEN: z
+    .string()
+    .regex(/^\S{16,}$/, 'must be 16 characters or more, without spaces')
+    .optional(),
 });
 
 export interface Settings {
@@ -49,6 +53,11 @@ export interface Settings {
   publicUrl: string;
   trustProxy: boolean | string[];
   signup: 'open' | 'invite-only';
+  metricsToken: string | undefined;
+}
+
+export function sqliteFileIn(dataDir: string): string {
+  return join(dataDir, 'wrenchline.db');
 }
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -68,11 +77,12 @@ export function readSettings(environment: Record<string, string | undefined>): S
     dataDir,
     database: data.DATABASE_URL
       ? { kind: 'postgres', url: data.DATABASE_URL }
-      : { kind: 'sqlite', file: join(dataDir, 'wrenchline.db') },
+      : { kind: 'sqlite', file: sqliteFileIn(dataDir) },
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? `Wrenchline <wrenchline@${new URL(publicUrl).hostname}>`,
     publicUrl,
     trustProxy: data.TRUST_PROXY,
     signup: data.SIGNUP,
+    metricsToken: data.METRICS_TOKEN,
   };
 }

@@ -1,7 +1,10 @@
-import { setMaxListeners } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE } from '@domain/durations';
 import { noop } from 'es-toolkit';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { changeOrganization, type Change } from './scope';
 import type { Services } from './services';
+
+const PATIENCE = 5 * MINUTE;
 
 /**
  * Work that time makes due. What is due is stored, and is checked again inside the transaction
@@ -13,21 +16,67 @@ export interface Timer {
   run: (services: Services) => Promise<void>;
 }
 
-/** Starts the timers, and returns a function that stops them once their current runs end. */
-export function startTimers(services: Services, timers: Timer[]): () => Promise<void> {
+/** Resolves once the run under way has ended. */
+export type Stop = () => Promise<void>;
+
+/** Runs `work`, which must not fail, at once and then again after each pause. */
+export function repeat(pause: number, work: () => Promise<void>): Stop {
   const stopping = new AbortController();
   const { signal } = stopping;
-  setMaxListeners(timers.length, signal);
-  const loops = timers.map(async timer => {
+  async function loop(): Promise<void> {
     while (!signal.aborted) {
-      await timer.run(services).catch((err: unknown) => {
-        services.log.error({ err, timer: timer.name }, 'A timer failed and will run again');
-      });
-      await sleep(timer.every, undefined, { signal }).catch(noop);
+      await work();
+      await sleep(pause, undefined, { signal }).catch(noop);
+    }
+  }
+
+  const looping = loop();
+  return () => {
+    stopping.abort();
+    return looping;
+  };
+}
+
+function startTimer(services: Services, { name, every, run }: Timer, patience: number): Stop {
+  const { store, log, stalledTimers } = services;
+  const watchdog = setTimeout(
+    () => {
+      stalledTimers.add(name);
+      log.error({ timer: name }, 'A timer has stalled');
+    },
+    2 * every + patience,
+  );
+  const stop = repeat(every, async () => {
+    try {
+      await store.peers.runUnlessClaimed(`timer:${name}`, () => run(services));
+      stalledTimers.delete(name);
+      watchdog.refresh();
+    } catch (err) {
+      log.error({ err, timer: name }, 'A timer failed and will run again');
     }
   });
+  return () => stop().finally(() => clearTimeout(watchdog));
+}
+
+/** A timer counts as stalled once its second try in a row is `patience` late in succeeding. */
+export function startTimers(services: Services, timers: Timer[], patience = PATIENCE): Stop {
+  const stops = timers.map(timer => startTimer(services, timer, patience));
   return async () => {
-    stopping.abort();
-    await Promise.all(loops);
+    await Promise.all(stops.map(stop => stop()));
   };
+}
+
+/** A timer's work on each organisation. A failure is raised only after all have had their turn. */
+export async function changeEachOrganization(
+  services: Services,
+  orgIds: Iterable<string>,
+  work: (change: Change) => Promise<unknown>,
+): Promise<void> {
+  const failures: Error[] = [];
+  for (const orgId of new Set(orgIds)) {
+    await changeOrganization(services, orgId, work).catch((cause: unknown) => {
+      failures.push(new Error(`The work due in organisation ${orgId} failed.`, { cause }));
+    });
+  }
+  if (failures[0]) throw failures[0];
 }

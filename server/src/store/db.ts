@@ -1,6 +1,7 @@
 import type { Kysely, Selectable } from 'kysely';
 import type { AccountTables } from './schema/accounts';
 import type { AssetTables } from './schema/assets';
+import type { HostingTables } from './schema/hosting';
 import type { MonitoringTables } from './schema/monitoring';
 import type { NotificationTables } from './schema/notifications';
 import type { PeopleTables } from './schema/people';
@@ -13,6 +14,7 @@ export interface Tables
     AssetTables,
     WorkOrderTables,
     MonitoringTables,
+    HostingTables,
     NotificationTables {}
 
 /** A read-only handle or an open transaction. */

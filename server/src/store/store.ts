@@ -1,7 +1,9 @@
 import type { Logger } from 'pino';
 import type { Db } from './db';
 import { lock } from './dialects/lock';
-import { connectPostgres } from './dialects/postgres';
+import { isOutage } from './dialects/is-outage';
+import type { Peers } from './dialects/peers';
+import { connectPostgres, describePostgres } from './dialects/postgres';
 import { connectSqlite } from './dialects/sqlite';
 import { migrate } from './migrations/migrate';
 
@@ -12,11 +14,29 @@ export interface Store {
   read: Db;
   /** One transaction, taking turns with all others of that lock name. Resolves once on disk. */
   write<Result>(lockName: string, work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** How many writes an outage has turned down since the store was opened. */
+  failedWrites: number;
+  peers: Peers;
   close(): Promise<void>;
 }
 
-export async function openStore(location: DatabaseLocation, log: Logger): Promise<Store> {
-  const { readers, writers } =
+/** Without the password. */
+export function describeLocation(location: DatabaseLocation): string {
+  if (location.kind === 'sqlite') return location.file;
+  return describePostgres(location.url);
+}
+
+export function unusable(location: DatabaseLocation, cause: unknown): Error {
+  const setting = location.kind === 'sqlite' ? 'DATA_DIR' : 'DATABASE_URL';
+  return new Error(`Cannot use ${describeLocation(location)}, from ${setting}.`, { cause });
+}
+
+export async function openStore(
+  location: DatabaseLocation,
+  log: Logger,
+  prepare: (db: Db) => Promise<void> = migrate,
+): Promise<Store> {
+  const { readers, writers, peers } =
     location.kind === 'sqlite'
       ? connectSqlite(location.file)
       : connectPostgres(location.url, error => {
@@ -25,21 +45,31 @@ export async function openStore(location: DatabaseLocation, log: Logger): Promis
 
   const store: Store = {
     read: readers,
-    write: (lockName, work) =>
-      writers.transaction().execute(async transaction => {
-        await lock(transaction, lockName);
-        return work(transaction);
-      }),
+    async write(lockName, work) {
+      try {
+        return await writers.transaction().execute(async transaction => {
+          await lock(transaction, lockName);
+          return work(transaction);
+        });
+      } catch (error) {
+        if (isOutage(error)) store.failedWrites += 1;
+        throw error;
+      }
+    },
+    failedWrites: 0,
+    peers,
     async close() {
+      await peers.leave();
       for (const db of new Set([readers, writers])) await db.destroy();
     },
   };
 
   try {
-    await migrate(writers);
+    await peers.join();
+    await prepare(writers);
   } catch (error) {
     await store.close();
-    throw error;
+    throw unusable(location, error);
   }
   return store;
 }

@@ -1,20 +1,40 @@
+import { MINUTE, SECOND } from '@domain/durations';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Db } from '../db';
 import type { Connections } from './connections';
+import { PostgresPeers } from './postgres-peers';
 
 // Our bigints are instants and counts, all far below 2^53.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-function openPool(connectionString: string, onError: (error: Error) => void): Db {
-  const pool = new pg.Pool({ connectionString, types, max: 8, connectionTimeoutMillis: 10_000 });
+function openPool(config: pg.ClientConfig, onError: (error: Error) => void): Db {
+  const pool = new pg.Pool({ ...config, types, max: 8 });
   // A connection that breaks between queries would otherwise end the process.
   pool.on('error', onError).on('connect', client => client.on('error', onError));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
 export function connectPostgres(url: string, onError: (error: Error) => void): Connections {
-  return { readers: openPool(url, onError), writers: openPool(url, onError) };
+  const config: pg.ClientConfig = {
+    connectionString: url,
+    application_name: 'wrenchline',
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    // A process that freezes in mid-change must not keep its organisation's lock from the others.
+    idle_in_transaction_session_timeout: MINUTE,
+  };
+  return {
+    readers: openPool(config, onError),
+    writers: openPool(config, onError),
+    peers: new PostgresPeers(config),
+  };
+}
+
+export function describePostgres(url: string): string {
+  const { host, port, database = '' } = new pg.Client(url);
+  return `PostgreSQL at ${host}:${port}/${database}`;
 }

@@ -5,22 +5,38 @@ import { workerData } from 'node:worker_threads';
 import type { SqliteReply, SqliteRequest, SqliteTarget } from './sqlite-messages';
 
 const { file, readonly } = workerData as SqliteTarget;
-const database = new Database(file, { readonly, timeout: 10_000 });
-if (!readonly) {
-  database.pragma('journal_mode = WAL');
-  // With the default, NORMAL, a power cut can take acknowledged commits with it.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
+let opened: Database.Database | undefined;
+
+function open(): Database.Database {
+  const database = new Database(file, { readonly, timeout: 10_000 });
+  if (readonly) return database;
+  try {
+    database.pragma('journal_mode = WAL');
+    // With the default, NORMAL, a power cut can take acknowledged commits with it.
+    database.pragma('synchronous = FULL');
+    database.pragma('foreign_keys = ON');
+    // The log grows for as long as a backup reads, and would otherwise never shrink again.
+    database.pragma(`journal_size_limit = ${64 * 2 ** 20}`);
+    return database;
+  } catch (error) {
+    database.close();
+    throw error;
+  }
+}
+
+/** Opened by the first statement, so that a failure is that statement's and the next tries anew. */
+function connection(): Database.Database {
+  return (opened ??= open());
 }
 
 const statements = new LRUCache<string, Database.Statement>({
   max: 300,
-  memoMethod: sql => database.prepare(sql),
+  memoMethod: sql => connection().prepare(sql),
 });
 
 function execute(sql: string, parameters: readonly unknown[]): QueryResult<unknown> {
   // SQLite rolls back by itself on a full disk, and a second rollback would hide that cause.
-  if (sql === 'rollback' && !database.inTransaction) return { rows: [] };
+  if (sql === 'rollback' && !opened?.inTransaction) return { rows: [] };
   const statement = statements.memo(sql);
   return statement.reader
     ? { rows: statement.all(parameters) }
@@ -30,7 +46,7 @@ function execute(sql: string, parameters: readonly unknown[]): QueryResult<unkno
 export default function answer(request: SqliteRequest): SqliteReply<unknown> {
   try {
     if (request !== 'close') return execute(request.sql, request.parameters);
-    database.close();
+    opened?.close();
     return { rows: [] };
   } catch (error) {
     if (!(error instanceof Database.SqliteError)) throw error;

@@ -1,0 +1,4 @@
+export interface HostingTables {
+  /** One row, rewritten to prove that the database takes writes. */
+  writeChecks: { at: number };
+}
