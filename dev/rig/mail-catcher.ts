@@ -17,6 +17,8 @@ export interface MailCatcher {
   inbox: CaughtMail[];
   /** While set, the listener turns every connection away, as in an outage. */
   isDown: boolean;
+  /** Awaited for each recipient. A rejection's `responseCode` is the SMTP reply. */
+  vetRecipient: (address: string) => Promise<void>;
   sentTo: (address: string) => CaughtMail[];
   stop: () => Promise<void>;
 }
@@ -30,6 +32,9 @@ export async function startMailCatcher(): Promise<MailCatcher> {
     closeTimeout: 1,
     onConnect: (_session, done) =>
       done(catcher.isDown ? Object.assign(new Error('Down'), { responseCode: 421 }) : null),
+    onRcptTo({ address }, _session, done) {
+      catcher.vetRecipient(address).then(() => done(), done);
+    },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         inbox.push({
@@ -50,6 +55,7 @@ export async function startMailCatcher(): Promise<MailCatcher> {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     inbox,
     isDown: false,
+    vetRecipient: () => Promise.resolve(),
     sentTo: address => inbox.filter(mail => mail.to.includes(address)),
     stop: () => new Promise(resolve => smtp.close(resolve)),
   };

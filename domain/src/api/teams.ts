@@ -41,7 +41,7 @@ export const teamSchema = z.object({
   name: z.string(),
   description: z.string(),
   trade: growingEnum(trades),
-  archived: z.boolean(),
+  archivedAt: instant.nullable(),
   createdAt: instant,
   /** Active members. */
   memberCount: z.int(),

@@ -5,19 +5,19 @@ import { spendQuota } from '../../platform/quota';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { deleteRow } from '../../store/rows';
+import { letterAsMail } from '../mail/letter';
 import { changeSignIn, issueCode } from './sign-in-codes';
 import { callsFrom, codesSentTo } from './sign-in-quotas';
 
 function codeMail(to: string, code: string): Mail {
-  return {
-    to,
+  return letterAsMail(to, {
     subject: 'Your Wrenchline sign-in code',
-    text: [
+    paragraphs: [
       `Your sign-in code is ${code}`,
       `It works once, within ${SIGN_IN_CODE_LIFETIME / MINUTE} minutes.`,
-      'If you did not ask for it, you can ignore this message.',
-    ].join('\n\n'),
-  };
+    ],
+    footnote: 'If you did not ask for it, you can ignore this message.',
+  });
 }
 
 /** Mails the code directly: the outbox would have to store it. */

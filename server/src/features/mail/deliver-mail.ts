@@ -55,7 +55,8 @@ function retryLater(
     const now = clock.now();
     const dueAt = now + Math.min(FIRST_RETRY * 2 ** failures, LONGEST_RETRY[failure]);
     await postponeMail(db, [sequence], { dueAt, failures: failures + 1 });
-    if (failure === 'outage') await postponeDueMail(db, now, dueAt);
+    // The rest wait only briefly, in case this one mail is what breaks the connection.
+    if (failure === 'outage') await postponeDueMail(db, now, now + FIRST_RETRY);
   });
 }
 

@@ -1,4 +1,5 @@
 import { compact, escape } from 'es-toolkit';
+import type { Mail } from '../../platform/mailer';
 
 /** What a mail says. Every part is plain text, which the HTML layout escapes. */
 export interface Letter {
@@ -9,7 +10,7 @@ export interface Letter {
   footnote?: string;
 }
 
-export function letterAsText({ paragraphs, facts = [], link, footnote }: Letter): string {
+function letterAsText({ paragraphs, facts = [], link, footnote }: Letter): string {
   return compact([
     ...paragraphs,
     facts.map(([label, value]) => `${label}: ${value}`).join('\n'),
@@ -63,4 +64,8 @@ export function letterAsHtml({
 </table>
 </body>
 </html>`;
+}
+
+export function letterAsMail(to: string, letter: Letter): Required<Mail> {
+  return { to, subject: letter.subject, text: letterAsText(letter), html: letterAsHtml(letter) };
 }

@@ -1,7 +1,7 @@
 import type { Change } from '../../platform/scope';
 import { toFlag } from '../../store/flag';
 import { insertRow } from '../../store/rows';
-import { letterAsHtml, letterAsText, type Letter } from './letter';
+import { letterAsMail, type Letter } from './letter';
 
 interface OutgoingMail extends Letter {
   to: string;
@@ -16,11 +16,8 @@ export async function queueMail(
 ): Promise<void> {
   if (!settings.smtpUrl) return;
   await insertRow(db, 'outbox', {
+    ...letterAsMail(to, letter),
     isAlert: toFlag(isAlert),
-    to,
-    subject: letter.subject,
-    text: letterAsText(letter),
-    html: letterAsHtml(letter),
     failures: 0,
     dueAt: now,
     queuedAt: now,

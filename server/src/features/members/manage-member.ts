@@ -8,6 +8,7 @@ import type { Row } from '../../store/db';
 import { getInvitationOf } from '../../store/queries/invitations';
 import { countMembers } from '../../store/queries/members';
 import { updateRow } from '../../store/rows';
+import { returnOrdersToTeam } from '../work-orders/return-orders-to-team';
 import { readMember } from './read-members';
 import { recordMemberChange } from './record-member-change';
 
@@ -51,6 +52,7 @@ export async function deactivateMember(change: MemberChange, id: string): Promis
   if (member.status === 'active') {
     await refuseIfLastAdmin(change, member);
     await updateRow(change.db, 'members', id, { status: 'deactivated' });
+    await returnOrdersToTeam(change, id);
     await recordMemberChange(change, member, 'deactivated');
   }
   return readMember(change, id);

@@ -18,7 +18,6 @@ async function teamDescriber(
     const members = membersByTeam[team.id] ?? [];
     return {
       ...team,
-      archived: Boolean(team.archived),
       memberCount: members.length,
       memberNames: members.slice(0, MOST_MEMBERS_NAMED).map(member => member.displayName),
       openOrderCount: workloads.get(team.id) ?? 0,

@@ -10,6 +10,6 @@ export async function requireWorkingTeam(
   field = 'teamId',
 ): Promise<Row<'teams'>> {
   const team = await requireReferenced(view, 'teams', id, field);
-  if (team.archived) throw invalid({ [field]: 'This team is archived' });
+  if (team.archivedAt) throw invalid({ [field]: 'This team is archived' });
   return team;
 }

@@ -4,7 +4,6 @@ import { createOnce, type Created } from '../../platform/create-once';
 import { invalid, Refusal } from '../../platform/refusal';
 import type { Change, View } from '../../platform/scope';
 import type { Row } from '../../store/db';
-import { toFlag } from '../../store/flag';
 import { findTeamNamed, hasRules } from '../../store/queries/teams';
 import { insertRow, updateRow } from '../../store/rows';
 import { readTeam } from './read-teams';
@@ -18,7 +17,7 @@ async function uniqueName(
   const holder = await findTeamNamed(db, orgId, foldedName);
   if (holder && holder.id !== teamId) {
     throw invalid({
-      name: holder.archived ? 'An archived team has this name' : 'Another team has this name',
+      name: holder.archivedAt ? 'An archived team has this name' : 'Another team has this name',
     });
   }
   return { name, foldedName };
@@ -59,11 +58,13 @@ export async function editTeam(
   { name, archived, ...details }: TeamEdit,
 ): Promise<Team> {
   const team = await readTeam(change, id);
-  if (archived && !team.archived) await requireIdle(change, team);
+  if (archived && !team.archivedAt) await requireIdle(change, team);
   await updateRow(change.db, 'teams', id, {
     ...details,
     ...(name && (await uniqueName(change, id, name))),
-    archived: toFlag(archived),
+    ...(archived !== undefined && {
+      archivedAt: archived ? (team.archivedAt ?? change.now) : null,
+    }),
   });
   change.announce({ type: 'changed', resource: 'teams', id });
   change.announce({ type: 'changed', resource: 'members' });

@@ -8,11 +8,12 @@ import { selectTeamsOfMembers } from '../../store/queries/members';
 import { deleteTeamMember, appendTeamMember } from '../../store/queries/teams';
 import { insertRow } from '../../store/rows';
 import { recordMemberChange } from '../members/record-member-change';
+import { returnOrdersToTeam } from '../work-orders/return-orders-to-team';
 import { readTeam } from './read-teams';
 
 async function requireUnarchived(view: View, teamId: string): Promise<Row<'teams'>> {
   const team = await requireOwned(view, 'teams', teamId);
-  if (team.archived) throw new Refusal(409, 'team_archived', 'Restore this team first.');
+  if (team.archivedAt) throw new Refusal(409, 'team_archived', 'Restore this team first.');
   return team;
 }
 
@@ -60,6 +61,7 @@ export async function removeTeamMember(
     await deleteInvitationTeam(db, { invitationId: invitation.id, teamId });
   } else {
     await deleteTeamMember(db, { teamId, memberId });
+    await returnOrdersToTeam(change, memberId, teamId);
   }
   await recordMemberChange(change, member, 'changed', [
     { field: 'team', from: team.name, to: null },

@@ -42,7 +42,7 @@ export async function up(db: Db): Promise<void> {
     foldedName: text,
     description: text,
     trade: `${text} default 'general'`,
-    archived: `${flag} default 0`,
+    archivedAt: nullable(instant),
     lastRoundRobinOrder: `${integer} default 0`,
     createdAt: instant,
   }).execute();

@@ -31,7 +31,7 @@ export function selectInvitationTeams(
     .innerJoin('teams', 'teams.id', 'invitationTeams.teamId')
     .select(['invitationId', 'teams.id', 'teams.name'])
     .where(isAnyOf(db, 'invitationId', invitationIds))
-    .where('teams.archived', '=', 0)
+    .where('teams.archivedAt', 'is', null)
     .orderBy('teams.foldedName')
     .execute();
 }

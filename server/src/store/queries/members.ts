@@ -90,7 +90,7 @@ export function selectTeamsOfMembers(
     .innerJoin('teams', 'teams.id', 'places.teamId')
     .select(['memberId', 'teams.id', 'teams.name'])
     .where(isAnyOf(db, 'memberId', memberIds))
-    .where('teams.archived', '=', 0)
+    .where('teams.archivedAt', 'is', null)
     .orderBy('teams.foldedName')
     .execute();
 }

@@ -2,17 +2,16 @@ import type { Page } from '@domain/api/paging';
 import type { TeamQuery } from '@domain/api/teams';
 import type { Db, Row } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
-import { toFlag } from '../flag';
 import { selectPage } from '../paging';
 import { containsText } from '../search';
 
 type Place = Pick<Row<'teamMembers'>, 'teamId' | 'memberId'>;
 
-function matchingTeams(db: Db, orgId: string, { q, archived = false }: TeamQuery) {
+function matchingTeams(db: Db, orgId: string, { q, archived }: TeamQuery) {
   const teams = db
     .selectFrom('teams')
     .where('orgId', '=', orgId)
-    .where('archived', '=', toFlag(archived));
+    .where('archivedAt', archived ? 'is not' : 'is', null);
   return q ? teams.where(containsText('foldedName', q)) : teams;
 }
 

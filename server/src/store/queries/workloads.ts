@@ -1,6 +1,6 @@
-import { liveStatuses } from '@domain/vocabulary';
 import type { Db } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
+import { isLiveOrder } from './work-orders';
 
 /** The number of live orders that each of these teams, members or assets has, if any. */
 export async function selectWorkloads(
@@ -12,7 +12,7 @@ export async function selectWorkloads(
     .selectFrom('workOrders')
     .select(({ fn, ref }) => [ref(holder).as('id'), fn.countAll<number>().as('count')])
     .where(isAnyOf(db, holder, ids))
-    .where('status', 'in', liveStatuses)
+    .where(isLiveOrder)
     .groupBy(holder)
     .execute();
   return new Map(rows.map(({ id, count }) => [id, count]));

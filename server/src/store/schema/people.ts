@@ -21,7 +21,7 @@ export interface PeopleTables {
     foldedName: string;
     description: string;
     trade: Generated<Trade>;
-    archived: Generated<Flag>;
+    archivedAt: number | null;
     /** No place is given out twice, or a rule's cursor could skip a newcomer. */
     lastRoundRobinOrder: Generated<number>;
     createdAt: number;
