@@ -56,5 +56,7 @@ export const meSchema = z.object({
   /** Each organisation's latest, unless it was answered: pending, expired or revoked. */
   invitations: z.array(receivedInvitationSchema),
   canCreateOrganization: z.boolean(),
+  /** False on a server without SMTP, where no alert reaches a closed app. */
+  canMail: z.boolean(),
 });
 export type Me = z.output<typeof meSchema>;

@@ -65,6 +65,7 @@ export * from './form/useField';
 export * from './form/useSubmit';
 export * from './form/useZodForm';
 export * from './list/FilterChips';
+export * from './list/ListCard';
 export * from './list/ListScreen';
 export * from './list/useListControls';
 export * from './overlay/Dialog';

@@ -43,5 +43,6 @@ export async function describeAccount(
     memberships: await Promise.all(members.map(member => describeMembership(db, member))),
     invitations: await receivedInvitations(db, email, clock.now()),
     canCreateOrganization: await isSignupOpen(db, settings),
+    canMail: Boolean(settings.smtpUrl),
   };
 }
