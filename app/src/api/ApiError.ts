@@ -12,6 +12,7 @@ interface FailureDetails {
   message?: string;
   fields?: Record<string, string>;
   current?: unknown;
+  [extra: string]: unknown;
 }
 
 export class ApiError extends Error {
@@ -22,6 +23,8 @@ export class ApiError extends Error {
   readonly fields: Record<string, string>;
   /** The record as it stands, undecoded, when a 409 carries it. */
   readonly current: unknown;
+  /** The whole refusal, for the few that carry more than the above. */
+  readonly body: Record<string, unknown>;
 
   constructor(kind: FailureKind, details: FailureDetails = {}) {
     super(details.message ?? kind);
@@ -31,6 +34,7 @@ export class ApiError extends Error {
     this.code = details.code ?? kind;
     this.fields = details.fields ?? {};
     this.current = details.current;
+    this.body = details;
   }
 }
 

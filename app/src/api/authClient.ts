@@ -3,7 +3,7 @@ import { healthSchema } from '@domain/api/health';
 import { noop } from 'es-toolkit';
 import { inTurn } from '../services/inTurn';
 import type { StoredTokens, TokenStorage } from '../services/tokenStorage';
-import { ApiError, isRefusal, throwStorageError } from './ApiError';
+import { ApiError, expectApiError, isRefusal, throwStorageError } from './ApiError';
 import { noReply, send } from './http';
 import type { ApiRequest, AuthService, Identity } from './types';
 
@@ -64,7 +64,13 @@ export function createAuthClient(storage: TokenStorage): AuthService {
 
   return {
     async checkServer(serverUrl, timeoutMs) {
-      await send(serverUrl, { path: '/health', timeoutMs }, healthSchema);
+      await send(serverUrl, { path: '/health', timeoutMs }, healthSchema).catch(error => {
+        const { kind, body } = expectApiError(error);
+        // A server that reports trouble of its own is still ours, and may well answer other calls.
+        if (!healthSchema.shape.product.safeParse(body.product).success) {
+          throw kind === 'refused' ? new ApiError('not_wrenchline') : error;
+        }
+      });
     },
 
     async sendCode({ serverUrl, email }) {

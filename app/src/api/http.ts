@@ -25,7 +25,7 @@ export function pathAndQuery({ path, query = {} }: ApiRequest): string {
 function toFailure({ status, data }: AxiosResponse<unknown>): ApiError {
   const body = errorSchema.safeParse(data);
   if (body.success) {
-    return new ApiError('refused', { status, ...body.data });
+    return new ApiError('refused', { ...body.data, status });
   }
   // A reverse proxy answers these two cases in its own words.
   if (status === PAYLOAD_TOO_LARGE) {

@@ -1,3 +1,4 @@
+import type { ServerMessage } from '@domain/api/live';
 import type { z } from 'zod';
 
 export interface ApiRequest {
@@ -37,4 +38,12 @@ export interface AuthService {
 export interface DataService {
   /** Resolves with the reply as `schema` decodes it, or rejects with an `ApiError`. */
   request<Reply>(caller: Caller, request: ApiRequest, schema: z.ZodType<Reply>): Promise<Reply>;
+}
+
+export interface LiveService {
+  /** Opens the socket, and settles when it has closed. */
+  connect(caller: Caller, signal: AbortSignal): Promise<void>;
+  /** These two outlast any one connection, and return how to stop. */
+  onMessage(handler: (message: ServerMessage) => void): () => void;
+  watchSensors(sensorIds: string[]): () => void;
 }

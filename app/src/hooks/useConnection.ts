@@ -6,9 +6,8 @@ import type { RootState } from '../redux/types';
 
 const selectConnection = createSelector(
   [(state: RootState) => state.connection, selectWaiting, selectNotSent],
-  ({ isOnline, isLive }, waiting, notSent) => ({
-    isOnline,
-    isLive: isOnline && isLive,
+  (connection, waiting, notSent) => ({
+    ...connection,
     waitingCount: waiting.length,
     notSentCount: notSent.length,
   }),

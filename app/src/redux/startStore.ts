@@ -4,6 +4,8 @@ import { api } from '../api/api';
 import { createServices, type Platform } from '../services/createServices';
 import { saveCache } from './cache/saveCache';
 import { monitorConnection } from './connection/monitorConnection';
+import { deliverPush } from './live/deliverPush';
+import { keepLive } from './live/keepLive';
 import { sendQueue } from './queue/sendQueue';
 import { restoreScope } from './restoration/thunks';
 import { keepAccountFresh } from './session/keepAccountFresh';
@@ -13,7 +15,7 @@ import type { Job, RootState, Stop } from './types';
 import { stopAll, watch } from './watch';
 
 const ACCOUNT_JOBS: Job[] = [monitorConnection, keepAccountFresh];
-const MEMBER_JOBS: Job[] = [saveCache, sendQueue];
+const MEMBER_JOBS: Job[] = [saveCache, sendQueue, keepLive, deliverPush];
 
 /** Makes the store, restores it from the phone, and runs its background work until `stop`. */
 export function startStore(platform?: Partial<Platform>) {

@@ -36,9 +36,7 @@ export function createStore(services: Services) {
     const next = slices(state, action);
     const hasMoved =
       state?.session && selectScope({ session: state.session }) !== selectScope(next);
-    return hasMoved
-      ? slices(pick(next, ['session', 'connection', 'api']), api.util.resetApiState())
-      : next;
+    return hasMoved ? slices(pick(next, ['session', 'api']), api.util.resetApiState()) : next;
   };
 
   return configureStore({

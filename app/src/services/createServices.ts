@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAuthClient } from '../api/authClient';
 import { createDataClient } from '../api/dataClient';
-import type { AuthService, DataService } from '../api/types';
+import { createLiveClient } from '../api/liveClient';
+import type { AuthService, DataService, LiveService } from '../api/types';
 import { STATE_VERSION } from '../redux/migrations';
 import { type CacheStorage, createCacheStorage } from './cacheStorage';
 import { type ConnectionCues, phoneConnectionCues } from './connectionCues';
 import { inTurn, type TaskRunner } from './inTurn';
+import { createLivePushChannel, type PushChannel } from './pushChannel';
 import { createQueueStorage, type QueueStorage } from './queueStorage';
 import { type GuardedStorage, guardStorage, type PhoneStorage } from './storage';
 import { encryptedTokenStorage, type TokenStorage } from './tokenStorage';
@@ -15,12 +17,15 @@ export interface Platform {
   storage: PhoneStorage;
   tokenStorage: TokenStorage;
   connectionCues: ConnectionCues;
+  push: PushChannel;
 }
 
 /** What thunks and background jobs are handed. */
 export interface Services {
   auth: AuthService;
   data: DataService;
+  live: LiveService;
+  push: PushChannel;
   sessionStorage: GuardedStorage;
   cacheStorage: CacheStorage;
   queueStorage: QueueStorage;
@@ -32,13 +37,18 @@ export function createServices({
   storage = AsyncStorage,
   tokenStorage = encryptedTokenStorage,
   connectionCues = phoneConnectionCues,
+  push,
 }: Partial<Platform> = {}): Services {
   const auth = createAuthClient(tokenStorage);
   const cacheStorage = createCacheStorage(storage, STATE_VERSION);
+  const sessionStorage = guardStorage(storage, cacheStorage.clear);
+  const live = createLiveClient(auth);
   return {
     auth,
     data: createDataClient(auth),
-    sessionStorage: guardStorage(storage, cacheStorage.clear),
+    live,
+    push: push ?? createLivePushChannel(live, sessionStorage),
+    sessionStorage,
     cacheStorage,
     queueStorage: createQueueStorage(guardStorage(storage, cacheStorage.clear)),
     connectionCues,

@@ -1,4 +1,3 @@
-import 'react-native-get-random-values';
 import { v4 } from 'uuid';
 
 /** A client id: the server does the work once, however often a request with it arrives. */

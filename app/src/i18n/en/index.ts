@@ -8,6 +8,7 @@ export * from './navigation';
 export * from './notSent';
 export * from './onboarding';
 export * from './overview';
+export * from './pushChannels';
 export * from './signIn';
 export * from './time';
 export * from './workOrders';

@@ -2,10 +2,12 @@ import { everythingChanged } from '../../api/api';
 import { backoffDelay } from '../../services/backoff';
 import type { Job, Stop } from '../types';
 import { stopAll, watch } from '../watch';
+import { selectIsOnline } from './slice';
 import { probeServer } from './thunks';
 
-/** A connection lost again sooner than this is the same outage, and its backoff goes on growing. */
+/** A connection lost again sooner than this keeps some of its backoff, so that it cannot spin. */
 const STEADY_AFTER_MS = 5_000;
+const FAILURES_CARRIED_OVER = 3;
 
 /** While offline, keeps trying the server; once it answers, every screen is brought up to date. */
 export const monitorConnection: Job = (store, { connectionCues }) => {
@@ -21,9 +23,8 @@ export const monitorConnection: Job = (store, { connectionCues }) => {
       }, backoffDelay(failures++));
     }
 
-    if (Date.now() - returnedAt > STEADY_AFTER_MS) {
-      failures = 0;
-    }
+    const isFlapping = Date.now() - returnedAt < STEADY_AFTER_MS;
+    failures = isFlapping ? Math.min(failures, FAILURES_CARRIED_OVER) : 0;
     schedule();
     return () => clearTimeout(timer);
   }
@@ -37,10 +38,6 @@ export const monitorConnection: Job = (store, { connectionCues }) => {
 
   return stopAll([
     connectionCues(() => store.dispatch(probeServer())),
-    watch(
-      store,
-      state => state.connection.isOnline,
-      isOnline => (isOnline ? catchUp() : probeUntilStopped()),
-    ),
+    watch(store, selectIsOnline, isOnline => (isOnline ? catchUp() : probeUntilStopped())),
   ]);
 };

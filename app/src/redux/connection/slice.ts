@@ -16,6 +16,7 @@ export const connectionSlice = createSlice({
   reducers: {
     onlineChanged(state, { payload }: PayloadAction<boolean>) {
       state.isOnline = payload;
+      state.isLive &&= payload;
     },
     liveChanged(state, { payload }: PayloadAction<boolean>) {
       state.isLive = payload;
@@ -25,3 +26,5 @@ export const connectionSlice = createSlice({
 });
 
 export const { onlineChanged, liveChanged } = connectionSlice.actions;
+
+export const selectIsOnline = (state: { connection: ConnectionState }) => state.connection.isOnline;

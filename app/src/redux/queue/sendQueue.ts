@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { expectApiError, isRefusal } from '../../api/ApiError';
 import { backoffDelay } from '../../services/backoff';
 import type { QueueItem } from '../../services/queueStorage';
+import { selectIsOnline } from '../connection/slice';
 import type { AppThunk, Job } from '../types';
 import { stopAll, watch } from '../watch';
 import { selectWaiting } from './selectors';
@@ -53,7 +54,7 @@ export const sendQueue: Job = store => {
       return;
     }
     const heads = uniqBy(selectWaiting(state), item => item.lane);
-    if (!state.connection.isOnline || heads.length === 0) {
+    if (!selectIsOnline(state) || heads.length === 0) {
       return;
     }
     const due = heads.find(item => dueAt(item) <= Date.now());
@@ -66,7 +67,7 @@ export const sendQueue: Job = store => {
 
   return stopAll([
     watch(store, state => state.queue, next),
-    watch(store, state => state.connection.isOnline, next),
+    watch(store, selectIsOnline, next),
     () => {
       isStopped = true;
       clearTimeout(timer);

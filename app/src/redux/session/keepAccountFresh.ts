@@ -1,16 +1,15 @@
 import { expectApiError } from '../../api/ApiError';
+import { selectIsOnline } from '../connection/slice';
 import type { Job } from '../types';
-import { watch } from '../watch';
+import { stopAll, watch } from '../watch';
 import { loadAccount } from './thunks';
 
-/** Picks up a new role, a deactivation or an invitation at launch and on every reconnection. */
-export const keepAccountFresh: Job = store =>
-  watch(
-    store,
-    state => state.connection.isOnline,
-    isOnline => {
-      if (isOnline) {
-        store.dispatch(loadAccount()).catch(expectApiError);
-      }
-    },
-  );
+/** Picks up a new role, a deactivation or an invitation at launch and on every return. */
+export const keepAccountFresh: Job = (store, { connectionCues }) => {
+  function reload() {
+    if (selectIsOnline(store.getState())) {
+      store.dispatch(loadAccount()).catch(expectApiError);
+    }
+  }
+  return stopAll([watch(store, selectIsOnline, reload), connectionCues(reload)]);
+};

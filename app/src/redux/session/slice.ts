@@ -13,6 +13,7 @@ export interface SessionState {
   /** The server, and not the user, ended the last session. */
   hasExpired: boolean;
   wantsPush: boolean;
+  isPushDenied: boolean;
 }
 
 const initialState: SessionState = {
@@ -22,6 +23,7 @@ const initialState: SessionState = {
   organizationId: null,
   hasExpired: false,
   wantsPush: true,
+  isPushDenied: false,
 };
 
 export const sessionSlice = createSlice({
@@ -39,6 +41,12 @@ export const sessionSlice = createSlice({
     organizationChosen(state, { payload }: PayloadAction<string>) {
       state.organizationId = payload;
     },
+    pushChanged(
+      state,
+      { payload }: PayloadAction<{ wantsPush?: boolean; isPushDenied?: boolean }>,
+    ) {
+      Object.assign(state, payload);
+    },
     signedOut: ({ serverUrl }, { payload }: PayloadAction<{ hasExpired: boolean }>) => ({
       ...initialState,
       ...payload,
@@ -47,4 +55,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, accountLoaded, organizationChosen, signedOut } = sessionSlice.actions;
+export const { signedIn, accountLoaded, organizationChosen, pushChanged, signedOut } =
+  sessionSlice.actions;
