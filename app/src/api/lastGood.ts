@@ -30,7 +30,7 @@ interface QueryState<Data> {
 
 /** Named after the request, so that two spellings of one filter share a saved copy. */
 export const cacheKey = (name: string, request: ApiRequest): string =>
-  `${name} ${pathAndQuery(request)}`;
+  `${name} ${pathAndQuery(request)}${request.body ? JSON.stringify(request.body) : ''}`;
 
 /** The server has withdrawn the record, so no earlier copy may stand in for it. */
 const isWithdrawn = (error: unknown) => isRefusal(error, 403, 404);

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const fonts = {
   regular: 'Lato-Regular',
@@ -34,6 +34,7 @@ export const typography = {
     textTransform: 'uppercase',
   },
   small: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 14 },
+  code: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', fontSize: 13, lineHeight: 19 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
