@@ -2,13 +2,23 @@ import { MINUTE } from '@domain/durations';
 import { Mutex } from 'es-toolkit';
 import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
 import { Piscina } from 'piscina';
-import type { SqliteReply, SqliteRequest, SqliteTarget } from './sqlite-messages';
+import type { SqliteReply, SqliteRequest, SqliteResult, SqliteTarget } from './sqlite-messages';
 
 const READER_THREADS = 3;
 
+function toRows({ names, values }: SqliteResult): unknown[] {
+  const rows = [];
+  for (let place = 0; place < values.length;) {
+    const row: Record<string, unknown> = {};
+    for (const name of names) row[name] = values[place++];
+    rows.push(row);
+  }
+  return rows;
+}
+
 /** Runs statements on worker threads, so neither a disk sync nor a long read stalls requests. */
 export class ThreadedSqliteDriver implements Driver, DatabaseConnection {
-  readonly #threads: Piscina<SqliteRequest, SqliteReply<unknown>>;
+  readonly #threads: Piscina<SqliteRequest, SqliteReply>;
   /** The writer is lent to one transaction at a time; readers take single statements from anyone. */
   readonly #writerTurn: Mutex | undefined;
 
@@ -51,9 +61,9 @@ export class ThreadedSqliteDriver implements Driver, DatabaseConnection {
   }
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    const reply = (await this.#threads.run({ sql, parameters })) as SqliteReply<Row>;
+    const reply = await this.#threads.run({ sql, parameters });
     if ('error' in reply) throw Object.assign(new Error(reply.error.message), reply.error);
-    return reply;
+    return { rows: toRows(reply) as Row[], numAffectedRows: reply.numAffectedRows };
   }
 
   streamQuery(): never {

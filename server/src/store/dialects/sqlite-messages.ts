@@ -1,5 +1,3 @@
-import type { QueryResult } from 'kysely';
-
 export interface SqliteTarget {
   file: string;
   readonly: boolean;
@@ -7,5 +5,12 @@ export interface SqliteTarget {
 
 export type SqliteRequest = { sql: string; parameters: readonly unknown[] } | 'close';
 
+/** Rows travel as one flat list, which copies between threads far faster than an object each. */
+export interface SqliteResult {
+  names: string[];
+  values: unknown[];
+  numAffectedRows?: bigint;
+}
+
 /** An error travels as data, because its `code` would not survive being thrown between threads. */
-export type SqliteReply<Row> = QueryResult<Row> | { error: { code: string; message: string } };
+export type SqliteReply = SqliteResult | { error: { code: string; message: string } };

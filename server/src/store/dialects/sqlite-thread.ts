@@ -1,8 +1,7 @@
 import Database from 'better-sqlite3';
-import type { QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { workerData } from 'node:worker_threads';
-import type { SqliteReply, SqliteRequest, SqliteTarget } from './sqlite-messages';
+import type { SqliteReply, SqliteRequest, SqliteResult, SqliteTarget } from './sqlite-messages';
 
 const { file, readonly } = workerData as SqliteTarget;
 let opened: Database.Database | undefined;
@@ -34,20 +33,25 @@ const statements = new LRUCache<string, Database.Statement>({
   memoMethod: sql => connection().prepare(sql),
 });
 
-function execute(sql: string, parameters: readonly unknown[]): QueryResult<unknown> {
+const noRows = { names: [], values: [] };
+
+function execute(sql: string, parameters: readonly unknown[]): SqliteResult {
   // SQLite rolls back by itself on a full disk, and a second rollback would hide that cause.
-  if (sql === 'rollback' && !opened?.inTransaction) return { rows: [] };
+  if (sql === 'rollback' && !opened?.inTransaction) return noRows;
   const statement = statements.memo(sql);
-  return statement.reader
-    ? { rows: statement.all(parameters) }
-    : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  if (!statement.reader) {
+    return { ...noRows, numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+  const values = [];
+  for (const row of statement.raw().all(parameters)) values.push(...(row as unknown[]));
+  return { names: statement.columns().map(column => column.name), values };
 }
 
-export default function answer(request: SqliteRequest): SqliteReply<unknown> {
+export default function answer(request: SqliteRequest): SqliteReply {
   try {
     if (request !== 'close') return execute(request.sql, request.parameters);
     opened?.close();
-    return { rows: [] };
+    return noRows;
   } catch (error) {
     if (!(error instanceof Database.SqliteError)) throw error;
     return { error: { code: error.code, message: error.message } };
