@@ -32,13 +32,12 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
         },
         serializeQueryArgs: ({ queryArgs }) => keyOf(queryArgs as Arg),
         providesTags: shows,
-        onQueryStarted: (arg, { dispatch, queryFulfilled, getCacheEntry }) =>
-          dispatch(
-            saveWhenAnswered(keyOf(arg as Arg), queryFulfilled, () => {
-              const { data } = getCacheEntry();
-              return data && { pages: data.pages.slice(0, PAGES_SAVED) };
-            }),
-          ),
+        async onQueryStarted(arg, { dispatch, queryFulfilled }) {
+          const answer = queryFulfilled.then(({ data }) => ({
+            pages: data.pages.slice(0, PAGES_SAVED),
+          }));
+          await dispatch(saveWhenAnswered(keyOf(arg as Arg), answer));
+        },
       }),
     }),
   });

@@ -17,8 +17,12 @@ export function defineQuery<Reply, Arg = void>(definition: ReadDefinition<Arg, R
         query: arg => ({ request: request(arg as Arg), reply }),
         serializeQueryArgs: ({ queryArgs }) => keyOf(queryArgs as Arg),
         providesTags: shows,
-        onQueryStarted: (arg, { dispatch, queryFulfilled, getCacheEntry }) =>
-          dispatch(saveWhenAnswered(keyOf(arg as Arg), queryFulfilled, () => getCacheEntry().data)),
+        async onQueryStarted(arg, { dispatch, queryFulfilled, updateCachedData }) {
+          const answer = queryFulfilled.then(({ data }) => data);
+          await dispatch(
+            saveWhenAnswered(keyOf(arg as Arg), answer, copy => updateCachedData(() => copy)),
+          );
+        },
       }),
     }),
   });

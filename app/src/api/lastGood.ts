@@ -35,17 +35,42 @@ export const cacheKey = (name: string, request: ApiRequest): string =>
 /** The server has withdrawn the record, so no earlier copy may stand in for it. */
 const isWithdrawn = (error: unknown) => isRefusal(error, 403, 404);
 
+/**
+ * Saves a reply when it comes. If the saved copy was patched meanwhile, the reply may be older than
+ * the patch, so the copy stays and is handed to `onOvertaken`. A refetch follows every patch.
+ */
 export const saveWhenAnswered =
-  (key: string, answered: Promise<unknown>, read: () => unknown): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  (
+    key: string,
+    answer: Promise<unknown>,
+    onOvertaken?: (copy: unknown) => void,
+  ): AppThunk<Promise<void>> =>
+  (dispatch, getState) => {
     const scope = selectScope(getState());
-    const action = await answered.then(
-      () => (read() === undefined ? null : replySaved(key, read(), Date.now())),
-      ({ error }: { error: unknown }) => (isWithdrawn(error) ? replyForgotten(key) : null),
-    );
-    if (action && scope === selectScope(getState())) {
-      dispatch(action);
+    const isSameMember = () => scope === selectScope(getState());
+    const copyAtStart = getState().cache.entries[key];
+
+    function save(data: unknown) {
+      const copy = getState().cache.entries[key];
+      if (copy && copy !== copyAtStart && copy.savedAt === copyAtStart?.savedAt) {
+        onOvertaken?.(copy.data);
+      } else {
+        dispatch(replySaved(key, data, Date.now()));
+      }
     }
+
+    return answer.then(
+      data => {
+        if (isSameMember()) {
+          save(data);
+        }
+      },
+      ({ error }: { error: unknown }) => {
+        if (isSameMember() && isWithdrawn(error)) {
+          dispatch(replyForgotten(key));
+        }
+      },
+    );
   };
 
 function toApiError(error: ApiError | SerializedError): ApiError {

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { persistStore } from 'redux-persist';
 import { api } from '../api/api';
 import { createServices, type Platform } from '../services/createServices';
+import { fetchAhead } from './cache/fetchAhead';
 import { saveCache } from './cache/saveCache';
 import { monitorConnection } from './connection/monitorConnection';
 import { deliverPush } from './live/deliverPush';
@@ -15,7 +16,7 @@ import type { Job, RootState, Stop } from './types';
 import { stopAll, watch } from './watch';
 
 const ACCOUNT_JOBS: Job[] = [monitorConnection, keepAccountFresh];
-const MEMBER_JOBS: Job[] = [saveCache, sendQueue, keepLive, deliverPush];
+const MEMBER_JOBS: Job[] = [saveCache, sendQueue, keepLive, deliverPush, fetchAhead];
 
 /** Makes the store, restores it from the phone, and runs its background work until `stop`. */
 export function startStore(platform?: Partial<Platform>) {

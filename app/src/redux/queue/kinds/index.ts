@@ -1,7 +1,8 @@
 import type { QueueItem } from '../../../services/queueStorage';
 import type { QueueKind } from '../defineKind';
+import { orderEvent } from './orderEvent';
 
-const KINDS: QueueKind[] = [];
+const KINDS: QueueKind[] = [orderEvent];
 
 export function kindOf(item: QueueItem): QueueKind {
   const kind = KINDS.find(({ name }) => name === item.kind);

@@ -1,0 +1,88 @@
+import type { WorkOrder, WorkOrderPage, WorkOrderQuery } from '@domain/api/work-orders';
+import type { OrderStatus } from '@domain/vocabulary';
+import { pick } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useServerOverview } from '../api/overview';
+import type { Loaded, Paged, QueryOptions } from '../api/results';
+import { useServerOrder, useServerOrders } from '../api/workOrders';
+import { useAppDispatch, useAppSelector } from '../redux/hooks';
+import { orderEvent, orderLane } from '../redux/queue/kinds/orderEvent';
+import {
+  type OrderChange,
+  overlayDetail,
+  overlayList,
+  overlayOverview,
+  type ShownOrder,
+  type ShownOrderDetail,
+  type ShownOverview,
+} from '../redux/queue/orderOverlays';
+import { changeQueue } from '../redux/queue/thunks';
+import type { QueueItem } from '../services/queueStorage';
+import { useMember } from './useSession';
+
+export type { Shown, ShownOrder, ShownOrderDetail } from '../redux/queue/orderOverlays';
+
+const usePending = () => useAppSelector(orderEvent.selectPending);
+
+export function useOverview(): Loaded<ShownOverview> {
+  const { data, ...query } = useServerOverview();
+  const pending = usePending();
+  const shown = useMemo(() => data && overlayOverview(data, pending, Date.now()), [data, pending]);
+  return { ...query, data: shown };
+}
+
+export function useWorkOrders(
+  filter: WorkOrderQuery,
+  options?: QueryOptions,
+): Paged<ShownOrder, WorkOrderPage> {
+  const { data, items, ...query } = useServerOrders(filter, options);
+  const { status, overdue } = filter;
+  const pending = usePending();
+  const shown = useMemo(
+    () => data && overlayList({ ...data, items }, { status, overdue }, pending, Date.now()),
+    [data, items, overdue, pending, status],
+  );
+  return { ...query, data: shown, items: shown?.items ?? items };
+}
+
+export function useWorkOrder(id: string, options?: QueryOptions): Loaded<ShownOrderDetail> {
+  const { data, ...query } = useServerOrder(id, options);
+  const member = useMember();
+  const pending = usePending();
+  const shown = useMemo(
+    () => data && overlayDetail(data, pending, member),
+    [data, member, pending],
+  );
+  return { ...query, data: shown };
+}
+
+/** Changes to an order as it is shown. Each resolves once it is stored on the phone. */
+export function useOrderChanges(order: WorkOrder) {
+  const dispatch = useAppDispatch();
+  const isMine = order.assigneeId === useMember().id;
+  const isConflict = ({ lane, refusal }: QueueItem) =>
+    lane === orderLane(order.id) && refusal?.isConflict === true;
+
+  const enqueue = (event: OrderChange['event']) =>
+    dispatch(
+      orderEvent.enqueue({
+        order: { ...pick(order, ['id', 'number', 'title', 'dueAt']), isMine },
+        event,
+      }),
+    );
+
+  return {
+    changeStatus: (toStatus: OrderStatus, text?: string) =>
+      enqueue({
+        type: 'status',
+        // No move is offered from a status that this version doesn't know.
+        fromStatus: order.status as OrderStatus,
+        fromAssigneeId: order.assigneeId,
+        toStatus,
+        text,
+      }),
+    addComment: (text: string) => enqueue({ type: 'comment', text }),
+    hasConflict: useAppSelector(state => state.queue.items.some(isConflict)),
+    dismissConflict: () => dispatch(changeQueue(items => items.filter(item => !isConflict(item)))),
+  };
+}

@@ -1,0 +1,81 @@
+import {
+  type WorkOrder,
+  type WorkOrderDetail,
+  workOrderDetailSchema,
+  workOrderSchema,
+} from '@domain/api/work-orders';
+import { pick } from 'es-toolkit';
+import { useServerOverview } from '../../../api/overview';
+import { orderEventRequest, useServerOrder, useServerOrders } from '../../../api/workOrders';
+import { enumLabel } from '../../../i18n';
+import type { QueueItem } from '../../../services/queueStorage';
+import { joinFacts } from '../../../utils';
+import type { AppThunk } from '../../types';
+import { defineKind } from '../defineKind';
+import { type OrderChange, overlayCounts } from '../orderOverlays';
+
+/** The next change is made from these copies, and the signal may be gone before they are fetched. */
+const adopt =
+  (order: WorkOrderDetail | undefined): AppThunk =>
+  dispatch => {
+    if (!order) {
+      return;
+    }
+    const row = pick(order, workOrderSchema.keyof().options);
+    const overwrite = (copies: WorkOrder[], fields: WorkOrder) =>
+      copies
+        .filter(copy => copy.id === order.id && copy.version <= order.version)
+        .forEach(copy => Object.assign(copy, fields));
+
+    dispatch(useServerOrder.patch(detail => overwrite([detail], order)));
+    dispatch(useServerOrders.patch(page => overwrite(page.items, row)));
+    dispatch(useServerOverview.patch(overview => overwrite(overview.nextDue, row)));
+  };
+
+/** After a conflict the order's status changes are void, but what was typed for them is not. */
+function keepOnlyWords(item: QueueItem): QueueItem[] {
+  if (!orderEvent.is(item) || item.payload.event.type !== 'status') {
+    return [item];
+  }
+  const { order, event } = item.payload;
+  if (!event.text) {
+    return [];
+  }
+  const comment = orderEvent.toItem({ order, event: { type: 'comment', text: event.text } });
+  return [{ ...comment, createdAt: item.createdAt }];
+}
+
+export const orderLane = (orderId: string): string => `order ${orderId}`;
+
+/** A status change or a comment. */
+export const orderEvent = defineKind<OrderChange, WorkOrderDetail>({
+  name: 'orderEvent',
+  lane: ({ order }) => orderLane(order.id),
+  request: ({ id, createdAt, payload: { order, event } }) =>
+    orderEventRequest(order.id, { ...event, id, deviceAt: createdAt }),
+  reply: workOrderDetailSchema,
+  changes: ['workOrders'],
+
+  describe: ({ order, event }, t) => ({
+    title:
+      event.type === 'status'
+        ? t('notSent.statusChange', { status: enumLabel('status', event.toStatus) })
+        : t('notSent.comment'),
+    subject: joinFacts(`#${order.number}`, order.title),
+    text: event.text ?? undefined,
+  }),
+
+  onSent: (order, item) => dispatch => {
+    dispatch(adopt(order));
+    dispatch(
+      useServerOverview.patch(({ counts }) => {
+        Object.assign(counts, overlayCounts(counts, [item], Date.now()));
+      }),
+    );
+  },
+
+  asConflict: ({ status, current }) =>
+    status === 409
+      ? { rewrite: keepOnlyWords, adopt: adopt(workOrderDetailSchema.safeParse(current).data) }
+      : undefined,
+});

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { alertSchema } from './alerts';
+import { growingEnum } from './fields';
+import { workOrderSchema } from './work-orders';
+
+/** From an empty organisation to its first workflow, in order. */
+export const setupSteps = ['team', 'member', 'site', 'asset', 'sensor', 'reading', 'rule'] as const;
+export type SetupStep = (typeof setupSteps)[number];
+
+export const overviewSchema = z.object({
+  counts: z.object({
+    open: z.int(),
+    overdue: z.int(),
+    assignedToMe: z.int(),
+    activeAlerts: z.int(),
+    unread: z.int(),
+  }),
+  alerts: z.array(alertSchema),
+  /** The caller's live orders, soonest due first. */
+  nextDue: z.array(workOrderSchema),
+  /** Finished ones count too. */
+  hasOrders: z.boolean(),
+  /** The first step not yet taken. Null once all are, and for anyone but an Admin. */
+  nextSetupStep: growingEnum(setupSteps).nullable(),
+});
+export type Overview = z.output<typeof overviewSchema>;
