@@ -1,0 +1,2 @@
+export * from './recordOptions';
+export * from './timeZoneOptions';
