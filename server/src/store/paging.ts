@@ -27,12 +27,12 @@ function readCursor(cursor: string, keys: SortKey<string, never>[]): unknown[] {
   });
 }
 
-/** Keyset paging: the last page costs the same as the first, and new rows shift nothing. */
-export async function selectPage<Schema, From extends keyof Schema, Item>(
+/** Narrows a query to one page, and one row more that tells whether another follows. */
+export function limitToPage<Schema, From extends keyof Schema, Item>(
   query: SelectQueryBuilder<Schema, From, Item>,
   { keys, direction = 'asc' }: Sorting<StringReference<Schema, From>, NoInfer<Item>>,
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
-): Promise<Page<Item>> {
+): SelectQueryBuilder<Schema, From, Item> {
   const columns = keys.map(key => sql.ref('text' in key ? key.text : key.integer));
   let page = columns.reduce((sorted, column) => sorted.orderBy(column, direction), query);
   if (cursor) {
@@ -41,11 +41,19 @@ export async function selectPage<Schema, From extends keyof Schema, Item>(
       sql<boolean>`(${sql.join(columns)}) ${beyond} (${sql.join(readCursor(cursor, keys))})`,
     );
   }
+  return page.limit(limit + 1);
+}
 
-  const rows = (await page.limit(limit + 1).execute()) as Item[];
+/** Keyset paging: the last page costs the same as the first, and new rows shift nothing. */
+export async function selectPage<Schema, From extends keyof Schema, Item>(
+  query: SelectQueryBuilder<Schema, From, Item>,
+  sorting: Sorting<StringReference<Schema, From>, NoInfer<Item>>,
+  { cursor, limit = DEFAULT_PAGE_SIZE }: PageQuery,
+): Promise<Page<Item>> {
+  const rows = (await limitToPage(query, sorting, { cursor, limit }).execute()) as Item[];
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   const nextCursor = last
-    ? Buffer.from(JSON.stringify(keys.map(key => key.of(last)))).toString('base64url')
+    ? Buffer.from(JSON.stringify(sorting.keys.map(key => key.of(last)))).toString('base64url')
     : null;
   return { items: rows.slice(0, limit), nextCursor };
 }

@@ -48,7 +48,7 @@ export async function openSession(db: Db, accountId: string, now: number): Promi
 export async function authenticate(
   { store, clock }: Services,
   accessToken: string,
-): Promise<Account> {
+): Promise<Account & { sessionId: string }> {
   const accessHash = hashSecret(accessToken);
   const pair = await findSessionPair(store.read, 'accessHash', accessHash);
   if (!pair || pair.issuedAt + ACCESS_LIFETIME <= clock.now()) throw unauthenticated();
@@ -58,7 +58,7 @@ export async function authenticate(
       if (current && awaitsFirstUse(current)) await confirm(db, current);
     });
   }
-  return { id: pair.accountId, email: pair.email };
+  return { id: pair.accountId, email: pair.email, sessionId: pair.sessionId };
 }
 
 export async function refreshSession(

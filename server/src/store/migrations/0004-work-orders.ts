@@ -32,7 +32,9 @@ async function indexOrders(db: Db): Promise<void> {
   await index(db, 'workOrders', ['orgId', 'foldedTitle', 'number']).execute();
   await index(db, 'workOrders', ['assigneeId', 'status']).where(isLive).execute();
   await index(db, 'workOrders', ['ruleId', 'sensorId']).where(isLive).execute();
-  await index(db, 'workOrders', ['escalateAt']).where('escalateAt', 'is not', null).execute();
+  await index(db, 'workOrders', ['orgId', 'escalateAt'])
+    .where('escalateAt', 'is not', null)
+    .execute();
   for (const [scope, { key, covers }] of Object.entries(listIndexes)) {
     for (const [sort, sortKey] of Object.entries(listSorts)) {
       await db.schema

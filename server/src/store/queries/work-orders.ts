@@ -127,3 +127,7 @@ export function unassignLiveOrders(
     .returning(names)
     .execute();
 }
+
+export function selectOrdersToEscalate(db: Db, orgId: string, now: number): Promise<NamedOrder[]> {
+  return namedOrders(db).where('orgId', '=', orgId).where('escalateAt', '<=', now).execute();
+}

@@ -1,0 +1,31 @@
+import type { Db } from '../db';
+
+export async function selectEscalatingOrgIds(db: Db, now: number): Promise<string[]> {
+  const due = await db
+    .selectFrom('workOrders')
+    .select('orgId')
+    .where('escalateAt', '<=', now)
+    .execute();
+  return [...new Set(due.map(({ orgId }) => orgId))];
+}
+
+/** Calls off the due escalations of orders that were acknowledged or are no longer urgent. */
+export async function dropAnsweredEscalations(db: Db, orgId: string, now: number): Promise<void> {
+  await db
+    .updateTable('workOrders')
+    .set({ escalateAt: null, escalateTo: null })
+    .where('orgId', '=', orgId)
+    .where('escalateAt', '<=', now)
+    .where(eb =>
+      eb('priority', '!=', 'urgent').or(
+        eb.exists(
+          eb
+            .selectFrom('alerts')
+            .select('workOrderId')
+            .whereRef('workOrderId', '=', 'workOrders.id')
+            .where('acknowledgedAt', 'is not', null),
+        ),
+      ),
+    )
+    .execute();
+}
