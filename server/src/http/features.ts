@@ -2,6 +2,7 @@ import { forgetExpiredSignIns } from '../features/accounts/forget-expired';
 import { accountRoutes } from '../features/accounts/routes';
 import { assetRoutes } from '../features/assets/routes';
 import { appLinkRoutes } from '../features/app-links/routes';
+import { auditRoutes } from '../features/audit/routes';
 import { healthRoutes } from '../features/health/routes';
 import { invitationRoutes } from '../features/invitations/routes';
 import { deliverMail, dropStaleMail } from '../features/mail/deliver-mail';
@@ -18,6 +19,7 @@ export const featureRoutes: Record<string, Routes> = {
   accounts: accountRoutes,
   assets: assetRoutes,
   'app-links': appLinkRoutes,
+  audit: auditRoutes,
   health: healthRoutes,
   invitations: invitationRoutes,
   members: memberRoutes,

@@ -1,5 +1,6 @@
 import type { AuditAction, AuditSubject } from '@domain/api/audit';
 import type { FieldChange } from '@domain/field-changes';
+import { foldCase } from '@domain/fold-case';
 import type { MemberChange } from '../../platform/scope';
 import { insertRow } from '../../store/rows';
 
@@ -18,6 +19,7 @@ export async function recordAudit(
   if (entry.action === 'changed' && changes.length === 0) return;
   await insertRow(db, 'auditEntries', {
     ...entry,
+    foldedSubjectName: foldCase(entry.subjectName),
     orgId,
     actorId: caller.id,
     changes: JSON.stringify(changes),

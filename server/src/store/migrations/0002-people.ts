@@ -87,6 +87,7 @@ export async function up(db: Db): Promise<void> {
     subject: text,
     subjectId: text,
     subjectName: text,
+    foldedSubjectName: text,
     action: text,
     changes: text,
     at: instant,

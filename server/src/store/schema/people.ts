@@ -49,6 +49,7 @@ export interface PeopleTables {
     subject: string;
     subjectId: string;
     subjectName: string;
+    foldedSubjectName: string;
     action: string;
     /** JSON: `FieldChange[]`. */
     changes: string;
