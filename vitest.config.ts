@@ -2,7 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 import { findPostgres } from './dev/rig/postgres';
 
-const include = ['server/**/*.test.ts'];
+const faults = 'dev/faults/*.test.ts';
+const include = ['server/**/*.test.ts', faults];
 
 const onPostgres = {
   extends: true as const,
@@ -31,7 +32,7 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
-      { extends: true, test: { name: 'dev', include: ['dev/**/*.test.ts'] } },
+      { extends: true, test: { name: 'dev', include: ['dev/**/*.test.ts'], exclude: [faults] } },
       { extends: true, test: { name: 'sqlite', include } },
       ...(findPostgres() ? [onPostgres] : []),
     ],

@@ -8,6 +8,8 @@ import { createLog } from '../src/platform/log';
 
 const START = Date.parse('2027-01-07T09:00:00Z');
 
+export const isOnPostgres = Boolean(inject('postgresUrl'));
+
 interface Fixtures {
   /** An empty PostgreSQL database, or nothing in the run on SQLite. */
   databaseUrl: string | undefined;

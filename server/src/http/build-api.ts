@@ -5,6 +5,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { publishMetrics } from '../features/metrics/publish-metrics';
 import { notFound } from '../platform/refusal';
 import type { Api } from '../platform/routing';
 import type { Services } from '../platform/services';
@@ -36,6 +37,7 @@ export async function buildApi(services: Services): Promise<Api> {
   drainOnClose(api);
   guardRoutes(api, services);
   await publishOpenApi(api);
+  publishMetrics(api, services);
 
   for (const [feature, addRoutes] of Object.entries(featureRoutes)) {
     await api.register(async (scope: Api) => {

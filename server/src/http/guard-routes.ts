@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { identifyCaller } from '../features/accounts/identify-caller';
 import { authenticate } from '../features/accounts/sessions';
 import { forbidden, unauthenticated } from '../platform/refusal';
-import type { Access, Api } from '../platform/routing';
+import { bearerToken, type Access, type Api } from '../platform/routing';
 import { changeOrganization, viewOrganization } from '../platform/scope';
 import type { Services } from '../platform/services';
 
@@ -12,7 +12,7 @@ async function admit(
   request: FastifyRequest,
   access: Exclude<Access, 'public' | 'own-credential'>,
 ): Promise<void> {
-  const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  const token = bearerToken(request);
   if (!token) throw unauthenticated();
   request.account = await authenticate(services, token);
   if (access === 'account') return;

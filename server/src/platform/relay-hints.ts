@@ -1,5 +1,5 @@
 import { resources } from '@domain/resources';
-import { throttle, uniqBy } from 'es-toolkit';
+import { keyBy, throttle } from 'es-toolkit';
 import type { Logger } from 'pino';
 import { selectOrganizationIds } from '../store/queries/installation';
 import type { Store } from '../store/store';
@@ -11,7 +11,7 @@ const SHORTEST_GAP = 250;
 function condense(hints: Hint[]): Hint[] {
   const others = hints.filter(hint => hint.type !== 'readings');
   const values = hints.flatMap(hint => (hint.type === 'readings' ? hint.latest : []));
-  const latest = uniqBy(values.reverse(), value => value.sensorId);
+  const latest = Object.values(keyBy(values, value => value.sensorId));
   return latest.length > 0 ? [...others, { type: 'readings', latest }] : others;
 }
 

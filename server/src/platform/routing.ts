@@ -1,5 +1,5 @@
 import type { Permission } from '@domain/permissions';
-import type { FastifyBaseLogger, FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { Created } from './create-once';
@@ -41,6 +41,10 @@ export type Api = FastifyInstance<
 
 /** A feature's routes. Hooks and body parsers that it adds apply to those routes alone. */
 export type Routes = (api: Api, services: Services) => void | Promise<void>;
+
+export function bearerToken({ headers }: Pick<FastifyRequest, 'headers'>): string | undefined {
+  return headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
 
 export function createdResponses<Schema>(schema: Schema): { 200: Schema; 201: Schema } {
   return { 200: schema, 201: schema };

@@ -21,6 +21,7 @@ test.each([
   ['PUBLIC_URL', 'wrenchline.example'],
   ['TRUST_PROXY', 'maybe'],
   ['SIGNUP', 'closed'],
+  ['METRICS_TOKEN', 'short'],
 ])('a wrong %s is named', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must`));
 });

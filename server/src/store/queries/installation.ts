@@ -16,3 +16,19 @@ export async function deleteSignInsAndMail(db: Db): Promise<void> {
     await db.deleteFrom(table).execute();
   }
 }
+
+export async function countActiveAlertsEverywhere(db: Db): Promise<number> {
+  const { count } = await db
+    .selectFrom('alerts')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    // Naming the organisations lets their index skip the alerts that have ended.
+    .where('orgId', 'in', db.selectFrom('organizations').select('id'))
+    .where('endedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function findOldestMailTime(db: Db): Promise<number | undefined> {
+  const oldest = db.selectFrom('outbox').select('queuedAt').orderBy('sequence').limit(1);
+  return (await oldest.executeTakeFirst())?.queuedAt;
+}
