@@ -14,6 +14,7 @@ import { drainOnClose } from './drain-on-close';
 import { featureRoutes } from './features';
 import { guardRoutes } from './guard-routes';
 import { publishOpenApi } from './publish-openapi';
+import { UpgradeOnlyLive } from './upgrade-only-live';
 
 /** The whole API, not yet listening. */
 export async function buildApi(services: Services): Promise<Api> {
@@ -24,6 +25,7 @@ export async function buildApi(services: Services): Promise<Api> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: services.settings.trustProxy,
     requestTimeout: 5 * MINUTE,
+    http: { IncomingMessage: UpgradeOnlyLive },
     exposeHeadRoutes: false,
     // A request that has arrived is served, also during a shutdown.
     return503OnClosing: false,

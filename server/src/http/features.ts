@@ -3,15 +3,20 @@ import { accountRoutes } from '../features/accounts/routes';
 import { assetRoutes } from '../features/assets/routes';
 import { appLinkRoutes } from '../features/app-links/routes';
 import { auditRoutes } from '../features/audit/routes';
+import { escalateOrders } from '../features/escalation/escalate-orders';
 import { healthRoutes } from '../features/health/routes';
 import { invitationRoutes } from '../features/invitations/routes';
+import { liveRoutes } from '../features/live/routes';
 import { deliverMail, dropStaleMail } from '../features/mail/deliver-mail';
 import { memberRoutes } from '../features/members/routes';
+import { notificationRoutes } from '../features/notifications/routes';
 import { organizationRoutes } from '../features/organizations/routes';
+import { overviewRoutes } from '../features/overview/routes';
 import { ruleRoutes } from '../features/rules/routes';
 import { sensorRoutes } from '../features/sensors/routes';
 import { siteRoutes } from '../features/sites/routes';
 import { teamRoutes } from '../features/teams/routes';
+import { workOrderRoutes } from '../features/work-orders/routes';
 import type { Routes } from '../platform/routing';
 import type { Timer } from '../platform/timers';
 
@@ -22,13 +27,22 @@ export const featureRoutes: Record<string, Routes> = {
   audit: auditRoutes,
   health: healthRoutes,
   invitations: invitationRoutes,
+  live: liveRoutes,
   members: memberRoutes,
+  notifications: notificationRoutes,
   organizations: organizationRoutes,
+  overview: overviewRoutes,
   teams: teamRoutes,
   rules: ruleRoutes,
   sensors: sensorRoutes,
   sites: siteRoutes,
+  'work-orders': workOrderRoutes,
 };
 
 /** Mail comes last, so that one pass of a test sends what the other timers queued. */
-export const featureTimers: Timer[] = [forgetExpiredSignIns, dropStaleMail, deliverMail];
+export const featureTimers: Timer[] = [
+  forgetExpiredSignIns,
+  escalateOrders,
+  dropStaleMail,
+  deliverMail,
+];
