@@ -1,7 +1,11 @@
+import { assets } from '../screens/assets/routes';
 import { audit } from '../screens/audit/routes';
+import { ingestKeys } from '../screens/ingest-keys/routes';
 import { notSent } from '../screens/not-sent/routes';
+import { sensors } from '../screens/sensors/routes';
 import { setup } from '../screens/setup/routes';
+import { workflows } from '../screens/workflows/routes';
 import type { Feature } from './routes';
 
 /** In the order of the tab bar and the More sheet. */
-export const features: Feature[] = [audit, setup, notSent];
+export const features: Feature[] = [assets, sensors, ingestKeys, workflows, audit, setup, notSent];

@@ -23,6 +23,17 @@ export const newAssetSchema = z.object({
 });
 export type NewAsset = z.output<typeof newAssetSchema>;
 
+export const unknownAssetDetails = {
+  teamId: null,
+  category: '',
+  location: '',
+  tag: '',
+  make: '',
+  model: '',
+  serialNumber: '',
+  notes: '',
+};
+
 export const assetPatchSchema = newAssetSchema.omit({ id: true }).partial().extend(archiving);
 export type AssetPatch = z.output<typeof assetPatchSchema>;
 
@@ -89,6 +100,7 @@ const assetGlanceSchema = assetDetailSchema
     category: true,
     location: true,
     tag: true,
+    timeZone: true,
     openOrderCount: true,
   })
   .extend({ sensors: z.array(sensorGlanceSchema) });

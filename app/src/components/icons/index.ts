@@ -1,3 +1,4 @@
+export * from './assetIcon';
 export * from './glyphs';
 export * from './Icon';
 export * from './metricIcon';

@@ -1,4 +1,6 @@
 export * from './Acknowledgement';
+export * from './ArchiveButton';
+export * from './ArchivedCard';
 export * from './CardFact';
 export * from './CardFooter';
 export * from './OrderReference';

@@ -59,6 +59,7 @@ export * from './form/LeaveGuard';
 export * from './form/NumberField';
 export * from './form/PickerBox';
 export * from './form/PickerField';
+export * from './form/Suggestions';
 export * from './form/SwitchField';
 export * from './form/TextField';
 export * from './form/useField';

@@ -12,17 +12,6 @@ type FoldedColumns = Pick<
 >;
 type AssetFields = Omit<Row<'assets'>, keyof FoldedColumns | 'orgId' | 'archivedAt' | 'createdAt'>;
 
-export const blankAsset = {
-  teamId: null,
-  category: '',
-  location: '',
-  tag: '',
-  make: '',
-  model: '',
-  serialNumber: '',
-  notes: '',
-};
-
 export function foldedAssetColumns(asset: AssetFields): FoldedColumns {
   const { name, category, location, tag, serialNumber } = asset;
   return {

@@ -1,0 +1,73 @@
+import { isEqual, mapValues, pickBy } from 'es-toolkit';
+import { useEffect, useRef, useState } from 'react';
+import type {
+  DefaultValues,
+  FieldPath,
+  FieldPathValue,
+  FieldValues,
+  UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { useZodForm } from '../components/ui';
+import { newId } from '../services/newId';
+
+interface RecordForm<Input, Output, Saved> {
+  schema: z.ZodType<Output, Input>;
+  /** Absent when the form creates one. */
+  record: ({ id: string } & FieldValues) | undefined;
+  /** Every field of the form, as a new record starts. */
+  blank: DefaultValues<NoInfer<Input>>;
+  create: (values: NoInfer<Output> & { id: string }) => Promise<Saved>;
+  edit: (values: Partial<NoInfer<Output>> & { id: string }) => Promise<Saved>;
+}
+
+/** One form for creating and editing. An edit sends only what the user changed. */
+export function useRecordForm<Input extends FieldValues, Output extends FieldValues, Saved>({
+  schema,
+  record,
+  blank,
+  create,
+  edit,
+}: RecordForm<Input, Output, Saved>) {
+  const fields: FieldValues = blank;
+  const start = (record ? mapValues(fields, (_, name) => record[name]) : blank) as typeof blank;
+  const form = useZodForm(schema, start);
+  const { isDirty, defaultValues } = form.formState;
+  const [id] = useState(newId);
+  const attempts = useRef(0);
+
+  // The form may open on the phone's saved copy, with the server's still on its way.
+  useEffect(() => {
+    if (record && !isDirty && !isEqual(start, defaultValues)) {
+      form.reset(start);
+    }
+  });
+
+  async function save(values: Output): Promise<Saved> {
+    if (record) {
+      const opened: FieldValues = defaultValues ?? {};
+      const changes = pickBy(values, (value, name) => value !== opened[String(name)]);
+      return edit({ ...changes, id: record.id });
+    }
+    attempts.current += 1;
+    const created = await create({ ...values, id });
+    // After a lost reply, the server answers with the record as it was first sent.
+    return attempts.current > 1 ? edit({ ...values, id }) : created;
+  }
+
+  return { form, control: form.control, save };
+}
+
+/** Keeps a field at a suggested value, unless that is `false`, until the user changes the field. */
+export function useSuggested<Values extends FieldValues, Name extends FieldPath<Values>>(
+  { resetField, formState }: UseFormReturn<Values>,
+  name: Name,
+  value: FieldPathValue<Values, Name> | false,
+) {
+  const isChanged = name in formState.dirtyFields;
+  useEffect(() => {
+    if (value !== false && !isChanged) {
+      resetField(name, { defaultValue: value });
+    }
+  }, [isChanged, name, resetField, value]);
+}

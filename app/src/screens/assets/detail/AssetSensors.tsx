@@ -1,0 +1,42 @@
+import type { AssetDetail } from '@domain/api/assets';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlusIcon } from '../../../components/icons';
+import { Button } from '../../../components/ui';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { FIRST_RANGE_HOURS, RangeSegments } from '../../sensors/components/RangeSegments';
+import { SensorCard } from '../../sensors/components/SensorCard';
+
+interface Props {
+  asset: AssetDetail;
+  canAdd: boolean;
+}
+
+export function AssetSensors({ asset, canAdd }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [hours, setHours] = useState(FIRST_RANGE_HOURS);
+
+  return (
+    <>
+      {asset.sensors.length > 0 && <RangeSegments hours={hours} onChange={setHours} />}
+      {asset.sensors.map(sensor => (
+        <SensorCard
+          key={sensor.id}
+          sensor={sensor}
+          hours={hours}
+          onOpen={() => navigation.navigate('SensorDetail', { id: sensor.id })}
+        />
+      ))}
+      {canAdd && (
+        <Button
+          size="small"
+          variant="glass"
+          icon={PlusIcon}
+          label={t('assets.add.sensor')}
+          onPress={() => navigation.navigate('SensorForm', { start: { assetId: asset.id } })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { newSiteSchema, type Site } from '@domain/api/sites';
+import { useTranslation } from 'react-i18next';
+import { useCreateSite, useEditSite, useSite } from '../../../api/sites';
+import { GlobeIcon } from '../../../components/icons';
+import { timeZoneOptions } from '../../../components/pickers';
+import { ArchiveButton, ArchivedCard } from '../../../components/records';
+import { FormScreen, FormSection, PickerField, TextField, Unloaded } from '../../../components/ui';
+import { useRecordForm } from '../../../hooks/useRecordForm';
+import { useTimeZone } from '../../../hooks/useSession';
+import type { ScreenProps } from '../../../navigation/routes';
+
+export function SiteFormScreen({ route }: ScreenProps<'SiteForm'>) {
+  const { t } = useTranslation();
+  const id = route.params?.id ?? '';
+  const site = useSite(id, { skip: !id });
+  return id && !site.data ? (
+    <Unloaded title={t('sites.editTitle')} query={site} />
+  ) : (
+    <SiteForm site={site.data} />
+  );
+}
+
+function SiteForm({ site }: { site?: Site }) {
+  const { t } = useTranslation();
+  const usualZone = useTimeZone();
+  const timeZone = site?.timeZone ?? usualZone;
+  const [create] = useCreateSite();
+  const [edit] = useEditSite();
+  const { form, control, save } = useRecordForm({
+    schema: newSiteSchema,
+    record: site,
+    blank: { name: '', timeZone },
+    create,
+    edit,
+  });
+
+  return (
+    <FormScreen
+      title={t(site ? 'sites.editTitle' : 'sites.newTitle')}
+      subtitle={site?.name}
+      creating={!site}
+      form={form}
+      onSubmit={save}
+    >
+      {site && (
+        <ArchivedCard
+          archivedAt={site.archivedAt}
+          restore={() => edit({ id: site.id, archived: false })}
+        />
+      )}
+      <FormSection>
+        <TextField
+          required
+          control={control}
+          name="name"
+          label={t('sites.name')}
+          autoCapitalize="words"
+        />
+        <PickerField
+          required
+          control={control}
+          name="timeZone"
+          label={t('sites.timeZone')}
+          hint={t('sites.timeZoneHint')}
+          icon={GlobeIcon}
+          options={timeZoneOptions}
+          known={[{ value: timeZone, label: timeZone.replaceAll('_', ' ') }]}
+        />
+      </FormSection>
+      {site && !site.archivedAt && (
+        <ArchiveButton
+          label={t('sites.archive')}
+          question={t('archive.question', { name: site.name })}
+          consequence={t('sites.archiveConsequence', { count: site.assetCount })}
+          archive={() => edit({ id: site.id, archived: true })}
+        />
+      )}
+    </FormScreen>
+  );
+}

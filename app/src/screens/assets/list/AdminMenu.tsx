@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import {
+  ArchiveIcon,
+  type IconGlyph,
+  KeyRoundIcon,
+  MapPinIcon,
+  ThermometerIcon,
+  WorkflowIcon,
+  WrenchIcon,
+} from '../../../components/icons';
+import { Divided, MenuRow, Sheet } from '../../../components/ui';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+
+export type MenuName = 'add' | 'more';
+
+interface Props {
+  menu: MenuName | null;
+  onClose: () => void;
+}
+
+type Entry = [icon: IconGlyph, label: string, open: () => void, detail?: string];
+
+export function AdminMenu({ menu, onClose }: Props) {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+
+  const entries: Record<MenuName, Entry[]> = {
+    add: [
+      [MapPinIcon, t('assets.add.site'), () => navigate('SiteForm'), t('assets.add.siteDetail')],
+      [WrenchIcon, t('assets.add.asset'), () => navigate('AssetForm'), t('assets.add.assetDetail')],
+      [
+        ThermometerIcon,
+        t('assets.add.sensor'),
+        () => navigate('SensorForm'),
+        t('assets.add.sensorDetail'),
+      ],
+    ],
+    more: [
+      [KeyRoundIcon, t('ingestKeys.title'), () => navigate('IngestKeys')],
+      [WorkflowIcon, t('sensors.uncovered'), () => navigate('SensorList', { which: 'uncovered' })],
+      [ArchiveIcon, t('assets.archived'), () => navigate('ArchivedAssets')],
+      [ArchiveIcon, t('sensors.archived'), () => navigate('SensorList', { which: 'archived' })],
+    ],
+  };
+
+  return (
+    <Sheet
+      visible={menu !== null}
+      title={t(menu === 'add' ? 'common.add' : 'assets.title')}
+      onClose={onClose}
+    >
+      <Divided>
+        {entries[menu ?? 'add'].map(([icon, label, open, detail]) => (
+          <MenuRow
+            opens
+            key={label}
+            icon={icon}
+            label={label}
+            detail={detail}
+            onPress={() => {
+              onClose();
+              open();
+            }}
+          />
+        ))}
+      </Divided>
+    </Sheet>
+  );
+}

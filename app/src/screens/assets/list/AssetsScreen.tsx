@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Building2Icon, EllipsisIcon, PlusIcon } from '../../../components/icons';
+import {
+  ConnectionPill,
+  Counts,
+  IconButton,
+  ListScreen,
+  useIsCramped,
+} from '../../../components/ui';
+import { useCan } from '../../../hooks/useSession';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { AdminMenu, type MenuName } from './AdminMenu';
+import { useSiteTree } from './useSiteTree';
+
+export function AssetsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canManage = useCan('manageAssets');
+  const isCramped = useIsCramped();
+  const [menu, setMenu] = useState<MenuName | null>(null);
+  const { counts, ...tree } = useSiteTree();
+  const addSite = {
+    icon: PlusIcon,
+    label: t('assets.add.site'),
+    onPress: () => navigation.navigate('SiteForm'),
+  };
+
+  return (
+    <>
+      <ListScreen
+        {...tree}
+        title={t('assets.title')}
+        actions={
+          <>
+            {!(canManage && isCramped) && <ConnectionPill />}
+            {canManage && (
+              <IconButton
+                icon={EllipsisIcon}
+                label={t('common.moreActions')}
+                onPress={() => setMenu('more')}
+              />
+            )}
+          </>
+        }
+        summary={
+          !!counts?.sensors && (
+            <Counts
+              phrases={[
+                t('assets.sensorCount', { count: counts.sensors }),
+                counts.pastThreshold > 0 && {
+                  alarm: t('assets.pastThreshold', { count: counts.pastThreshold }),
+                },
+                counts.offline > 0 && t('assets.offline', { count: counts.offline }),
+              ]}
+            />
+          )
+        }
+        empty={{
+          icon: Building2Icon,
+          title: t('assets.emptyTitle'),
+          message: t(canManage ? 'assets.emptyMessage' : 'assets.emptyForOthers'),
+          action: canManage ? addSite : undefined,
+        }}
+        add={canManage && { label: t('assets.add.title'), onPress: () => setMenu('add') }}
+      />
+      <AdminMenu menu={menu} onClose={() => setMenu(null)} />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { AssetGlance } from '@domain/api/assets';
+import { DEFAULT_PAGE_SIZE } from '@domain/api/paging';
+import { groupBy, xorBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAssetsBySite } from '../../../api/assets';
+import { CardBones, useListControls } from '../../../components/ui';
+import { AssetCard } from './AssetCard';
+import { type SiteCount, SiteHeading } from './SiteHeading';
+
+type TreeRow = SiteCount | AssetGlance;
+
+const isAsset = (row: TreeRow) => 'siteId' in row;
+
+/** What `ListScreen` needs to show sites that fold, each over its assets. */
+export function useSiteTree({ archived }: { archived?: boolean } = {}) {
+  const { t } = useTranslation();
+  const controls = useListControls();
+  const [folded, setFolded] = useState<SiteCount[]>([]);
+  // A search shows every match, folded or not.
+  const hidden = controls.q ? [] : folded;
+  const isOpen = (site: SiteCount) => !hidden.some(({ id }) => id === site.id);
+
+  // A large site is skipped on the server, or all its pages would be fetched only to be hidden.
+  const exceptSiteId = hidden
+    .filter(site => site.assetCount >= DEFAULT_PAGE_SIZE)
+    .map(site => site.id);
+  const whole = useAssetsBySite({ q: controls.q, archived });
+  const rest = useAssetsBySite({ archived, exceptSiteId }, { skip: exceptSiteId.length === 0 });
+  const list = rest.data ? rest : whole;
+
+  const assetsBySite = groupBy(list.items, asset => asset.siteId);
+  const rows: TreeRow[] = [];
+  for (const site of list.data?.summary?.sites ?? []) {
+    const assets = assetsBySite[site.id] ?? [];
+    rows.push(site, ...(isOpen(site) ? assets : []));
+    if (isOpen(site) && list.hasMore && assets.length < site.assetCount) {
+      break;
+    }
+  }
+
+  return {
+    counts: list.data?.summary,
+    controls,
+    searchPlaceholder: t('assets.search'),
+    list: { ...list, items: rows },
+    bones: <CardBones height={110} />,
+    keyOf: (row: TreeRow) => row.id,
+    typeOf: (row: TreeRow) => (isAsset(row) ? 'asset' : 'site'),
+    renderItem: (row: TreeRow) =>
+      isAsset(row) ? (
+        <AssetCard asset={row} />
+      ) : (
+        <SiteHeading
+          site={row}
+          open={isOpen(row)}
+          onToggle={controls.q ? undefined : () => setFolded(xorBy(folded, [row], site => site.id))}
+        />
+      ),
+  };
+}

@@ -1,0 +1,108 @@
+import type { Asset } from '@domain/api/assets';
+import {
+  DEFAULT_OFFLINE_MINUTES,
+  type NewSensor,
+  newSensorSchema,
+  type Sensor,
+} from '@domain/api/sensors';
+import { useTranslation } from 'react-i18next';
+import { useAsset } from '../../api/assets';
+import { useCreateSensor, useEditSensor, useSensor } from '../../api/sensors';
+import { WrenchIcon } from '../../components/icons';
+import { assetOptions } from '../../components/pickers';
+import { ArchiveButton } from '../../components/records';
+import { FormScreen, FormSection, PickerField, TextField, Unloaded } from '../../components/ui';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { MetricFields } from './components/MetricFields';
+import { SensorOptions } from './components/SensorOptions';
+
+export function SensorFormScreen({ route }: ScreenProps<'SensorForm'>) {
+  const { t } = useTranslation();
+  const { id = '', start = {} } = route.params ?? {};
+  const sensor = useSensor(id, { skip: !id });
+  const asset = useAsset(start.assetId ?? '', { skip: !start.assetId });
+  if (id && !sensor.data) {
+    return <Unloaded title={t('sensors.detail.edit')} query={sensor} />;
+  }
+  return <SensorForm sensor={sensor.data} start={start} asset={asset.data} />;
+}
+
+interface Props {
+  sensor?: Sensor;
+  start: Partial<NewSensor>;
+  asset?: Asset;
+}
+
+const BLANK = {
+  assetId: '',
+  name: '',
+  metric: '',
+  unit: '',
+  externalDeviceId: '',
+  offlineAfterMinutes: DEFAULT_OFFLINE_MINUTES,
+  reportsOnChange: false,
+  validMin: null,
+  validMax: null,
+};
+
+function SensorForm({ sensor, start, asset }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [create] = useCreateSensor();
+  const [edit] = useEditSensor();
+  const { form, control, save } = useRecordForm({
+    schema: newSensorSchema,
+    record: sensor,
+    blank: { ...BLANK, ...start },
+    create,
+    edit,
+  });
+
+  return (
+    <FormScreen
+      title={t(sensor ? 'sensors.detail.edit' : 'sensors.form.newTitle')}
+      subtitle={sensor?.name}
+      creating={!sensor}
+      form={form}
+      onSubmit={save}
+      onSaved={sensor ? undefined : ({ id }) => navigation.replace('SensorDetail', { id })}
+    >
+      <FormSection>
+        <PickerField
+          required
+          control={control}
+          name="assetId"
+          label={t('sensors.form.asset')}
+          icon={WrenchIcon}
+          options={assetOptions}
+          known={[
+            sensor && { value: sensor.assetId, label: sensor.assetName },
+            asset && { value: asset.id, label: asset.name },
+          ]}
+        />
+        <TextField required control={control} name="name" label={t('sensors.form.name')} />
+        <MetricFields form={form} hasReadings={!!sensor?.lastReadingAt} />
+        <TextField
+          required
+          control={control}
+          name="externalDeviceId"
+          label={t('sensors.form.deviceId')}
+          hint={t('sensors.form.deviceIdHint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </FormSection>
+      <SensorOptions control={control} />
+      {sensor && (
+        <ArchiveButton
+          label={t('sensors.form.archive')}
+          question={t('archive.question', { name: sensor.name })}
+          consequence={t('sensors.form.archiveConsequence')}
+          archive={() => edit({ id: sensor.id, archived: true })}
+        />
+      )}
+    </FormScreen>
+  );
+}

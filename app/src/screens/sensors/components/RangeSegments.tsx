@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Segments } from '../../../components/ui';
+
+interface Props {
+  hours: number;
+  onChange: (hours: number) => void;
+}
+
+export const FIRST_RANGE_HOURS = 24;
+
+export function RangeSegments({ hours, onChange }: Props) {
+  const { t } = useTranslation();
+  const options = [
+    ...[6, 24].map(count => ({ value: count, label: t('time.hours', { count }) })),
+    ...[7, 30].map(count => ({ value: count * 24, label: t('time.days', { count }) })),
+  ];
+  return (
+    <Segments
+      label={t('sensors.chart.range')}
+      options={options}
+      value={hours}
+      onChange={onChange}
+    />
+  );
+}

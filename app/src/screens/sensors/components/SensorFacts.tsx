@@ -1,0 +1,43 @@
+import type { SensorDetail } from '@domain/api/sensors';
+import { MINUTE, SECOND } from '@domain/durations';
+import { useTranslation } from 'react-i18next';
+import { Fact, FactGrid, SectionHeader, useTime } from '../../../components/ui';
+import { formatDuration, formatValue } from '../../../utils';
+
+interface Props {
+  sensor: SensorDetail;
+}
+
+export function SensorFacts({ sensor }: Props) {
+  const { t } = useTranslation();
+  const time = useTime(sensor.timeZone);
+  const { lastReadingAt, observedIntervalSeconds: seconds, validMin, validMax, unit } = sensor;
+  const interval =
+    seconds !== null && formatDuration(Math.ceil(seconds) * SECOND, { seconds: seconds < 120 });
+
+  return (
+    <>
+      <SectionHeader title={t('assets.detail.details')} />
+      <FactGrid>
+        <Fact label={t('sensors.form.deviceId')}>{sensor.externalDeviceId}</Fact>
+        <Fact label={t('sensors.detail.lastReading')}>
+          {lastReadingAt !== null && time.dayTime(lastReadingAt)}
+        </Fact>
+        <Fact label={t('sensors.detail.interval')}>
+          {sensor.reportsOnChange
+            ? t('sensors.detail.onChange')
+            : interval && t('sensors.detail.every', { interval })}
+        </Fact>
+        <Fact label={t('sensors.form.offlineAfter')}>
+          {formatDuration(sensor.offlineAfterMinutes * MINUTE)}
+        </Fact>
+        <Fact label={t('sensors.form.validMin')}>
+          {validMin !== null && formatValue(validMin, unit)}
+        </Fact>
+        <Fact label={t('sensors.form.validMax')}>
+          {validMax !== null && formatValue(validMax, unit)}
+        </Fact>
+      </FactGrid>
+    </>
+  );
+}

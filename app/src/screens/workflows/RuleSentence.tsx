@@ -1,0 +1,53 @@
+import type { Rule } from '@domain/api/rules';
+import { MINUTE } from '@domain/durations';
+import { Trans, useTranslation } from 'react-i18next';
+import { Strong, Text } from '../../components/ui';
+import { enumLabel, i18next } from '../../i18n';
+import { formatDuration, formatValue } from '../../utils';
+
+interface Props {
+  rule: Rule;
+  quiet?: boolean;
+}
+
+export function conditionWords(rule: Rule) {
+  const comparator = enumLabel('comparator', rule.comparator).toLowerCase();
+  return {
+    subject:
+      rule.sensorName ?? i18next.t('workflows.sentence.anyOfMetric', { metric: rule.metric ?? '' }),
+    limit: `${comparator} ${formatValue(rule.threshold, rule.unit ?? '')}`,
+  };
+}
+
+export function RuleSentence({ rule, quiet }: Props) {
+  const { t } = useTranslation();
+  const { subject, limit } = conditionWords(rule);
+  const color = quiet ? 'muted' : 'ink';
+  const strong = (text?: string) => <Strong color={color}>{text}</Strong>;
+
+  // Names go in as components, where nothing in them is read as markup.
+  return (
+    <Text variant="prose" color={color}>
+      <Trans
+        i18nKey={`workflows.sentence.${rule.sustainMinutes > 0 ? 'sustained' : 'atOnce'}`}
+        values={{
+          order: t(
+            `workflows.sentence.order.${rule.priority}`,
+            t('workflows.sentence.order.unknown'),
+          ),
+          assignee: t(
+            `workflows.sentence.assignee.${rule.assignMode}`,
+            t('workflows.sentence.assignee.fixed'),
+          ),
+        }}
+        components={{
+          b: strong(),
+          subject: strong(subject),
+          limit: <Strong color={quiet ? color : 'brand'}>{limit}</Strong>,
+          duration: strong(formatDuration(rule.sustainMinutes * MINUTE)),
+          who: strong(rule.fixedMemberName ?? rule.teamName),
+        }}
+      />
+    </Text>
+  );
+}
