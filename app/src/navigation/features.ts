@@ -1,11 +1,25 @@
+import { alerts } from '../screens/alerts/routes';
 import { assets } from '../screens/assets/routes';
 import { audit } from '../screens/audit/routes';
 import { ingestKeys } from '../screens/ingest-keys/routes';
 import { notSent } from '../screens/not-sent/routes';
+import { overview } from '../screens/overview/routes';
 import { sensors } from '../screens/sensors/routes';
 import { setup } from '../screens/setup/routes';
+import { workOrders } from '../screens/work-orders/routes';
 import { workflows } from '../screens/workflows/routes';
 import type { Feature } from './routes';
 
 /** In the order of the tab bar and the More sheet. */
-export const features: Feature[] = [assets, sensors, ingestKeys, workflows, audit, setup, notSent];
+export const features: Feature[] = [
+  overview,
+  workOrders,
+  alerts,
+  assets,
+  sensors,
+  ingestKeys,
+  workflows,
+  audit,
+  setup,
+  notSent,
+];

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAlerts } from '../../api/alerts';
+import { CircleCheckIcon, RadioIcon } from '../../components/icons';
+import { RecordBones } from '../../components/records';
+import { Counts, ListScreen, Segments } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { AlertCard } from './components/AlertCard';
+
+const VIEWS = ['active', 'all'] as const;
+
+export function AlertsScreen({ route }: ScreenProps<'Alerts'>) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [view, setView] = useState<(typeof VIEWS)[number]>(route.params?.active ? 'active' : 'all');
+  const active = view === 'active';
+  const alerts = useAlerts({ active: active || undefined });
+  const count = alerts.data?.total;
+
+  return (
+    <ListScreen
+      title={t('alerts.title')}
+      onBack={navigation.goBack}
+      toolbar={
+        <Segments
+          label={t('alerts.show')}
+          options={VIEWS.map(value => ({ value, label: t(`alerts.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      }
+      summary={
+        <Counts
+          phrases={[
+            count !== undefined && t(active ? 'alerts.activeCount' : 'alerts.count', { count }),
+          ]}
+        />
+      }
+      list={alerts}
+      keyOf={alert => alert.id}
+      renderItem={alert => <AlertCard alert={alert} />}
+      bones={<RecordBones />}
+      empty={
+        active
+          ? {
+              icon: CircleCheckIcon,
+              tone: 'success',
+              title: t('alerts.emptyActiveTitle'),
+              message: t('alerts.emptyActiveMessage'),
+            }
+          : { icon: RadioIcon, title: t('alerts.emptyTitle'), message: t('alerts.emptyMessage') }
+      }
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import type { WorkOrderDetail } from '@domain/api/work-orders';
+import type { StatusMove } from '@domain/work-orders/moves';
+import type { OrderRights } from '@domain/work-orders/rights';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAssignWorkOrder } from '../../../api/workOrders';
+import { HandIcon } from '../../../components/icons';
+import { attempt, Button, FooterBar, showToast } from '../../../components/ui';
+import { useMember } from '../../../hooks/useSession';
+import { useOrderChanges } from '../../../hooks/useWorkOrders';
+import { newId } from '../../../services/newId';
+import { MOVE_ICONS } from './describeEvent';
+
+interface Props {
+  order: WorkOrderDetail;
+  rights: OrderRights;
+  onComplete: () => void;
+}
+
+/** The next steps for this member. Cancelling is in the menu, away from a hurried thumb. */
+export function OrderFooter({ order, rights, onComplete }: Props) {
+  const { t } = useTranslation();
+  const member = useMember();
+  const { changeStatus } = useOrderChanges(order);
+  const [assign, { isSaving }] = useAssignWorkOrder();
+  const isMoving = useRef(false);
+  const moves = rights.moves.filter(move => move.name !== 'cancel');
+
+  // A second tap, before the first is stored, would come back as a conflict with oneself.
+  async function make(move: StatusMove) {
+    if (!isMoving.current) {
+      isMoving.current = true;
+      await attempt(() => changeStatus(move.to));
+      isMoving.current = false;
+    }
+  }
+
+  function take() {
+    const id = newId();
+    attempt(async () => {
+      await assign({
+        id,
+        orderId: order.id,
+        fromAssigneeId: null,
+        teamId: order.teamId,
+        assigneeId: member.id,
+      });
+      showToast({ title: t('workOrders.actions.taken') });
+    });
+  }
+
+  if (moves.length === 0 && !rights.canTake) {
+    return null;
+  }
+  return (
+    <FooterBar>
+      {rights.canTake && (
+        <Button
+          grow={1}
+          variant={moves.length > 0 ? 'quiet' : 'primary'}
+          icon={HandIcon}
+          label={t('workOrders.actions.take')}
+          loading={isSaving}
+          onPress={take}
+        />
+      )}
+      {moves.map(move => {
+        const isQuiet = move.name === 'pause' || move.name === 'reopen';
+        return (
+          <Button
+            key={move.name}
+            grow={isQuiet ? 1 : 3}
+            variant={isQuiet ? 'quiet' : 'primary'}
+            icon={MOVE_ICONS[move.name]}
+            label={t(`workOrders.moves.${move.name}`)}
+            onPress={move.name === 'complete' ? onComplete : () => make(move)}
+          />
+        );
+      })}
+    </FooterBar>
+  );
+}

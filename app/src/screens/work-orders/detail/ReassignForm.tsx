@@ -1,0 +1,55 @@
+import { type WorkOrder, workOrderSchema } from '@domain/api/work-orders';
+import { memoize } from 'es-toolkit';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../../api/ApiError';
+import { useAssignWorkOrder } from '../../../api/workOrders';
+import { Button, showFailure, useSubmit, useZodForm } from '../../../components/ui';
+import { newId } from '../../../services/newId';
+import { AssignmentFields } from '../AssignmentFields';
+
+interface Props {
+  order: WorkOrder;
+  canChangeTeam: boolean;
+  onDone: () => void;
+}
+
+const assignmentSchema = workOrderSchema.pick({ teamId: true, assigneeId: true });
+
+export function ReassignForm({ order, canChangeTeam, onDone }: Props) {
+  const { t } = useTranslation();
+  const [assign] = useAssignWorkOrder();
+  const form = useZodForm(assignmentSchema, { teamId: order.teamId, assigneeId: order.assigneeId });
+  // Retrying the same choice is a replay; another choice is another event.
+  const [idOf] = useState(() => memoize((_choice: string) => newId()));
+
+  const { submit, isSubmitting } = useSubmit(form, async choice => {
+    try {
+      await assign({
+        ...choice,
+        id: idOf(JSON.stringify(choice)),
+        orderId: order.id,
+        fromAssigneeId: order.assigneeId,
+      });
+    } catch (error) {
+      if (!isRefusal(error, 409)) {
+        throw error;
+      }
+      showFailure(error);
+    }
+    onDone();
+  });
+
+  return (
+    <FormProvider {...form}>
+      <AssignmentFields order={order} canChangeTeam={canChangeTeam} />
+      <Button
+        label={t('workOrders.actions.reassign')}
+        disabled={!form.formState.isDirty}
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </FormProvider>
+  );
+}
