@@ -1,10 +1,14 @@
 import { forgetExpiredSignIns } from '../features/accounts/forget-expired';
 import { accountRoutes } from '../features/accounts/routes';
+import { alertRoutes } from '../features/alerts/routes';
+import { alertTimers } from '../features/alerts/timers';
 import { assetRoutes } from '../features/assets/routes';
 import { appLinkRoutes } from '../features/app-links/routes';
 import { auditRoutes } from '../features/audit/routes';
 import { escalateOrders } from '../features/escalation/escalate-orders';
 import { healthRoutes } from '../features/health/routes';
+import { ingestKeyRoutes } from '../features/ingest-keys/routes';
+import { ingestRoutes } from '../features/ingest/routes';
 import { invitationRoutes } from '../features/invitations/routes';
 import { liveRoutes } from '../features/live/routes';
 import { deliverMail, dropStaleMail } from '../features/mail/deliver-mail';
@@ -22,10 +26,13 @@ import type { Timer } from '../platform/timers';
 
 export const featureRoutes: Record<string, Routes> = {
   accounts: accountRoutes,
+  alerts: alertRoutes,
   assets: assetRoutes,
   'app-links': appLinkRoutes,
   audit: auditRoutes,
   health: healthRoutes,
+  ingest: ingestRoutes,
+  'ingest-keys': ingestKeyRoutes,
   invitations: invitationRoutes,
   live: liveRoutes,
   members: memberRoutes,
@@ -42,6 +49,7 @@ export const featureRoutes: Record<string, Routes> = {
 /** Mail comes last, so that one pass of a test sends what the other timers queued. */
 export const featureTimers: Timer[] = [
   forgetExpiredSignIns,
+  ...alertTimers,
   escalateOrders,
   dropStaleMail,
   deliverMail,

@@ -1,4 +1,5 @@
 import type { Db, Row } from '../store/db';
+import { advanceRevision } from '../store/queries/organizations';
 import type { Hint } from './hints';
 import type { Services } from './services';
 import type { Settings } from './settings';
@@ -13,6 +14,8 @@ export interface View {
 
 /** What a use case gets to change one organisation: `db` is its transaction. */
 export interface Change extends View {
+  /** One more than the last committed change's, so a cache can tell that it has missed none. */
+  revision: number;
   /** Sent only if the transaction commits. */
   announce: (hint: Hint) => void;
 }
@@ -45,9 +48,11 @@ export async function changeOrganization<Result>(
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
   const hints: Hint[] = [];
-  const result = await services.store.write(`organization:${orgId}`, db =>
-    work({ ...viewOrganization(services, orgId), db, announce: hint => hints.push(hint) }),
-  );
+  const result = await services.store.write(`organization:${orgId}`, async db => {
+    const revision = await advanceRevision(db, orgId);
+    const view = viewOrganization(services, orgId);
+    return work({ ...view, db, revision, announce: hint => hints.push(hint) });
+  });
   if (hints.length > 0) services.hints.emit('committed', orgId, hints);
   return result;
 }

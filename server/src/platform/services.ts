@@ -12,6 +12,7 @@ import type { Settings } from './settings';
 export interface Services {
   settings: Settings;
   clock: Clock;
+  startedAt: number;
   log: Logger;
   store: Store;
   hints: Hints;
@@ -35,6 +36,7 @@ export async function openServices(
   return {
     settings,
     clock,
+    startedAt: clock.now(),
     log,
     store,
     hints,

@@ -1,4 +1,5 @@
-import type { AlertPage, AlertQuery } from '@domain/api/alerts';
+import type { Alert, AlertPage, AlertQuery } from '@domain/api/alerts';
+import { notFound } from '../../platform/refusal';
 import type { View } from '../../platform/scope';
 import { countAlerts, selectAlerts } from '../../store/queries/alerts';
 import { selectSparklines } from '../../store/queries/sparklines';
@@ -24,4 +25,10 @@ export async function listAlerts(
   };
   if (query.cursor) return page;
   return { ...page, total: nextCursor ? await countAlerts(db, orgId, query) : items.length };
+}
+
+export async function getAlert(view: View, id: string): Promise<Alert> {
+  const [alert] = (await listAlerts(view, { id })).items;
+  if (!alert) throw notFound();
+  return alert;
 }

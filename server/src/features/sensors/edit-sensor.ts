@@ -42,6 +42,7 @@ async function saveFields(
     ...foldedSensorColumns(edited),
     reportsOnChange: toFlag(fields.reportsOnChange),
   });
+  await releaseSensors(change, [before.id]);
 
   const after = await requireSensor(change, before.id);
   const changes = changedFields(

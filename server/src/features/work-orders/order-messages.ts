@@ -1,17 +1,13 @@
 import type { MoveName, StatusMove } from '@domain/work-orders/moves';
-import { capitalize, compact, memoize } from 'es-toolkit';
+import { capitalize, compact } from 'es-toolkit';
 import type { NamedOrder } from '../../store/queries/work-orders';
+import { localTime } from '../notifications/local-time';
 import type { Message } from '../notifications/notify';
 
 const LONGEST_QUOTE = 200;
 
 /** What a rule has to say about the reading that made it fire. */
 export type AlertWording = Pick<Message, 'title' | 'body' | 'topic'>;
-
-const dueFormat = memoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat('en-GB', { timeZone, dateStyle: 'medium', timeStyle: 'short' }),
-);
 
 function quote(text: string): string {
   const characters = Array.from(text);
@@ -29,7 +25,7 @@ export function orderMail(order: NamedOrder, headline: string): Message['mail'] 
     Priority: capitalize(order.priority),
     Asset: order.assetName,
     Site: order.siteName,
-    Due: dueAt === null ? null : `${dueFormat(timeZone).format(dueAt)} (${timeZone})`,
+    Due: dueAt === null ? null : `${localTime(dueAt, timeZone)} (${timeZone})`,
     Team: order.teamName,
     Assignee: order.assigneeName ?? 'Nobody yet',
   };

@@ -18,6 +18,7 @@ export async function up(db: Db): Promise<void> {
     id: textKey,
     name: text,
     timeZone: text,
+    revision: 'bigint not null default 0',
     createdAt: instant,
   }).execute();
 

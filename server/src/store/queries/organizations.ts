@@ -7,3 +7,14 @@ export function getOrganization(db: Db, id: string): Promise<Row<'organizations'
 export async function hasAnyOrganization(db: Db): Promise<boolean> {
   return Boolean(await db.selectFrom('organizations').select('id').limit(1).executeTakeFirst());
 }
+
+/** Counts one more change to the organisation, and returns its number. */
+export async function advanceRevision(db: Db, id: string): Promise<number> {
+  const { revision } = await db
+    .updateTable('organizations')
+    .set(eb => ({ revision: eb('revision', '+', 1) }))
+    .where('id', '=', id)
+    .returning('revision')
+    .executeTakeFirstOrThrow();
+  return revision;
+}

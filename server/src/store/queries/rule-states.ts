@@ -11,6 +11,8 @@ export interface Watch extends Omit<Row<'ruleStates'>, 'run' | 'sustainedAt'> {
   sensorId: string;
   condition: Condition;
   run: Run | null;
+  /** Not stored. Closing an order is a change of its own, after which every watch is read anew. */
+  knowsLiveOrder: boolean;
 }
 
 /** Joins `workflowRules` and `sensors` by a rule's scope. */
@@ -58,6 +60,7 @@ export async function selectWatches(db: Db, sensorKeys: number[]): Promise<Watch
     repeatNotifiedAt: row.repeatNotifiedAt,
     lateSince: row.lateSince,
     judgeLateAt: row.judgeLateAt,
+    knowsLiveOrder: false,
   }));
 }
 

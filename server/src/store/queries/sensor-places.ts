@@ -9,7 +9,7 @@ function placedSensors(db: Db) {
     .innerJoin('sites', 'sites.id', 'assets.siteId')
     .leftJoin('sensorStates', 'sensorStates.sensorKey', 'sensors.key')
     .select(['sensors.id', 'sensors.key', 'sensors.name', 'sensors.unit', 'sensors.archivedAt'])
-    .select(['lastValue', 'probeFaultValue'])
+    .select(['sensors.metric', 'lastValue', 'lastReceivedAt', 'probeFaultValue'])
     .select(['sensors.assetId', 'assets.name as assetName', 'assets.teamId as assetTeamId'])
     .select(['assets.siteId', 'sites.name as siteName', 'sites.timeZone']);
 }
@@ -28,4 +28,8 @@ export function selectPlacedSensors(
         : isAnyOf(db, 'sensors.key', which.keys),
     )
     .execute();
+}
+
+export function getPlacedSensor(db: Db, id: string): Promise<PlacedSensor> {
+  return placedSensors(db).where('sensors.id', '=', id).executeTakeFirstOrThrow();
 }

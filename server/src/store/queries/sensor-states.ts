@@ -83,13 +83,12 @@ export function selectSilentSensors(
   db: Db,
   { now, listeningSince }: { now: number; listeningSince: number },
   among?: number[],
-): Promise<(DueSensor & { lastReceivedAt: number })[]> {
+): Promise<DueSensor[]> {
   const limit = sql<number>`cast("offlineAfterMinutes" as bigint) * ${sql.lit(MINUTE)}`;
   const silent = db
     .selectFrom('sensorStates')
     .innerJoin('sensors', 'key', 'sensorKey')
-    .select(['orgId', 'sensorKey', 'lastReceivedAt'])
-    .$narrowType<{ lastReceivedAt: number }>()
+    .select(['orgId', 'sensorKey'])
     .where('online', '=', 1)
     .where('archivedAt', 'is', null)
     .where(limit, '<=', now - listeningSince)

@@ -5,7 +5,13 @@ import type { Flag } from '../flag';
 import type { Owned } from './owned';
 
 export interface PeopleTables {
-  organizations: { id: string; name: string; timeZone: string; createdAt: number };
+  organizations: {
+    id: string;
+    name: string;
+    timeZone: string;
+    revision: Generated<number>;
+    createdAt: number;
+  };
   members: Owned & {
     authUserId: string | null;
     email: string;

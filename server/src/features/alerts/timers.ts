@@ -1,0 +1,93 @@
+import { SECOND } from '@domain/durations';
+import { BACKFILL_QUIET_MS } from '@domain/rules/late';
+import { cooldownEndsAt } from '@domain/rules/timing';
+import { groupBy } from 'es-toolkit';
+import type { Change } from '../../platform/scope';
+import type { Services } from '../../platform/services';
+import { changeEachOrganization, type Timer } from '../../platform/timers';
+import { selectSensorsToJudge } from '../../store/queries/late-readings';
+import { selectHoldingSensors, selectWatches } from '../../store/queries/rule-states';
+import { selectSilentSensors, type DueSensor } from '../../store/queries/sensor-states';
+import { selectRulesWithWaitingAlerts } from '../../store/queries/threshold-alerts';
+import { Findings } from './findings';
+import { judgeBackfills } from './late-readings';
+import { markOffline } from './mark-offline';
+import { openDueOrders } from './open-due-orders';
+import { recordFindings } from './record-findings';
+
+function actOnDue<Due extends { orgId: string }>(
+  services: Services,
+  due: Due[],
+  act: (change: Change, own: Due[]) => Promise<unknown>,
+): Promise<void> {
+  const byOrganization = groupBy(due, ({ orgId }) => orgId);
+  return changeEachOrganization(services, Object.keys(byOrganization), change =>
+    act(change, byOrganization[change.orgId] ?? []),
+  );
+}
+
+function keysOf(sensors: DueSensor[]): number[] {
+  return sensors.map(({ sensorKey }) => sensorKey);
+}
+
+const judgeLateReadings: Timer = {
+  name: 'judge late readings',
+  every: SECOND,
+  async run(services) {
+    const due = await selectSensorsToJudge(services.store.read, services.clock.now());
+    await actOnDue(services, due, (change, own) => judgeBackfills(change, keysOf(own)));
+  },
+};
+
+const holdLastValues: Timer = {
+  name: 'hold last values',
+  every: 2 * SECOND,
+  async run(services) {
+    const now = services.clock.now();
+    // A gateway that has just sent an old "wet" may be about to send the "dry" that followed it.
+    const moment = { now, quietSince: now - BACKFILL_QUIET_MS };
+    const due = await selectHoldingSensors(services.store.read, moment);
+    await actOnDue(services, due, async (change, own) => {
+      const stillDue = await selectHoldingSensors(change.db, moment, keysOf(own));
+      const findings = new Findings();
+      for (const watch of await selectWatches(change.db, keysOf(stillDue))) {
+        findings.follow(watch, [], now);
+      }
+      await recordFindings(change, findings);
+    });
+  },
+};
+
+const endCooldowns: Timer = {
+  name: 'end cooldowns',
+  every: 2 * SECOND,
+  async run(services) {
+    const rules = await selectRulesWithWaitingAlerts(services.store.read);
+    const due = rules.filter(rule => cooldownEndsAt(rule) <= services.clock.now());
+    await actOnDue(services, due, (change, own) => {
+      const ruleIds = own.map(({ id }) => id);
+      return openDueOrders(change, ruleIds);
+    });
+  },
+};
+
+/** While the database is away no reading gets in either, so that counts as being down. */
+const lastFailures = new WeakMap<Services, number>();
+
+const noticeSilentSensors: Timer = {
+  name: 'notice silent sensors',
+  every: 15 * SECOND,
+  async run(services) {
+    const listeningSince = lastFailures.get(services) ?? services.startedAt;
+    const moment = { now: services.clock.now(), listeningSince };
+    const due = await selectSilentSensors(services.store.read, moment).catch((error: unknown) => {
+      lastFailures.set(services, services.clock.now());
+      throw error;
+    });
+    await actOnDue(services, due, async (change, own) =>
+      markOffline(change, keysOf(await selectSilentSensors(change.db, moment, keysOf(own)))),
+    );
+  },
+};
+
+export const alertTimers = [judgeLateReadings, holdLastValues, endCooldowns, noticeSilentSensors];

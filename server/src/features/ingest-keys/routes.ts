@@ -1,0 +1,38 @@
+import { idParams } from '@domain/api/fields';
+import { ingestKeySchema, issuedIngestKeySchema, newIngestKeySchema } from '@domain/api/ingest';
+import { pageOf, pageQuery } from '@domain/api/paging';
+import { z } from 'zod';
+import type { Routes } from '../../platform/routing';
+import { issueIngestKey, listIngestKeys, revokeIngestKey } from './manage-keys';
+
+export const ingestKeyRoutes: Routes = api => {
+  api.get('/ingest-keys', {
+    config: { access: 'manageIngestKeys' },
+    schema: {
+      summary: 'List the ingest keys that are valid',
+      querystring: pageQuery,
+      response: { 200: pageOf(ingestKeySchema) },
+    },
+    handler: ({ view, query }) => view(listIngestKeys, query),
+  });
+
+  api.post('/ingest-keys', {
+    config: { access: 'manageIngestKeys' },
+    schema: {
+      summary: 'Make an ingest key, which is shown only this once',
+      body: newIngestKeySchema,
+      response: { 201: issuedIngestKeySchema },
+    },
+    handler: async ({ change, body }, reply) =>
+      reply.code(201).send(await change(issueIngestKey, body)),
+  });
+
+  api.delete('/ingest-keys/:id', {
+    config: { access: 'manageIngestKeys' },
+    schema: { summary: 'Revoke an ingest key', params: idParams, response: { 204: z.undefined() } },
+    handler: async ({ change, params }, reply) => {
+      await change(revokeIngestKey, params.id);
+      return reply.code(204).send();
+    },
+  });
+};

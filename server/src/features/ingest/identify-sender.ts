@@ -1,0 +1,29 @@
+import { LRUCache } from 'lru-cache';
+import { perServer } from '../../platform/per-server';
+import { unauthenticated, type Refusal } from '../../platform/refusal';
+import { hashSecret } from '../../platform/secrets';
+import type { Services } from '../../platform/services';
+import { findValidIngestKey } from '../../store/queries/ingest-keys';
+import type { Sender } from './delivery';
+
+const knownSenders = perServer(() => new LRUCache<string, Sender>({ max: 10_000 }));
+
+export function refuseKey(): Refusal {
+  return unauthenticated('This needs a valid ingest key. An Admin can make one under Settings.');
+}
+
+/**
+ * Whose key this is. That never changes and so is remembered; whether the key has been revoked
+ * since is checked by the commit that would store its readings.
+ */
+export async function identifySender(services: Services, key: string): Promise<Sender> {
+  const known = knownSenders(services);
+  let sender = known.get(key);
+  if (!sender) {
+    const row = await findValidIngestKey(services.store.read, hashSecret(key));
+    if (!row) throw refuseKey();
+    sender = { orgId: row.orgId, keyId: row.id };
+    known.set(key, sender);
+  }
+  return sender;
+}

@@ -1,0 +1,70 @@
+import type { KnownAlert } from '@domain/rules/late';
+import type { NotNull } from 'kysely';
+import { updateBulk } from '../bulk';
+import type { Db, Row } from '../db';
+import { isAnyOf } from '../dialects/is-any-of';
+import type { Watch } from './rule-states';
+
+export type AlertProgress = Pick<Row<'alerts'>, 'id' | 'peak' | 'endedAt'>;
+
+export function updateAlertProgress(db: Db, rows: AlertProgress[]): Promise<void> {
+  return updateBulk(db, {
+    table: 'alerts',
+    columns: { id: 'text', peak: 'float8', endedAt: 'bigint' },
+    rows,
+  });
+}
+
+export function linkAlerts(db: Db, links: { id: string; workOrderId: string }[]): Promise<void> {
+  return updateBulk(db, {
+    table: 'alerts',
+    columns: { id: 'text', workOrderId: 'text', waitingTrigger: 'text' },
+    rows: links.map(link => ({ ...link, waitingTrigger: null })),
+  });
+}
+
+/** The alerts of one rule and sensor that had not ended before `since`. */
+export function selectAlertsSince(db: Db, watch: Watch, since: number): Promise<KnownAlert[]> {
+  return db
+    .selectFrom('alerts')
+    .select(['id', 'comparator', 'startedAt', 'endedAt', 'peak'])
+    .$narrowType<{ comparator: NotNull; peak: NotNull }>()
+    .where('sensorId', '=', watch.sensorId)
+    .where('ruleId', '=', watch.ruleId)
+    .where(eb => eb('endedAt', 'is', null).or('endedAt', '>=', since))
+    .execute();
+}
+
+function waitingAlerts(db: Db) {
+  return db.selectFrom('alerts').where('waitingTrigger', 'is not', null);
+}
+
+/** Oldest first. */
+export function selectWaitingAlerts(
+  db: Db,
+  ruleIds: string[],
+): Promise<(Row<'alerts'> & { ruleId: string; peak: number; waitingTrigger: string })[]> {
+  return waitingAlerts(db)
+    .selectAll()
+    .$narrowType<{ ruleId: NotNull; peak: NotNull; waitingTrigger: NotNull }>()
+    .where(isAnyOf(db, 'ruleId', ruleIds))
+    .orderBy('firedAt')
+    .orderBy('sensorId')
+    .execute();
+}
+
+export function selectRulesWithWaitingAlerts(db: Db): Promise<Row<'workflowRules'>[]> {
+  return db
+    .selectFrom('workflowRules')
+    .selectAll()
+    .where('id', 'in', waitingAlerts(db).select('ruleId'))
+    .execute();
+}
+
+export function selectRulesById(db: Db, ids: string[]): Promise<Row<'workflowRules'>[]> {
+  return db
+    .selectFrom('workflowRules')
+    .selectAll()
+    .where(isAnyOf(db, 'id', ids))
+    .execute();
+}
