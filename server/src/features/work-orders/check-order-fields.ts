@@ -6,6 +6,7 @@ import { forbidden, invalid } from '../../platform/refusal';
 import type { Caller, View } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import { findActiveTeamMember } from '../../store/queries/assignment';
+import { requireWorkingTeam } from '../teams/require-team';
 
 export type Place = Pick<Row<'workOrders'>, 'assetId' | 'siteId'>;
 export type Assignment = Pick<Row<'workOrders'>, 'teamId' | 'assigneeId'>;
@@ -45,7 +46,7 @@ export async function checkAssignment(
   view: View,
   { teamId, assigneeId }: Partial<Assignment>,
 ): Promise<void> {
-  if (teamId) await requireReferenced(view, 'teams', teamId, 'teamId');
+  if (teamId) await requireWorkingTeam(view, teamId);
   if (!assigneeId) return;
   if (!teamId) throw invalid({ teamId: "Choose the assignee's team" });
   if (!(await findActiveTeamMember(view.db, teamId, assigneeId))) {

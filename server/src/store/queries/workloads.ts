@@ -10,7 +10,7 @@ export async function selectWorkloads(
 ): Promise<Map<string | null, number>> {
   const rows = await db
     .selectFrom('workOrders')
-    .select(({ fn, ref }) => [ref(holder).as('id'), fn.countAll<number>().as('count')])
+    .select(order => [order.ref(holder).as('id'), order.fn.countAll<number>().as('count')])
     .where(isAnyOf(db, holder, ids))
     .where(isLiveOrder)
     .groupBy(holder)

@@ -16,6 +16,8 @@ interface Props<Value> {
   onChosen?: (value: Value) => void;
 }
 
+const MOST_IN_ONE_ROW = 5;
+
 /** A few choices, all in view. */
 export function ChoiceField<Values extends FieldValues, Output, Value extends string | number>({
   control,
@@ -26,6 +28,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
   ...frame
 }: FieldProps<Values, Output> & Props<Value>) {
   const { field, error } = useField({ control, name });
+  const perRow = options.length > MOST_IN_ONE_ROW ? 3 : options.length;
   return (
     <Field {...frame} error={error}>
       <Row wrap align="stretch" role="radiogroup" aria-label={frame.label}>
@@ -46,7 +49,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
               style={[
                 fieldBox.box,
                 styles.choice,
-                { minWidth: `${80 / options.length}%` },
+                { minWidth: `${80 / perRow}%` },
                 chosen && styles.chosen,
               ]}
             >

@@ -121,7 +121,7 @@ export function ListScreen<Item, Key extends string = never>({
 
 const styles = StyleSheet.create({
   head: { gap: spacing.xxs, paddingBottom: spacing.xs + 1, zIndex: 1 },
-  inset: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  inset: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm },
   spaced: { marginBottom: spacing.sm },
   summary: { minHeight: 18, marginHorizontal: spacing.lg },
 });
