@@ -2,10 +2,13 @@ import { alerts } from '../screens/alerts/routes';
 import { assets } from '../screens/assets/routes';
 import { audit } from '../screens/audit/routes';
 import { ingestKeys } from '../screens/ingest-keys/routes';
+import { members } from '../screens/members/routes';
 import { notSent } from '../screens/not-sent/routes';
 import { overview } from '../screens/overview/routes';
 import { sensors } from '../screens/sensors/routes';
+import { settings } from '../screens/settings/routes';
 import { setup } from '../screens/setup/routes';
+import { teams } from '../screens/teams/routes';
 import { workOrders } from '../screens/work-orders/routes';
 import { workflows } from '../screens/workflows/routes';
 import type { Feature } from './routes';
@@ -18,8 +21,11 @@ export const features: Feature[] = [
   assets,
   sensors,
   ingestKeys,
+  teams,
+  members,
   workflows,
   audit,
+  settings,
   setup,
   notSent,
 ];

@@ -1,0 +1,145 @@
+import { INVITATION_DAYS, type NewInvitation, newInvitationSchema } from '@domain/api/invitations';
+import { memoize } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { isRefusal } from '../../api/ApiError';
+import { useInvite } from '../../api/invitations';
+import { useMembers } from '../../api/members';
+import { MailIcon, UserRoundIcon, UsersRoundIcon } from '../../components/icons';
+import { teamOptions } from '../../components/pickers';
+import {
+  ChoiceField,
+  FormScreen,
+  FormSection,
+  PickerField,
+  Text,
+  TextField,
+  useZodForm,
+} from '../../components/ui';
+import { useOrganization } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { newId } from '../../services/newId';
+import { KnownAddressOffer } from './components/KnownAddressOffer';
+import { roleOptions } from './roleOptions';
+import { showInvitationSent } from './showInvitationSent';
+
+const formSchema = newInvitationSchema.extend({
+  displayName: z
+    .string()
+    .trim()
+    .transform(name => name || undefined)
+    .pipe(newInvitationSchema.shape.displayName),
+});
+
+export function InviteFormScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const organization = useOrganization();
+  const [invite] = useInvite();
+  const form = useZodForm(formSchema, {
+    email: '',
+    displayName: '',
+    role: 'technician',
+    teamIds: [],
+  });
+  const { control } = form;
+  const [email, role] = useWatch({ control, name: ['email', 'role'] });
+
+  // The id follows the contents: Retry invites nobody twice, and an edit is not taken for a repeat.
+  const [idFor] = useState(() => memoize((_contents: string) => newId()));
+  const [refusedAddress, setRefusedAddress] = useState<string>();
+  const isRefused = refusedAddress === email.trim().toLowerCase();
+  const holder = useMembers(
+    { q: refusedAddress, status: ['invited', 'deactivated'] },
+    { skip: !isRefused },
+  ).items.find(member => member.email === refusedAddress);
+
+  // The form is emptied first, so that it closes without asking about its contents.
+  const [isSettled, setSettled] = useState(false);
+  const { isDirty } = form.formState;
+  useEffect(() => {
+    if (isSettled && !isDirty) {
+      navigation.goBack();
+    }
+  }, [isSettled, isDirty, navigation]);
+
+  function settle() {
+    form.reset();
+    setSettled(true);
+  }
+
+  async function send(invitation: NewInvitation) {
+    try {
+      showInvitationSent(await invite({ ...invitation, id: idFor(JSON.stringify(invitation)) }));
+    } catch (error) {
+      setRefusedAddress(isRefusal(error, 422) ? invitation.email : undefined);
+      throw error;
+    }
+  }
+
+  return (
+    <FormScreen
+      creating
+      title={t('members.invite.title')}
+      subtitle={organization.name}
+      form={form}
+      onSubmit={send}
+      submitLabel={t('members.invite.send')}
+      footerNote={
+        <Text variant="meta" color="secondary" align="center">
+          {t('members.invite.lifetime', { count: INVITATION_DAYS })}
+        </Text>
+      }
+    >
+      <FormSection>
+        <TextField
+          required
+          control={control}
+          name="email"
+          label={t('members.invite.email')}
+          icon={MailIcon}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        {!holder && (
+          <TextField
+            control={control}
+            name="displayName"
+            label={t('members.invite.name')}
+            hint={t('members.invite.nameHint')}
+            icon={UserRoundIcon}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        )}
+      </FormSection>
+      {holder ? (
+        <KnownAddressOffer member={holder} onDone={settle} />
+      ) : (
+        <FormSection>
+          <ChoiceField
+            required
+            control={control}
+            name="role"
+            label={t('members.role')}
+            hint={t(`members.roles.${role}`)}
+            options={roleOptions()}
+          />
+          <PickerField
+            multiple
+            control={control}
+            name="teamIds"
+            label={t('members.invite.teams')}
+            placeholder={t('members.invite.noTeams')}
+            icon={UsersRoundIcon}
+            options={teamOptions}
+          />
+        </FormSection>
+      )}
+    </FormScreen>
+  );
+}

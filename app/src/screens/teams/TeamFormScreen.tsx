@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useTeam } from '../../api/teams';
+import { Unloaded } from '../../components/ui';
+import type { ScreenProps } from '../../navigation/routes';
+import { TeamForm } from './components/TeamForm';
+
+export function TeamFormScreen({ route }: ScreenProps<'TeamForm'>) {
+  const { t } = useTranslation();
+  const id = route.params?.id;
+  const query = useTeam(id ?? '', { skip: !id });
+  return id && !query.data ? (
+    <Unloaded title={t('teams.form.editTitle')} query={query} />
+  ) : (
+    <TeamForm team={query.data} />
+  );
+}
