@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-import { findPostgres } from './dev/rig/postgres';
+import { findPostgres } from './dev/rig/postgres.ts';
 
 const faults = 'dev/faults/*.test.ts';
 const include = ['server/**/*.test.ts', faults];

@@ -1,0 +1,187 @@
+/**
+ * Who may call each route, written from the product's rules and apart from the routes' own
+ * declarations. A role's routes are open to the roles after it too.
+ */
+export const routesByAccess = {
+  anyone: [
+    'GET /health',
+    'GET /openapi.json',
+    'GET /open/assets/{id}',
+    'GET /open/join',
+    'GET /open/work-orders/{id}',
+    'POST /auth/email/start',
+    'POST /auth/email/verify',
+    'POST /auth/refresh',
+    'POST /auth/sign-out',
+  ],
+  gateway: ['POST /ingest'],
+  account: [
+    'GET /me',
+    'POST /invitations/{id}/accept',
+    'POST /invitations/{id}/decline',
+    'POST /organizations',
+  ],
+  technician: [
+    'GET /alerts',
+    'GET /alerts/{id}',
+    'POST /alerts/{id}/acknowledge',
+    'GET /assets',
+    'GET /assets/by-site',
+    'GET /assets/categories',
+    'GET /assets/{id}',
+    'POST /device-registrations',
+    'PATCH /me',
+    'GET /members',
+    'GET /members/{id}',
+    'GET /notifications',
+    'PATCH /notifications',
+    'GET /overview',
+    'GET /sensors',
+    'GET /sensors/{id}',
+    'GET /sensors/{id}/readings',
+    'GET /sites',
+    'GET /sites/{id}',
+    'GET /teams',
+    'GET /teams/{id}',
+    'GET /work-orders',
+    'GET /work-orders/{id}',
+    'PATCH /work-orders/{id}',
+    'POST /work-orders/{id}/events',
+  ],
+  manager: [
+    'POST /teams',
+    'PATCH /teams/{id}',
+    'POST /teams/{id}/members',
+    'DELETE /teams/{id}/members/{memberId}',
+    'POST /work-orders',
+  ],
+  admin: [
+    'POST /assets',
+    'PATCH /assets/{id}',
+    'GET /audit-entries',
+    'GET /ingest-keys',
+    'POST /ingest-keys',
+    'DELETE /ingest-keys/{id}',
+    'GET /invitations',
+    'POST /invitations',
+    'POST /invitations/{id}/resend',
+    'POST /invitations/{id}/revoke',
+    'POST /members',
+    'POST /members/{id}/deactivate',
+    'POST /members/{id}/reactivate',
+    'POST /members/{id}/role',
+    'PATCH /organizations/{id}',
+    'POST /sensors',
+    'PATCH /sensors/{id}',
+    'POST /sites',
+    'PATCH /sites/{id}',
+    'GET /workflow-rules',
+    'POST /workflow-rules',
+    'POST /workflow-rules/backtest',
+    'POST /workflow-rules/test',
+    'GET /workflow-rules/{id}',
+    'PATCH /workflow-rules/{id}',
+    'POST /workflow-rules/{id}/copy',
+    'POST /workflow-rules/{id}/test',
+  ],
+};
+
+/** What each field or path parameter that holds an id refers to. */
+export const collectionOfField = {
+  assetId: 'assets',
+  assigneeId: 'members',
+  exceptSiteId: 'sites',
+  fixedMemberId: 'members',
+  memberId: 'members',
+  notInTeamId: 'teams',
+  sensorId: 'sensors',
+  siteId: 'sites',
+  teamId: 'teams',
+  teamIds: 'teams',
+};
+
+/** Valid bodies of the routes that take ids, which between them use every field that holds one. */
+export function validBodies(ids) {
+  const {
+    sites: siteId,
+    assets: assetId,
+    sensors: sensorId,
+    teams: teamId,
+    members: memberId,
+  } = ids;
+  const above8 = { comparator: 'gt', threshold: 8, sustainMinutes: 0 };
+  const conditions = [
+    { ...above8, sensorId },
+    { ...above8, sensorId: null, assetId, metric: 'temperature' },
+  ];
+  const action = {
+    titleTemplate: 'Too warm',
+    priority: 'low',
+    teamId,
+    assignMode: 'fixed',
+    fixedMemberId: memberId,
+    cooldownMinutes: 0,
+  };
+  const rules = conditions.map(condition => ({ ...condition, ...action }));
+  const job = { title: 'Descale', priority: 'low', teamId, assigneeId: memberId };
+  const orders = [
+    { ...job, assetId },
+    { ...job, assetId: null, siteId },
+  ];
+  const asset = { name: 'Kettle', siteId, teamId };
+  const invitation = { role: 'technician', teamIds: [teamId] };
+  const period = { since: '2027-01-01T00:00:00Z', until: '2027-01-08T00:00:00Z' };
+
+  return {
+    'POST /assets': [asset],
+    'PATCH /assets/{id}': [asset],
+    'POST /invitations': [{ ...invitation, email: 'one@new.example' }],
+    'POST /members': [{ ...invitation, email: 'two@new.example' }],
+    'POST /members/{id}/role': [{ role: 'technician' }],
+    'POST /sensors': [
+      { assetId, name: 'Lid', metric: 'door', unit: 'open', externalDeviceId: 'lid' },
+    ],
+    'PATCH /sensors/{id}': [{ assetId }],
+    'POST /teams/{id}/members': [{ memberId }],
+    'POST /work-orders': orders,
+    'PATCH /work-orders/{id}': orders.map((order, edits) => ({ ...order, version: 1 + edits })),
+    'POST /work-orders/{id}/events': [{ type: 'assigned', teamId, assigneeId: memberId }],
+    'POST /workflow-rules': rules,
+    'PATCH /workflow-rules/{id}': rules,
+    'POST /workflow-rules/test': conditions,
+    'POST /workflow-rules/{id}/test': conditions,
+    'POST /workflow-rules/{id}/copy': [{ siteId }],
+    'POST /workflow-rules/backtest': conditions.map(condition => ({ ...condition, ...period })),
+  };
+}
+
+/** Gives an organisation one of everything, and returns the ids by the first part of their paths. */
+export async function furnish(org) {
+  const team = await org.addTeam();
+  const technician = await org.addMember('technician', { teamIds: [team.id] });
+  const asset = await org.addAsset();
+  const sensor = await org.addSensor({ assetId: asset.id });
+  const rule = await org.addRule({ sensorId: sensor.id, teamId: team.id, sustainMinutes: 0 });
+  const gateway = await org.addGateway();
+  await gateway.create('/ingest', { externalDeviceId: sensor.externalDeviceId, value: 9 });
+  const invitation = await org.admin.create('/invitations', {
+    email: 'bea@invited.example',
+    role: 'manager',
+  });
+  const firstOf = async path => (await org.admin.get(path)).body.items[0].id;
+
+  const ids = {
+    alerts: await firstOf('/alerts'),
+    assets: asset.id,
+    'ingest-keys': gateway.id,
+    invitations: invitation.id,
+    members: technician.id,
+    organizations: org.id,
+    sensors: sensor.id,
+    sites: asset.siteId,
+    teams: team.id,
+    'work-orders': await firstOf('/work-orders'),
+    'workflow-rules': rule.id,
+  };
+  return { ids, technician, gateway };
+}
