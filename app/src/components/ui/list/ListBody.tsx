@@ -10,7 +10,7 @@ import { usePullToRefresh } from '../usePullToRefresh';
 
 export interface ListBodyProps<Item> {
   /** A list hook's result. To group or hide rows, spread it and replace `items`. */
-  list: Omit<Paged<Item>, 'data' | 'hasMore'>;
+  list: Omit<Paged<Item>, 'data'>;
   renderItem: (item: Item) => ReactElement | null;
   keyOf: (item: Item) => string;
   /** Tells rows of different shapes apart, such as headings and cards. */
@@ -58,7 +58,7 @@ export function ListBody<Item>({
           ) : null
         }
         {...pull}
-        onEndReached={list.loadMore}
+        onEndReached={list.hasMore ? list.loadMore : undefined}
         onEndReachedThreshold={1}
         onScroll={event => setFar(event.nativeEvent.contentOffset.y > FAR_FROM_TOP)}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}

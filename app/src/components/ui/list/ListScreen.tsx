@@ -84,6 +84,7 @@ export function ListScreen<Item, Key extends string = never>({
     <Screen>
       <View style={styles.head}>
         {header || <PageHeader title={title} onBack={onBack} actions={actions} />}
+        {!!(toolbar || searchPlaceholder) && <View style={styles.gap} />}
         <OfflineBanner savedAt={list.savedAt} />
         {toolbar && <View style={styles.inset}>{toolbar}</View>}
         {controls && !!searchPlaceholder && (
@@ -121,6 +122,7 @@ export function ListScreen<Item, Key extends string = never>({
 
 const styles = StyleSheet.create({
   head: { gap: spacing.xxs, paddingBottom: spacing.xs + 1, zIndex: 1 },
+  gap: { height: spacing.xs },
   inset: { marginHorizontal: spacing.lg, marginTop: spacing.xs, marginBottom: spacing.sm },
   spaced: { marginBottom: spacing.sm },
   summary: { minHeight: 18, marginHorizontal: spacing.lg },

@@ -1,0 +1,75 @@
+import { isLive } from '@domain/work-orders/moves';
+import { partition } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircleCheckIcon } from '../../../components/icons';
+import { RecordBones } from '../../../components/records';
+import {
+  type Chosen,
+  type EmptyStateProps,
+  ListScreen,
+  useListControls,
+} from '../../../components/ui';
+import { useMember } from '../../../hooks/useSession';
+import { useOverview, useWorkOrders } from '../../../hooks/useWorkOrders';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useNoOrdersState } from '../useNoOrdersState';
+import { OrderCard } from './OrderCard';
+import { type OrderFilterKey, orderFilters, toOrderFilter } from './orderFilters';
+import { type OrderSort, OrderSummary } from './OrderSummary';
+
+interface Props {
+  initial: Chosen<OrderFilterKey>;
+  /** Confines the list to one asset or team, on a pushed screen. */
+  scope?: { title: string; assetId?: string; teamId?: string };
+}
+
+export function OrderList({ initial, scope }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const member = useMember();
+  const controls = useListControls(initial);
+  const [chosenSort, setSort] = useState<OrderSort>();
+
+  // Among finished orders, the soonest due would be the oldest on record.
+  const statuses = controls.values('status');
+  const isAllLive = statuses.length > 0 && statuses.every(isLive);
+  const sort = chosenSort ?? (isAllLive ? 'due' : 'newest');
+
+  const orders = useWorkOrders({
+    ...toOrderFilter(controls),
+    ...(scope?.assetId && { assetId: [scope.assetId] }),
+    ...(scope?.teamId && { teamId: [scope.teamId] }),
+    sort,
+  });
+  const hasOrders = useOverview().data?.hasOrders;
+  const noOrders = useNoOrdersState(scope?.assetId);
+  const allDone: EmptyStateProps = {
+    icon: CircleCheckIcon,
+    tone: 'success',
+    title: t('workOrders.list.doneTitle'),
+    message: t('workOrders.list.doneMessage'),
+    action: { label: t('workOrders.list.showAll'), onPress: controls.clear },
+  };
+
+  const offered = orderFilters(member.id).filter(({ key }) => !(key === 'teamId' && scope?.teamId));
+  const isMine = controls.values('assigneeId').includes(member.id);
+
+  return (
+    <ListScreen
+      title={scope?.title ?? t(isMine ? 'workOrders.myTitle' : 'workOrders.title')}
+      onBack={scope && navigation.goBack}
+      controls={controls}
+      searchPlaceholder={t('workOrders.list.search')}
+      // The filters that the list opens with come first, so none acts from out of sight.
+      filters={partition(offered, ({ key }) => key in initial).flat()}
+      summary={<OrderSummary page={orders.data} sort={sort} onSort={setSort} />}
+      list={orders}
+      keyOf={order => order.id}
+      renderItem={order => <OrderCard order={order} />}
+      bones={<RecordBones />}
+      empty={hasOrders && isAllLive ? allDone : noOrders}
+      add={noOrders.action && { label: t('workOrders.new'), onPress: noOrders.action.onPress }}
+    />
+  );
+}
