@@ -4,6 +4,7 @@ import { audit } from '../screens/audit/routes';
 import { ingestKeys } from '../screens/ingest-keys/routes';
 import { members } from '../screens/members/routes';
 import { notSent } from '../screens/not-sent/routes';
+import { notifications } from '../screens/notifications/routes';
 import { overview } from '../screens/overview/routes';
 import { sensors } from '../screens/sensors/routes';
 import { settings } from '../screens/settings/routes';
@@ -25,6 +26,7 @@ export const features: Feature[] = [
   members,
   workflows,
   audit,
+  notifications,
   settings,
   setup,
   notSent,

@@ -10,6 +10,7 @@ export * from './ingestKeys';
 export * from './kit';
 export * from './members';
 export * from './navigation';
+export * from './notifications';
 export * from './notSent';
 export * from './onboarding';
 export * from './overview';

@@ -1,8 +1,9 @@
 import type { QueueItem } from '../../../services/queueStorage';
 import type { QueueKind } from '../defineKind';
+import { notificationChange } from './notificationChange';
 import { orderEvent } from './orderEvent';
 
-const KINDS: QueueKind[] = [orderEvent];
+const KINDS: QueueKind[] = [orderEvent, notificationChange];
 
 export function kindOf(item: QueueItem): QueueKind {
   const kind = KINDS.find(({ name }) => name === item.kind);

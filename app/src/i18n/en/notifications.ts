@@ -1,0 +1,18 @@
+export const notifications = {
+  title: 'Notifications',
+  all: 'All',
+  unread: 'Unread',
+  markAllRead: 'Mark all read',
+  select: 'Select',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  selected: '{{count, number}} selected',
+  leaveSelection: 'Stop selecting',
+  actions: { read: 'Mark read', unread: 'Mark unread', deleted: 'Delete' },
+  deleted_one: 'Notification deleted',
+  deleted_other: '{{count, number}} notifications deleted',
+  emptyTitle: 'No notifications',
+  emptyMessage: 'Alerts, assignments and news of your work orders will appear here.',
+  caughtUpTitle: 'You’re all caught up',
+  caughtUpMessage: 'Nothing is waiting to be read.',
+} as const;

@@ -1,0 +1,106 @@
+import type { Notification } from '@domain/api/notifications';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Checkbox,
+  Dot,
+  IconTile,
+  Row,
+  Text,
+  Touchable,
+  useIsCramped,
+} from '../../../components/ui';
+import { colors, radii, shadows, spacing } from '../../../theme';
+import { joinFacts } from '../../../utils';
+import type { Action } from '../actionIcons';
+import { notificationLook } from '../notificationLook';
+import { SwipeActions } from './SwipeActions';
+
+interface Props {
+  notification: Notification;
+  time: string;
+  isSelecting: boolean;
+  isSelected: boolean;
+  onOpen: () => void;
+  onToggle: () => void;
+  onAction: (action: Action) => void;
+}
+
+export function NotificationRow({
+  notification,
+  time,
+  isSelecting,
+  isSelected,
+  onOpen,
+  onToggle,
+  onAction,
+}: Props) {
+  const { t } = useTranslation();
+  const isCramped = useIsCramped();
+  const { title, body, read } = notification;
+  const mark = read ? 'unread' : 'read';
+
+  return (
+    <SwipeActions enabled={!isSelecting} mark={mark} onAction={onAction}>
+      <Touchable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        aria-label={joinFacts(read ? undefined : t('notifications.unread'), title, body, time)}
+        accessibilityActions={[
+          { name: 'longpress', label: t('notifications.select') },
+          { name: mark, label: t(`notifications.actions.${mark}`) },
+          { name: 'deleted', label: t('notifications.actions.deleted') },
+        ]}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          actionName === 'longpress' ? onToggle() : onAction(actionName as Action)
+        }
+        onPress={isSelecting ? onToggle : onOpen}
+        onLongPress={onToggle}
+        style={[styles.row, !read && styles.unread, isSelected && styles.selected]}
+      >
+        {isSelecting && <Checkbox checked={isSelected} />}
+        {!(isSelecting && isCramped) && <IconTile {...notificationLook(notification)} />}
+        <View style={styles.words}>
+          <Row align="flex-start">
+            <Text
+              variant="value"
+              weight={read ? 'regular' : 'heavy'}
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <Row style={styles.stamp}>
+              <Text variant="caption" color="secondary">
+                {time}
+              </Text>
+              {!read && <Dot tone="brand" size={10} />}
+            </Row>
+          </Row>
+          <Text weight="regular" color="inkSoft" numberOfLines={4}>
+            {body}
+          </Text>
+        </View>
+      </Touchable>
+    </SwipeActions>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.cardEdge,
+    backgroundColor: colors.white,
+    boxShadow: shadows.glass,
+  },
+  unread: { borderColor: colors.unreadEdge, backgroundColor: colors.unread },
+  selected: { borderColor: colors.selectionEdge, backgroundColor: colors.selection },
+  words: { flex: 1, gap: spacing.xxs },
+  title: { flex: 1 },
+  stamp: { marginTop: spacing.xxs },
+});

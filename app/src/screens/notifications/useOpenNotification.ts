@@ -1,0 +1,36 @@
+import type { Notification } from '@domain/api/notifications';
+import { useCallback } from 'react';
+import { useCan } from '../../hooks/useSession';
+import { useAppNavigation, useOpenTab } from '../../navigation/useAppNavigation';
+import { useChangeNotifications } from './useChangeNotifications';
+
+type Opened = Pick<Notification, 'id' | 'targetType' | 'targetId'> & { read?: boolean };
+
+/** Marks a notification read and goes to what it is about. */
+export function useOpenNotification() {
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const change = useChangeNotifications();
+  const seesMembers = useCan('manageMembers');
+
+  return useCallback(
+    ({ id, targetType, targetId, read }: Opened) => {
+      if (!read) {
+        change({ action: 'read', ids: [id] });
+      }
+      switch (targetType) {
+        case 'work_order':
+          return navigation.navigate('WorkOrderDetail', { id: targetId });
+        case 'asset':
+          return navigation.navigate('AssetDetail', { id: targetId });
+        case 'team':
+          return navigation.navigate('TeamDetail', { id: targetId });
+        case 'alert':
+          return navigation.navigate('Alerts');
+        case 'member':
+          return seesMembers ? openTab('Members') : undefined;
+      }
+    },
+    [change, navigation, openTab, seesMembers],
+  );
+}
