@@ -40,11 +40,20 @@ test('a longer limit, or never having reported, raises nothing', async ({ server
   expect((await org.admin.get('/alerts')).body.total).toBe(1);
 });
 
-test('after the server has been down a sensor gets one full limit', async ({ server, plant }) => {
+async function findDiskFull({ services, pass }) {
+  const full = Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+  await expect(services.store.write('test', () => Promise.reject(full))).rejects.toBe(full);
+  await pass();
+}
+
+test.for([
+  ['the server has been down', server => server.restart()],
+  ['the disk has been full', findDiskFull],
+])('after %s a sensor gets one full limit', async ([, interrupt], { server, plant }) => {
   const probe = await plant.addProbe(usualLimit);
   await probe.send('4');
   server.clock.advance(6 * HOUR);
-  await server.restart();
+  await interrupt(server);
   await server.pass(15 * MINUTE - 1);
   expect(await probe.alerts('offline')).toEqual([]);
   await server.pass(1);

@@ -2,6 +2,7 @@ import { SECOND } from '@domain/durations';
 import { BACKFILL_QUIET_MS } from '@domain/rules/late';
 import { cooldownEndsAt } from '@domain/rules/timing';
 import { groupBy } from 'es-toolkit';
+import { perServer } from '../../platform/per-server';
 import type { Change } from '../../platform/scope';
 import type { Services } from '../../platform/services';
 import { changeEachOrganization, type Timer } from '../../platform/timers';
@@ -71,19 +72,24 @@ const endCooldowns: Timer = {
   },
 };
 
-/** While the database is away no reading gets in either, so that counts as being down. */
-const lastFailures = new WeakMap<Services, number>();
+const lastOutageOf = perServer(({ startedAt }) => ({ endedAt: startedAt, failedWrites: 0 }));
+
+/** While the database takes no writes, no reading gets in either, so that counts as being down. */
+function listeningSince(services: Services): number {
+  const outage = lastOutageOf(services);
+  if (outage.failedWrites < services.store.failedWrites) {
+    outage.failedWrites = services.store.failedWrites;
+    outage.endedAt = services.clock.now();
+  }
+  return outage.endedAt;
+}
 
 const noticeSilentSensors: Timer = {
   name: 'notice silent sensors',
   every: 15 * SECOND,
   async run(services) {
-    const listeningSince = lastFailures.get(services) ?? services.startedAt;
-    const moment = { now: services.clock.now(), listeningSince };
-    const due = await selectSilentSensors(services.store.read, moment).catch((error: unknown) => {
-      lastFailures.set(services, services.clock.now());
-      throw error;
-    });
+    const moment = { now: services.clock.now(), listeningSince: listeningSince(services) };
+    const due = await selectSilentSensors(services.store.read, moment);
     await actOnDue(services, due, async (change, own) =>
       markOffline(change, keysOf(await selectSilentSensors(change.db, moment, keysOf(own)))),
     );

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@domain/durations';
-import { changeOrganization, type Change } from '../../platform/scope';
-import type { Timer } from '../../platform/timers';
+import type { Change } from '../../platform/scope';
+import { changeEachOrganization, type Timer } from '../../platform/timers';
 import { dropAnsweredEscalations, selectEscalatingOrgIds } from '../../store/queries/escalations';
 import { selectOrdersToEscalate, type NamedOrder } from '../../store/queries/work-orders';
 import { updateRow } from '../../store/rows';
@@ -45,11 +45,10 @@ async function escalateDueOrders(change: Change): Promise<void> {
 
 /** Takes an unanswered urgent order to its team's Managers, and as long after that to the Admins. */
 export const escalateOrders: Timer = {
-  name: 'escalate-orders',
+  name: 'escalate orders',
   every: 10 * SECOND,
   async run(services) {
-    for (const orgId of await selectEscalatingOrgIds(services.store.read, services.clock.now())) {
-      await changeOrganization(services, orgId, escalateDueOrders);
-    }
+    const orgIds = await selectEscalatingOrgIds(services.store.read, services.clock.now());
+    await changeEachOrganization(services, orgIds, escalateDueOrders);
   },
 };
