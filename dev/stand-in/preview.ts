@@ -6,7 +6,7 @@ import type { Pages } from './stand-in';
 const app = resolve(import.meta.dirname, '../../app');
 
 export async function buildPreview(): Promise<void> {
-  await execa({ cwd: app })`npm run preview:build`;
+  await execa({ cwd: app, stdio: 'inherit' })`npm run --silent preview:build`;
 }
 
 /** Serves the built preview at `/preview/`. */

@@ -38,7 +38,7 @@ const worklets: Plugin = {
         cwd: fromApp('.'),
         configFile: false,
         sourceMaps: true,
-        parserOpts: { plugins: ['jsx'] },
+        parserOpts: { plugins: ['jsx', 'typescript'] },
         plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
       }),
   },
