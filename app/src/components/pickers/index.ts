@@ -1,2 +1,3 @@
 export * from './recordOptions';
+export * from './TimeZoneField';
 export * from './timeZoneOptions';

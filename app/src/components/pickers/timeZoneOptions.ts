@@ -5,9 +5,11 @@ import type { Option } from '../ui';
 
 export const phoneTimeZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
+export const timeZoneLabel = (zone: string): string => zone.replaceAll('_', ' ');
+
 const toOption = (zone: string, detail?: string): Option => ({
   value: zone,
-  label: zone.replaceAll('_', ' '),
+  label: timeZoneLabel(zone),
   detail,
 });
 

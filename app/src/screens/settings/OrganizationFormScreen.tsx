@@ -1,9 +1,9 @@
 import { organizationEditSchema } from '@domain/api/organizations';
 import { useTranslation } from 'react-i18next';
 import { useEditOrganization } from '../../api/settings';
-import { Building2Icon, GlobeIcon } from '../../components/icons';
-import { timeZoneOptions } from '../../components/pickers';
-import { FormScreen, FormSection, PickerField, TextField, useZodForm } from '../../components/ui';
+import { Building2Icon } from '../../components/icons';
+import { TimeZoneField } from '../../components/pickers';
+import { FormScreen, FormSection, TextField, useZodForm } from '../../components/ui';
 import { useOrganization } from '../../hooks/useSession';
 import { useSessionActions } from '../../hooks/useSessionActions';
 
@@ -29,15 +29,11 @@ export function OrganizationFormScreen() {
           icon={Building2Icon}
           autoCapitalize="words"
         />
-        <PickerField
-          required
+        <TimeZoneField
           control={form.control}
           name="timeZone"
           label={t('settings.organization.timeZone')}
           hint={t('settings.organization.timeZoneHint')}
-          icon={GlobeIcon}
-          options={timeZoneOptions}
-          known={[{ value: timeZone, label: timeZone.replaceAll('_', ' ') }]}
         />
       </FormSection>
     </FormScreen>

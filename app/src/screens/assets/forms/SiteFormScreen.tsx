@@ -1,10 +1,9 @@
 import { newSiteSchema, type Site } from '@domain/api/sites';
 import { useTranslation } from 'react-i18next';
 import { useCreateSite, useEditSite, useSite } from '../../../api/sites';
-import { GlobeIcon } from '../../../components/icons';
-import { timeZoneOptions } from '../../../components/pickers';
+import { TimeZoneField } from '../../../components/pickers';
 import { ArchiveButton, ArchivedCard } from '../../../components/records';
-import { FormScreen, FormSection, PickerField, TextField, Unloaded } from '../../../components/ui';
+import { FormScreen, FormSection, TextField, Unloaded } from '../../../components/ui';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useTimeZone } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -56,15 +55,11 @@ function SiteForm({ site }: { site?: Site }) {
           label={t('sites.name')}
           autoCapitalize="words"
         />
-        <PickerField
-          required
+        <TimeZoneField
           control={control}
           name="timeZone"
           label={t('sites.timeZone')}
           hint={t('sites.timeZoneHint')}
-          icon={GlobeIcon}
-          options={timeZoneOptions}
-          known={[{ value: timeZone, label: timeZone.replaceAll('_', ' ') }]}
         />
       </FormSection>
       {site && !site.archivedAt && (

@@ -9,6 +9,7 @@ import {
   UserRoundIcon,
   WorkflowIcon,
 } from '../../../components/icons';
+import { timeZoneLabel } from '../../../components/pickers';
 import { MenuRow, type Option, PickerSheet, RowsCard } from '../../../components/ui';
 import { useAccount, useMember, useMemberships } from '../../../hooks/useSession';
 import { useSessionActions } from '../../../hooks/useSessionActions';
@@ -39,7 +40,7 @@ export function OrganizationSettings() {
         <MenuRow
           icon={Building2Icon}
           label={organization.name}
-          detail={organization.timeZone.replaceAll('_', ' ')}
+          detail={timeZoneLabel(organization.timeZone)}
           opens={canEdit}
           onPress={canEdit ? () => navigation.navigate('OrganizationForm') : undefined}
         />

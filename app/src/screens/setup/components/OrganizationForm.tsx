@@ -2,16 +2,9 @@ import { displayName, newOrganizationSchema } from '@domain/api/organizations';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateOrganization } from '../../../api/account';
-import { ArrowRightIcon, Building2Icon, GlobeIcon, UserRoundIcon } from '../../../components/icons';
-import { phoneTimeZone, timeZoneOptions } from '../../../components/pickers/timeZoneOptions';
-import {
-  Button,
-  FormSection,
-  PickerField,
-  TextField,
-  useSubmit,
-  useZodForm,
-} from '../../../components/ui';
+import { ArrowRightIcon, Building2Icon, UserRoundIcon } from '../../../components/icons';
+import { phoneTimeZone, TimeZoneField } from '../../../components/pickers';
+import { Button, FormSection, TextField, useSubmit, useZodForm } from '../../../components/ui';
 import { useSessionActions } from '../../../hooks/useSessionActions';
 import { newId } from '../../../services/newId';
 
@@ -39,14 +32,11 @@ export function OrganizationForm() {
           icon={Building2Icon}
           autoCapitalize="words"
         />
-        <PickerField
-          required
+        <TimeZoneField
           control={form.control}
           name="timeZone"
           label={t('onboarding.create.timeZone')}
           hint={t('onboarding.create.timeZoneHint')}
-          icon={GlobeIcon}
-          options={timeZoneOptions}
         />
         <TextField
           required
