@@ -14,7 +14,7 @@ interface Thinning {
   silence: number;
 }
 
-export interface ThinnedSeries {
+interface ThinnedSeries {
   readings: Reading[];
   gaps: Span[];
   summary: { count: number; lowest: number; average: number; highest: number } | null;

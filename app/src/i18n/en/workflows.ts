@@ -56,7 +56,7 @@ export const workflows = {
     cooldownSummary: '{{count}} min cooldown',
     escalation: 'Escalate after',
     escalationHint:
-      'If nobody has started or acknowledged it, the Managers are told, and after twice as long the Admins. Leave it empty for never.',
+      'If nobody has started or acknowledged it, the Managers are told, and after twice as long the Admins. Leave it empty to switch this off.',
     enabled: 'Switched on',
     copy: 'Copy to other assets',
     saveBeforeCopying: 'Save your changes first.',
@@ -70,7 +70,7 @@ export const workflows = {
     triggers: 'Latest reading, <value/>, <b>would trigger</b>',
     doesNot: 'Latest reading, <value/>, <b>would not</b> trigger',
     noReading: 'No reading yet, so it <b>would not</b> trigger',
-    heldBack: 'No order yet: {{reasons}}',
+    heldBack: 'Held back: {{reasons}}',
     switchedOff: 'the rule is off',
     sustain: '{{elapsedMinutes}} of {{sustainMinutes}} minutes',
     cooldown: 'cooldown until {{time}}',
@@ -87,7 +87,7 @@ export const workflows = {
     noReadings: 'There are no readings to try it on yet.',
     firedOn: 'Would have fired {{last}}',
     firedOnSeveral: 'Would have fired {{earlier}} and {{last}}',
-    firedOften: 'Would have fired most recently {{last}}',
+    firedOften: 'Would last have fired {{last}}',
   },
   copy: {
     where: 'Copy to the assets of',

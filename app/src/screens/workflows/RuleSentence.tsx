@@ -24,27 +24,24 @@ export function RuleSentence({ rule, quiet }: Props) {
   const { subject, limit } = conditionWords(rule);
   const color = quiet ? 'muted' : 'ink';
   const strong = (text?: string) => <Strong color={color}>{text}</Strong>;
+  const sentence = t(`workflows.sentence.${rule.sustainMinutes > 0 ? 'sustained' : 'atOnce'}`, {
+    order: t(`workflows.sentence.order.${rule.priority}`, t('workflows.sentence.order.unknown')),
+    assignee: t(
+      `workflows.sentence.assignee.${rule.assignMode}`,
+      t('workflows.sentence.assignee.fixed'),
+    ),
+  });
 
   // Names go in as components, where nothing in them is read as markup.
   return (
     <Text variant="prose" color={color}>
       <Trans
-        i18nKey={`workflows.sentence.${rule.sustainMinutes > 0 ? 'sustained' : 'atOnce'}`}
-        values={{
-          order: t(
-            `workflows.sentence.order.${rule.priority}`,
-            t('workflows.sentence.order.unknown'),
-          ),
-          assignee: t(
-            `workflows.sentence.assignee.${rule.assignMode}`,
-            t('workflows.sentence.assignee.fixed'),
-          ),
-        }}
+        defaults={sentence}
         components={{
           b: strong(),
           subject: strong(subject),
           limit: <Strong color={quiet ? color : 'brand'}>{limit}</Strong>,
-          duration: strong(formatDuration(rule.sustainMinutes * MINUTE)),
+          duration: strong(formatDuration(rule.sustainMinutes * MINUTE).replaceAll(' ', '\u00A0')),
           who: strong(rule.fixedMemberName ?? rule.teamName),
         }}
       />

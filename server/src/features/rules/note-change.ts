@@ -5,7 +5,7 @@ import { pick } from 'es-toolkit';
 import type { MemberChange } from '../../platform/scope';
 import { recordAudit } from '../audit/record-audit';
 
-export type RuleName = Pick<Rule, 'id' | 'assetName' | 'sensorName' | 'metric'>;
+type RuleName = Pick<Rule, 'id' | 'assetName' | 'sensorName' | 'metric'>;
 
 export async function noteRuleChange(
   change: MemberChange,

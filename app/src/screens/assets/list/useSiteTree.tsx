@@ -1,7 +1,7 @@
 import type { AssetGlance } from '@domain/api/assets';
 import { DEFAULT_PAGE_SIZE } from '@domain/api/paging';
 import { groupBy, xorBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssetsBySite } from '../../../api/assets';
 import { CardBones, useListControls } from '../../../components/ui';
@@ -11,6 +11,25 @@ import { type SiteCount, SiteHeading } from './SiteHeading';
 type TreeRow = SiteCount | AssetGlance;
 
 const isAsset = (row: TreeRow) => 'siteId' in row;
+const isAmong = (sites: SiteCount[], site: SiteCount) => sites.some(({ id }) => id === site.id);
+const NONE: SiteCount[] = [];
+
+/** The rows end at the first open site whose assets have not all been fetched. */
+function toRows(sites: SiteCount[], hidden: SiteCount[], assets: AssetGlance[], hasMore: boolean) {
+  const assetsBySite = groupBy(assets, asset => asset.siteId);
+  const rows: TreeRow[] = [];
+  for (const site of sites) {
+    rows.push(site);
+    if (!isAmong(hidden, site)) {
+      const fetched = assetsBySite[site.id] ?? [];
+      rows.push(...fetched);
+      if (hasMore && fetched.length < site.assetCount) {
+        break;
+      }
+    }
+  }
+  return rows;
+}
 
 /** What `ListScreen` needs to show sites that fold, each over its assets. */
 export function useSiteTree({ archived }: { archived?: boolean } = {}) {
@@ -18,8 +37,7 @@ export function useSiteTree({ archived }: { archived?: boolean } = {}) {
   const controls = useListControls();
   const [folded, setFolded] = useState<SiteCount[]>([]);
   // A search shows every match, folded or not.
-  const hidden = controls.q ? [] : folded;
-  const isOpen = (site: SiteCount) => !hidden.some(({ id }) => id === site.id);
+  const hidden = controls.q ? NONE : folded;
 
   // A large site is skipped on the server, or all its pages would be fetched only to be hidden.
   const exceptSiteId = hidden
@@ -29,18 +47,15 @@ export function useSiteTree({ archived }: { archived?: boolean } = {}) {
   const rest = useAssetsBySite({ archived, exceptSiteId }, { skip: exceptSiteId.length === 0 });
   const list = rest.data ? rest : whole;
 
-  const assetsBySite = groupBy(list.items, asset => asset.siteId);
-  const rows: TreeRow[] = [];
-  for (const site of list.data?.summary?.sites ?? []) {
-    const assets = assetsBySite[site.id] ?? [];
-    rows.push(site, ...(isOpen(site) ? assets : []));
-    if (isOpen(site) && list.hasMore && assets.length < site.assetCount) {
-      break;
-    }
-  }
+  const { items, hasMore, data } = list;
+  const sites = data?.summary?.sites;
+  const rows = useMemo(
+    () => toRows(sites ?? [], hidden, items, hasMore),
+    [sites, hidden, items, hasMore],
+  );
 
   return {
-    counts: list.data?.summary,
+    counts: data?.summary,
     controls,
     searchPlaceholder: t('assets.search'),
     list: { ...list, items: rows },
@@ -53,7 +68,7 @@ export function useSiteTree({ archived }: { archived?: boolean } = {}) {
       ) : (
         <SiteHeading
           site={row}
-          open={isOpen(row)}
+          open={!isAmong(hidden, row)}
           onToggle={controls.q ? undefined : () => setFolded(xorBy(folded, [row], site => site.id))}
         />
       ),

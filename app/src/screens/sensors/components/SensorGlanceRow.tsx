@@ -13,6 +13,7 @@ import {
   useIsCramped,
   useTime,
 } from '../../../components/ui';
+import { spacing } from '../../../theme';
 import { stateOf, useLiveSensor } from '../sensorState';
 
 interface Props {
@@ -31,7 +32,7 @@ export function SensorGlanceRow({ sensor: fetched, timeZone }: Props) {
 
   return (
     <Row style={styles.row}>
-      <Row wrap style={styles.name}>
+      <View style={styles.name}>
         <Text numberOfLines={2} style={styles.shrink}>
           {sensor.name}
         </Text>
@@ -47,7 +48,7 @@ export function SensorGlanceRow({ sensor: fetched, timeZone }: Props) {
             })}
           </Text>
         )}
-      </Row>
+      </View>
       {state.kind === 'waiting' || state.kind === 'archived' ? (
         <Text variant="caption" color="secondary" align="right" style={styles.remark}>
           {t(`sensors.state.${state.kind}`)}
@@ -75,8 +76,14 @@ export function SensorGlanceRow({ sensor: fetched, timeZone }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 34 },
-  name: { flex: 1, rowGap: 0 },
+  row: { minHeight: 34, paddingVertical: spacing.xs - 1 },
+  name: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   shrink: { flexShrink: 1 },
   remark: { maxWidth: '55%' },
   value: { minWidth: 60, flexDirection: 'row', justifyContent: 'flex-end' },

@@ -7,14 +7,16 @@ import { assetIcon } from '../../../components/icons';
 import { attempt, Card, IconTile, Row, Switch, Titles, useTime } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { spacing } from '../../../theme';
+import { joinFacts } from '../../../utils';
 import { conditionWords, RuleSentence } from '../RuleSentence';
 
 interface Props {
   rule: Rule;
   archived?: boolean;
+  namesSite: boolean;
 }
 
-export function RuleCard({ rule, archived }: Props) {
+export function RuleCard({ rule, archived, namesSite }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const time = useTime(rule.timeZone);
@@ -49,7 +51,11 @@ export function RuleCard({ rule, archived }: Props) {
             icon={assetIcon(rule.assetCategory, assetName)}
             tone={isOn ? 'brand' : 'muted'}
           />
-          <Titles title={assetName} subtitle={history} color={isOn ? 'ink' : 'muted'} />
+          <Titles
+            title={assetName}
+            subtitle={joinFacts(namesSite && rule.siteName, history)}
+            color={isOn ? 'ink' : 'muted'}
+          />
         </Row>
         <RuleSentence rule={rule} quiet={!isOn} />
       </Card>

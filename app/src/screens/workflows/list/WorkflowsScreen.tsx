@@ -21,6 +21,8 @@ function useRuleList(archived?: boolean) {
   const controls = useListControls();
   const list = useRules({ q: controls.q, archived });
   const unsearched = useRules({ archived });
+  const hasNamesake = (rule: Rule) =>
+    list.items.some(other => other.assetName === rule.assetName && other.siteId !== rule.siteId);
   return {
     list,
     controls,
@@ -30,7 +32,9 @@ function useRuleList(archived?: boolean) {
         : undefined,
     bones: <CardBones height={120} />,
     keyOf: (rule: Rule) => rule.id,
-    renderItem: (rule: Rule) => <RuleCard rule={rule} archived={archived} />,
+    renderItem: (rule: Rule) => (
+      <RuleCard rule={rule} archived={archived} namesSite={hasNamesake(rule)} />
+    ),
   };
 }
 

@@ -1,0 +1,24 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { screen } from '@testing-library/react-native';
+import { exec } from 'node:child_process';
+import { promisify } from 'node:util';
+import { press, type } from '../../../dev/jest/gestures';
+import { renderApp, rig } from '../../../dev/jest/rig';
+
+test('the copied command sends a reading from a real shell, until its key is revoked', async () => {
+  await rig.org.addSensor({ externalDeviceId: 'chef\'s "big" $fridge' });
+  await renderApp({ as: rig.org.admin, open: ['IngestKeys'] });
+  await press('New ingest key');
+  await type('Name', 'Kitchen');
+  await press('Create key');
+  await screen.findByText(/\$fridge/);
+  await press('Copy command');
+
+  const [command] = Clipboard.setString.mock.lastCall;
+  const run = async () => JSON.parse((await promisify(exec)(command)).stdout);
+  expect(await run()).toMatchObject({ accepted: 1 });
+
+  for (const step of ['Done', 'Revoke Kitchen', 'Revoke']) await press(step);
+  await screen.findByText('No ingest keys yet');
+  expect(await run()).toMatchObject({ code: 'unauthenticated' });
+});

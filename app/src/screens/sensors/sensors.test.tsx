@@ -1,0 +1,53 @@
+import { MINUTE } from '@domain/durations';
+import { screen } from '@testing-library/react-native';
+import { addCooler } from '../../../dev/jest/cooler';
+import { press, type } from '../../../dev/jest/gestures';
+import { renderApp, rig } from '../../../dev/jest/rig';
+
+test('an hourly sensor that went offline is given a limit that fits, in one tap', async () => {
+  const { sensor, send } = await addCooler();
+  await send({ 120: 4, 60: 4, 0: 4 });
+  for (let minute = 0; minute < 17; minute++) await rig.server.pass(MINUTE);
+  await renderApp({ as: rig.org.admin, open: ['SensorDetail', { id: sensor.id }] });
+  await screen.findByText(/^Offline, last seen/);
+
+  await press('Wait 2 h 30 min instead');
+  expect(await screen.findByText('2 h 30 min')).toBeOnTheScreen();
+});
+
+test('a probe fault names the value that was refused', async () => {
+  const { sensor, send } = await addCooler({ validMax: 85 });
+  await send({ 0: 327.67 });
+  await renderApp({ as: rig.org.admin, open: ['SensorDetail', { id: sensor.id }] });
+  expect(await screen.findByText(/^Probe fault: it sent 327.67/)).toBeOnTheScreen();
+});
+
+test('the form opens filled in, and saves every option', async () => {
+  const { asset } = await addCooler();
+  const start = { assetId: asset.id, externalDeviceId: 'a84041:temp', offlineAfterMinutes: 50 };
+  await renderApp({ as: rig.org.admin, open: ['SensorForm', { start }] });
+  await type('Name', 'Coil');
+  for (const step of ['Temperature', '°F', /Options/]) await press(step);
+  await press('Reports only on change', 'switch');
+  await type('Lowest valid value', '-40,5');
+  await press('Save');
+
+  await screen.findByText('Connect the device');
+  expect((await rig.org.admin.get('/sensors?q=coil')).body.items).toMatchObject([
+    { ...start, metric: 'Temperature', unit: '°F', reportsOnChange: true, validMin: -40.5 },
+  ]);
+});
+
+test("an edit keeps the unit of existing readings, and another Admin's change", async () => {
+  const { sensor, send } = await addCooler();
+  await send({ 0: 4 });
+  await renderApp({ as: rig.org.admin, open: ['SensorDetail', { id: sensor.id }] });
+  await press('Edit sensor');
+  await type('Name', 'Top shelf');
+  expect(screen.getByLabelText('Unit')).toHaveProp('readOnly', true);
+  await rig.org.admin.patch(`/sensors/${sensor.id}`, { externalDeviceId: 'replacement' });
+  await press('Save');
+
+  await screen.findByRole('heading', { name: 'Top shelf' });
+  expect(screen.getByText('replacement')).toBeOnTheScreen();
+});

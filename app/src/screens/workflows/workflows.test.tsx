@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+import { addCooler } from '../../../dev/jest/cooler';
+import { press, type } from '../../../dev/jest/gestures';
+import { renderApp, rig } from '../../../dev/jest/rig';
+
+const openWorkflows = () => renderApp({ as: rig.org.admin, open: ['Workflows'] });
+
+test('a rule reads as a sentence, with names exactly as they were typed', async () => {
+  const { sensor } = await addCooler({ name: '<b>Air</b> {{order}}' });
+  const team = await rig.org.addTeam({ name: 'R&amp;D <who/>' });
+  await rig.org.addRule({ sensorId: sensor.id, teamId: team.id });
+  await openWorkflows();
+  expect(
+    await screen.findByText(
+      'When <b>Air</b> {{order}} stays above 8 °C for 10 min, open an urgent order for the least busy in R&amp;D <who/>.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('a switch whose save fails goes back, and Retry moves it', async () => {
+  await rig.org.addRule({ sensorId: (await addCooler()).sensor.id });
+  await openWorkflows();
+  rig.server.faults.add('fail', { on: /^PATCH/, times: 1 });
+  await press(/^Rule for Walk-in cooler/, 'switch');
+  await screen.findByText('Not saved');
+  expect(screen.getByRole('switch')).toBeChecked();
+
+  await press('Retry');
+  await screen.findByText('1 sensor has no rule');
+  expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
+test('a sensor with no rule leads to the form, whose every field is saved', async () => {
+  const { asset } = await addCooler();
+  const team = await rig.org.addTeam({ name: 'Cold' });
+  const sam = await rig.org.addMember('technician', { name: 'Sam', teamIds: [team.id] });
+  await rig.org.admin.patch(`/assets/${asset.id}`, { teamId: team.id });
+  await openWorkflows();
+  await press('1 sensor has no rule');
+  await press(/Cooler air/);
+  await screen.findByLabelText('Team: Cold');
+
+  await press('All temperature sensors', 'switch');
+  for (const choice of ['At most', 'Urgent', 'Fixed member']) await press(choice, 'radio');
+  await type('Threshold', '-18.5');
+  await type('Sustained for', '0');
+  await type('Cooldown', '5');
+  await type('Escalate after', '');
+  await press('Save');
+  await screen.findByText('Choose an active member of Cold');
+  await press(/^Member/);
+  await press(/Sam/, 'radio');
+  await press('Save');
+
+  await screen.findByText('Every sensor has a rule');
+  expect((await rig.org.admin.get('/workflow-rules')).body.items).toMatchObject([
+    {
+      assetId: asset.id,
+      metric: 'temperature',
+      comparator: 'lte',
+      threshold: -18.5,
+      sustainMinutes: 0,
+      titleTemplate: '{sensor} reads {value} °C',
+      priority: 'urgent',
+      fixedMemberId: sam.id,
+      cooldownMinutes: 5,
+      escalateAfterMinutes: null,
+    },
+  ]);
+});
+
+test('the back-test and Test follow the unsaved values', async () => {
+  const { sensor, send } = await addCooler();
+  const rule = await rig.org.addRule({ sensorId: sensor.id });
+  await send({ 5000: 12, 4980: 12, 4970: 4, 30: 9, 0: 9.4 });
+  await renderApp({ as: rig.org.admin, open: ['RuleForm', { id: rule.id }] });
+  await screen.findByText('In the last 30 days: 2 alerts');
+  await press('Test');
+  await screen.findByText('Latest reading, 9.4 °C, would trigger');
+  expect(screen.getByText(/order #1 is still open/)).toBeOnTheScreen();
+
+  await type('Threshold', '10');
+  await screen.findByText('In the last 30 days: 1 alert');
+  expect(screen.queryByText(/Latest reading/)).toBeNull();
+  await press('Test');
+  await screen.findByText('Latest reading, 9.4 °C, would not trigger');
+});
+
+test('a rule is copied to the assets that its preview names', async () => {
+  const { site, sensor } = await addCooler();
+  const rule = await rig.org.addRule({ sensorId: sensor.id });
+  for (const [name, unit] of [
+    ['Bar fridge', '°C'],
+    ['Imported fridge', '°F'],
+  ]) {
+    const { id: assetId } = await rig.org.addAsset({ siteId: site.id, name, category: 'Fridge' });
+    await rig.org.addSensor({ assetId, unit });
+  }
+  await renderApp({ as: rig.org.admin, open: ['RuleForm', { id: rule.id }] });
+  await press('Copy to other assets');
+  await screen.findByText(/Its sensor uses another unit/);
+  await press('Copy to 1 asset');
+  expect(await screen.findByRole('switch', { name: /^Rule for Bar fridge/ })).toBeChecked();
+});
