@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { Logger } from 'pino';
 import { backUpBeforeUpgrade, backUpDaily } from '../features/backup/automatic-backups';
 import { buildApi } from '../http/build-api';
@@ -57,6 +58,8 @@ export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const { database, dataDir } = settings;
   const log = createLog();
+  // Like the log, this may go to a disk that is full.
+  process.stderr.on('error', noop);
   if (database.kind === 'postgres') return run(settings, log);
 
   await prepareDataDir(dataDir);
