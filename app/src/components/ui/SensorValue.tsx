@@ -15,7 +15,7 @@ export function SensorValue({ value, unit, size = 'small', color }: Props) {
   return (
     <Text variant={large ? 'display' : 'cardTitle'} color={color} numberOfLines={1}>
       {formatNumber(value)}
-      <Text variant={large ? 'value' : 'pill'} color={color}>{`\u202F${unit}`}</Text>
+      <Text variant={large ? 'value' : 'pill'} color={color}>{`\u00A0${unit}`}</Text>
     </Text>
   );
 }

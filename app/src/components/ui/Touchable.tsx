@@ -17,7 +17,7 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps) {
       role="button"
       disabled={disabled}
       {...rest}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
     />
   );
 }

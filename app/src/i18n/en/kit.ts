@@ -2,7 +2,6 @@ export const kit = {
   loading: 'Loading',
   clearSearch: 'Clear search',
   clearNamed: 'Clear {{name}}',
-  searchNamed: 'Search {{name}}',
   choose: 'Choose',
   openOrders_one: '{{count}} open order',
   openOrders_other: '{{count}} open orders',

@@ -79,6 +79,7 @@ export const workOrders = {
     'Someone else changed this order first, so their change stands. Anything you wrote is kept as a comment.',
   trigger: {
     title: 'Triggering reading',
+    latest: 'Latest {{value}}',
     excursion: 'Out of range from {{from}} to {{to}}',
     noChart: 'The readings around it could not be loaded.',
   },

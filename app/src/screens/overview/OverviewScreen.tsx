@@ -11,11 +11,14 @@ import { CountsHero } from './components/CountsHero';
 import { Greeting } from './components/Greeting';
 import { LatestAlerts } from './components/LatestAlerts';
 import { NextDue } from './components/NextDue';
+import { OverviewHeader } from './components/OverviewHeader';
+import { SetupCard } from './components/SetupCard';
 
 export function OverviewScreen() {
   const { data, error, isLoading, savedAt, refresh } = useOverview();
   return (
     <Screen>
+      <OverviewHeader />
       <OfflineBanner savedAt={savedAt} />
       <ScrollBody onRefresh={refresh}>
         <Greeting />
@@ -28,6 +31,7 @@ export function OverviewScreen() {
         )}
         {data && (
           <>
+            <SetupCard next={data.nextSetupStep} />
             {(data.hasOrders || data.alerts.length > 0) && <LatestAlerts alerts={data.alerts} />}
             <NextDue orders={data.nextDue} hasOrders={data.hasOrders} />
           </>

@@ -6,6 +6,7 @@ import type { Option } from '../picker/options';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useIsCramped } from '../useIsCramped';
 import { Field } from './Field';
 import { fieldBox } from './fieldBox';
 import { type FieldProps, useField } from './useField';
@@ -28,6 +29,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
   ...frame
 }: FieldProps<Values, Output> & Props<Value>) {
   const { field, error } = useField({ control, name });
+  const isCramped = useIsCramped();
   const perRow = options.length > MOST_IN_ONE_ROW ? 3 : options.length;
   return (
     <Field {...frame} error={error}>
@@ -49,7 +51,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
               style={[
                 fieldBox.box,
                 styles.choice,
-                { minWidth: `${80 / perRow}%` },
+                { minWidth: `${80 / (isCramped ? 2 : perRow)}%` },
                 chosen && styles.chosen,
               ]}
             >
@@ -73,6 +75,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
 const styles = StyleSheet.create({
   choice: {
     flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'column',
     justifyContent: 'center',
     gap: 0,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { ChevronDownIcon, Icon, type IconGlyph, XIcon } from '../../icons';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -43,19 +43,24 @@ export function PickerBox({
           aria-label={t('kit.list.chip', { name: frame.label, value: shown })}
           disabled={disabled}
           onPress={() => onPress()}
-          style={[fieldBox.box, !!frame.error && fieldBox.invalid, clear && styles.clearable]}
+          style={[
+            fieldBox.box,
+            !!frame.error && fieldBox.invalid,
+            disabled && fieldBox.disabled,
+            clear && styles.clearable,
+          ]}
         >
           {icon && <Icon icon={icon} color="brand" size={19} />}
           <Text
             variant="input"
             color={text ? 'ink' : 'muted'}
-            numberOfLines={2}
+            numberOfLines={detail ? 1 : 2}
             style={styles.text}
           >
             {shown}
             {!!detail && <Text variant="meta" color="secondary">{` · ${detail}`}</Text>}
           </Text>
-          {!clear && <Icon icon={ChevronDownIcon} color="muted" size={19} />}
+          {!clear && !disabled && <Icon icon={ChevronDownIcon} color="muted" size={19} />}
         </Touchable>
         {clear && (
           <View style={styles.clear}>
@@ -74,7 +79,7 @@ export function PickerBox({
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  text: { flex: 1 },
+  text: { flex: 1, marginVertical: spacing.sm },
   clearable: { paddingRight: sizes.target },
   clear: { position: 'absolute', right: 0 },
 });

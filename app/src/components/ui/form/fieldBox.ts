@@ -16,5 +16,6 @@ export const fieldBox = StyleSheet.create({
   },
   focused: { borderColor: colors.brand, backgroundColor: colors.white, boxShadow: shadows.focus },
   invalid: { borderColor: colors.danger, backgroundColor: colors.dangerFill },
-  disabled: { borderColor: colors.edge },
+  // A value that can't be changed must still be easy to read.
+  disabled: { borderColor: colors.edge, opacity: 1 },
 });

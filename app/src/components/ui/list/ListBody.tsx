@@ -41,6 +41,16 @@ export function ListBody<Item>({
   const [isFar, setFar] = useState(false);
   const pull = usePullToRefresh(list.refresh);
 
+  // FlashList reports its end anew for each new array, so a page that fails would be asked for
+  // without pause. It is asked for once, and again when the user scrolls.
+  const askedAtLength = useRef<number>(null);
+  function askForMore() {
+    if (list.hasMore && askedAtLength.current !== list.items.length) {
+      askedAtLength.current = list.items.length;
+      list.loadMore();
+    }
+  }
+
   return (
     <View style={styles.body}>
       <FlashList
@@ -58,9 +68,12 @@ export function ListBody<Item>({
           ) : null
         }
         {...pull}
-        onEndReached={list.hasMore ? list.loadMore : undefined}
+        onEndReached={askForMore}
         onEndReachedThreshold={1}
-        onScroll={event => setFar(event.nativeEvent.contentOffset.y > FAR_FROM_TOP)}
+        onScroll={event => {
+          askedAtLength.current = null;
+          setFar(event.nativeEvent.contentOffset.y > FAR_FROM_TOP);
+        }}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -5,13 +5,15 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { InSheetContext } from '../Input';
+import { OfflineBanner } from '../OfflineBanner';
 import { Row } from '../Row';
+import { useHeaderBottom } from '../useHeaderBottom';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useSheetPresence } from './useSheetPresence';
 
@@ -21,17 +23,14 @@ interface Props extends SheetHeaderProps {
   footer?: ReactNode;
   /** Takes its full height and leaves scrolling to the children, as a searched list needs. */
   tall?: boolean;
+  /** Over a detail screen: keeps its offline banner, which shows this time, above the scrim. */
+  savedAt?: number;
   children: ReactNode;
 }
 
 const TALL = ['80%'];
 const MOTION = { duration: 240, easing: Easing.out(Easing.cubic) };
 
-const Scrim = (props: BottomSheetBackdropProps) => (
-  <View aria-hidden style={[StyleSheet.absoluteFill, styles.passThrough]}>
-    <BottomSheetBackdrop {...props} opacity={0.4} appearsOnIndex={0} disappearsOnIndex={-1} />
-  </View>
-);
 const Paper = ({ style }: BottomSheetBackgroundProps) => <View style={[style, styles.paper]} />;
 const Handle = () => <View style={styles.handle} />;
 
@@ -51,10 +50,26 @@ export function Sheet(props: Props) {
   return last.opening > 0 && <Opening key={last.opening} {...last.props} visible={last.visible} />;
 }
 
-function Opening({ visible, onClose, footer, tall, children, ...header }: Props) {
+function Opening({ visible, onClose, footer, tall, savedAt, children, ...header }: Props) {
   const { ref, close } = useSheetPresence(visible, onClose);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+
+  const bannerTime = visible ? savedAt : undefined;
+  const top = useHeaderBottom();
+  const renderScrim = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.passThrough]}>
+        <BottomSheetBackdrop {...props} opacity={0.4} appearsOnIndex={0} disappearsOnIndex={-1} />
+        {bannerTime !== undefined && (
+          <View style={[styles.banner, { top }]}>
+            <OfflineBanner savedAt={bannerTime} />
+          </View>
+        )}
+      </View>
+    ),
+    [bannerTime, top],
+  );
 
   const content = (
     <InSheetContext value>
@@ -96,7 +111,7 @@ function Opening({ visible, onClose, footer, tall, children, ...header }: Props)
       keyboardBehavior={tall ? 'fillParent' : 'interactive'}
       keyboardBlurBehavior="restore"
       animationConfigs={MOTION}
-      backdropComponent={Scrim}
+      backdropComponent={renderScrim}
       backgroundComponent={Paper}
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}
@@ -112,6 +127,7 @@ function Opening({ visible, onClose, footer, tall, children, ...header }: Props)
 
 const styles = StyleSheet.create({
   passThrough: { pointerEvents: 'box-none' },
+  banner: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', pointerEvents: 'none' },
   paper: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

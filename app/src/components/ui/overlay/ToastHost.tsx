@@ -2,7 +2,6 @@ import { SECOND } from '@domain/durations';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, spacing, tones } from '../../../theme';
 import { joinFacts } from '../../../utils';
 import { CheckIcon, CircleAlertIcon, InfoIcon, TriangleAlertIcon } from '../../icons';
@@ -10,6 +9,7 @@ import { IconTile } from '../IconTile';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';
+import { useHeaderBottom } from '../useHeaderBottom';
 import { toastStore } from './toast';
 
 const ICONS = {
@@ -24,7 +24,7 @@ const hide = () => toastStore.set(null);
 /** Draws the toast under the header, so Back stays in view. Only its action takes touches. */
 export function ToastHost() {
   const toast = useSyncExternalStore(toastStore.subscribe, toastStore.get);
-  const top = Math.max(useSafeAreaInsets().top, spacing.sm) + sizes.target + spacing.md;
+  const top = useHeaderBottom();
 
   useEffect(() => hide, []);
   useEffect(() => {

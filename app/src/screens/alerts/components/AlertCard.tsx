@@ -50,14 +50,14 @@ export function AlertCard({ alert }: Props) {
           />
         </Row>
         <Row wrap align="flex-start">
-          <CardFact basis={104} label={t('alerts.began')} value={time.dayTime(startedAt)} />
+          <CardFact basis={100} label={t('alerts.began')} value={time.dayTime(startedAt)} />
           <CardFact
-            basis={86}
+            basis={80}
             label={cause}
             value={formatDuration((endedAt ?? time.now) - startedAt)}
           />
           <CardFact
-            basis={64}
+            basis={56}
             label={t(peak === null ? 'alerts.lastValue' : 'alerts.peak')}
             value={value === null ? t('common.none') : formatValue(value, alert.unit)}
           />

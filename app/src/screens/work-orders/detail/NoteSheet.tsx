@@ -21,6 +21,7 @@ interface Props {
   kind: keyof typeof ICONS;
   visible: boolean;
   subtitle: string;
+  savedAt: number | undefined;
   onSubmit: (note: string) => Promise<unknown>;
   onClose: () => void;
   /** A warning above the text. */

@@ -64,7 +64,13 @@ export function OrderDetail({ order, savedAt, onRefresh }: Props) {
         <Timeline order={order} onComment={() => openSheet('comment')} />
       </ScrollBody>
       <OrderFooter order={order} rights={rights} onComplete={() => openSheet('complete')} />
-      <OrderSheets order={order} rights={rights} open={sheet} onOpen={openSheet} />
+      <OrderSheets
+        order={order}
+        rights={rights}
+        savedAt={savedAt}
+        open={sheet}
+        onOpen={openSheet}
+      />
     </Screen>
   );
 }

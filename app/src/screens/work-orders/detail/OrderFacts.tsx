@@ -55,7 +55,7 @@ export function OrderFacts({ order }: Props) {
         )}
       </Fact>
       <Fact label={t('workOrders.fields.assignee')}>
-        <Row>
+        <Row style={styles.person}>
           {assigneeName !== null && <Avatar name={assigneeName} />}
           <Text variant="value" style={styles.shrink}>
             {assigneeName ?? t('workOrders.unassigned')}
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     zIndex: 1,
   },
+  person: { minHeight: 28, marginVertical: -spacing.xs + 1 },
   due: { rowGap: 0, columnGap: spacing.sm - 2 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 });

@@ -19,11 +19,12 @@ export interface OpenSheet {
 interface Props {
   order: WorkOrderDetail;
   rights: OrderRights;
+  savedAt: number | undefined;
   open: OpenSheet | null;
   onOpen: (name: SheetName | null) => void;
 }
 
-export function OrderSheets({ order, rights, open, onOpen }: Props) {
+export function OrderSheets({ order, rights, savedAt, open, onOpen }: Props) {
   const { t } = useTranslation();
   const seen = open?.order ?? order;
   const { changeStatus, addComment } = useOrderChanges(seen);
@@ -32,6 +33,7 @@ export function OrderSheets({ order, rights, open, onOpen }: Props) {
   const sheet = (name: SheetName) => ({
     visible: open?.name === name,
     subtitle: order.title,
+    savedAt,
     onClose: close,
   });
 

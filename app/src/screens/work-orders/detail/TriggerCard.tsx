@@ -58,7 +58,10 @@ export function TriggerCard({ order }: Props) {
             icon={isBreaching ? TriangleAlertIcon : CircleCheckIcon}
             color={isBreaching ? 'danger' : 'success'}
           >
-            {joinFacts(formatValue(lastValue, trigger.unit), formatAge(lastReadingAt, time.now))}
+            {joinFacts(
+              t('workOrders.trigger.latest', { value: formatValue(lastValue, trigger.unit) }),
+              formatAge(lastReadingAt, time.now),
+            )}
           </IconText>
         )}
         {alert && <Acknowledgement alert={alert} />}

@@ -1,0 +1,162 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addCooler } from '../../../../dev/rig/cooler';
+import { press, type } from '../../../dev/jest/gestures';
+import { renderApp, rig } from '../../../dev/jest/rig';
+
+const offers = name => screen.queryByRole('button', { name }) !== null;
+const onServer = async ({ id }) => (await rig.org.admin.get(`/work-orders/${id}`)).body;
+
+describe('the list', () => {
+  test('a technician starts with their own orders, and can remove that filter', async () => {
+    const team = await rig.org.addTeam();
+    const tomas = await rig.org.addMember('technician', { teamIds: [team.id] });
+    await rig.org.addOrder({ title: 'Swap gasket', teamId: team.id, assigneeId: tomas.id });
+    await rig.org.addOrder({ title: 'Bleed radiators' });
+    await renderApp({ as: tomas, open: ['WorkOrders'] });
+    await screen.findByText('1 order');
+    expect(screen.queryByText('Bleed radiators')).toBeNull();
+    expect(offers('New work order')).toBe(false);
+
+    await press('Assignee: Me');
+    fireEvent.press(await screen.findByRole('radio', { name: 'Any' }));
+
+    expect(await screen.findByText('Bleed radiators')).toBeOnTheScreen();
+  });
+});
+
+describe('the detail', () => {
+  test('shows a skeleton, then the triggering reading, and only Comment to an outsider', async () => {
+    await (await addCooler(rig.org)).staysWarm();
+    const [{ id }] = (await rig.org.admin.get('/work-orders')).body.items;
+    rig.server.faults.add('delay', { on: /^GET \/work-orders\// });
+    await renderApp({
+      as: await rig.org.addMember('technician'),
+      open: ['WorkOrderDetail', { id }],
+    });
+    await screen.findByRole('progressbar', { name: 'Loading' });
+
+    rig.server.faults.clear();
+
+    expect(await screen.findByRole('img', { name: /^Chart of Cooler air/ })).toBeOnTheScreen();
+    expect(screen.getByText('Opened by a workflow')).toBeOnTheScreen();
+    expect(['Comment', 'Start', 'Take', 'Edit', 'More actions'].filter(offers)).toEqual([
+      'Comment',
+    ]);
+  });
+
+  test('an Admin starts, pauses, resumes, cancels with a reason and reopens', async () => {
+    const order = await rig.org.addOrder();
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderDetail', { id: order.id }] });
+
+    for (const name of ['Start', 'Pause', 'Resume']) {
+      await press(name);
+    }
+    await screen.findByText('Resumed by Helen Osei');
+    await press('More actions');
+    await press('Cancel order');
+    await type('Reason', '   ');
+    await press('Cancel order');
+    await screen.findByText('Give a reason to cancel the order.');
+    await type('Reason', 'Raised twice');
+    await press('Cancel order');
+    await press('Reopen');
+
+    await waitFor(async () =>
+      expect((await onServer(order)).events.slice(1)).toMatchObject([
+        { toStatus: 'in_progress' },
+        { toStatus: 'on_hold' },
+        { toStatus: 'in_progress' },
+        { toStatus: 'cancelled', text: 'Raised twice' },
+        { toStatus: 'open' },
+      ]),
+    );
+  });
+
+  test('a comment is marked pending until the server has it', async () => {
+    const order = await rig.org.addOrder();
+    rig.server.faults.add('delay', { on: /events$/ });
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderDetail', { id: order.id }] });
+
+    await press('Comment');
+    await type('Comment', 'Fan motor has <b>seized</b>');
+    await press('Post comment');
+    await screen.findByText('Pending');
+    rig.server.faults.clear();
+
+    await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
+    expect(screen.getByText('Fan motor has <b>seized</b>')).toBeOnTheScreen();
+  });
+
+  test('after a 409 the server’s status stands, and the user is told', async () => {
+    const order = await rig.org.addOrder();
+    rig.server.faults.add('conflict', { on: /events$/, times: 1 });
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderDetail', { id: order.id }] });
+
+    await press('Start');
+
+    expect(await screen.findByText(/^Someone else changed this order first/)).toBeOnTheScreen();
+    expect(await screen.findByText('Changed by someone else')).toBeOnTheScreen();
+    expect(offers('Start')).toBe(true);
+  });
+});
+
+describe('the form', () => {
+  test('a lost reply keeps the contents, and Retry leaves one order with the latest words', async () => {
+    rig.server.faults.add('drop-reply', { on: /^POST \/work-orders$/, times: 1 });
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderForm'] });
+
+    await type('Title', 'Swap gasket');
+    await press('Create work order');
+    await screen.findByText('Not saved');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Swap gasket');
+    await type('Title', 'Swap both gaskets');
+    await waitFor(() => expect(screen.queryAllByText('Offline').length).toBe(0));
+    await press('Retry');
+
+    await screen.findByRole('heading', { name: 'Swap both gaskets' });
+    expect((await rig.org.admin.get('/work-orders')).body.total).toBe(1);
+  });
+
+  test('a refusal by the server shows at its field', async () => {
+    const team = await rig.org.addTeam();
+    const tomas = await rig.org.addMember('technician', { name: 'Tomas', teamIds: [team.id] });
+    const order = await rig.org.addOrder({ teamId: team.id });
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderForm', { id: order.id }] });
+    await press('Assignee: Unassigned');
+    fireEvent.press(await screen.findByRole('radio', { name: /Tomas/ }));
+    await rig.org.admin.delete(`/teams/${team.id}/members/${tomas.id}`);
+
+    await press('Save');
+
+    await screen.findByText('Check the fields marked in red.');
+    expect(screen.getByRole('alert')).toHaveTextContent(/member/);
+  });
+
+  test('an edit that someone overtook is kept, and saving again keeps both changes', async () => {
+    const order = await rig.org.addOrder();
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderForm', { id: order.id }] });
+    await type('Title', 'Swap gasket');
+    await rig.org.admin.patch(`/work-orders/${order.id}`, {
+      version: order.version,
+      priority: 'urgent',
+    });
+
+    await press('Save');
+    await screen.findByText(/^Someone else changed this order while/);
+    fireEvent.press(await screen.findByRole('button', { name: 'Save', busy: false }));
+
+    await waitFor(async () =>
+      expect(await onServer(order)).toMatchObject({ title: 'Swap gasket', priority: 'urgent' }),
+    );
+  });
+
+  test('asks before typed text is discarded', async () => {
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderForm'] });
+    await type('Title', 'Swap gasket');
+
+    await press('Close');
+    await press('Discard');
+
+    expect(await screen.findByText('No work orders yet')).toBeOnTheScreen();
+  });
+});
