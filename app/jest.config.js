@@ -25,6 +25,8 @@ module.exports = {
   moduleNameMapper: {
     '^@domain/(.*)$': '<rootDir>/../domain/src/$1',
     '^zod$': require.resolve('zod'),
+    // As in Metro: only in its source does Babel recognise the gestures' worklets.
+    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
   },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],

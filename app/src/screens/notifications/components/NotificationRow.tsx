@@ -1,4 +1,5 @@
 import type { Notification } from '@domain/api/notifications';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -39,9 +40,16 @@ export function NotificationRow({
   const isCramped = useIsCramped();
   const { title, body, read } = notification;
   const mark = read ? 'unread' : 'read';
+  const isSwiping = useRef(false);
+  const unlessSwiped = (press: () => void) => () => isSwiping.current || press();
 
   return (
-    <SwipeActions enabled={!isSelecting} mark={mark} onAction={onAction}>
+    <SwipeActions
+      enabled={!isSelecting}
+      mark={mark}
+      onSwiping={swiping => (isSwiping.current = swiping)}
+      onAction={onAction}
+    >
       <Touchable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelecting ? isSelected : undefined}
@@ -54,8 +62,8 @@ export function NotificationRow({
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
           actionName === 'longpress' ? onToggle() : onAction(actionName as Action)
         }
-        onPress={isSelecting ? onToggle : onOpen}
-        onLongPress={onToggle}
+        onPress={unlessSwiped(isSelecting ? onToggle : onOpen)}
+        onLongPress={unlessSwiped(onToggle)}
         style={[styles.row, !read && styles.unread, isSelected && styles.selected]}
       >
         {isSelecting && <Checkbox checked={isSelected} />}

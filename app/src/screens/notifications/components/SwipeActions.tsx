@@ -7,12 +7,13 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../../components/icons';
 import { Text } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { colors, radii, spacing } from '../../../theme';
 import { type Action, ACTION_ICONS } from '../actionIcons';
 
 interface Props {
   enabled: boolean;
   mark: Action;
+  onSwiping: (isSwiping: boolean) => void;
   onAction: (action: Action) => void;
   children: ReactNode;
 }
@@ -33,7 +34,7 @@ function Hint({ action }: { action: Action }) {
 }
 
 /** A swipe to the right marks the row, and one to the left deletes it. */
-export function SwipeActions({ enabled, mark, onAction, children }: Props) {
+export function SwipeActions({ enabled, mark, onSwiping, onAction, children }: Props) {
   const ref = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
@@ -43,11 +44,14 @@ export function SwipeActions({ enabled, mark, onAction, children }: Props) {
       rightThreshold={REACH}
       renderLeftActions={() => <Hint action={mark} />}
       renderRightActions={() => <Hint action="deleted" />}
+      onSwipeableOpenStartDrag={() => onSwiping(true)}
+      onSwipeableClose={() => onSwiping(false)}
       onSwipeableWillOpen={direction => {
         ref.current?.close();
         onAction(direction === SwipeDirection.RIGHT ? mark : 'deleted');
       }}
       containerStyle={styles.container}
+      childrenContainerStyle={styles.cover}
     >
       {children}
     </Swipeable>
@@ -56,5 +60,7 @@ export function SwipeActions({ enabled, mark, onAction, children }: Props) {
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
+  // A pressed row is translucent, and would show the hints beneath it.
+  cover: { borderRadius: radii.button, backgroundColor: colors.page },
   hint: { width: REACH, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
 });
