@@ -13,6 +13,8 @@ export const liveRoutes: Routes = async (api, services) => {
     // A polite close would hold up the shutdown for every phone that has lost its signal.
     preClose(done) {
       rooms.close();
+      // Nothing answers an upgrade from here on, and its socket would keep the server open.
+      api.server.on('upgrade', (_request, socket) => socket.destroy());
       for (const socket of api.websocketServer.clients) socket.terminate();
       api.websocketServer.close(() => done());
     },
