@@ -1,0 +1,83 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderApp, rig } from '../../../dev/jest/rig';
+import { press, type } from '../../../dev/jest/gestures';
+
+test('the list waits, fails, retries, and is searched', async () => {
+  const { org, server } = rig;
+  const team = await org.addTeam({ name: 'Refrigeration' });
+  await org.addMember('technician', { teamIds: [team.id] });
+  await org.addTeam({ name: 'Lifts' });
+  server.faults.add('fail', { on: /^GET \/teams/ });
+  await renderApp({ as: org.admin, open: ['Teams'] });
+  await screen.findByRole('button', { name: 'Retry' });
+
+  server.faults.clear();
+  server.faults.add('delay', { on: /^GET \/teams/ });
+  await press('Retry');
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  server.faults.clear();
+  expect(await screen.findByText('1 member')).toBeOnTheScreen();
+
+  await press('Search');
+  await type('Search teams', 'lif');
+  expect(await screen.findByText('1 team · 0 open orders')).toBeOnTheScreen();
+  await type('Search teams', 'roof');
+  expect(await screen.findByText('Nothing matches')).toBeOnTheScreen();
+});
+
+test('a new team whose reply is lost is made once by Retry, and can be renamed', async () => {
+  const { org, server } = rig;
+  await renderApp({ as: org.admin, open: ['Teams'] });
+  await screen.findByText('No teams yet');
+  await press('Create team');
+  await type('Name', 'Lifts');
+  server.faults.add('drop-reply', { on: /^POST \/teams/, times: 1 });
+  await press('Create team');
+  await screen.findByText('Not saved');
+  await press('Retry');
+
+  await press('Edit team');
+  await type('Name', 'Lifts and doors');
+  await press('Save');
+  expect(await screen.findByText('Lifts and doors')).toBeOnTheScreen();
+  expect((await org.admin.get('/teams')).body.items).toMatchObject([{ name: 'Lifts and doors' }]);
+});
+
+test('creating a team offline fails at once and keeps the form', async () => {
+  await renderApp({ as: rig.org.admin, open: ['TeamForm'] });
+  await type('Name', 'Lifts');
+  rig.server.faults.add('offline');
+  await press('Create team');
+  expect(await screen.findByText(/can’t be reached/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Lifts')).toBeOnTheScreen();
+});
+
+test('a Manager adds one member and removes another, whose order goes back to the team', async () => {
+  const { org } = rig;
+  const { id } = await org.addTeam();
+  const tomas = await org.addMember('technician', { name: 'Tomas Rivera', teamIds: [id] });
+  await org.addOrder({ title: 'Fix the door', teamId: id, assigneeId: tomas.id });
+  await renderApp({ as: await org.addMember('manager'), open: ['TeamDetail', { id }] });
+  expect(await screen.findByText('Fix the door')).toBeOnTheScreen();
+
+  await press('Add member');
+  await press(/Helen Osei/, 'radio');
+  expect(await screen.findByLabelText('Remove Helen Osei')).toBeOnTheScreen();
+
+  await press('Remove Tomas Rivera');
+  await press('Remove');
+  expect(await screen.findByText(/Unassigned/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryAllByText('Tomas Rivera').length).toBe(0));
+});
+
+test('a team is archived and restored', async () => {
+  const { id } = await rig.org.addTeam();
+  await renderApp({ as: rig.org.admin, open: ['TeamDetail', { id }] });
+  await press('Edit team');
+  await press('Archive team');
+  await press('Archive');
+  await screen.findByText('Archived today');
+  expect(screen.queryByText('Add member')).toBeNull();
+  await press('Restore');
+  expect(await screen.findByText('Add member')).toBeOnTheScreen();
+});
