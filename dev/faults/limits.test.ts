@@ -7,7 +7,7 @@ import { expect } from 'vitest';
 import { isOnPostgres, test } from '../../server/test/fixtures';
 import { startMailCatcher } from '../rig/mail-catcher';
 import { setUpColdStore } from './cold-store';
-import { isFullForm, report } from './form';
+import { isFullForm, report, sized } from './form';
 import { residentMegabytes, withMetrics } from './memory';
 
 const MB = 2 ** 20;
@@ -27,8 +27,8 @@ async function sendUnending(client, path, bytes) {
   };
 }
 
-async function tally(count, call) {
-  const replies = await Promise.all(range(count).map(limitAsync(call, 20)));
+async function tally(count, call, atOnce = 20) {
+  const replies = await Promise.all(range(count).map(limitAsync(call, atOnce)));
   return countBy(replies, ({ status }) => status);
 }
 
@@ -49,6 +49,10 @@ async function tryBodies({ org, gateway, deviceIds: [externalDeviceId] }) {
 
   const twoGigabytes = Buffer.concat(Array(2000).fill(gzipSync(Buffer.alloc(MB))));
   expect(await sendZipped(twoGigabytes)).toMatchObject(refusal(413, '5 MB'));
+  const sixMegabytes = gzipSync(Buffer.alloc(6 * MB));
+  expect(await tally(sized(20, 500), () => sendZipped(sixMegabytes), 500)).toEqual({
+    413: sized(20, 500),
+  });
   const millionsOfObjects = gzipSync(`[${'{},'.repeat(1_700_000)}{}]`);
   expect(await tally(4, () => sendZipped(millionsOfObjects))).toEqual({ 413: 4 });
 }

@@ -1,8 +1,10 @@
 import { DAY, SECOND } from '@domain/durations';
 import { delay, range } from 'es-toolkit';
-import { expect } from 'vitest';
+import { Pool } from 'undici';
+import { expect, onTestFinished } from 'vitest';
 import { repeat } from '../../server/src/platform/timers';
 import { isOnPostgres, test } from '../../server/test/fixtures';
+import { percentile } from '../bench/scenario';
 import { setUpColdStore } from './cold-store';
 import { isFullForm, patiently, report, sized } from './form';
 import { residentMegabytes, withMetrics } from './memory';
@@ -11,23 +13,30 @@ const BATCH = 500;
 
 async function timed(calling) {
   const start = performance.now();
-  const { status, headers } = await calling;
-  return { status, retryAfter: headers.get('retry-after'), took: performance.now() - start };
+  return { ...(await calling), took: performance.now() - start };
 }
 
 function slowest5Percent(replies) {
-  const times = replies.map(({ took }) => Math.round(took)).sort((a, b) => a - b);
-  return times[Math.floor(times.length * 0.95)];
+  const times = replies.map(({ took }) => Math.round(took));
+  return percentile(times, 0.95);
 }
 
+/** `fetch` is too slow to outpace the server. */
 function batchSender({ gateway, deviceIds }) {
+  const pool = new Pool(gateway.url);
+  onTestFinished(() => pool.destroy());
   let recordedAt = Date.now() - 30 * DAY;
   const reading = place => ({
     externalDeviceId: deviceIds[place % deviceIds.length],
     value: 4,
     recordedAt: (recordedAt += 50),
   });
-  return () => timed(gateway.post('/ingest', range(BATCH).map(reading)));
+  async function send(body) {
+    const reply = await pool.request({ method: 'POST', path: `/ingest?key=${gateway.key}`, body });
+    await reply.body.dump();
+    return { status: reply.statusCode, retryAfter: reply.headers['retry-after'] };
+  }
+  return () => timed(send(JSON.stringify(range(BATCH).map(reading))));
 }
 
 /** In batches a millisecond, for senders that wait for each reply. */

@@ -21,6 +21,21 @@ const backlogOf = perServer(services => ({
   })),
 }));
 
+export function refuseWhenBusy(services: Services, orgId: string): void {
+  const all = backlogOf(services);
+  const own = all.ofOrganization(orgId);
+  if (own.weight >= MOST_WAITING.inOrganization || all.weight >= MOST_WAITING.inServer) {
+    throw new Refusal(
+      503,
+      'busy',
+      'Too many readings are waiting to be written. Send these again.',
+      {
+        retryAfterSeconds: 2,
+      },
+    );
+  }
+}
+
 /**
  * The one way in for live readings, each `{externalDeviceId, value, recordedAt?}` as it was sent.
  * Resolves once they are evaluated and on disk, with the alerts and orders that they cause.
@@ -35,19 +50,10 @@ export async function ingest(
     throw new Refusal(413, 'too_many_readings', `Send at most ${limit} readings at a time.`);
   }
 
+  refuseWhenBusy(services, orgId);
+
   const all = backlogOf(services);
   const own = all.ofOrganization(orgId);
-  if (own.weight >= MOST_WAITING.inOrganization || all.weight >= MOST_WAITING.inServer) {
-    throw new Refusal(
-      503,
-      'busy',
-      'Too many readings are waiting to be written. Send these again.',
-      {
-        retryAfterSeconds: 2,
-      },
-    );
-  }
-
   const weight = sent.length + REQUEST_WEIGHT;
   all.weight += weight;
   own.weight += weight;

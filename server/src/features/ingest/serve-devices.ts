@@ -1,4 +1,5 @@
 import { MAX_INGEST_BYTES } from '@domain/api/ingest';
+import { limitAsync } from 'es-toolkit';
 import { errorCodes, type FastifyRequest } from 'fastify';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
@@ -7,6 +8,7 @@ import type { Api } from '../../platform/routing';
 import type { Services } from '../../platform/services';
 import type { Sender } from './delivery';
 import { identifySender, refuseKey } from './identify-sender';
+import { refuseWhenBusy } from './ingest';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -15,7 +17,8 @@ declare module 'fastify' {
   }
 }
 
-const unzip = promisify(gunzip);
+// A few kilobytes can unpack to the full limit, so a crowd of them has to take turns.
+const unzip = limitAsync(promisify(gunzip), 4);
 const utf8 = new TextDecoder();
 
 function presentedKey({ headers, query }: FastifyRequest): unknown {
@@ -58,6 +61,8 @@ export function serveDevices(api: Api, services: Services): void {
     const key = presentedKey(request);
     if (typeof key !== 'string') throw refuseKey();
     request.sender = await identifySender(services, key);
+    // Parsing bodies only to refuse them would take the time that the queue needs to drain.
+    refuseWhenBusy(services, request.sender.orgId);
   });
   api.addHook('onRoute', route => {
     route.bodyLimit = MAX_INGEST_BYTES;
