@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import type { Db } from '../db';
+import { byDialect } from '../dialects/by-dialect';
 import {
   index,
   instant,
   integer,
   nullable,
-  owned,
   ownedUnique,
   reference,
   serialKey,
@@ -25,6 +25,23 @@ const listIndexes = {
 };
 
 const listSorts = { newest: ['number', 'dueOrNever'], due: ['dueOrNever', 'number'] };
+
+const addTitle = sql`insert into "workOrderTitles" (rowid, title) values (new.key, new."foldedTitle")`;
+
+const titleTrigrams = {
+  sqlite: [
+    sql`create virtual table "workOrderTitles" using fts5(
+      title, content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1')`,
+    sql`create trigger "workOrders_titled" after insert on "workOrders" begin ${addTitle}; end`,
+    sql`create trigger "workOrders_retitled" after update of "foldedTitle" on "workOrders"
+      begin delete from "workOrderTitles" where rowid = old.key; ${addTitle}; end`,
+  ],
+  postgres: [
+    sql`create extension if not exists pg_trgm`,
+    sql`create index "workOrders_titles" on "workOrders"
+      using gin ("foldedTitle" gin_trgm_ops) with (gin_pending_list_limit = 128)`,
+  ],
+};
 
 async function indexOrders(db: Db): Promise<void> {
   const isLive = sql<boolean>`status in ('open', 'in_progress', 'on_hold')`;
@@ -48,7 +65,8 @@ async function indexOrders(db: Db): Promise<void> {
 
 export async function up(db: Db): Promise<void> {
   await table(db, 'workOrders', {
-    ...owned,
+    key: serialKey(db),
+    ...ownedUnique,
     number: integer,
     version: integer,
     title: text,
@@ -76,6 +94,7 @@ export async function up(db: Db): Promise<void> {
     dueOrNever: `bigint generated always as (coalesce("dueAt", ${Number.MAX_SAFE_INTEGER})) stored`,
   }).execute();
   await indexOrders(db);
+  for (const statement of byDialect(db, titleTrigrams)) await statement.execute(db);
 
   await table(db, 'workOrderEvents', {
     sequence: serialKey(db),

@@ -4,9 +4,9 @@ import { keyBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
 import { firstOfRanges, isInRanges, type Ranges } from '../dialects/first-of-ranges';
-import { isAnyOf } from '../dialects/is-any-of';
+import { throughIndex } from '../dialects/through-index';
 import { limitToPage, selectPage } from '../paging';
-import { isAlsoAnyOf, type OrderMatches } from './work-order-matches';
+import type { OrderMatches } from './work-order-matches';
 import { selectOrdersByNumber, type NamedOrder } from './work-orders';
 
 interface Position {
@@ -25,16 +25,16 @@ function rangesOf({ ranges, statuses }: OrderMatches): Ranges {
   return { ...ranges, status: statuses };
 }
 
-function matchingWithin(db: Db, matches: OrderMatches, isInRange: RawBuilder<boolean>) {
-  return db.selectFrom('workOrders').where(eb => eb.and([isInRange, ...matches.conditions]));
-}
-
-function allMatching(db: Db, matches: OrderMatches) {
-  const ranges = rangesOf(matches);
-  if (!matches.numbers) return matchingWithin(db, matches, isInRanges(db, ranges));
-  return matchingWithin(db, matches, isAnyOf(db, 'number', matches.numbers))
-    .where('orgId', '=', matches.orgId)
-    .where(eb => eb.and(Object.entries(ranges).map(range => isAlsoAnyOf(...range))));
+function matching(
+  db: Db,
+  matches: OrderMatches,
+  sort: keyof typeof sortings,
+  isInRange = isInRanges(db, rangesOf(matches)),
+) {
+  const index = matches.scope === 'numbers' ? 'orgId_number' : `${matches.scope}_${sort}`;
+  return db
+    .selectFrom(throughIndex(db, 'workOrders', `workOrders_${index}`))
+    .where(eb => eb.and([isInRange, ...matches.conditions]));
 }
 
 /** Finds the page in an index alone, and reads only its own orders from the table. */
@@ -44,11 +44,12 @@ export async function selectOrderPage(
   { sort = 'newest', cursor, limit }: WorkOrderQuery,
 ): Promise<Page<NamedOrder>> {
   const sorting = sortings[sort];
-  const firstOf = (orders: ReturnType<typeof allMatching>) =>
-    limitToPage(orders.select(['number', 'dueOrNever']), sorting, { cursor, limit });
-  const candidates = matches.numbers
-    ? sql<Position>`${firstOf(allMatching(db, matches))}`
-    : firstOfRanges(db, rangesOf(matches), range => firstOf(matchingWithin(db, matches, range)));
+  const firstOf = (isInRange?: RawBuilder<boolean>) => {
+    const positions = matching(db, matches, sort, isInRange).select(['number', 'dueOrNever']);
+    return sql<Position>`${limitToPage(positions, sorting, { cursor, limit })}`;
+  };
+  const candidates =
+    matches.scope === 'numbers' ? firstOf() : firstOfRanges(db, rangesOf(matches), firstOf);
   const { items, nextCursor } = await selectPage(
     db.selectFrom(candidates.as('candidates')).select(['number', 'dueOrNever']),
     sorting,
@@ -61,7 +62,8 @@ export async function selectOrderPage(
 }
 
 export async function countOrders(db: Db, matches: OrderMatches, atMost?: number): Promise<number> {
-  const orders = allMatching(db, matches).select('number');
+  if (matches.statuses.length === 0) return 0;
+  const orders = matching(db, matches, 'due').select('number');
   const { count } = await db
     .selectFrom((atMost === undefined ? orders : orders.limit(atMost)).as('counted'))
     .select(eb => eb.fn.countAll<number>().as('count'))

@@ -6,10 +6,19 @@ import type { Db } from '../db';
 import type { Ranges } from '../dialects/first-of-ranges';
 import { isAnyOf } from '../dialects/is-any-of';
 import { containsText } from '../search';
+import { selectNumbersByTitle } from './work-order-search';
 import { isLiveOrder } from './work-orders';
 
 /** Words in more titles than this are quicker to find by walking the list itself. */
 const MOST_RARE_MATCHES = 3000;
+
+/** The filters that have list indexes of their own, most selective first. */
+const scopes = [
+  { name: 'asset', field: 'assetId', column: 'assetId' },
+  { name: 'assignee', field: 'assigneeId', column: 'assigneeOrNone' },
+  { name: 'site', field: 'siteId', column: 'siteId' },
+  { name: 'team', field: 'teamId', column: 'teamId' },
+] as const;
 
 /**
  * A filter in the form that the list indexes serve. Every status, priority and source is spelt
@@ -17,43 +26,28 @@ const MOST_RARE_MATCHES = 3000;
  */
 export interface OrderMatches {
   orgId: string;
+  /** Where to start looking: `numbers` when a search has found few enough orders to name. */
+  scope: (typeof scopes)[number]['name'] | 'organization' | 'numbers';
   statuses: readonly OrderStatus[];
   ranges: Ranges;
   conditions: RawBuilder<boolean>[];
-  /** The only orders that can match, when a search has found few enough to name. */
-  numbers?: number[];
 }
 
-// Hidden from the planner, which might otherwise start from a less selective index.
-export function isAlsoAnyOf(column: string, values: readonly string[]): RawBuilder<boolean> {
-  if (values.length === 0) return sql<boolean>`false`;
-  return sql<boolean>`${sql.ref(column)} || '' in (${sql.join(values)})`;
+function narrowed(matches: OrderMatches, condition: RawBuilder<boolean>): OrderMatches {
+  return { ...matches, conditions: [...matches.conditions, condition] };
 }
 
 async function narrowBySearch(db: Db, matches: OrderMatches, q: string): Promise<OrderMatches> {
-  const inTitle = containsText('foldedTitle', q);
   const number = Number(/^#?(\d{1,9})$/.exec(q)?.[1] ?? 0);
-  const found = await db
-    .selectFrom('workOrders')
-    .select('number')
-    .where('orgId', '=', matches.orgId)
-    .where(inTitle)
-    .orderBy('foldedTitle')
-    .limit(MOST_RARE_MATCHES + 1)
-    .execute();
-  if (found.length <= MOST_RARE_MATCHES) {
-    return { ...matches, numbers: [number, ...found.map(order => order.number)] };
-  }
-  const isFound = sql<boolean>`(${inTitle} or number = ${number})`;
-  return { ...matches, conditions: [...matches.conditions, isFound] };
+  const found = await selectNumbersByTitle(db, matches.orgId, q, MOST_RARE_MATCHES + 1);
+  return found.length > MOST_RARE_MATCHES
+    ? narrowed(matches, sql`(${containsText('foldedTitle', q)} or number = ${number})`)
+    : narrowed({ ...matches, scope: 'numbers' }, isAnyOf(db, 'number', [number, ...found]));
 }
 
 export function onlyOverdue(matches: OrderMatches, now: number): OrderMatches {
-  return {
-    ...matches,
-    statuses: matches.statuses.filter(isLive),
-    conditions: [...matches.conditions, sql`"dueOrNever" < ${now}`],
-  };
+  const statuses = matches.statuses.filter(isLive);
+  return narrowed({ ...matches, statuses }, sql`"dueOrNever" < ${now}`);
 }
 
 export async function matchOrders(
@@ -63,21 +57,21 @@ export async function matchOrders(
   now: number,
 ): Promise<OrderMatches> {
   const { status = orderStatuses, priority = priorities, source = orderSources } = filter;
-  const { assetId, assigneeId: assigneeOrNone, siteId, teamId, overdue, q } = filter;
-  const mostSelectiveFirst = Object.entries({ assetId, assigneeOrNone, siteId, teamId }).filter(
-    (entry): entry is [string, string[]] => entry[1] !== undefined,
-  );
-
-  const conditions = mostSelectiveFirst.slice(1).map(([column, ids]) => isAlsoAnyOf(column, ids));
-  if (overdue === false) conditions.push(sql`not (${isLiveOrder} and "dueOrNever" < ${now})`);
-
-  const scope = Object.fromEntries(mostSelectiveFirst.slice(0, 1));
-  const all = {
+  const [scope, ...others] = scopes.flatMap(({ name, field, column }) => {
+    const ids = filter[field];
+    return ids ? { name, column, ids } : [];
+  });
+  let matches: OrderMatches = {
     orgId,
+    scope: scope?.name ?? 'organization',
     statuses: status,
-    ranges: { ...scope, orgId: [orgId], priority, source },
-    conditions,
+    ranges: { ...(scope && { [scope.column]: scope.ids }), orgId: [orgId], priority, source },
+    conditions: others.map(({ column, ids }) => isAnyOf(db, column, ids)),
   };
-  const matches = overdue ? onlyOverdue(all, now) : all;
-  return q ? narrowBySearch(db, matches, q) : matches;
+  if (filter.overdue !== undefined) {
+    matches = filter.overdue
+      ? onlyOverdue(matches, now)
+      : narrowed(matches, sql`not (${isLiveOrder} and "dueOrNever" < ${now})`);
+  }
+  return filter.q ? narrowBySearch(db, matches, filter.q) : matches;
 }

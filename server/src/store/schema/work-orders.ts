@@ -4,6 +4,8 @@ import type { Owned } from './owned';
 
 export interface WorkOrderTables {
   workOrders: Owned & {
+    /** Stands for the order in SQLite's title index, which takes only integers. */
+    key: Generated<number>;
     number: number;
     version: number;
     title: string;
