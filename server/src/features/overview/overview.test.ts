@@ -1,0 +1,74 @@
+import { MINUTE } from '@domain/durations';
+import { expect } from 'vitest';
+import { bringTo, fireRule, test } from '../../../test/crew';
+
+const overviewOf = async person => (await person.get('/overview')).body;
+
+test('a new organisation has zero counts, and its Admin is led through the set-up', async ({
+  org,
+}) => {
+  expect(await overviewOf(org.admin)).toEqual({
+    counts: { open: 0, overdue: 0, assignedToMe: 0, activeAlerts: 0, unread: 0 },
+    alerts: [],
+    nextDue: [],
+    hasOrders: false,
+    nextSetupStep: 'team',
+  });
+  async function take(step, action) {
+    expect((await overviewOf(org.admin)).nextSetupStep).toBe(step);
+    return action();
+  }
+  await take('team', () => org.addTeam());
+  const manager = await take('member', () => org.addMember('manager'));
+  expect((await overviewOf(manager)).nextSetupStep).toBeNull();
+  await take('site', () => org.addSite());
+  await take('asset', () => org.addAsset());
+  const { id, externalDeviceId } = await take('sensor', () => org.addSensor());
+  const gateway = await org.addGateway();
+  await take('reading', () => gateway.create('/ingest', { externalDeviceId, value: 4 }));
+  await take('rule', () => org.addRule({ sensorId: id }));
+  await bringTo(org.admin, await org.addOrder(), 'cancelled');
+  expect(await overviewOf(org.admin)).toMatchObject({ nextSetupStep: null, hasOrders: true });
+});
+
+test('each header count is the length of the list that it opens', async ({ org, crew }) => {
+  const { tomas, aiko, teamId, orderFor } = crew;
+  const past = { dueAt: '2027-01-07T08:59:59Z' };
+  const undated = await orderFor(tomas);
+  const dueNow = await bringTo(
+    tomas,
+    await orderFor(tomas, { dueAt: '2027-01-07T09:00:00Z' }),
+    'in_progress',
+  );
+  const overdue = await bringTo(tomas, await orderFor(tomas, past), 'on_hold');
+  await bringTo(tomas, await orderFor(tomas, past), 'completed');
+  await bringTo(tomas, await orderFor(tomas, past), 'cancelled');
+  await orderFor(aiko, past);
+  await fireRule(org, { teamId });
+
+  const { counts, nextDue } = await overviewOf(tomas);
+  expect(counts).toEqual({ open: 5, overdue: 2, assignedToMe: 3, activeAlerts: 1, unread: 5 });
+  expect(nextDue.map(({ id }) => id)).toEqual([overdue.id, dueNow.id, undated.id]);
+  const live = '/work-orders?status=open,in_progress,on_hold';
+  for (const [count, path] of Object.entries({
+    open: live,
+    overdue: '/work-orders?overdue=true',
+    assignedToMe: `${live}&assigneeId=${tomas.id}`,
+    activeAlerts: '/alerts?active=true',
+    unread: '/notifications?unread=true',
+  })) {
+    expect((await tomas.get(path)).body.items, count).toHaveLength(counts[count]);
+  }
+});
+
+test('an active alert stays above a newer one that has ended', async ({ server, org }) => {
+  const active = await fireRule(org);
+  await server.pass(MINUTE);
+  const ended = await fireRule(org);
+  await server.pass(MINUTE);
+  await ended.report(4);
+  expect(await overviewOf(org.admin)).toMatchObject({
+    counts: { activeAlerts: 1 },
+    alerts: [{ sensorId: active.sensor.id }, { sensorId: ended.sensor.id }],
+  });
+});
