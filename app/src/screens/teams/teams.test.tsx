@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, rig } from '../../../dev/jest/rig';
 import { press, type } from '../../../dev/jest/gestures';
 
@@ -9,11 +9,11 @@ test('the list waits, fails, retries, and is searched', async () => {
   await org.addTeam({ name: 'Lifts' });
   server.faults.add('fail', { on: /^GET \/teams/ });
   await renderApp({ as: org.admin, open: ['Teams'] });
-  await screen.findByRole('button', { name: 'Retry' });
+  const retry = await screen.findByRole('button', { name: 'Retry' });
 
   server.faults.clear();
   server.faults.add('delay', { on: /^GET \/teams/ });
-  await press('Retry');
+  fireEvent.press(retry);
   expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   server.faults.clear();
   expect(await screen.findByText('1 member')).toBeOnTheScreen();
