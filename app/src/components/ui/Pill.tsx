@@ -12,6 +12,9 @@ export interface PillProps {
   dot?: boolean;
 }
 
+// Large pills sit on the page itself, where a grey fill alone would not show.
+const GREYS: Tone[] = ['neutral', 'muted'];
+
 export function Pill({ label, tone = 'neutral', size = 'small', icon, dot }: PillProps) {
   return (
     <View
@@ -19,6 +22,7 @@ export function Pill({ label, tone = 'neutral', size = 'small', icon, dot }: Pil
         styles.pill,
         styles[size],
         { backgroundColor: tones[tone].fill },
+        size === 'large' && GREYS.includes(tone) && styles.outlined,
         tone === 'selected' && styles.edged,
       ]}
     >
@@ -45,5 +49,6 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: 22, paddingHorizontal: spacing.md - 2 },
   large: { minHeight: 26, paddingHorizontal: spacing.md - 1 },
+  outlined: { borderWidth: 1, borderColor: colors.handle },
   edged: { borderWidth: 1, borderColor: colors.selectionEdge },
 });

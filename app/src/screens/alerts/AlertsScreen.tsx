@@ -37,6 +37,7 @@ export function AlertsScreen({ route }: ScreenProps<'Alerts'>) {
           ]}
         />
       }
+      view={view}
       list={alerts}
       keyOf={alert => alert.id}
       renderItem={alert => <AlertCard alert={alert} />}

@@ -30,6 +30,8 @@ interface Props<Item, Key extends string> extends ListBodyProps<Item> {
   filters?: readonly Filter<Key>[];
   /** The count line: `Counts`, and perhaps a control on its right. Its room is kept while loading. */
   summary?: ReactNode;
+  /** Names a sort or segment of the screen's own, so that choosing another starts from the top. */
+  view?: string;
   /** The bones of one row. */
   bones?: ReactNode;
   empty: EmptyStateProps;
@@ -48,6 +50,7 @@ export function ListScreen<Item, Key extends string = never>({
   searchPlaceholder,
   filters,
   summary,
+  view,
   bones,
   empty,
   add,
@@ -109,7 +112,11 @@ export function ListScreen<Item, Key extends string = never>({
       </View>
       {/* A new search or filter starts again from the top. */}
       <ListBody
-        key={JSON.stringify([controls?.q, filters?.map(filter => controls?.values(filter.key))])}
+        key={JSON.stringify([
+          view,
+          controls?.q,
+          filters?.map(filter => controls?.values(filter.key)),
+        ])}
         {...body}
         placeholder={renderPlaceholder()}
         bottomSpace={bottomSpace}

@@ -64,6 +64,7 @@ export function OrderList({ initial, scope }: Props) {
       // The filters that the list opens with come first, so none acts from out of sight.
       filters={partition(offered, ({ key }) => key in initial).flat()}
       summary={<OrderSummary page={orders.data} sort={sort} onSort={setSort} />}
+      view={sort}
       list={orders}
       keyOf={order => order.id}
       renderItem={order => <OrderCard order={order} />}

@@ -1,0 +1,50 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { z } from 'zod';
+import { Button, KitProvider, NumberField, Sheet, Text, useSubmit, useZodForm } from '.';
+import { press, type } from '../../../dev/jest/gestures';
+import { enumLabel } from '../../i18n';
+
+function ThresholdForm({ onSave }) {
+  const form = useZodForm(z.object({ threshold: z.number() }), { threshold: 8 });
+  return (
+    <>
+      <NumberField control={form.control} name="threshold" label="Threshold" />
+      <Button label="Save" onPress={useSubmit(form, onSave).submit} />
+    </>
+  );
+}
+
+test('a number is kept as typed, and saved only once it is one', async () => {
+  const onSave = jest.fn();
+  render(<ThresholdForm onSave={onSave} />);
+
+  await type('Threshold', '-');
+  await press('Save');
+  await screen.findByText(/^Enter a number/);
+  expect(screen.getByLabelText('Threshold')).toHaveDisplayValue('-');
+  await type('Threshold', '-18,5');
+  await press('Save');
+
+  await waitFor(() => expect(onSave.mock.calls).toEqual([[{ threshold: -18.5 }]]));
+});
+
+test('Android’s Back closes an open sheet and goes no further', () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  render(
+    <Sheet visible title="Priority" onClose={onClose}>
+      <Text>Urgent</Text>
+    </Sheet>,
+    { wrapper: KitProvider },
+  );
+
+  const [, pressBack] = listen.mock.lastCall;
+
+  expect(pressBack()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a value from a newer server is spelled out', () => {
+  expect(enumLabel('status', 'waiting_for_parts')).toBe('Waiting for parts');
+});
