@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db, Row, Tables } from './db';
 import { bulkRows, type BulkColumns, type BulkRow } from './dialects/bulk-rows';
+import { sendAlong } from './dialects/send-along';
 
 interface Bulk<Table extends keyof Tables, Column extends keyof Row<Table>> {
   table: Table;
@@ -20,7 +21,7 @@ async function execute(
   if (rows.length === 0) return;
   const names = Object.keys(columns);
   const cells = rows.map(row => names.map(name => row[name as keyof object]) as BulkRow);
-  await statement(bulkRows(db, columns, cells), names).execute(db);
+  await sendAlong(db, statement(bulkRows(db, columns, cells), names).compile(db));
 }
 
 /** Inserts any number of rows in one statement. With `replacing`, a row of that key is rewritten. */

@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import type { Insertable, Kysely, Updateable } from 'kysely';
 import type { Db, Row, Tables } from './db';
+import { sendAlong } from './dialects/send-along';
 import type { Owned } from './schema/owned';
 
 type TablesWith<Columns> = {
@@ -34,7 +35,7 @@ export async function insertRow<Table extends keyof Tables>(
   table: Table,
   row: Insertable<Tables[Table]>,
 ): Promise<void> {
-  await db.insertInto(table).values(row).execute();
+  await sendAlong(db, db.insertInto(table).values(row).compile());
 }
 
 /** Goes in batches, because both databases limit the parameters of one statement. */
@@ -43,7 +44,9 @@ export async function insertRows<Table extends keyof Tables>(
   table: Table,
   rows: Insertable<Tables[Table]>[],
 ): Promise<void> {
-  for (const batch of chunk(rows, 500)) await db.insertInto(table).values(batch).execute();
+  for (const batch of chunk(rows, 500)) {
+    await sendAlong(db, db.insertInto(table).values(batch).compile());
+  }
 }
 
 /** Columns given as `undefined` stay as they are. */
@@ -56,7 +59,7 @@ export async function updateRow<Table extends TableWithId>(
   const name: string = table;
   const values: Record<string, unknown> = columns;
   if (Object.values(values).every(value => value === undefined)) return;
-  await untyped(db).updateTable(name).set(values).where('id', '=', id).execute();
+  await sendAlong(db, untyped(db).updateTable(name).set(values).where('id', '=', id).compile());
 }
 
 export async function deleteRow(db: Db, table: TableWithId, id: string): Promise<void> {

@@ -35,6 +35,23 @@ test('a write that fails is never seen, while it runs or after', async ({ server
   expect(await findRow(store.read, 'accounts', 'a')).toBeUndefined();
 });
 
+test('a write that the database refuses takes its transaction with it, even if caught', async ({
+  server,
+}) => {
+  const { store } = server.services;
+  const writing = store.write('test', async db => {
+    await insertRow(db, 'accounts', account('a'));
+    await Promise.allSettled([
+      insertRow(db, 'accounts', account('a')),
+      findRow(db, 'accounts', 'a'),
+    ]);
+    await insertRow(db, 'accounts', account('b'));
+  });
+  await expect(writing).rejects.toThrow();
+  await store.write('test', db => insertRow(db, 'accounts', account('c')));
+  expect(await store.read.selectFrom('accounts').select('id').execute()).toEqual([{ id: 'c' }]);
+});
+
 test('paging visits tied rows once each, and refuses a cursor that it did not make', async ({
   server,
 }) => {

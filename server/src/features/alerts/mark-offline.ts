@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import type { Change } from '../../platform/scope';
 import { endAlerts } from '../../store/queries/alerts';
 import { selectRecentlyReported } from '../../store/queries/offline-alerts';
-import { selectWatches, selectWatchingTeams } from '../../store/queries/rule-states';
+import { selectWatches } from '../../store/queries/rule-states';
 import { selectPlacedSensors } from '../../store/queries/sensor-places';
 import { updateSensorStates } from '../../store/queries/sensor-states';
 import { insertRows } from '../../store/rows';
@@ -19,7 +19,6 @@ export async function markOffline(change: Change, keys: number[]): Promise<void>
   const { db, orgId, now } = change;
   const sensors = await selectPlacedSensors(db, { keys });
   const watches = groupBy(await selectWatches(db, keys), ({ sensorKey }) => sensorKey);
-  const ruleTeams = groupBy(await selectWatchingTeams(db, keys), ({ sensorKey }) => sensorKey);
   const managersOf = memoize((teamIds: string[]) => teamManagers(change, teamIds), {
     getCacheKey: teamIds => teamIds.join(),
   });
@@ -44,9 +43,10 @@ export async function markOffline(change: Change, keys: number[]): Promise<void>
     } as const);
     if (!isNews) continue;
 
-    const teamIds = assetTeamId ? [assetTeamId] : (ruleTeams[key] ?? []).map(rule => rule.teamId);
-    const breached = watches[key]
-      ?.map(({ condition }) => condition)
+    const watching = watches[key] ?? [];
+    const teamIds = assetTeamId ? [assetTeamId] : watching.map(({ teamId }) => teamId);
+    const breached = watching
+      .map(({ condition }) => condition)
       .find(condition => lastValue !== null && breaches(condition, lastValue));
     news.push({ alertId, sensor, since, breached, recipients: await managersOf(teamIds) });
   }

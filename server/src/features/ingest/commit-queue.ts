@@ -53,28 +53,26 @@ export class CommitQueue {
   }
 
   async #commit(chosen?: Waiting[]): Promise<void> {
-    const attempt = { group: chosen, isWriting: false };
+    let group = chosen;
     try {
       const { results, kept } = await changeOrganization(
         this.services,
         this.orgId,
         async change => {
           // Chosen only now, so that whatever arrived while the lock was awaited comes along.
-          attempt.group ??= this.#nextGroup();
+          group ??= this.#nextGroup();
           const roster = this.#takeRoster(change);
-          attempt.isWriting = true;
-          const results = await takeDeliveries(change, roster, attempt.group);
-          attempt.isWriting = false;
+          const results = await takeDeliveries(change, roster, group);
           return { results, kept: { roster, revision: change.revision } };
         },
       );
       this.#kept = kept;
-      attempt.group?.forEach(({ resolve }, place) => resolve(results[place] ?? null));
+      group?.forEach(({ resolve }, place) => resolve(results[place] ?? null));
     } catch (error) {
-      const { group = this.#nextGroup(), isWriting } = attempt;
-      // One delivery may be to blame, so each gets a try of its own. Not after a failed commit,
-      // though: that may have reached the disk, and readings with no time would be stored twice.
-      const mayRetry = isWriting && group.length > 1 && !isOutage(error);
+      group ??= this.#nextGroup();
+      // One delivery may be to blame, so each gets a try of its own. Not in an outage, though:
+      // the commit may have got through, and readings with no time would be stored twice.
+      const mayRetry = group.length > 1 && !isOutage(error);
       for (const delivery of group) {
         if (mayRetry) await this.#commit([delivery]);
         else delivery.reject(error);

@@ -9,7 +9,7 @@ import type { Sender } from './delivery';
 const knownSenders = perServer(() => new LRUCache<string, Sender>({ max: 10_000 }));
 
 export function refuseKey(): Refusal {
-  return unauthenticated('This needs a valid ingest key. An Admin can make one under Settings.');
+  return unauthenticated('This needs a valid ingest key. An Admin can make one in the app.');
 }
 
 /**

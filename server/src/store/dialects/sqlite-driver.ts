@@ -2,9 +2,17 @@ import { MINUTE } from '@domain/durations';
 import { Mutex } from 'es-toolkit';
 import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
 import { Piscina } from 'piscina';
-import type { SqliteReply, SqliteRequest, SqliteResult, SqliteTarget } from './sqlite-messages';
+import type { Statement } from './send-along';
+import type {
+  SqliteReply,
+  SqliteRequest,
+  SqliteResult,
+  SqliteStatement,
+  SqliteTarget,
+} from './sqlite-messages';
 
 const READER_THREADS = 3;
+const MOST_STATEMENTS_UNSENT = 16;
 
 function toRows({ names, values }: SqliteResult): unknown[] {
   const rows = [];
@@ -21,6 +29,9 @@ export class ThreadedSqliteDriver implements Driver, DatabaseConnection {
   readonly #threads: Piscina<SqliteRequest, SqliteReply>;
   /** The writer is lent to one transaction at a time; readers take single statements from anyone. */
   readonly #writerTurn: Mutex | undefined;
+  readonly #unsent: SqliteStatement[] = [];
+  /** Set when a write that was reported done may not have been, so that nothing commits without it. */
+  #doomedBy: Error | undefined;
 
   constructor(target: SqliteTarget) {
     this.#writerTurn = target.readonly ? undefined : new Mutex();
@@ -49,7 +60,7 @@ export class ThreadedSqliteDriver implements Driver, DatabaseConnection {
   }
 
   async beginTransaction(): Promise<void> {
-    await this.executeQuery(CompiledQuery.raw('begin immediate'));
+    await this.executeQuery({ ...CompiledQuery.raw('begin immediate'), needsNoAnswer: true });
   }
 
   async commitTransaction(): Promise<void> {
@@ -57,13 +68,28 @@ export class ThreadedSqliteDriver implements Driver, DatabaseConnection {
   }
 
   async rollbackTransaction(): Promise<void> {
+    this.#unsent.length = 0;
+    this.#doomedBy = undefined;
     await this.executeQuery(CompiledQuery.raw('rollback'));
   }
 
-  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    const reply = await this.#threads.run({ sql, parameters });
-    if ('error' in reply) throw Object.assign(new Error(reply.error.message), reply.error);
-    return { rows: toRows(reply) as Row[], numAffectedRows: reply.numAffectedRows };
+  async executeQuery<Row>({
+    sql,
+    parameters,
+    needsNoAnswer,
+  }: Statement): Promise<QueryResult<Row>> {
+    if (this.#doomedBy) throw this.#doomedBy;
+    const count = this.#unsent.push({ sql, parameters });
+    if (needsNoAnswer && count <= MOST_STATEMENTS_UNSENT) return { rows: [] };
+
+    try {
+      const reply = await this.#threads.run(this.#unsent.splice(0));
+      if ('error' in reply) throw Object.assign(new Error(reply.error.message), reply.error);
+      return { rows: toRows(reply) as Row[], numAffectedRows: reply.numAffectedRows };
+    } catch (error) {
+      if (count > 1) this.#doomedBy = error as Error;
+      throw error;
+    }
   }
 
   streamQuery(): never {

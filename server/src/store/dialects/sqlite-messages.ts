@@ -3,7 +3,13 @@ export interface SqliteTarget {
   readonly: boolean;
 }
 
-export type SqliteRequest = { sql: string; parameters: readonly unknown[] } | 'close';
+export interface SqliteStatement {
+  sql: string;
+  parameters: readonly unknown[];
+}
+
+/** Statements run in order until one fails, and the reply is that of the last to run. */
+export type SqliteRequest = SqliteStatement[] | 'close';
 
 /** Rows travel as one flat list, which copies between threads far faster than an object each. */
 export interface SqliteResult {

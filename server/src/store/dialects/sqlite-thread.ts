@@ -1,7 +1,13 @@
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { workerData } from 'node:worker_threads';
-import type { SqliteReply, SqliteRequest, SqliteResult, SqliteTarget } from './sqlite-messages';
+import type {
+  SqliteReply,
+  SqliteRequest,
+  SqliteResult,
+  SqliteStatement,
+  SqliteTarget,
+} from './sqlite-messages';
 
 const { file, readonly } = workerData as SqliteTarget;
 let opened: Database.Database | undefined;
@@ -35,7 +41,7 @@ const statements = new LRUCache<string, Database.Statement>({
 
 const noRows = { names: [], values: [] };
 
-function execute(sql: string, parameters: readonly unknown[]): SqliteResult {
+function execute({ sql, parameters }: SqliteStatement): SqliteResult {
   // SQLite rolls back by itself on a full disk, and a second rollback would hide that cause.
   if (sql === 'rollback' && !opened?.inTransaction) return noRows;
   const statement = statements.memo(sql);
@@ -49,7 +55,7 @@ function execute(sql: string, parameters: readonly unknown[]): SqliteResult {
 
 export default function answer(request: SqliteRequest): SqliteReply {
   try {
-    if (request !== 'close') return execute(request.sql, request.parameters);
+    if (request !== 'close') return request.map(execute).at(-1) ?? noRows;
     opened?.close();
     return noRows;
   } catch (error) {

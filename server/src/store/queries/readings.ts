@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db';
 import { bulkRows } from '../dialects/bulk-rows';
 import { byDialect } from '../dialects/by-dialect';
+import { sendAlong } from '../dialects/send-along';
 
 export interface SensorReading extends Reading {
   sensorKey: number;
@@ -31,7 +32,7 @@ export async function appendReadings(
   readings: SensorReading[],
   receivedAt: number,
 ): Promise<void> {
-  if (readings.length > 0) await insertion(db, readings, receivedAt).execute(db);
+  if (readings.length > 0) await sendAlong(db, insertion(db, readings, receivedAt).compile(db));
 }
 
 /** Returns those that were stored. Of two readings for one sensor and instant, the first stays. */

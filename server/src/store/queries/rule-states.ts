@@ -1,6 +1,6 @@
 import type { Condition } from '@domain/rules/condition';
 import { sustainedAt, type Run } from '@domain/rules/evaluate';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { insertBulk } from '../bulk';
 import type { Db, Row } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
@@ -9,6 +9,7 @@ import type { DueSensor } from './sensor-states';
 /** One enabled rule watching one sensor. */
 export interface Watch extends Omit<Row<'ruleStates'>, 'run' | 'sustainedAt'> {
   sensorId: string;
+  teamId: string;
   condition: Condition;
   run: Run | null;
   /** Not stored. Closing an order is a change of its own, after which every watch is read anew. */
@@ -23,31 +24,32 @@ export const coversSensor = sql<boolean>`(
   )
 )`;
 
-function rulesWatching(db: Db, sensorKeys: number[]) {
-  return db
-    .selectFrom('sensors')
-    .innerJoin('workflowRules', join => join.on(coversSensor))
-    .where(isAnyOf(db, 'sensors.key', sensorKeys))
-    .where('sensors.archivedAt', 'is', null)
-    .where('workflowRules.archivedAt', 'is', null)
-    .where('enabled', '=', 1);
-}
+const isInForce = sql<SqlBool>`(
+  enabled = 1 and "workflowRules"."archivedAt" is null and sensors."archivedAt" is null
+)`;
 
 export async function selectWatches(db: Db, sensorKeys: number[]): Promise<Watch[]> {
   if (sensorKeys.length === 0) return [];
-  const rows = await rulesWatching(db, sensorKeys)
+  const rows = await db
+    .selectFrom('sensors')
+    .innerJoin('workflowRules', join => join.on(coversSensor))
     .leftJoin('ruleStates', join =>
       join.onRef('ruleId', '=', 'workflowRules.id').onRef('sensorKey', '=', 'sensors.key'),
     )
     .select(['sensors.key', 'sensors.id as sensorId', 'workflowRules.id as ruleId'])
     .select(['comparator', 'threshold', 'sustainMinutes', 'reportsOnChange'])
     .select(['run', 'activeAlertId', 'lastAlertedAt', 'repeatNotifiedAt'])
-    .select(['lateSince', 'judgeLateAt'])
+    .select(['lateSince', 'judgeLateAt', 'teamId', isInForce.as('isInForce')])
+    .where(isAnyOf(db, 'sensors.key', sensorKeys))
     .execute();
-  return rows.map(row => ({
+  // Filtered here because PostgreSQL, until it has statistics, takes such conditions to match
+  // almost nothing, and then tries every rule against every sensor.
+  const inForce = rows.filter(row => row.isInForce);
+  return inForce.map(row => ({
     sensorKey: row.key,
     sensorId: row.sensorId,
     ruleId: row.ruleId,
+    teamId: row.teamId,
     condition: {
       comparator: row.comparator,
       threshold: row.threshold,
@@ -62,13 +64,6 @@ export async function selectWatches(db: Db, sensorKeys: number[]): Promise<Watch
     judgeLateAt: row.judgeLateAt,
     knowsLiveOrder: false,
   }));
-}
-
-export function selectWatchingTeams(
-  db: Db,
-  sensorKeys: number[],
-): Promise<{ sensorKey: number; teamId: string }[]> {
-  return rulesWatching(db, sensorKeys).select(['key as sensorKey', 'teamId']).distinct().execute();
 }
 
 export function saveWatches(db: Db, watches: Watch[]): Promise<void> {
