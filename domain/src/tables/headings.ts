@@ -1,0 +1,16 @@
+/** The column headings that exports write and imports read, by the field that each holds. */
+export const assetHeadings = {
+  siteName: 'Site',
+  name: 'Name',
+  category: 'Category',
+  location: 'Location',
+  tag: 'Tag',
+  serialNumber: 'Serial Number',
+  make: 'Make',
+  model: 'Model',
+  teamName: 'Team',
+  notes: 'Notes',
+};
+
+/** Times are written in ISO 8601 with an offset. The unit follows its heading: "Value (°C)". */
+export const readingHeadings = { recordedAt: 'Time', value: 'Value' };
