@@ -6,6 +6,7 @@ export const routesByAccess = {
   anyone: [
     'GET /health',
     'GET /openapi.json',
+    'GET /open/alerts/{id}',
     'GET /open/assets/{id}',
     'GET /open/join',
     'GET /open/work-orders/{id}',

@@ -7,4 +7,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const alerts: Feature = { screens: { Alerts: AlertsScreen } };
+export const alerts: Feature = {
+  screens: { Alerts: AlertsScreen },
+  links: { Alerts: 'alerts/:id' },
+};

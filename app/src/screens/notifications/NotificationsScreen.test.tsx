@@ -14,9 +14,7 @@ async function openInbox(count, where = alone) {
   const { id: teamId } = await rig.org.addTeam();
   const tomas = await rig.org.addMember('technician', { teamIds: [teamId] });
   const assign = () => rig.org.addOrder({ teamId, assigneeId: tomas.id });
-  for (const _ of range(count)) {
-    await assign();
-  }
+  await Promise.all(range(count).map(assign));
   const app = await renderApp({ as: tomas, ...where });
   await button(`All · ${count}`);
   const onServer = async () => (await tomas.get('/notifications')).body;

@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import type { Routes } from '../../platform/routing';
 import { letterAsHtml } from '../mail/letter';
 
-const records = { 'work-orders': 'work order', assets: 'asset' };
+const records = { 'work-orders': 'work order', assets: 'asset', alerts: 'alert' };
 
 /** These pages need no sign-in, so they read nothing: every id gets the same answer. */
 export const appLinkRoutes: Routes = (api, { settings }) => {

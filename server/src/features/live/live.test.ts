@@ -1,3 +1,4 @@
+import { LIVE_HEARTBEAT_INTERVAL } from '@domain/api/live';
 import { HOUR, SECOND } from '@domain/durations';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
@@ -98,6 +99,21 @@ test('a connection outlasts its access token, but not its sign-in', async ({ ser
   await org.addOrder();
   expect(await phone.closeCode).toBe(4401);
   expect(phone.all('changed')).toHaveLength(1);
+});
+
+test('the heartbeat closes a signed-out phone even when nothing else happens', async ({
+  server,
+  org,
+  onTestFinished,
+}) => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  await server.restart();
+  const [staying, leaving] = [await connect(server, org.admin), await connect(server, org.admin)];
+  await server.anonymous.create('/auth/sign-out', leaving.tokens);
+  vi.advanceTimersByTime(LIVE_HEARTBEAT_INTERVAL);
+  expect(await leaving.closeCode).toBe(4401);
+  await staying.receives('heartbeat');
 });
 
 test('a bad first message closes the connection with its reason', async ({ server, org }) => {

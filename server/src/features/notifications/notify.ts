@@ -37,6 +37,8 @@ function linkTo({ settings }: Change, { targetType, targetId }: Message): Letter
       return { label: 'Open the work order', url: appLink(settings, `work-orders/${targetId}`) };
     case 'asset':
       return { label: 'Open the asset', url: appLink(settings, `assets/${targetId}`) };
+    case 'alert':
+      return { label: 'See the alerts', url: appLink(settings, `alerts/${targetId}`) };
     default:
       return undefined;
   }

@@ -1,3 +1,4 @@
+import { HOUR } from '@domain/durations';
 import { mapValues } from 'es-toolkit';
 import { expect } from 'vitest';
 import { fireRule, inboxOf, move, postEvent, test } from '../../../test/crew';
@@ -105,6 +106,18 @@ test('high and urgent assignments are mailed too, with the title as text and a l
   expect(mails[1].text).toContain(`${server.url}/open/work-orders/${order.id}`);
   expect(mails[1].text).toContain('7 Jan 2027, 13:00 (Europe/Oslo)');
   expect(mails[1].html).toContain('&lt;b&gt;Pump');
+});
+
+test('the mail about a site gone silent links to the alerts', async ({ server, org }) => {
+  const gateway = await org.addGateway();
+  const sensors = [await org.addSensor(), await org.addSensor()];
+  await gateway.create(
+    '/ingest',
+    sensors.map(({ externalDeviceId }) => ({ externalDeviceId, value: 4 })),
+  );
+  await server.pass(HOUR);
+  const [path] = /\/open\/alerts\/\S+/.exec(server.mail.sentTo(org.admin.email).at(-1).text);
+  expect((await server.anonymous.get(path)).body).toContain('wrenchline://alerts/');
 });
 
 test('a member who switched alert mails off is notified in the app alone', async ({
