@@ -32,6 +32,6 @@ export async function addCrew(orderCount: number, orderFields = {}) {
 export async function workOn({ id }, person) {
   const { events } = (await rig.org.admin.get(`/work-orders/${id}`)).body;
   return events
-    .filter(event => event.actorId === person.id)
+    .filter(event => event.actorId === person.id && event.type !== 'created')
     .map(({ type, toStatus, text }) => [toStatus ?? type, text ?? undefined]);
 }

@@ -45,22 +45,26 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
 
   function useList(arg: Arg, { skip }: QueryOptions = {}): Paged<Item, Reply> {
     const query = endpoint.useInfiniteQuery(arg, { skip });
-    const loaded = useLastGood<Pages<unknown>>(skip ? null : keyOf(arg), query);
+    const key = skip ? null : keyOf(arg);
+    const loaded = useLastGood<Pages<unknown>>(key, query);
     const pages = loaded.data?.pages as Reply[] | undefined;
     const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
 
-    // A page asked for during a background update is fetched after it, instead of being ignored.
-    const { fetchNextPage, hasNextPage, isFetching } = query;
-    const [wantsMore, setWantsMore] = useState(false);
-    const loadMore = useCallback(() => setWantsMore(true), []);
-    useEffect(() => {
-      if (wantsMore && !isFetching) {
-        setWantsMore(false);
-        if (hasNextPage) {
-          fetchNextPage();
-        }
+    // RTK Query ignores a page asked for during a background update, so the wish is kept until met.
+    const { fetchNextPage, hasNextPage, isFetching, isError } = query;
+    const nextPage = hasNextPage ? `${key} ${pages?.length}` : null;
+    const [wantedPage, setWantedPage] = useState<string>();
+    const loadMore = useCallback(() => {
+      if (nextPage) {
+        setWantedPage(nextPage);
+        fetchNextPage();
       }
-    }, [fetchNextPage, hasNextPage, isFetching, wantsMore]);
+    }, [fetchNextPage, nextPage]);
+    useEffect(() => {
+      if (wantedPage === nextPage && !isFetching && !isError) {
+        fetchNextPage();
+      }
+    }, [fetchNextPage, isError, isFetching, nextPage, query.requestId, wantedPage]);
 
     return {
       ...loaded,

@@ -6,6 +6,7 @@ import { destinationsOf } from './destinations';
 import { ScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
 import { useAppNavigation } from './useAppNavigation';
+import { usePushTaps } from './usePushTaps';
 import { useRecordLinks } from './useRecordLinks';
 
 const Tabs = createBottomTabNavigator();
@@ -15,6 +16,7 @@ export function MainTabs() {
   const renderBar = (props: BottomTabBarProps) => <TabBar {...props} destinations={destinations} />;
   const navigation = useAppNavigation();
   useRecordLinks();
+  usePushTaps();
   useInvitationLink(id => navigation.navigate('AcceptInvite', { id }));
   useRefusalToasts();
 

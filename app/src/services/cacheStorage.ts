@@ -38,6 +38,7 @@ export function createCacheStorage(storage: PhoneStorage, version: number): Cach
   const allKeys = async () => (await storage.getAllKeys()).filter(key => key.startsWith(PREFIX));
   let openScope: string | null = null;
   let written: CacheEntries = {};
+  let newest: CacheEntries = {};
 
   async function remove(keys: string[]) {
     if (keys.length > 0) {
@@ -65,9 +66,10 @@ export function createCacheStorage(storage: PhoneStorage, version: number): Cach
         return entries;
       }),
 
-    save: (scope, entries) =>
-      run(async () => {
-        if (scope !== openScope) {
+    save(scope, entries) {
+      newest = entries;
+      return run(async () => {
+        if (scope !== openScope || entries !== newest) {
           return;
         }
         const prefix = prefixOf(scope);
@@ -80,7 +82,8 @@ export function createCacheStorage(storage: PhoneStorage, version: number): Cach
           );
         }
         written = entries;
-      }),
+      });
+    },
 
     // Out of turn, so that the queue never waits behind a slow write of the cache.
     clear: async () => remove(await allKeys()),

@@ -21,6 +21,7 @@ export const keepLive: Job = (store, { live, connectionCues }) => {
       failures = 0;
       dispatch(liveChanged(true));
       dispatch(everythingChanged());
+      checkAccount();
     } else if (message.type === 'changed') {
       const changed = resources.filter(resource => message.resources.includes(resource));
       dispatch(api.util.invalidateTags(changed));

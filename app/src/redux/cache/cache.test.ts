@@ -1,0 +1,103 @@
+import { liveStatuses } from '@domain/vocabulary';
+import { range, sum } from 'es-toolkit';
+import { addCrew } from '../../../dev/jest/crew';
+import { rig } from '../../../dev/jest/rig';
+import { TestPhone, until } from '../../../dev/jest/TestPhone';
+import { useAsset } from '../../api/assets';
+import { useCreateWorkOrder, useServerOrder } from '../../api/workOrders';
+import { useWorkOrder, useWorkOrders } from '../../hooks/useWorkOrders';
+import { replySaved } from './slice';
+
+test('after a cold start with no signal, my orders and their assets show at the first render', async () => {
+  const asset = await rig.org.addAsset({ name: 'Walk-in cooler' });
+  const { tomas, orders } = await addCrew(2, { assetId: asset.id });
+  const phone = await TestPhone.of(tomas);
+  await until(() => expect([...phone.disk.keys()].join()).toContain(useAsset.keyOf(asset.id)));
+
+  rig.server.faults.add('delay');
+  await phone.launch();
+
+  const myWork = { sort: 'due', q: '', assigneeId: [tomas.id], status: liveStatuses, siteId: [] };
+  expect(phone.glance(useWorkOrders, myWork).items).toHaveLength(2);
+  expect(phone.glance(useWorkOrder, orders[1].id)).toMatchObject({
+    data: { title: orders[1].title },
+    savedAt: expect.any(Number),
+    isLoading: false,
+  });
+  expect(phone.glance(useAsset, asset.id).data.name).toBe('Walk-in cooler');
+});
+
+test('an order assigned to me, and a comment on it, are saved without being opened', async () => {
+  const { tomas, team } = await addCrew(0);
+  const phone = await TestPhone.of(tomas);
+
+  const order = await rig.org.addOrder({ teamId: team.id, assigneeId: tomas.id });
+  await phone.hasSaved([order]);
+  await rig.org.admin.create(`/work-orders/${order.id}/events`, {
+    type: 'comment',
+    text: 'Key is at the desk',
+  });
+
+  await until(() => expect([...phone.disk.values()].join()).toContain('Key is at the desk'));
+});
+
+test('with 5,000 orders seen, storage stays within its bounds and keeps my own', async () => {
+  const { tomas, orders } = await addCrew(1, { description: 'Kühlraum 冷蔵庫 '.repeat(250) });
+  const phone = await TestPhone.of(tomas);
+  await phone.hasSaved(orders);
+  const detail = phone.glance(useServerOrder, orders[0].id).data;
+  const see = (key, data) => phone.store.dispatch(replySaved(key, data, Date.now()));
+
+  for (const number of range(5000)) {
+    see(useServerOrder.keyOf(`seen-${number}`), { ...detail, number });
+  }
+  see('workOrders /work-orders', { pages: [{ items: range(200).map(() => detail) }] });
+  await phone.hasSaved([...orders, { id: 'seen-4999' }]);
+
+  const sizes = [...phone.disk].map(([key, value]) => Buffer.byteLength(key + value));
+  expect(Math.max(...sizes)).toBeLessThan(1_000_000);
+  // The rest of the 3 MB is the queue's.
+  expect(sum(sizes)).toBeLessThan(2_000_000);
+  expect(sum(sizes)).toBeGreaterThan(1_500_000);
+});
+
+test('a list is read page by page to its end', async () => {
+  const { tomas } = await addCrew(5);
+  const list = (await TestPhone.of(tomas)).mount(useWorkOrders, { limit: 2 }).result;
+
+  for (const length of [2, 4, 5]) {
+    await until(() => expect(list.current.items).toHaveLength(length));
+    list.current.loadMore();
+  }
+
+  expect(list.current.items.map(order => order.number)).toEqual([5, 4, 3, 2, 1]);
+  expect(list.current.hasMore).toBe(false);
+});
+
+test('a record that the server has withdrawn is not shown from the cache', async () => {
+  const { tomas, orders } = await addCrew(1);
+  const phone = await TestPhone.of(tomas);
+  await phone.hasSaved(orders);
+  rig.server.faults.add('fail', { on: /^GET \/work-orders\//, status: 404 });
+
+  const detail = phone.mount(useWorkOrder, orders[0].id).result;
+
+  await until(() =>
+    expect(detail.current).toMatchObject({ data: undefined, error: { status: 404 } }),
+  );
+});
+
+test('offline, a create fails without being sent, and works as soon as the server is back', async () => {
+  const phone = await TestPhone.of(rig.org.admin);
+  rig.server.faults.add('offline');
+  await phone.launch();
+  const [create] = phone.mount(useCreateWorkOrder).result.current;
+  const order = { title: 'Bleed radiators', priority: 'low' };
+  await until(() => expect(phone.state.connection.isOnline).toBe(false));
+
+  await expect(create(order)).rejects.toMatchObject({ kind: 'unreachable' });
+  expect(rig.server.requests).not.toContain('POST /work-orders');
+
+  rig.server.faults.clear();
+  await expect(create(order)).resolves.toMatchObject(order);
+});
