@@ -23,6 +23,8 @@ jest.mock('react-native-encrypted-storage', () => ({
   setItem: jest.fn(async (key, value) => void mockKeychain.set(key, value)),
   removeItem: jest.fn(async key => void mockKeychain.delete(key)),
 }));
+jest.mock('react-native-file-access', () => require('../phoneFiles'));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
 require('@shopify/flash-list/jestSetup');
 

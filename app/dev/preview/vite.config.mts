@@ -9,7 +9,9 @@ const twinFiles: Record<string, string> = {
   '@notifee/react-native': 'notifee.ts',
   '@react-native-community/datetimepicker': 'DateTimePicker.tsx',
   'react-native-encrypted-storage': 'encryptedStorage.ts',
+  'react-native-file-access': '../../phoneFiles.ts',
   'react-native-safe-area-context': 'safeArea.tsx',
+  'react-native-share': 'share.ts',
 };
 
 /** Hands the app a browser twin for each library that needs a phone. */

@@ -1,9 +1,10 @@
 import { errorSchema } from '@domain/api/errors';
-import axios, { type AxiosResponse } from 'axios';
+import axios from 'axios';
 import { z } from 'zod';
 import { REQUEST_TIMEOUT_MS } from '../config/limits';
 import { ApiError } from './ApiError';
-import type { ApiRequest } from './types';
+import { download } from './download';
+import type { Answer, ApiRequest } from './types';
 
 /** The reply of a call whose body, if it has one, is of no use to the app. */
 export const noReply = z.unknown().transform(() => null);
@@ -22,7 +23,7 @@ export function pathAndQuery({ path, query = {} }: ApiRequest): string {
   return axios.getUri({ url: path, params: Object.fromEntries(pairs) });
 }
 
-function toFailure({ status, data }: AxiosResponse<unknown>): ApiError {
+function toFailure({ status, data }: Answer): ApiError {
   const body = errorSchema.safeParse(data);
   if (body.success) {
     return new ApiError('refused', { ...body.data, status });
@@ -34,25 +35,30 @@ function toFailure({ status, data }: AxiosResponse<unknown>): ApiError {
   return new ApiError(status >= 502 && status <= 504 ? 'unreachable' : 'not_wrenchline');
 }
 
+function exchange(url: string, request: ApiRequest): Promise<Answer> {
+  if (request.saveTo) {
+    return download(url, request.headers, request.saveTo);
+  }
+  return axios.request<unknown>({
+    url,
+    method: request.method ?? 'GET',
+    data: request.body ?? (request.method === 'POST' ? {} : undefined),
+    headers: request.headers,
+    timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
+    signal: request.signal,
+    validateStatus: null,
+  });
+}
+
 /** One HTTP exchange. Only a reply in the shape that our server gives counts as a success. */
 export async function send<Reply>(
   serverUrl: string,
   request: ApiRequest,
   schema: z.ZodType<Reply>,
 ): Promise<Reply> {
-  const response = await axios
-    .request<unknown>({
-      url: serverUrl + pathAndQuery(request),
-      method: request.method ?? 'GET',
-      data: request.body ?? (request.method === 'POST' ? {} : undefined),
-      headers: request.headers,
-      timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
-      signal: request.signal,
-      validateStatus: null,
-    })
-    .catch(() => {
-      throw new ApiError('unreachable');
-    });
+  const response = await exchange(serverUrl + pathAndQuery(request), request).catch(() => {
+    throw new ApiError('unreachable');
+  });
 
   if (response.status >= 300) {
     throw toFailure(response);

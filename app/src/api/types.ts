@@ -1,6 +1,17 @@
 import type { ServerMessage } from '@domain/api/live';
 import type { z } from 'zod';
 
+/** Where on the phone a file goes, and the media type that it must have. */
+export interface Destination {
+  path: string;
+  type: string;
+}
+
+export interface Answer {
+  status: number;
+  data: unknown;
+}
+
 export interface ApiRequest {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
@@ -10,6 +21,8 @@ export interface ApiRequest {
   headers?: Record<string, string>;
   timeoutMs?: number;
   signal?: AbortSignal;
+  /** Makes a GET write its reply to disk. */
+  saveTo?: Destination;
 }
 
 /** Whose sign-in a call is made with. */

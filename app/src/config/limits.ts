@@ -1,5 +1,8 @@
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+/** A download may take any time, but ends when nothing has arrived for this long. */
+export const DOWNLOAD_SILENCE_MS = 60_000;
+
 /** How long a call made while offline waits to learn that the server is back. */
 export const QUICK_PROBE_TIMEOUT_MS = 1_000;
 

@@ -33,6 +33,7 @@ export const kit = {
   error: {
     loadTitle: 'This didn’t load',
     saveTitle: 'Not saved',
+    shareTitle: 'The file wasn’t shared',
   },
   form: {
     discardTitle: 'Discard your changes?',
