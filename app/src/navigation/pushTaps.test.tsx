@@ -1,7 +1,7 @@
 import notifee from '@notifee/react-native';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addCrew } from '../../dev/jest/crew';
-import { renderApp, rig } from '../../dev/jest/rig';
+import { renderApp } from '../../dev/jest/rig';
 
 test('the notification that launches the app opens its order and is marked read', async () => {
   const { tomas } = await addCrew(1);
