@@ -1,4 +1,5 @@
-import { countBy, limitAsync, range } from 'es-toolkit';
+import { MINUTE } from '@domain/durations';
+import { countBy, limitAsync, range, withTimeout } from 'es-toolkit';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
@@ -7,11 +8,11 @@ import { expect } from 'vitest';
 import { isOnPostgres, test } from '../../server/test/fixtures';
 import { startMailCatcher } from '../rig/mail-catcher';
 import { setUpColdStore } from './cold-store';
-import { isFullForm, report, sized } from './form';
+import { isFullForm, patiently, report, sized } from './form';
 import { residentMegabytes, withMetrics } from './memory';
 
 const MB = 2 ** 20;
-const caps = { heapMegabytes: 256, residentMegabytes: 768, timeout: 120_000 };
+const caps = { heapMegabytes: 256, residentMegabytes: 768, timePerStep: 2 * MINUTE };
 
 const refusal = (status, limit) => ({ status, body: { message: expect.stringMatching(limit) } });
 
@@ -84,7 +85,7 @@ async function tryQuotas({ org: { admin, server } }) {
 
 test.runIf(isFullForm || !isOnPostgres)(
   'each limit holds, under a cap on memory and time',
-  { timeout: caps.timeout },
+  patiently,
   async ({ installation, onTestFinished }) => {
     const mail = await startMailCatcher();
     onTestFinished(mail.stop);
@@ -95,8 +96,8 @@ test.runIf(isFullForm || !isOnPostgres)(
     });
     const coldStore = await setUpColdStore(installation, { sensors: 1 });
 
-    for (const tryLimits of [tryBodies, tryTexts, tryQuotas]) {
-      await tryLimits(coldStore);
+    for (const tryLimits of [tryBodies, tryTexts, ...sized([], [tryQuotas])]) {
+      await withTimeout(() => tryLimits(coldStore), caps.timePerStep);
       const megabytes = await residentMegabytes(installation.url);
       report({ after: tryLimits.name, megabytes });
       expect(megabytes).toBeLessThan(caps.residentMegabytes);
