@@ -4,9 +4,9 @@ import { breaches, isUpperLimit, worseValue, type Condition, type Reading } from
 import { evaluate, isExcursion, ongoingRun, type Excursion, type Run } from './evaluate';
 
 /** Late readings are judged once their sensor has sent none for this long… */
-export const BACKFILL_QUIET_MS = 15 * SECOND;
+export const BACKFILL_QUIET = 15 * SECOND;
 /** …or once they have waited this long. */
-export const BACKFILL_MAX_WAIT_MS = 5 * MINUTE;
+export const BACKFILL_MAX_WAIT = 5 * MINUTE;
 
 interface Span {
   startedAt: number;

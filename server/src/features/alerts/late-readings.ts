@@ -2,8 +2,8 @@ import { HOUR } from '@domain/durations';
 import { breaches, type Reading } from '@domain/rules/condition';
 import { evaluate, ongoingRun } from '@domain/rules/evaluate';
 import {
-  BACKFILL_MAX_WAIT_MS,
-  BACKFILL_QUIET_MS,
+  BACKFILL_MAX_WAIT,
+  BACKFILL_QUIET,
   interruptedAt,
   judgeLateReadings,
 } from '@domain/rules/late';
@@ -30,7 +30,7 @@ export async function deferLateReadings(
   late: Reading[],
 ): Promise<void> {
   watch.lateSince ??= now;
-  watch.judgeLateAt = Math.min(now + BACKFILL_QUIET_MS, watch.lateSince + BACKFILL_MAX_WAIT_MS);
+  watch.judgeLateAt = Math.min(now + BACKFILL_QUIET, watch.lateSince + BACKFILL_MAX_WAIT);
   findings.lateArrivals.push({ watch, times: late.map(({ recordedAt }) => recordedAt) });
   findings.changedWatches.add(watch);
 

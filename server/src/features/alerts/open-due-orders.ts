@@ -7,10 +7,11 @@ import type { Row } from '../../store/db';
 import { getPlacedSensor } from '../../store/queries/sensor-places';
 import {
   linkAlerts,
+  selectLiveOrdersOfRules,
   selectRulesById,
   selectWaitingAlerts,
+  type RuleOrder,
 } from '../../store/queries/threshold-alerts';
-import { findLiveRuleOrder } from '../../store/queries/work-orders';
 import { updateRow } from '../../store/rows';
 import { chooseAssignee } from '../work-orders/choose-assignee';
 import { openWorkOrder } from '../work-orders/open-work-order';
@@ -18,17 +19,20 @@ import type { Incident } from './incident';
 import { alertWording, orderDescription } from './threshold-wording';
 
 type Rule = Row<'workflowRules'>;
-type Order = Row<'workOrders'>;
 
 export interface Outcome {
   rule: Rule;
   incident: Incident;
   /** Absent while the rule's cooldown holds it back. */
-  order: Order | undefined;
+  order: RuleOrder | undefined;
   isNewOrder: boolean;
 }
 
-async function fire(change: Change, rule: Rule, incident: Incident): Promise<Order> {
+function pairOf({ ruleId, sensorId }: Incident | RuleOrder): string {
+  return [ruleId, sensorId].join();
+}
+
+async function fire(change: Change, rule: Rule, incident: Incident): Promise<RuleOrder> {
   const { db, now } = change;
   const { comparator, threshold, priority, teamId, escalateAfterMinutes } = rule;
   const sensor = await getPlacedSensor(db, incident.sensorId);
@@ -80,23 +84,21 @@ export async function openDueOrders(
     trigger: JSON.parse(alert.waitingTrigger) as Reading,
   }));
 
-  const liveOrders = new Map<string, Order | undefined>();
+  const liveOrders = keyBy(await selectLiveOrdersOfRules(db, ruleIds), pairOf);
   const outcomes = new Map<string, Outcome>();
   const links = [];
   for (const incident of [...waiting, ...stillFiring]) {
-    const { id, ruleId, sensorId } = incident;
+    const { id, ruleId } = incident;
     const rule = rules[ruleId];
     if (!rule?.enabled) continue;
 
-    const pair = ruleId + sensorId;
-    const live = liveOrders.has(pair)
-      ? liveOrders.get(pair)
-      : await findLiveRuleOrder(db, ruleId, sensorId);
+    const live = liveOrders[pairOf(incident)];
     const isNewOrder = !live && cooldownEndsAt(rule) <= now;
     const order = isNewOrder ? await fire(change, rule, incident) : live;
-    liveOrders.set(pair, order);
     outcomes.set(id, { rule, incident, order, isNewOrder });
-    if (order) links.push({ id, workOrderId: order.id });
+    if (!order) continue;
+    liveOrders[pairOf(incident)] = order;
+    links.push({ id, workOrderId: order.id });
   }
 
   await linkAlerts(db, links);

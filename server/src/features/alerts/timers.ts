@@ -1,7 +1,7 @@
 import { SECOND } from '@domain/durations';
-import { BACKFILL_QUIET_MS } from '@domain/rules/late';
+import { BACKFILL_QUIET } from '@domain/rules/late';
 import { cooldownEndsAt } from '@domain/rules/timing';
-import { groupBy } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 import { perServer } from '../../platform/per-server';
 import type { Change } from '../../platform/scope';
 import type { Services } from '../../platform/services';
@@ -31,12 +31,17 @@ function keysOf(sensors: DueSensor[]): number[] {
   return sensors.map(({ sensorKey }) => sensorKey);
 }
 
+/** Live readings get their turn in between, however many sensors have caught up together. */
+const SENSORS_JUDGED_AT_ONCE = 50;
+
 const judgeLateReadings: Timer = {
   name: 'judge late readings',
   every: SECOND,
   async run(services) {
     const due = await selectSensorsToJudge(services.store.read, services.clock.now());
-    await actOnDue(services, due, (change, own) => judgeBackfills(change, keysOf(own)));
+    for (const some of chunk(due, SENSORS_JUDGED_AT_ONCE)) {
+      await actOnDue(services, some, (change, own) => judgeBackfills(change, keysOf(own)));
+    }
   },
 };
 
@@ -46,7 +51,7 @@ const holdLastValues: Timer = {
   async run(services) {
     const now = services.clock.now();
     // A gateway that has just sent an old "wet" may be about to send the "dry" that followed it.
-    const moment = { now, quietSince: now - BACKFILL_QUIET_MS };
+    const moment = { now, quietSince: now - BACKFILL_QUIET };
     const due = await selectHoldingSensors(services.store.read, moment);
     await actOnDue(services, due, async (change, own) => {
       const stillDue = await selectHoldingSensors(change.db, moment, keysOf(own));

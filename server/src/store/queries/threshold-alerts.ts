@@ -4,6 +4,7 @@ import { updateBulk } from '../bulk';
 import type { Db, Row } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
 import type { Watch } from './rule-states';
+import { isLiveOrder } from './work-orders';
 
 export type AlertProgress = Pick<Row<'alerts'>, 'id' | 'peak' | 'endedAt'>;
 
@@ -58,6 +59,19 @@ export function selectRulesWithWaitingAlerts(db: Db): Promise<Row<'workflowRules
     .selectFrom('workflowRules')
     .selectAll()
     .where('id', 'in', waitingAlerts(db).select('ruleId'))
+    .execute();
+}
+
+export type RuleOrder = Pick<Row<'workOrders'>, 'id' | 'ruleId' | 'sensorId' | 'assigneeId'>;
+
+/** Oldest first. */
+export function selectLiveOrdersOfRules(db: Db, ruleIds: string[]): Promise<RuleOrder[]> {
+  return db
+    .selectFrom('workOrders')
+    .select(['id', 'ruleId', 'sensorId', 'assigneeId'])
+    .where(isAnyOf(db, 'ruleId', ruleIds))
+    .where(isLiveOrder)
+    .orderBy('number')
     .execute();
 }
 
