@@ -1,13 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import { alertLine, timeline } from '../../../dev/rig/timeline';
 import { MINUTE } from '../durations';
-import { evaluate, findExcursions, ongoingRun } from './evaluate';
+import { evaluate, isExcursion, ongoingRun } from './evaluate';
 
 const warm = { comparator: 'gt', threshold: 8, sustainMinutes: 10, reportsOnChange: false };
 const wet = { comparator: 'gte', threshold: 1, sustainMinutes: 5, reportsOnChange: true };
 
 const alertsOf = (condition, line, untilMinute = 1000) =>
-  findExcursions(condition, timeline(line), untilMinute * MINUTE).map(run => alertLine(run));
+  evaluate(condition, null, timeline(line), untilMinute * MINUTE)
+    .filter(isExcursion)
+    .map(run => alertLine(run));
 
 describe('above 8 for 10 minutes', () => {
   test.each([

@@ -72,15 +72,6 @@ export function ongoingRun(runs: JudgedRun[]): Run | null {
   return { startedAt: last.startedAt, firedAt: last.firedAt, peak: last.peak, latest: last.latest };
 }
 
-/** The alerts that a stretch of history, oldest first and complete up to `until`, would raise. */
-export function findExcursions(
-  condition: Condition,
-  readings: Iterable<Reading>,
-  until: number,
-): Excursion[] {
-  return evaluate(condition, null, readings, until).filter(isExcursion);
-}
-
 function startRun(reading: Reading): JudgedRun {
   return {
     startedAt: reading.recordedAt,

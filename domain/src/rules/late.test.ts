@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { arbitraryDeliveries, NaiveRule } from '../../../dev/rig/naive-rule';
 import { alertLine, timeline } from '../../../dev/rig/timeline';
-import { evaluate, findExcursions, isExcursion, ongoingRun } from './evaluate';
+import { evaluate, isExcursion, ongoingRun } from './evaluate';
 import { interruptedAt, judgeLateReadings } from './late';
 
 const warm = { comparator: 'gt', threshold: 8, sustainMinutes: 10, reportsOnChange: false };
@@ -102,7 +102,7 @@ test('late and repeated readings give the alerts of a naive rescan, and hide no 
     }
 
     expect(lines(sensor.alerts)).toEqual(lines(naive.alerts));
-    for (const run of findExcursions(condition, naive.stored, 0)) {
+    for (const run of evaluate(condition, null, naive.stored).filter(isExcursion)) {
       const covers = alert =>
         alert.startedAt < (run.endedAt ?? Infinity) && run.startedAt < (alert.endedAt ?? Infinity);
       expect(sensor.alerts.some(covers)).toBe(true);
@@ -120,7 +120,9 @@ test('in-order readings give the alerts of a back-test, however they are split i
       sensor.receive(newer);
       sent.push(...newer);
     }
-    expect(lines(sensor.alerts)).toEqual(lines(findExcursions(condition, sent, 0)));
+    expect(lines(sensor.alerts)).toEqual(
+      lines(evaluate(condition, null, sent).filter(isExcursion)),
+    );
   });
   fc.assert(property, { seed: 20270107, numRuns: 500 });
 });

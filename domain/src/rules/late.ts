@@ -19,7 +19,7 @@ export interface KnownAlert extends Span {
   peak: number;
 }
 
-export interface LateCase {
+interface LateCase {
   /** When the late readings were recorded, oldest first. */
   lateTimes: number[];
   /** The stored readings, oldest first, of at least the runs that those lie in or end. */
@@ -29,7 +29,7 @@ export interface LateCase {
   current: Run | null;
 }
 
-export interface LateVerdict {
+interface LateVerdict {
   /** Runs that hold and that no alert has reported. */
   missed: Excursion[];
   /** New peaks, by alert id. */
