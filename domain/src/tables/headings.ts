@@ -12,5 +12,19 @@ export const assetHeadings = {
   notes: 'Notes',
 };
 
+export const sensorHeadings = {
+  siteName: 'Site',
+  assetName: 'Asset',
+  assetTag: 'Asset Tag',
+  name: 'Name',
+  metric: 'Metric',
+  unit: 'Unit',
+  externalDeviceId: 'Device ID',
+  offlineAfterMinutes: 'Offline After Minutes',
+  reportsOnChange: 'Reports On Change',
+  validMin: 'Valid Min',
+  validMax: 'Valid Max',
+};
+
 /** Times are written in ISO 8601 with an offset. The unit follows its heading: "Value (°C)". */
 export const readingHeadings = { recordedAt: 'Time', value: 'Value' };
