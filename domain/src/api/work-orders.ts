@@ -109,7 +109,7 @@ export type WorkOrder = z.output<typeof workOrderSchema>;
 /** The counts come with the first page only. */
 export const workOrderPageSchema = pageOf(workOrderSchema).extend({
   total: z.int().optional(),
-  /** Live orders are all counted, but finished ones only up to a limit: show "1,000+". */
+  /** Finished orders and search results are counted only up to a limit: show "1,000+". */
   isTotalCapped: z.boolean().optional(),
   overdue: z.int().optional(),
 });

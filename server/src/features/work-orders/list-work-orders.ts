@@ -11,13 +11,13 @@ import {
 
 /** Finished orders pile up for years, and counting them all would slow every list. */
 const MOST_FINISHED_COUNTED = 1000;
-const MOST_FINISHED_COUNTED_IN_SEARCH = 100;
+/** No index counts the matches of a search: each has to be read. */
+const MOST_FOUND_COUNTED = 100;
 
-async function countMatches(
-  { db, now }: View,
-  matches: OrderMatches,
-  cap: number,
-): Promise<Pick<WorkOrderPage, 'total' | 'isTotalCapped' | 'overdue'>> {
+type Counts = Pick<WorkOrderPage, 'total' | 'isTotalCapped' | 'overdue'>;
+
+async function countMatches({ db, now }: View, matches: OrderMatches): Promise<Counts> {
+  const cap = MOST_FINISHED_COUNTED;
   const [liveStatuses, finalStatuses] = partition(matches.statuses, isLive);
   const [live, overdue, finished] = await Promise.all([
     countOrders(db, { ...matches, statuses: liveStatuses }),
@@ -27,12 +27,18 @@ async function countMatches(
   return { total: live + Math.min(finished, cap), isTotalCapped: finished > cap, overdue };
 }
 
+async function countFound({ db, now }: View, matches: OrderMatches): Promise<Counts> {
+  const total = await countOrders(db, matches, MOST_FOUND_COUNTED + 1);
+  if (total > MOST_FOUND_COUNTED) return { total: MOST_FOUND_COUNTED, isTotalCapped: true };
+  return { total, isTotalCapped: false, overdue: await countOrders(db, onlyOverdue(matches, now)) };
+}
+
 export async function listWorkOrders(view: View, query: WorkOrderQuery): Promise<WorkOrderPage> {
   const matches = await matchOrders(view.db, view.orgId, query, view.now);
-  const cap = query.q ? MOST_FINISHED_COUNTED_IN_SEARCH : MOST_FINISHED_COUNTED;
+  const count = query.q ? countFound : countMatches;
   const [page, counts] = await Promise.all([
     selectOrderPage(view.db, matches, query),
-    query.cursor ? undefined : countMatches(view, matches, cap),
+    query.cursor ? undefined : count(view, matches),
   ]);
   return { ...page, ...counts };
 }

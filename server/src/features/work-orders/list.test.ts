@@ -143,7 +143,8 @@ test('in a long history live orders are all counted, and a common word is still 
   });
   expect(await list(org, { q: 'pump', status: 'open', sort: 'due', limit: 2 })).toMatchObject({
     items: [{ number: 2 }, { number: 3 }],
-    total: 1078,
+    total: 100,
+    isTotalCapped: true,
   });
 
   const { id } = await org.addOrder({ title: 'Old name' });

@@ -56,10 +56,12 @@ export function selectNotifications(db: Db, ids: string[]): Promise<Row<'notific
 
 function isSelected(db: Db, memberId: string, { ids, upTo, exceptIds, onlyUnread }: Selection) {
   const eb = expressionBuilder<Tables, 'notifications'>();
+  const sequences = db.selectFrom('notifications').select('sequence');
   return eb.and(
     compact([
       eb('memberId', '=', memberId),
-      ids && isAnyOf(db, 'id', ids),
+      // Given the ids themselves, SQLite would read all the member's rows to find them.
+      ids && eb('sequence', 'in', sequences.where(isAnyOf(db, 'id', ids))),
       upTo !== undefined && eb('createdAt', '<=', upTo),
       exceptIds && eb.not(isAnyOf(db, 'id', exceptIds)),
       onlyUnread && eb('read', '=', 0),

@@ -5,8 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
 import type { Ranges } from '../dialects/first-of-ranges';
 import { isAnyOf } from '../dialects/is-any-of';
-import { containsText } from '../search';
-import { selectNumbersByTitle } from './work-order-search';
+import { selectNumbersByTitle, titleHolds } from './work-order-search';
 import { isLiveOrder } from './work-orders';
 
 /** Words in more titles than this are quicker to find by walking the list itself. */
@@ -41,7 +40,7 @@ async function narrowBySearch(db: Db, matches: OrderMatches, q: string): Promise
   const number = Number(/^#?(\d{1,9})$/.exec(q)?.[1] ?? 0);
   const found = await selectNumbersByTitle(db, matches.orgId, q, MOST_RARE_MATCHES + 1);
   return found.length > MOST_RARE_MATCHES
-    ? narrowed(matches, sql`(${containsText('foldedTitle', q)} or number = ${number})`)
+    ? narrowed(matches, sql`(${titleHolds(q)} or number = ${number})`)
     : narrowed({ ...matches, scope: 'numbers' }, isAnyOf(db, 'number', [number, ...found]));
 }
 

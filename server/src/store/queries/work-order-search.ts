@@ -1,5 +1,5 @@
 import { foldCase } from '@domain/fold-case';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
 import { byDialect } from '../dialects/by-dialect';
 import { containsText } from '../search';
@@ -8,8 +8,18 @@ const TRIGRAM = 3;
 /** The trigram index is shared, so a small organisation does better to read its own titles. */
 const FEWEST_ORDERS_FOR_TRIGRAMS = 2000;
 
-async function suitsTrigrams(db: Db, orgId: string, folded: string) {
-  if (Array.from(folded).length < TRIGRAM) return false;
+function hasTrigram(words: string) {
+  return Array.from(foldCase(words)).length >= TRIGRAM;
+}
+
+export function titleHolds(words: string): RawBuilder<boolean> {
+  const holds = containsText('foldedTitle', words);
+  // With no trigram to look up PostgreSQL would read that whole index, unless it is hidden.
+  return hasTrigram(words) ? holds : sql`(${holds}) is true`;
+}
+
+async function suitsTrigrams(db: Db, orgId: string, words: string) {
+  if (!hasTrigram(words)) return false;
   const proof = await db
     .selectFrom('workOrders')
     .select('number')
@@ -25,13 +35,12 @@ export async function selectNumbersByTitle(
   words: string,
   limit: number,
 ): Promise<number[]> {
-  const folded = foldCase(words);
-  const phrase = `"${folded.replaceAll('"', '""')}"`;
+  const phrase = `"${foldCase(words).replaceAll('"', '""')}"`;
   const isSqlite = byDialect(db, { sqlite: true, postgres: false });
   const found =
-    isSqlite && (await suitsTrigrams(db, orgId, folded))
+    isSqlite && (await suitsTrigrams(db, orgId, words))
       ? sql`"workOrderTitles"(${phrase}) as title cross join "workOrders" where key = title.rowid`
-      : sql`"workOrders" where ${containsText('foldedTitle', words)}`;
+      : sql`"workOrders" where ${titleHolds(words)}`;
   const { rows } = await sql<{ number: number }>`
     select number from ${found} and "orgId" = ${orgId} limit ${limit}`.execute(db);
   return rows.map(({ number }) => number);
