@@ -12,21 +12,24 @@ export interface CacheState {
 
 const initialState: CacheState = { entries: {}, pinnedKeys: [] };
 
+/** Evicting a little more than is needed spares the next saves the sort. */
+const SHARE_KEPT = 0.9;
+
 function withinLimits({ entries, pinnedKeys }: CacheState): CacheEntries {
   const all = Object.entries(entries);
   const evicted: string[] = [];
   let bytes = sumBy(all, ([, entry]) => entry.bytes);
-  const fits = () =>
-    bytes <= STORAGE_LIMITS.cacheBytes &&
-    all.length - evicted.length <= STORAGE_LIMITS.cacheEntries;
-  if (fits()) {
+  const fits = (share: number) =>
+    bytes <= share * STORAGE_LIMITS.cacheBytes &&
+    all.length - evicted.length <= share * STORAGE_LIMITS.cacheEntries;
+  if (fits(1)) {
     return entries;
   }
 
   const pinned = new Set(pinnedKeys);
   const leastNeededFirst = sortBy(all, [([key]) => pinned.has(key), ([, entry]) => entry.savedAt]);
   for (const [key, entry] of leastNeededFirst) {
-    if (fits()) {
+    if (fits(SHARE_KEPT)) {
       break;
     }
     evicted.push(key);

@@ -1,5 +1,5 @@
 import { DAY } from '@domain/durations';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { press, type } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
@@ -74,7 +74,7 @@ test('an invitation revoked while on screen says so on Accept', async () => {
   await type('Your name', 'Nora Lind');
   rig.server.faults.add('delay', { on: /\/accept/ });
 
-  await press('Accept');
+  fireEvent.press(screen.getByRole('button', { name: 'Accept' }));
   await rig.org.admin.create(`/invitations/${id}/revoke`);
   rig.server.faults.clear();
 
