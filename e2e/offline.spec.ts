@@ -9,11 +9,6 @@ async function assignOrder(org, title) {
   return { tomas, id, onServer: async () => (await org.admin.get(`/work-orders/${id}`)).body };
 }
 
-const isSaved = (page, id) =>
-  expect
-    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
-    .toContain(`/work-orders/${id}`);
-
 test('a comment made in airplane mode is pending, and is saved with the serverâ€™s time', async ({
   org,
   phone,
@@ -22,7 +17,7 @@ test('a comment made in airplane mode is pending, and is saved with the serverâ€
 }) => {
   const { tomas, id, onServer } = await assignOrder(org, 'Swap gasket');
   await phone.signIn(tomas);
-  await isSaved(page, id);
+  await phone.hasSaved(id);
 
   server.faults.add('offline');
   await page.getByRole('button', { name: 'Swap gasket' }).click();

@@ -27,6 +27,13 @@ export class Phone {
     await expect(code).toBeHidden();
   }
 
+  /** Waits until the order can be opened with no signal. */
+  async hasSaved(orderId: string) {
+    await expect
+      .poll(() => this.page.evaluate(() => Object.keys(localStorage).join()))
+      .toContain(`/work-orders/${orderId}`);
+  }
+
   async openTab(name: string) {
     await this.page.getByRole('tab', { name }).click();
   }

@@ -14,6 +14,7 @@ const grants = {
   reopenOrders: admins,
   manageTeams: adminsAndManagers,
   manageOrders: adminsAndManagers,
+  manageChecklists: adminsAndManagers,
 };
 
 export type Permission = keyof typeof grants;

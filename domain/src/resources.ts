@@ -10,6 +10,7 @@ export const resources = [
   'rules',
   'alerts',
   'workOrders',
+  'checklists',
   'notifications',
 ] as const;
 export type Resource = (typeof resources)[number];

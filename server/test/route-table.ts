@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 /**
  * Who may call each route, written from the product's rules and apart from the routes' own
  * declarations. A role's routes are open to the roles after it too.
@@ -30,6 +32,9 @@ export const routesByAccess = {
     'GET /assets/by-site',
     'GET /assets/categories',
     'GET /assets/{id}',
+    'POST /assets/{id}/problems',
+    'GET /checklists',
+    'GET /checklists/{id}',
     'POST /device-registrations',
     'PATCH /me',
     'GET /members',
@@ -37,6 +42,8 @@ export const routesByAccess = {
     'GET /notifications',
     'PATCH /notifications',
     'GET /overview',
+    'GET /photos/{id}',
+    'DELETE /photos/{id}',
     'GET /sensors',
     'GET /sensors/{id}',
     'GET /sensors/{id}/readings',
@@ -47,9 +54,13 @@ export const routesByAccess = {
     'GET /work-orders',
     'GET /work-orders/{id}',
     'PATCH /work-orders/{id}',
+    'POST /work-orders/{id}/answers',
     'POST /work-orders/{id}/events',
+    'POST /work-orders/{id}/photos',
   ],
   manager: [
+    'POST /checklists',
+    'PATCH /checklists/{id}',
     'POST /teams',
     'PATCH /teams/{id}',
     'POST /teams/{id}/members',
@@ -91,12 +102,14 @@ export const routesByAccess = {
 export const collectionOfField = {
   assetId: 'assets',
   assigneeId: 'members',
+  checklistId: 'checklists',
   exceptSiteId: 'sites',
   fixedMemberId: 'members',
   memberId: 'members',
   notInTeamId: 'teams',
   sensorId: 'sensors',
   siteId: 'sites',
+  stepId: 'steps',
   teamId: 'teams',
   teamIds: 'teams',
 };
@@ -109,6 +122,7 @@ export function validBodies(ids) {
     sensors: sensorId,
     teams: teamId,
     members: memberId,
+    checklists: checklistId,
   } = ids;
   const above8 = { comparator: 'gt', threshold: 8, sustainMinutes: 0 };
   const conditions = [
@@ -122,9 +136,10 @@ export function validBodies(ids) {
     assignMode: 'fixed',
     fixedMemberId: memberId,
     cooldownMinutes: 0,
+    checklistId,
   };
   const rules = conditions.map(condition => ({ ...condition, ...action }));
-  const job = { title: 'Descale', priority: 'low', teamId, assigneeId: memberId };
+  const job = { title: 'Descale', priority: 'low', teamId, assigneeId: memberId, checklistId };
   const orders = [
     { ...job, assetId },
     { ...job, assetId: null, siteId },
@@ -136,6 +151,7 @@ export function validBodies(ids) {
   return {
     'POST /assets': [asset],
     'PATCH /assets/{id}': [asset],
+    'POST /assets/{id}/problems': [{ title: 'Leaking' }],
     'POST /invitations': [{ ...invitation, email: 'one@new.example' }],
     'POST /members': [{ ...invitation, email: 'two@new.example' }],
     'POST /members/{id}/role': [{ role: 'technician' }],
@@ -146,6 +162,7 @@ export function validBodies(ids) {
     'POST /teams/{id}/members': [{ memberId }],
     'POST /work-orders': orders,
     'PATCH /work-orders/{id}': orders.map((order, edits) => ({ ...order, version: 1 + edits })),
+    'POST /work-orders/{id}/answers': [{ stepId: ids.steps, value: true }],
     'POST /work-orders/{id}/events': [{ type: 'assigned', teamId, assigneeId: memberId }],
     'POST /workflow-rules': rules,
     'PATCH /workflow-rules/{id}': rules,
@@ -162,7 +179,16 @@ export async function furnish(org) {
   const technician = await org.addMember('technician', { teamIds: [team.id] });
   const asset = await org.addAsset();
   const sensor = await org.addSensor({ assetId: asset.id });
-  const rule = await org.addRule({ sensorId: sensor.id, teamId: team.id, sustainMinutes: 0 });
+  const checklist = await org.admin.create('/checklists', {
+    name: 'Inspection',
+    steps: [{ label: 'Isolate', kind: 'tick' }],
+  });
+  const rule = await org.addRule({
+    sensorId: sensor.id,
+    teamId: team.id,
+    sustainMinutes: 0,
+    checklistId: checklist.id,
+  });
   const gateway = await org.addGateway();
   await gateway.create('/ingest', { externalDeviceId: sensor.externalDeviceId, value: 9 });
   const invitation = await org.admin.create('/invitations', {
@@ -170,18 +196,26 @@ export async function furnish(org) {
     role: 'manager',
   });
   const firstOf = async path => (await org.admin.get(path)).body.items[0].id;
+  const orderId = await firstOf('/work-orders');
+  const { photos, steps } = await technician.create(
+    `/work-orders/${orderId}/photos`,
+    await readFile(`${import.meta.dirname}/../../dev/rig/gauge.jpg`),
+  );
 
   const ids = {
     alerts: await firstOf('/alerts'),
     assets: asset.id,
+    checklists: checklist.id,
     'ingest-keys': gateway.id,
     invitations: invitation.id,
     members: technician.id,
     organizations: org.id,
+    photos: photos[0].id,
     sensors: sensor.id,
     sites: asset.siteId,
+    steps: steps[0].id,
     teams: team.id,
-    'work-orders': await firstOf('/work-orders'),
+    'work-orders': orderId,
     'workflow-rules': rule.id,
   };
   return { ids, technician, gateway };

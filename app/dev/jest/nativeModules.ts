@@ -1,6 +1,7 @@
 // What a phone provides and Node doesn't. Each library's own mock is used where it has one.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { files } from '../phoneFiles';
 
 const mockKeychain = new Map<string, string>();
 
@@ -24,6 +25,7 @@ jest.mock('react-native-encrypted-storage', () => ({
   removeItem: jest.fn(async key => void mockKeychain.delete(key)),
 }));
 jest.mock('react-native-file-access', () => require('../phoneFiles'));
+jest.mock('react-native-image-picker', () => require('./imagePicker'));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
 require('@shopify/flash-list/jestSetup');
@@ -36,5 +38,6 @@ beforeEach(async () => {
   // Replies from a real server arrive between a test's steps, where no act() can wrap them.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   mockKeychain.clear();
+  files.clear();
   await AsyncStorage.clear();
 });

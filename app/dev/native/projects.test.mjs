@@ -44,6 +44,10 @@ describe('the Android project', () => {
     ]);
   });
 
+  test('has the photo picker that needs no permission on Android 10 and older', () => {
+    assert.match(gradle, /implementation\("androidx\.activity:activity:/);
+  });
+
   test('opens app links from a browser', () => {
     assert.match(manifest, /BROWSABLE" \/>\s*<data android:scheme="wrenchline"/);
   });
@@ -106,8 +110,12 @@ describe('the iOS project', () => {
     assert.deepEqual(setting('MARKETING_VERSION'), [version]);
   });
 
-  test('asks only for the local network, and says why', () => {
-    assert.deepEqual(captures(plist, /NS(\w+)UsageDescription/g), ['LocalNetwork']);
+  test('asks only for the camera, the local network and photos, and says why', () => {
+    assert.deepEqual(captures(plist, /NS(\w+)UsageDescription/g), [
+      'Camera',
+      'LocalNetwork',
+      'PhotoLibrary',
+    ]);
     assert.doesNotMatch(plist, /<string><\/string>/);
   });
 

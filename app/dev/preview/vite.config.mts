@@ -9,7 +9,8 @@ const twinFiles: Record<string, string> = {
   '@notifee/react-native': 'notifee.ts',
   '@react-native-community/datetimepicker': 'DateTimePicker.tsx',
   'react-native-encrypted-storage': 'encryptedStorage.ts',
-  'react-native-file-access': '../../phoneFiles.ts',
+  'react-native-file-access': 'fileAccess.ts',
+  'react-native-image-picker': 'imagePicker.ts',
   'react-native-safe-area-context': 'safeArea.tsx',
   'react-native-share': 'share.ts',
 };

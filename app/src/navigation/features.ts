@@ -1,11 +1,14 @@
 import { alerts } from '../screens/alerts/routes';
 import { assets } from '../screens/assets/routes';
 import { audit } from '../screens/audit/routes';
+import { checklists } from '../screens/checklists/routes';
 import { ingestKeys } from '../screens/ingest-keys/routes';
 import { members } from '../screens/members/routes';
 import { notSent } from '../screens/not-sent/routes';
 import { notifications } from '../screens/notifications/routes';
 import { overview } from '../screens/overview/routes';
+import { photos } from '../screens/photos/routes';
+import { problems } from '../screens/problems/routes';
 import { sensors } from '../screens/sensors/routes';
 import { settings } from '../screens/settings/routes';
 import { setup } from '../screens/setup/routes';
@@ -18,6 +21,8 @@ import type { Feature } from './routes';
 export const features: Feature[] = [
   overview,
   workOrders,
+  photos,
+  problems,
   alerts,
   assets,
   sensors,
@@ -25,6 +30,7 @@ export const features: Feature[] = [
   teams,
   members,
   workflows,
+  checklists,
   audit,
   notifications,
   settings,

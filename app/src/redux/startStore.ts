@@ -7,6 +7,7 @@ import { saveCache } from './cache/saveCache';
 import { monitorConnection } from './connection/monitorConnection';
 import { deliverPush } from './live/deliverPush';
 import { keepLive } from './live/keepLive';
+import { sweepPhotos } from './queue/queuedPhotos';
 import { sendQueue } from './queue/sendQueue';
 import { restoreScope } from './restoration/thunks';
 import { keepAccountFresh } from './session/keepAccountFresh';
@@ -16,7 +17,7 @@ import type { Job, RootState, Stop } from './types';
 import { stopAll, watch } from './watch';
 
 const ACCOUNT_JOBS: Job[] = [monitorConnection, keepAccountFresh];
-const MEMBER_JOBS: Job[] = [saveCache, sendQueue, keepLive, deliverPush, fetchAhead];
+const MEMBER_JOBS: Job[] = [saveCache, sendQueue, sweepPhotos, keepLive, deliverPush, fetchAhead];
 
 /** Makes the store, restores it from the phone, and runs its background work until `stop`. */
 export function startStore(platform?: Partial<Platform>) {

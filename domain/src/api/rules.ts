@@ -35,6 +35,7 @@ export const newRuleSchema = ruleConditionSchema.extend({
   teamId: id,
   assignMode: z.enum(assignModes),
   fixedMemberId: id.nullish(),
+  checklistId: id.nullish(),
   cooldownMinutes: z.int().min(0).max(LONGEST_COOLDOWN_MINUTES),
   /** Null switches escalation off. */
   escalateAfterMinutes: z.int().min(1).max(MINUTES_IN_A_DAY).nullish(),
@@ -73,6 +74,8 @@ export const ruleSchema = z.object({
   assignMode: growingEnum(assignModes),
   fixedMemberId: id.nullable(),
   fixedMemberName: z.string().nullable(),
+  checklistId: id.nullable(),
+  checklistName: z.string().nullable(),
   cooldownMinutes: z.int(),
   escalateAfterMinutes: z.int().nullable(),
   enabled: z.boolean(),

@@ -7,8 +7,10 @@ import {
   orderStatuses,
   priorities,
 } from '../vocabulary';
+import { linkedOrderSchema, orderStepSchema } from './checklists';
 import { commaList, growingEnum, id, instant, text } from './fields';
 import { pageOf, pageQuery } from './paging';
+import { photoSchema } from './photos';
 
 export const MAX_NOTE_LENGTH = 4000;
 
@@ -25,6 +27,7 @@ const orderFields = z.object({
   dueAt: instant.nullish(),
   teamId: id.nullish(),
   assigneeId: id.nullish(),
+  checklistId: id.nullish(),
 });
 
 export const newWorkOrderSchema = orderFields.extend({ id: id.optional() });
@@ -177,6 +180,16 @@ export const workOrderDetailSchema = workOrderSchema.extend({
       acknowledgedByName: optionalText,
     })
     .nullable(),
+  checklistId: id.nullable(),
+  /** As it was when the order took its copy. */
+  checklistName: optionalText,
+  steps: z.array(orderStepSchema),
+  /** The order whose failed step opened this one. */
+  followUpOf: linkedOrderSchema.nullable(),
+  photos: z.array(photoSchema),
+  startedAt: instant.nullable(),
+  /** Up to the last pause or ending. */
+  minutesWorked: z.int(),
   /** Oldest first. */
   events: z.array(orderEventSchema),
 });

@@ -27,7 +27,11 @@ export function fillTitle(template: string, sensorName: string, value: number): 
     '{value}': formatValue(value),
   };
   const filled = template.replace(PLACEHOLDER, found => fillings[found] ?? found).trim();
-  const title = Array.from(filled).length < MIN_TITLE_LENGTH ? `${sensorName}: ${filled}` : filled;
+  const isTooShort = Array.from(filled).length < MIN_TITLE_LENGTH;
+  return fitTitle(isTooShort ? `${sensorName}: ${filled}` : filled);
+}
+
+export function fitTitle(title: string): string {
   const halfOfASurrogatePair = /[\uD800-\uDBFF]$/;
   return title.slice(0, MAX_TITLE_LENGTH).replace(halfOfASurrogatePair, '').trimEnd();
 }

@@ -27,6 +27,15 @@ export function isInChargeOf(actor: Actor, order: Pick<Standing, 'assigneeId'>):
   return can(actor.role, 'manageOrders') || order.assigneeId === actor.id;
 }
 
+/** Once the order is finished, its photos are part of the record. */
+export function canRemovePhoto(
+  actor: Actor,
+  order: Pick<Standing, 'status'>,
+  photo: { memberId: string },
+): boolean {
+  return isLive(order.status) && (photo.memberId === actor.id || can(actor.role, 'manageOrders'));
+}
+
 export function orderRights(actor: Actor, order: Standing): OrderRights {
   const isInCharge = isInChargeOf(actor, order);
   const live = isLive(order.status);

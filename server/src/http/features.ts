@@ -5,6 +5,7 @@ import { alertTimers } from '../features/alerts/timers';
 import { assetRoutes } from '../features/assets/routes';
 import { appLinkRoutes } from '../features/app-links/routes';
 import { auditRoutes } from '../features/audit/routes';
+import { checklistRoutes } from '../features/checklists/routes';
 import { escalateOrders } from '../features/escalation/escalate-orders';
 import { healthRoutes } from '../features/health/routes';
 import { ingestKeyRoutes } from '../features/ingest-keys/routes';
@@ -16,6 +17,8 @@ import { memberRoutes } from '../features/members/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { organizationRoutes } from '../features/organizations/routes';
 import { overviewRoutes } from '../features/overview/routes';
+import { photoRoutes } from '../features/photos/routes';
+import { problemRoutes } from '../features/problems/routes';
 import { ruleRoutes } from '../features/rules/routes';
 import { sensorRoutes } from '../features/sensors/routes';
 import { siteRoutes } from '../features/sites/routes';
@@ -30,6 +33,7 @@ export const featureRoutes: Record<string, Routes> = {
   assets: assetRoutes,
   'app-links': appLinkRoutes,
   audit: auditRoutes,
+  checklists: checklistRoutes,
   health: healthRoutes,
   ingest: ingestRoutes,
   'ingest-keys': ingestKeyRoutes,
@@ -39,6 +43,8 @@ export const featureRoutes: Record<string, Routes> = {
   notifications: notificationRoutes,
   organizations: organizationRoutes,
   overview: overviewRoutes,
+  photos: photoRoutes,
+  problems: problemRoutes,
   teams: teamRoutes,
   rules: ruleRoutes,
   sensors: sensorRoutes,

@@ -3,15 +3,17 @@ import { requireReferenced } from './ownership';
 import { invalid } from './refusal';
 import type { View } from './scope';
 
+type Archivable = 'sites' | 'assets' | 'sensors' | 'checklists';
+
 /** The row that a field of the body names, which must not be archived. */
-export async function requireInUse<Table extends 'sites' | 'assets' | 'sensors'>(
+export async function requireInUse<Table extends Archivable>(
   view: View,
   table: Table,
   id: string,
   field: string,
 ): Promise<Row<Table>> {
   const row = await requireReferenced(view, table, id, field);
-  const { name, archivedAt } = row as Row<'sites' | 'assets' | 'sensors'>;
+  const { name, archivedAt } = row as Row<Archivable>;
   if (archivedAt !== null) throw invalid({ [field]: `${name} is archived. Restore it first.` });
   return row;
 }

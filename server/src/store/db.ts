@@ -5,6 +5,7 @@ import type { HostingTables } from './schema/hosting';
 import type { MonitoringTables } from './schema/monitoring';
 import type { NotificationTables } from './schema/notifications';
 import type { PeopleTables } from './schema/people';
+import type { ProofOfWorkTables } from './schema/proof-of-work';
 import type { WorkOrderTables } from './schema/work-orders';
 
 export interface Tables
@@ -13,6 +14,7 @@ export interface Tables
     PeopleTables,
     AssetTables,
     WorkOrderTables,
+    ProofOfWorkTables,
     MonitoringTables,
     HostingTables,
     NotificationTables {}

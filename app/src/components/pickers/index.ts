@@ -1,3 +1,4 @@
+export * from './ChecklistField';
 export * from './recordOptions';
 export * from './TimeZoneField';
 export * from './timeZoneOptions';

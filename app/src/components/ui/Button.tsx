@@ -8,6 +8,7 @@ const TEXT_COLORS = {
   primary: 'inverse',
   quiet: 'ink',
   glass: 'brand',
+  dashed: 'brand',
   danger: 'inverse',
   dangerQuiet: 'danger',
 } as const satisfies Record<string, ColorName>;
@@ -98,6 +99,12 @@ const styles = StyleSheet.create({
   primary: { backgroundColor: colors.brand, boxShadow: shadows.button },
   quiet: { backgroundColor: colors.quiet, borderColor: colors.edge },
   glass: { backgroundColor: colors.card, borderColor: colors.cardEdge, boxShadow: shadows.glass },
+  dashed: {
+    backgroundColor: colors.brandTile,
+    borderColor: colors.selectionEdge,
+    borderStyle: 'dashed',
+    borderWidth: 1.5,
+  },
   danger: { backgroundColor: colors.danger },
   dangerQuiet: { backgroundColor: colors.dangerFill, borderColor: colors.dangerEdge },
 });

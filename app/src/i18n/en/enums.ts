@@ -13,6 +13,7 @@ export const enums = {
   memberStatus: { active: 'Active', invited: 'Invited', deactivated: 'Deactivated' },
   comparator: { gt: 'Above', gte: 'At least', lt: 'Below', lte: 'At most' },
   assignMode: { fixed: 'Fixed member', least_open: 'Least busy', round_robin: 'In turn' },
+  stepKind: { tick: 'Tick', pass_fail: 'Pass/fail', number: 'Number', text: 'Text' },
   auditSubject: {
     organization: 'Organisation',
     member: 'Member',

@@ -26,6 +26,8 @@ export const workOrders = {
     assignee: 'Assignee',
     source: 'Source',
     completedAt: 'Finished',
+    timeWorked: 'Time worked',
+    checklist: 'Checklist',
     resolutionNote: 'Resolution note',
     cancelReason: 'Reason for cancelling',
   },

@@ -22,7 +22,7 @@ export interface QueueKind<Payload = unknown, Reply = unknown> {
   /** Stored with each item, so it can never change. */
   name: string;
   lane(payload: Payload): string;
-  request(item: QueueItem<Payload>): ApiRequest;
+  request(item: QueueItem<Payload>): ApiRequest | Promise<ApiRequest>;
   /** Only a reply that passes this is an acknowledgement. */
   reply: z.ZodType<Reply>;
   changes: Resource[];

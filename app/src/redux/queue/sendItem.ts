@@ -35,9 +35,12 @@ export const sendItem =
   async (dispatch, getState) => {
     const scope = selectScope(getState());
     const kind = kindOf(item);
-    const outcome = await dispatch(callServer(kind.request(item), kind.reply)).catch(
-      expectApiError,
-    );
+    const send = async () => {
+      const request = await kind.request(item);
+      // Reading a file takes long enough for another member to have taken over.
+      return scope === selectScope(getState()) && dispatch(callServer(request, kind.reply));
+    };
+    const outcome = await send().catch(expectApiError);
     if (scope !== selectScope(getState())) {
       // Its member has left. Sending it again when they return is harmless.
       return;

@@ -51,6 +51,7 @@ async function fire(change: Change, rule: Rule, incident: Incident): Promise<Rul
     escalateAfterMinutes,
     teamId,
     assigneeId,
+    checklistId: rule.checklistId,
     source: 'sensor',
     ruleId: rule.id,
     sensorId: sensor.id,

@@ -2,6 +2,7 @@ import type { NewRule, Rule } from '@domain/api/rules';
 import { createOnce, type Created } from '../../platform/create-once';
 import type { Change, MemberChange } from '../../platform/scope';
 import { insertRow } from '../../store/rows';
+import { checkChecklist } from '../work-orders/order-checklist';
 import { noteRuleChange } from './note-change';
 import { readRule } from './read-rules';
 import { checkAssignment, columnsOf, ruleDefaults, type RuleFields } from './rule-fields';
@@ -30,6 +31,7 @@ export function createRule(change: MemberChange, fields: NewRule): Promise<Creat
       const rule = { ...ruleDefaults, ...fields };
       await requireScope(change, rule);
       await checkAssignment(change, rule);
+      await checkChecklist(change, rule);
       await insertRule(change, id, rule);
       await noteRuleChange(change, await readRule(change, id), 'created');
     },

@@ -4,6 +4,7 @@ import { requireOwned } from '../../platform/ownership';
 import type { MemberChange } from '../../platform/scope';
 import { updateRow } from '../../store/rows';
 import { restartRule } from '../alerts/restart-runs';
+import { checkChecklist } from '../work-orders/order-checklist';
 import { noteRuleChange, ruleChanges } from './note-change';
 import { readRule } from './read-rules';
 import { checkAssignment, columnsOf, fieldsOf, isSameCondition, patched } from './rule-fields';
@@ -25,6 +26,7 @@ export async function editRule(
   // Only what changes is checked, so a rule whose member has left can still be switched off.
   if (isNewCondition || move === 'restored') await requireScope(change, rule);
   if (isNewAssignment || move === 'restored') await checkAssignment(change, rule);
+  await checkChecklist(change, rule, row);
 
   const before = await readRule(change, id);
   await updateRow(change.db, 'workflowRules', id, {

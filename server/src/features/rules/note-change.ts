@@ -25,6 +25,7 @@ export function ruleChanges(before: Rule, after: Rule): FieldChange[] {
     sensor: rule.sensorName,
     team: rule.teamName,
     fixedMember: rule.fixedMemberName,
+    checklist: rule.checklistName,
     ...pick(rule, ['metric', 'comparator', 'threshold', 'sustainMinutes', 'titleTemplate']),
     ...pick(rule, ['priority', 'assignMode', 'cooldownMinutes', 'escalateAfterMinutes', 'enabled']),
   }));

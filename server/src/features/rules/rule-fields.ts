@@ -22,6 +22,7 @@ const noScope = { sensorId: null, assetId: null, metric: null };
 export const ruleDefaults = {
   ...noScope,
   fixedMemberId: null,
+  checklistId: null,
   escalateAfterMinutes: DEFAULT_ESCALATION_MINUTES,
   enabled: true,
 };

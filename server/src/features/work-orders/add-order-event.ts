@@ -1,11 +1,14 @@
 import type { NewOrderEvent, WorkOrderDetail } from '@domain/api/work-orders';
 import { findMove, outcomeOfMove } from '@domain/work-orders/moves';
 import { orderRights } from '@domain/work-orders/rights';
+import { timeWorked } from '@domain/work-orders/time-worked';
 import { omit } from 'es-toolkit';
 import { createOnce, type Created } from '../../platform/create-once';
 import { forbidden, invalid } from '../../platform/refusal';
 import type { MemberChange } from '../../platform/scope';
 import { findActiveTeamMember } from '../../store/queries/assignment';
+import { selectTimeline } from '../../store/queries/work-order-detail';
+import { updateRow } from '../../store/rows';
 import { notify, type Message } from '../notifications/notify';
 import { teamManagers } from '../notifications/recipients';
 import { assignWorkOrder } from './assign-work-order';
@@ -16,6 +19,7 @@ import {
   requireOrder,
   type CallersOrder,
 } from './describe-work-order';
+import { requireStepsAnswered } from './order-checklist';
 import { commented, moved } from './order-messages';
 import { returnOrdersToTeam } from './return-orders-to-team';
 import { addToTimelines, reviseOrder } from './timeline';
@@ -50,6 +54,12 @@ async function releaseIfAssigneeLeft(
   await returnOrdersToTeam(change, assigneeId, teamId);
 }
 
+async function recordTimeWorked({ db }: MemberChange, order: CallersOrder): Promise<void> {
+  const events = await selectTimeline(db, order.id);
+  const { startedAt, worked } = timeWorked({ ...order, events });
+  await updateRow(db, 'workOrders', order.id, { startedAt, timeWorked: worked });
+}
+
 async function changeStatus(
   change: MemberChange,
   order: CallersOrder,
@@ -67,6 +77,7 @@ async function changeStatus(
   if (move.needsText && !text) {
     throw invalid({ text: move.name === 'complete' ? 'Write a resolution note' : 'Give a reason' });
   }
+  if (move.name === 'complete') await requireStepsAnswered(change, order);
 
   await reviseOrder(
     change,
@@ -74,6 +85,7 @@ async function changeStatus(
     { ...outcomeOfMove(move.to, text, now), escalateAt: null, escalateTo: null },
     { ...omit(event, ['fromAssigneeId']), text },
   );
+  await recordTimeWorked(change, order);
   await notifyFollowers(change, order, moved(order, caller.displayName, move, text));
   if (move.name === 'reopen') await releaseIfAssigneeLeft(change, order);
 }

@@ -4,6 +4,7 @@ import type { MemberChange } from '../../platform/scope';
 import { checkAssignment, checkPlace } from './check-order-fields';
 import { describeWorkOrder } from './describe-work-order';
 import { openWorkOrder } from './open-work-order';
+import { checkChecklist } from './order-checklist';
 
 export function createWorkOrder(
   change: MemberChange,
@@ -13,6 +14,7 @@ export function createWorkOrder(
     async create(id) {
       const place = await checkPlace(change, fields);
       await checkAssignment(change, fields);
+      await checkChecklist(change, fields);
       await openWorkOrder(change, {
         ...fields,
         ...place,

@@ -1,8 +1,11 @@
 import { workOrderDetailSchema, type Trigger, type WorkOrderDetail } from '@domain/api/work-orders';
+import { MINUTE } from '@domain/durations';
 import type { FieldChange } from '@domain/field-changes';
 import { breaches } from '@domain/rules/condition';
 import { notFound, Refusal } from '../../platform/refusal';
 import type { MemberView, View } from '../../platform/scope';
+import { findFollowedOrder, selectOrderSteps } from '../../store/queries/checklists';
+import { selectPhotos } from '../../store/queries/photos';
 import {
   findLatestAlert,
   getSensorNow,
@@ -43,6 +46,10 @@ export async function describeWorkOrder(view: MemberView, id: string): Promise<W
   return {
     ...order,
     ...(await describeEvidence(view, order)),
+    steps: await selectOrderSteps(view.db, order),
+    followUpOf: (await findFollowedOrder(view.db, id)) ?? null,
+    photos: await selectPhotos(view.db, id),
+    minutesWorked: Math.floor(order.timeWorked / MINUTE),
     events: events.map(event => ({
       ...event,
       changes: JSON.parse(event.changes ?? '[]') as FieldChange[],

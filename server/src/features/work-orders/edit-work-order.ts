@@ -13,6 +13,7 @@ import {
   requireOrder,
   type CallersOrder,
 } from './describe-work-order';
+import { replaceChecklist } from './order-checklist';
 import { reviseOrder } from './timeline';
 
 /** The timeline keeps names in place of ids, so that it reads the same after a rename. */
@@ -24,6 +25,7 @@ function asRecorded(order: CallersOrder): Record<string, string | null> {
     dueAt: instant.nullable().encode(order.dueAt),
     asset: order.assetName,
     site: order.siteName,
+    checklist: order.checklistName,
   };
 }
 
@@ -36,7 +38,9 @@ async function editDetails(
     ...pick(edit, ['title', 'description', 'priority', 'dueAt']),
     ...(await checkPlace(change, edit, order)),
   };
-  if (changedFields({ ...order }, columns).length === 0) return;
+  const { checklistId = order.checklistId } = edit;
+  if (checklistId !== order.checklistId) await replaceChecklist(change, order, checklistId);
+  else if (changedFields({ ...order }, columns).length === 0) return;
   await updateRow(change.db, 'workOrders', order.id, columns);
   const edited = await requireOrder(change, order.id);
   const changes = JSON.stringify(changedFields(asRecorded(order), asRecorded(edited)));

@@ -8,6 +8,7 @@ import type { Caller, Change } from '../../platform/scope';
 import { insertOrder, type NamedOrder } from '../../store/queries/work-orders';
 import { notify, notifyEach, type AnyChange } from '../notifications/notify';
 import { teamManagers } from '../notifications/recipients';
+import { copyChecklist } from './order-checklist';
 import {
   alertForAssignee,
   alertForManagers,
@@ -28,6 +29,7 @@ type Details = Pick<
   | 'dueAt'
   | 'ruleId'
   | 'sensorId'
+  | 'checklistId'
 >;
 
 interface Opening extends Details {
@@ -36,6 +38,10 @@ interface Opening extends Details {
   source: OrderSource;
   /** Absent when the server opens the order by itself. */
   creator?: Caller;
+  /** When the creator asked for it, if their phone had to wait for a connection. */
+  deviceAt?: number;
+  /** Told to the Managers of an unassigned order, even if one of them is its creator. */
+  cause?: string;
   trigger?: Trigger;
   alert?: AlertWording;
   /** Applies to an urgent order only. */
@@ -45,7 +51,7 @@ interface Opening extends Details {
 async function announceOpening(
   change: AnyChange,
   order: NamedOrder,
-  alert: AlertWording | undefined,
+  { alert, cause }: Pick<Opening, 'alert' | 'cause'>,
 ): Promise<void> {
   const { caller } = change;
   if (alert) {
@@ -55,16 +61,16 @@ async function announceOpening(
     ]);
   } else if (order.assigneeId) {
     await notify(change, [order.assigneeId], nowYours(order, caller?.displayName));
-  } else if (!caller || !can(caller.role, 'manageOrders')) {
+  } else if (cause || !caller || !can(caller.role, 'manageOrders')) {
     const managers = await teamManagers(change, [order.teamId]);
-    await notify(change, managers, needsAssignee(order, 'It has just been opened.'));
+    await notify(change, managers, needsAssignee(order, cause ?? 'It has just been opened.'));
   }
 }
 
 /** Numbers an order, starts its timeline and tells those concerned. Its ids must be checked. */
 export async function openWorkOrder(
   change: Change,
-  { creator, trigger, alert, escalateAfterMinutes = null, ...fields }: Opening,
+  { creator, deviceAt, cause, trigger, alert, escalateAfterMinutes = null, ...fields }: Opening,
 ): Promise<NamedOrder> {
   const { db, orgId, now } = change;
   const escalates = fields.priority === 'urgent' && escalateAfterMinutes !== null;
@@ -84,9 +90,10 @@ export async function openWorkOrder(
 
   const { id: workOrderId, teamId, assigneeId } = order;
   await addToTimelines(change, order.createdBy, [
-    { workOrderId, type: 'created' },
+    { workOrderId, type: 'created', deviceAt },
     ...(teamId ? [{ workOrderId, type: 'assigned' as const, teamId, assigneeId }] : []),
   ]);
-  await announceOpening({ ...change, caller: creator }, order, alert);
+  if (order.checklistId) await copyChecklist(change, workOrderId, order.checklistId);
+  await announceOpening({ ...change, caller: creator }, order, { alert, cause });
   return order;
 }

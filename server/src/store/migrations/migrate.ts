@@ -8,6 +8,7 @@ import * as workOrders from './0004-work-orders';
 import * as monitoring from './0005-monitoring';
 import * as notifications from './0006-notifications';
 import * as hosting from './0007-hosting';
+import * as proofOfWork from './0009-proof-of-work';
 
 export const migrations: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -17,6 +18,7 @@ export const migrations: Record<string, Migration> = {
   '0005-monitoring': monitoring,
   '0006-notifications': notifications,
   '0007-hosting': hosting,
+  '0009-proof-of-work': proofOfWork,
 };
 
 async function selectApplied(db: Db): Promise<string[]> {

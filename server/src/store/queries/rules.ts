@@ -40,6 +40,7 @@ function named(rules: ReturnType<typeof rulesOf>) {
     .innerJoin('sites', 'sites.id', 'assets.siteId')
     .innerJoin('teams', 'teams.id', 'workflowRules.teamId')
     .leftJoin('members', 'members.id', 'workflowRules.fixedMemberId')
+    .leftJoin('checklists', 'checklists.id', 'workflowRules.checklistId')
     .selectAll('workflowRules')
     .select(eb => [
       'sensor.name as sensorName',
@@ -51,6 +52,7 @@ function named(rules: ReturnType<typeof rulesOf>) {
       'sites.timeZone',
       'teams.name as teamName',
       'members.displayName as fixedMemberName',
+      'checklists.name as checklistName',
       eb
         .selectFrom('sensors')
         .select('sensors.unit')

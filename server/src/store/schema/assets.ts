@@ -56,6 +56,7 @@ export interface AssetTables {
     teamId: string;
     assignMode: AssignMode;
     fixedMemberId: string | null;
+    checklistId: string | null;
     cooldownMinutes: number;
     /** Null switches escalation off. */
     escalateAfterMinutes: number | null;

@@ -28,6 +28,11 @@ export interface WorkOrderTables {
     createdBy: string | null;
     createdAt: number;
     completedAt: number | null;
+    /** These two follow from the timeline, and are kept here to be summed over many orders. */
+    startedAt: number | null;
+    timeWorked: Generated<number>;
+    checklistId: string | null;
+    checklistName: string | null;
     /** When, and to whom, the order next escalates if nobody has answered it. */
     escalateAt: number | null;
     escalateTo: 'managers' | 'admins' | null;

@@ -15,7 +15,7 @@ import { defineKind } from '../defineKind';
 import { type OrderChange, overlayCounts } from '../orderOverlays';
 
 /** The next change is made from these copies, and the signal may be gone before they are fetched. */
-const adopt =
+export const adoptOrder =
   (order: WorkOrderDetail | undefined): AppThunk =>
   dispatch => {
     if (!order) {
@@ -47,6 +47,9 @@ function keepOnlyWords(item: QueueItem): QueueItem[] {
 
 export const orderLane = (orderId: string): string => `order ${orderId}`;
 
+export const orderSubject = ({ number, title }: Pick<WorkOrder, 'number' | 'title'>): string =>
+  joinFacts(`#${number}`, title);
+
 /** A status change or a comment. */
 export const orderEvent = defineKind<OrderChange, WorkOrderDetail>({
   name: 'orderEvent',
@@ -61,12 +64,12 @@ export const orderEvent = defineKind<OrderChange, WorkOrderDetail>({
       event.type === 'status'
         ? t('notSent.statusChange', { status: enumLabel('status', event.toStatus) })
         : t('notSent.comment'),
-    subject: joinFacts(`#${order.number}`, order.title),
+    subject: orderSubject(order),
     text: event.text ?? undefined,
   }),
 
   onSent: (order, item) => dispatch => {
-    dispatch(adopt(order));
+    dispatch(adoptOrder(order));
     dispatch(
       useServerOverview.patch(({ counts }) => {
         Object.assign(counts, overlayCounts(counts, [item], Date.now()));
@@ -76,6 +79,6 @@ export const orderEvent = defineKind<OrderChange, WorkOrderDetail>({
 
   asConflict: ({ status, current }) =>
     status === 409
-      ? { rewrite: keepOnlyWords, adopt: adopt(workOrderDetailSchema.safeParse(current).data) }
+      ? { rewrite: keepOnlyWords, adopt: adoptOrder(workOrderDetailSchema.safeParse(current).data) }
       : undefined,
 });

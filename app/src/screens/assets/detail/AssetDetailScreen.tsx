@@ -15,6 +15,7 @@ import { useCan } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { joinFacts } from '../../../utils';
+import { AssetProblems } from '../../problems/AssetProblems';
 import { AssetFacts } from './AssetFacts';
 import { AssetOrders } from './AssetOrders';
 import { AssetSensors } from './AssetSensors';
@@ -48,6 +49,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
       <OfflineBanner savedAt={query.savedAt} />
       <ScrollBody onRefresh={refresh}>
         <ArchivedCard archivedAt={asset.archivedAt} restore={canManage && restore} />
+        <AssetProblems asset={asset} />
         <AssetSensors asset={asset} canAdd={canEdit} />
         <AssetOrders asset={asset} />
         <AssetFacts asset={asset} />

@@ -12,6 +12,8 @@ import {
 } from '../../../components/ui';
 import { useMember } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { OrderChecklist } from '../../checklists/order/OrderChecklist';
+import { OrderPhotos } from '../../photos/OrderPhotos';
 import { ConflictNotice } from './ConflictNotice';
 import { Headline } from './Headline';
 import { OrderFacts } from './OrderFacts';
@@ -61,6 +63,8 @@ export function OrderDetail({ order, savedAt, onRefresh }: Props) {
         <Headline order={order} />
         <TriggerCard order={order} />
         <OrderFacts order={order} />
+        <OrderChecklist order={order} canAnswer={rights.canEdit} savedAt={savedAt} />
+        <OrderPhotos order={order} />
         <Timeline order={order} onComment={() => openSheet('comment')} />
       </ScrollBody>
       <OrderFooter order={order} rights={rights} onComplete={() => openSheet('complete')} />

@@ -1,11 +1,12 @@
 import type { WorkOrderDetail } from '@domain/api/work-orders';
 import { isLive, isOverdue } from '@domain/work-orders/moves';
+import { timeWorked } from '@domain/work-orders/time-worked';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ChevronRightIcon, Icon } from '../../../components/icons';
-import { Avatar, Fact, FactGrid, Row, Text, Touchable, useTime } from '../../../components/ui';
+import { RecordLink } from '../../../components/records';
+import { Avatar, Fact, FactGrid, Row, Text, useTime } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { formatDuration } from '../../../utils';
 
 interface Props {
@@ -16,7 +17,9 @@ export function OrderFacts({ order }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const time = useTime(order.timeZone);
-  const { assetId, assigneeName, dueAt, completedAt } = order;
+  const { assetId, assigneeName, dueAt, completedAt, followUpOf } = order;
+  const { startedAt, worked, runningSince } = timeWorked(order);
+  const running = Math.max(0, time.now - (runningSince ?? time.now));
   const overdue = isOverdue(order, time.now);
 
   return (
@@ -26,16 +29,10 @@ export function OrderFacts({ order }: Props) {
       </Fact>
       <Fact label={t('workOrders.fields.asset')}>
         {assetId && (
-          <Touchable
-            role="link"
+          <RecordLink
+            label={order.assetName}
             onPress={() => navigation.push('AssetDetail', { id: assetId })}
-            style={styles.link}
-          >
-            <Text variant="value" color="brand" style={styles.shrink}>
-              {order.assetName}
-            </Text>
-            <Icon icon={ChevronRightIcon} color="brand" size={16} />
-          </Touchable>
+          />
         )}
       </Fact>
       <Fact label={t('workOrders.fields.dueAt')}>
@@ -67,6 +64,17 @@ export function OrderFacts({ order }: Props) {
       <Fact label={t('workOrders.fields.completedAt')}>
         {completedAt !== null && time.dayTime(completedAt)}
       </Fact>
+      <Fact label={t('workOrders.fields.timeWorked')}>
+        {startedAt !== null && formatDuration(worked + running)}
+      </Fact>
+      <Fact label={t('checklists.order.followUpOf')}>
+        {followUpOf && (
+          <RecordLink
+            label={t('alerts.order', { number: followUpOf.number })}
+            onPress={() => navigation.push('WorkOrderDetail', { id: followUpOf.id })}
+          />
+        )}
+      </Fact>
       <Fact wide label={t('workOrders.fields.resolutionNote')}>
         {order.resolutionNote}
       </Fact>
@@ -78,15 +86,6 @@ export function OrderFacts({ order }: Props) {
 }
 
 const styles = StyleSheet.create({
-  link: {
-    minHeight: sizes.target,
-    marginVertical: -spacing.md,
-    paddingVertical: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    zIndex: 1,
-  },
   person: { minHeight: 28, marginVertical: -spacing.xs + 1 },
   due: { rowGap: 0, columnGap: spacing.sm - 2 },
   shrink: { flexShrink: 1, minWidth: 0 },

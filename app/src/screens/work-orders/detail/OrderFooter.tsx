@@ -1,14 +1,16 @@
 import type { WorkOrderDetail } from '@domain/api/work-orders';
 import type { StatusMove } from '@domain/work-orders/moves';
 import type { OrderRights } from '@domain/work-orders/rights';
+import { stepsToAnswer } from '@domain/work-orders/steps';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssignWorkOrder } from '../../../api/workOrders';
-import { HandIcon } from '../../../components/icons';
-import { attempt, Button, FooterBar, showToast } from '../../../components/ui';
+import { HandIcon, ListChecksIcon } from '../../../components/icons';
+import { attempt, Button, FooterBar, IconText, showToast } from '../../../components/ui';
 import { useMember } from '../../../hooks/useSession';
 import { useOrderChanges } from '../../../hooks/useWorkOrders';
 import { newId } from '../../../services/newId';
+import { useOrderSteps } from '../../checklists/order/useOrderSteps';
 import { MOVE_ICONS } from './describeEvent';
 
 interface Props {
@@ -25,6 +27,8 @@ export function OrderFooter({ order, rights, onComplete }: Props) {
   const [assign, { isSaving }] = useAssignWorkOrder();
   const isMoving = useRef(false);
   const moves = rights.moves.filter(move => move.name !== 'cancel');
+  const count = stepsToAnswer(useOrderSteps(order).steps).length;
+  const isBlocked = (move: StatusMove) => move.name === 'complete' && count > 0;
 
   // A second tap, before the first is stored, would come back as a conflict with oneself.
   async function make(move: StatusMove) {
@@ -53,7 +57,13 @@ export function OrderFooter({ order, rights, onComplete }: Props) {
     return null;
   }
   return (
-    <FooterBar>
+    <FooterBar
+      note={
+        moves.some(isBlocked) && (
+          <IconText icon={ListChecksIcon}>{t('checklists.order.toAnswer', { count })}</IconText>
+        )
+      }
+    >
       {rights.canTake && (
         <Button
           grow={1}
@@ -73,6 +83,7 @@ export function OrderFooter({ order, rights, onComplete }: Props) {
             variant={isQuiet ? 'quiet' : 'primary'}
             icon={MOVE_ICONS[move.name]}
             label={t(`workOrders.moves.${move.name}`)}
+            disabled={isBlocked(move)}
             onPress={move.name === 'complete' ? onComplete : () => make(move)}
           />
         );

@@ -2,8 +2,8 @@ import type { OrderEvent } from '@domain/api/work-orders';
 import { MINUTE } from '@domain/durations';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ClockIcon } from '../../../components/icons';
-import { Avatar, IconText, IconTile, Row, Strong, Text } from '../../../components/ui';
+import { PendingMark } from '../../../components/records';
+import { Avatar, IconTile, Row, Strong, Text } from '../../../components/ui';
 import { colors, radii, spacing } from '../../../theme';
 import type { TimeFormat } from '../../../utils';
 import { describeEvent } from './describeEvent';
@@ -53,9 +53,7 @@ export function TimelineEntry({ event, source, time, isLast }: Props) {
           </Text>
           <View style={styles.stamp}>
             {isPending ? (
-              <IconText icon={ClockIcon} color="queued">
-                {t('workOrders.pending')}
-              </IconText>
+              <PendingMark />
             ) : (
               <Text variant="caption" color="secondary" align="right">
                 {time.stamp(at)}

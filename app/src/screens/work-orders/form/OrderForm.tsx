@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MapPinIcon, WrenchIcon } from '../../../components/icons';
-import { assetOptions, siteOptions } from '../../../components/pickers';
+import { assetOptions, ChecklistField, siteOptions } from '../../../components/pickers';
 import {
   ChoiceField,
   DateTimeField,
@@ -31,7 +31,7 @@ interface Props {
 export function OrderForm({ order, startingAsset }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canChangeTeam = useCan('manageOrders');
+  const canManage = useCan('manageOrders');
   const { save, wasOvertaken } = useSaveOrder(order);
   const start = order ?? startingAsset;
   const [asset, setAsset] = useState(startingAsset);
@@ -46,6 +46,7 @@ export function OrderForm({ order, startingAsset }: Props) {
     dueAt: order?.dueAt ? new Date(order.dueAt).toISOString() : null,
     teamId: start?.teamId ?? null,
     assigneeId: order?.assigneeId ?? null,
+    checklistId: order?.checklistId ?? null,
   });
   const { control, setValue } = form;
   const assetId = useWatch({ control, name: 'assetId' });
@@ -95,6 +96,12 @@ export function OrderForm({ order, startingAsset }: Props) {
           label={t('workOrders.fields.priority')}
           options={enumOptions('priority', priorities)}
         />
+        <ChecklistField
+          control={control}
+          name="checklistId"
+          record={order}
+          disabled={!canManage || order?.steps.some(step => step.answer)}
+        />
       </FormSection>
 
       <FormSection title={t('workOrders.form.whereAndWhen')}>
@@ -139,7 +146,7 @@ export function OrderForm({ order, startingAsset }: Props) {
           <AssignmentFields
             order={order}
             suggestedTeam={knownOption(asset?.teamId, asset?.teamName)}
-            canChangeTeam={canChangeTeam}
+            canChangeTeam={canManage}
           />
         </FormProvider>
       </FormSection>

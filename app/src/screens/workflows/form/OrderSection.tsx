@@ -4,7 +4,7 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useTeam } from '../../../api/teams';
 import { UserRoundIcon, UsersRoundIcon } from '../../../components/icons';
-import { memberOptions, teamOptions } from '../../../components/pickers';
+import { ChecklistField, memberOptions, teamOptions } from '../../../components/pickers';
 import {
   ChoiceField,
   enumOptions,
@@ -55,6 +55,7 @@ export function OrderSection({ form: { control, setValue }, rule }: Props) {
         label={t('workflows.form.priority')}
         options={enumOptions('priority', priorities)}
       />
+      <ChecklistField control={control} name="checklistId" record={rule} />
       <PickerField
         required
         control={control}

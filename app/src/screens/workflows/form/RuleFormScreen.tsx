@@ -42,6 +42,7 @@ const BLANK = {
   teamId: '',
   assignMode: 'least_open',
   fixedMemberId: null,
+  checklistId: null,
   cooldownMinutes: 60,
   escalateAfterMinutes: DEFAULT_ESCALATION_MINUTES,
   enabled: true,

@@ -1,0 +1,12 @@
+export const problems = {
+  report: 'Report a problem',
+  one: 'Problem report',
+  title: 'What is wrong?',
+  titlePlaceholder: 'Door doesn’t shut',
+  description: 'Details',
+  descriptionPlaceholder: 'What you saw or heard, and since when',
+  send: 'Send report',
+  outcome: 'This opens a work order and tells the Managers.',
+  saved: 'Report saved',
+  sending: 'It is on its way to the Managers.',
+} as const;

@@ -1,0 +1,67 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { inspection } from '../../../../dev/rig/inspection';
+import { addCrew } from '../../../dev/jest/crew';
+import { press, type } from '../../../dev/jest/gestures';
+import { renderApp, rig } from '../../../dev/jest/rig';
+
+const addInspection = () => rig.org.admin.create('/checklists', inspection);
+
+test('a manager adds a step with a range to a listed checklist, and moves it up', async () => {
+  const { id } = await addInspection();
+  await renderApp({ as: await rig.org.addMember('manager'), open: ['Checklists'] });
+  await press(/Cooler inspection/);
+
+  await press('Add step');
+  await type('What to do or check', 'Coil temperature');
+  await press('Number', 'radio');
+  await type('Lowest', '-8');
+  await type('Highest', '-12');
+  await press('Done');
+  await screen.findByText('Must not be below the lowest value');
+  await type('Highest', '-2');
+  await press('Done');
+  await press('Move step 5 up');
+  await press('Save');
+
+  await screen.findByText('5 steps · 4 required');
+  expect((await rig.org.admin.get(`/checklists/${id}`)).body.steps[3]).toMatchObject({
+    label: 'Coil temperature',
+    min: -8,
+    max: -2,
+  });
+});
+
+test('Complete waits for the required steps, and a reading out of range opens a follow-up', async () => {
+  const { tomas, orders } = await addCrew(1, { checklistId: (await addInspection()).id });
+  await renderApp({ as: tomas, open: ['WorkOrderDetail', { id: orders[0].id }] });
+  await press('Start');
+  await screen.findByText('Answer 3 required steps to complete');
+  expect(screen.getByRole('button', { name: 'Complete' })).toBeDisabled();
+
+  await press(/Brush the condenser coil/, 'checkbox');
+  await press('Pass', 'radio');
+  await press('Enter the reading');
+  await type('Reading', '7,5');
+  await press('Record fail');
+
+  await screen.findByRole('link', { name: 'Follow-up #2' });
+  expect(screen.getAllByText(/^Tomas Rivera · /)).toHaveLength(3);
+  expect(screen.getByRole('button', { name: 'Complete' })).toBeEnabled();
+});
+
+test('an answer to an order that was cancelled meanwhile is kept under Not sent', async () => {
+  const { tomas, orders, cancel } = await addCrew(1, { checklistId: (await addInspection()).id });
+  await renderApp({ as: tomas, open: ['WorkOrderDetail', { id: orders[0].id }] });
+  rig.server.faults.add('delay', { on: /answers/ });
+  await press('Write an answer');
+  await type('Answer', 'Ice on the drain line');
+  await press('Save');
+  await waitFor(() => expect(rig.server.requests.join()).toContain('answers'));
+
+  await cancel(orders[0]);
+  rig.server.faults.clear();
+  await press('Review');
+
+  await screen.findByText(/A cancelled order can't be changed/);
+  expect(screen.getByText('Ice on the drain line')).toBeOnTheScreen();
+});

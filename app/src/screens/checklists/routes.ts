@@ -1,0 +1,26 @@
+import { can } from '@domain/permissions';
+import { ListChecksIcon } from '../../components/icons';
+import type { Feature } from '../../navigation/routes';
+import { ChecklistsScreen } from './ChecklistsScreen';
+import { ChecklistFormScreen } from './form/ChecklistFormScreen';
+
+declare module '../../navigation/routes' {
+  interface TabParams {
+    Checklists: undefined;
+  }
+  interface ScreenParams {
+    ChecklistForm: { id: string } | undefined;
+  }
+}
+
+export const checklists: Feature = {
+  tabs: {
+    Checklists: {
+      component: ChecklistsScreen,
+      icon: ListChecksIcon,
+      entry: role =>
+        can(role, 'manageChecklists') ? { place: 'organisation', label: 'checklists.title' } : null,
+    },
+  },
+  screens: { ChecklistForm: ChecklistFormScreen },
+};

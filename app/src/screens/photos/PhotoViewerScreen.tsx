@@ -1,0 +1,134 @@
+import type { WorkOrderDetail } from '@domain/api/work-orders';
+import { canRemovePhoto } from '@domain/work-orders/rights';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRemovePhoto } from '../../api/photos';
+import { ChevronLeftIcon, ChevronRightIcon, ImageIcon, Trash2Icon } from '../../components/icons';
+import { Signature } from '../../components/records';
+import {
+  attempt,
+  Button,
+  DetailHeader,
+  Dialog,
+  EmptyState,
+  FooterBar,
+  IconButton,
+  Screen,
+  Unloaded,
+} from '../../components/ui';
+import { useMember } from '../../hooks/useSession';
+import { useWorkOrder } from '../../hooks/useWorkOrders';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppDispatch } from '../../redux/hooks';
+import { orderSubject } from '../../redux/queue/kinds/orderEvent';
+import { removeItem } from '../../redux/queue/thunks';
+import { FullPhoto } from './FullPhoto';
+import { type ShownPhoto, useOrderPhotos } from './useOrderPhotos';
+
+export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
+  const { t } = useTranslation();
+  const query = useWorkOrder(route.params.orderId);
+  return query.data ? (
+    <PhotoViewer order={query.data} firstId={route.params.photoId} />
+  ) : (
+    <Unloaded title={t('photos.one')} query={query} />
+  );
+}
+
+function PhotoViewer({ order, firstId }: { order: WorkOrderDetail; firstId: string }) {
+  const { t } = useTranslation();
+  const member = useMember();
+  const photos = useOrderPhotos(order);
+  const [shownId, setShownId] = useState<string | undefined>(firstId);
+  const index = photos.findIndex(({ id }) => id === shownId);
+  const photo = photos[index];
+
+  if (!photo) {
+    return (
+      <Screen>
+        <DetailHeader leave="close" title={t('photos.one')} />
+        <EmptyState
+          icon={ImageIcon}
+          title={t('photos.removedTitle')}
+          message={t('photos.removedMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  const turnTo = (other?: ShownPhoto) =>
+    ({
+      grow: 1,
+      variant: 'quiet',
+      size: 'small',
+      disabled: !other,
+      onPress: () => setShownId(other?.id),
+    }) as const;
+
+  return (
+    <Screen>
+      <DetailHeader
+        leave="close"
+        title={t('photos.position', { number: index + 1, count: photos.length })}
+        subtitle={orderSubject(order)}
+        actions={
+          (!!photo.path || canRemovePhoto(member, order, photo)) && <RemoveButton photo={photo} />
+        }
+      />
+      <FullPhoto key={photo.id} photo={photo} label={t('photos.numbered', { number: index + 1 })} />
+      <FooterBar note={<Signature order={order} of={photo} isPending={!!photo.path} />}>
+        {photos.length > 1 && (
+          <>
+            <Button
+              {...turnTo(photos[index - 1])}
+              icon={ChevronLeftIcon}
+              label={t('photos.previous')}
+            />
+            <Button
+              {...turnTo(photos[index + 1])}
+              trailingIcon={ChevronRightIcon}
+              label={t('photos.next')}
+            />
+          </>
+        )}
+      </FooterBar>
+    </Screen>
+  );
+}
+
+function RemoveButton({ photo }: { photo: ShownPhoto }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const [removeSent] = useRemovePhoto();
+  const [isAsking, setAsking] = useState(false);
+
+  async function remove() {
+    setAsking(false);
+    await (photo.path ? dispatch(removeItem(photo.id)) : removeSent(photo.id));
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Trash2Icon}
+        color="danger"
+        label={t('photos.remove')}
+        onPress={() => setAsking(true)}
+      />
+      <Dialog
+        destructive
+        visible={isAsking}
+        title={t('photos.removeTitle')}
+        message={t('photos.removeMessage')}
+        confirmLabel={t('common.remove')}
+        onConfirm={() => attempt(remove)}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}

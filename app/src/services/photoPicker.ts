@@ -1,0 +1,25 @@
+import { PHOTO_SIDE } from '@domain/api/photos';
+import { compact } from 'es-toolkit';
+import { type ErrorCode, launchCamera, launchImageLibrary } from 'react-native-image-picker';
+
+export type PhotoSource = 'camera' | 'library';
+
+const SHRUNK = {
+  mediaType: 'photo',
+  maxWidth: PHOTO_SIDE,
+  maxHeight: PHOTO_SIDE,
+  quality: 0.8,
+  // Turns HEIC, which the server can't read, into JPEG.
+  assetRepresentationMode: 'compatible',
+} as const;
+
+/** The paths are of temporary copies, which are the caller's to delete. */
+export async function pickPhotos(
+  source: PhotoSource,
+  most: number,
+): Promise<{ paths: string[]; failure?: ErrorCode }> {
+  const { assets = [], errorCode } = await (source === 'camera'
+    ? launchCamera(SHRUNK)
+    : launchImageLibrary({ ...SHRUNK, selectionLimit: most }));
+  return { paths: compact(assets.map(asset => asset.uri)), failure: errorCode };
+}
