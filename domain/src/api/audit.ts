@@ -16,6 +16,7 @@ export const auditActions = [
   'joined',
   'deactivated',
   'reactivated',
+  'imported',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

@@ -5,6 +5,7 @@ import { backupCommand, restoreCommand } from './backups';
 import { copyCommand } from './copy-to-postgres';
 import { doctor } from './doctor';
 import { explain } from './explain';
+import { importCommand } from './import';
 import { serve } from './serve';
 import { signInCode } from './sign-in-code';
 
@@ -35,6 +36,7 @@ program
   .command('sign-in-code <email>')
   .description('print a one-time sign-in code, for when mail is not working')
   .action(signInCode);
+program.addCommand(importCommand());
 program
   .command('doctor')
   .description('check the settings, database, disk and mail')

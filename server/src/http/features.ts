@@ -8,6 +8,7 @@ import { auditRoutes } from '../features/audit/routes';
 import { checklistRoutes } from '../features/checklists/routes';
 import { escalateOrders } from '../features/escalation/escalate-orders';
 import { healthRoutes } from '../features/health/routes';
+import { importRoutes } from '../features/imports/routes';
 import { ingestKeyRoutes } from '../features/ingest-keys/routes';
 import { ingestRoutes } from '../features/ingest/routes';
 import { invitationRoutes } from '../features/invitations/routes';
@@ -35,6 +36,7 @@ export const featureRoutes: Record<string, Routes> = {
   audit: auditRoutes,
   checklists: checklistRoutes,
   health: healthRoutes,
+  imports: importRoutes,
   ingest: ingestRoutes,
   'ingest-keys': ingestKeyRoutes,
   invitations: invitationRoutes,

@@ -4,7 +4,7 @@ import { identifyCaller } from '../features/accounts/identify-caller';
 import { authenticate } from '../features/accounts/sessions';
 import { forbidden, unauthenticated } from '../platform/refusal';
 import { bearerToken, type Access, type Api } from '../platform/routing';
-import { changeOrganization, viewOrganization } from '../platform/scope';
+import { actAs } from '../platform/scope';
 import type { Services } from '../platform/services';
 
 async function admit(
@@ -23,10 +23,7 @@ async function admit(
     request.headers['x-organization-id']?.toString(),
   );
   if (access !== 'member' && !can(caller.role, access)) throw forbidden();
-  request.view = (useCase, ...input) =>
-    useCase({ ...viewOrganization(services, caller.orgId), caller }, ...input);
-  request.change = (useCase, ...input) =>
-    changeOrganization(services, caller.orgId, change => useCase({ ...change, caller }, ...input));
+  Object.assign(request, actAs(services, caller));
 }
 
 /** Checks each route's `access` before its body is read. A route without one stops the start. */

@@ -3,7 +3,7 @@ import type { FastifyBaseLogger, FastifyInstance, FastifyReply, FastifyRequest }
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { Created } from './create-once';
-import type { Account, MemberChange, MemberView } from './scope';
+import type { Account, Actor } from './scope';
 import type { Services } from './services';
 
 /**
@@ -12,22 +12,13 @@ import type { Services } from './services';
  */
 export type Access = 'public' | 'own-credential' | 'account' | 'member' | Permission;
 
-type Runner<Scope> = <Input extends unknown[], Result>(
-  useCase: (scope: Scope, ...input: Input) => Promise<Result>,
-  ...input: Input
-) => Promise<Result>;
-
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
   }
 
-  interface FastifyRequest {
+  interface FastifyRequest extends Actor {
     account: Account;
-    /** Runs a use case that reads the caller's organisation. */
-    view: Runner<MemberView>;
-    /** Runs a use case that changes the caller's organisation, as one transaction. */
-    change: Runner<MemberChange>;
   }
 }
 

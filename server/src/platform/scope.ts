@@ -34,6 +34,18 @@ export interface MemberView extends View {
 
 export interface MemberChange extends Change, MemberView {}
 
+type Runner<Scope> = <Input extends unknown[], Result>(
+  useCase: (scope: Scope, ...input: Input) => Promise<Result>,
+  ...input: Input
+) => Promise<Result>;
+
+export interface Actor {
+  /** Runs a use case that reads the caller's organisation. */
+  view: Runner<MemberView>;
+  /** Runs a use case that changes the caller's organisation, as one transaction. */
+  change: Runner<MemberChange>;
+}
+
 export function viewOrganization({ store, clock, settings }: Services, orgId: string): View {
   return { db: store.read, orgId, now: clock.now(), settings };
 }
@@ -55,4 +67,15 @@ export async function changeOrganization<Result>(
   });
   if (hints.length > 0) services.hints.emit('committed', orgId, hints);
   return result;
+}
+
+export function actAs(services: Services, caller: Caller): Actor {
+  return {
+    view: (useCase, ...input) =>
+      useCase({ ...viewOrganization(services, caller.orgId), caller }, ...input),
+    change: (useCase, ...input) =>
+      changeOrganization(services, caller.orgId, change =>
+        useCase({ ...change, caller }, ...input),
+      ),
+  };
 }

@@ -2,9 +2,9 @@ import type { AuditAction, AuditSubject } from '@domain/api/audit';
 import type { FieldChange } from '@domain/field-changes';
 import { foldCase } from '@domain/fold-case';
 import type { MemberChange } from '../../platform/scope';
-import { insertRow } from '../../store/rows';
+import { insertRows } from '../../store/rows';
 
-interface AuditedChange {
+export interface AuditedChange {
   subject: AuditSubject;
   subjectId: string;
   subjectName: string;
@@ -12,17 +12,23 @@ interface AuditedChange {
   changes?: FieldChange[];
 }
 
-export async function recordAudit(
+export function recordAudits(
   { db, orgId, caller, now }: MemberChange,
-  { changes = [], ...entry }: AuditedChange,
+  entries: AuditedChange[],
 ): Promise<void> {
-  if (entry.action === 'changed' && changes.length === 0) return;
-  await insertRow(db, 'auditEntries', {
-    ...entry,
-    foldedSubjectName: foldCase(entry.subjectName),
-    orgId,
-    actorId: caller.id,
-    changes: JSON.stringify(changes),
-    at: now,
-  });
+  const rows = entries
+    .filter(({ action, changes = [] }) => action !== 'changed' || changes.length > 0)
+    .map(({ changes = [], ...entry }) => ({
+      ...entry,
+      foldedSubjectName: foldCase(entry.subjectName),
+      orgId,
+      actorId: caller.id,
+      changes: JSON.stringify(changes),
+      at: now,
+    }));
+  return insertRows(db, 'auditEntries', rows);
+}
+
+export function recordAudit(change: MemberChange, entry: AuditedChange): Promise<void> {
+  return recordAudits(change, [entry]);
 }

@@ -1,3 +1,4 @@
+import { MINUTE } from '@domain/durations';
 import { z } from 'zod';
 
 /** A value or a time that could not be read is NaN. A time that was not given is null. */
@@ -7,7 +8,9 @@ export interface ParsedReading {
   recordedAt: number | null;
 }
 
-const EARLIEST = Date.UTC(2000, 0);
+export const EARLIEST = Date.UTC(2000, 0);
+/** How far ahead of the server's clock a reading may be dated. */
+export const CLOCK_TOLERANCE = 5 * MINUTE;
 /** As seconds this is the year 5138, and as milliseconds 1973, so no real time is mistaken. */
 const MOST_UNIX_SECONDS = 1e11;
 const LONGEST_DEVICE_ID = 1000;

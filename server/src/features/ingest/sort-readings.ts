@@ -1,13 +1,10 @@
 import type { RejectionCode } from '@domain/api/ingest';
-import { MINUTE } from '@domain/durations';
 import type { Change } from '../../platform/scope';
 import { selectReadings, type SensorReading } from '../../store/queries/readings';
 import type { IngestResult } from './delivery';
-import type { ParsedReading } from './parse-reading';
+import { CLOCK_TOLERANCE, type ParsedReading } from './parse-reading';
 import type { Roster, WatchedSensor } from './roster';
 import { noteProbeFault } from './sensor-state';
-
-const CLOCK_TOLERANCE = 5 * MINUTE;
 
 export interface Arrival extends SensorReading {
   /** The tally of the delivery that brought it. */

@@ -11,7 +11,7 @@ import { updateRow } from '../../store/rows';
 import { releaseSensors } from '../alerts/restart-runs';
 import { noteSensorChange } from './note-change';
 import { readSensor, requireSensor } from './read-sensors';
-import { checkSensor, foldedSensorColumns } from './sensor-fields';
+import { checkSensor, foldedSensorColumns, unitChangeProblem } from './sensor-fields';
 
 export async function editSensor(
   change: MemberChange,
@@ -31,11 +31,8 @@ async function saveFields(
   fields: Omit<SensorPatch, 'archived'>,
 ): Promise<SensorWithState> {
   const edited = { ...before, ...fields };
-  if (edited.unit !== before.unit && before.firstReadingAt !== null) {
-    throw invalid({
-      unit: `Its readings are in ${before.unit}. For another unit, archive it and add a new sensor.`,
-    });
-  }
+  const unit = unitChangeProblem(before, edited.unit);
+  if (unit) throw invalid({ unit });
   await checkSensor(change, edited);
   await updateRow(change.db, 'sensors', before.id, {
     ...fields,

@@ -5,7 +5,11 @@ import { invalid } from '../../platform/refusal';
 import type { View } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import { hasMetricRule } from '../../store/queries/rules';
-import { findSensorByDevice, selectSensorsOfAssets } from '../../store/queries/sensors';
+import {
+  findSensorByDevice,
+  selectSensorsOfAssets,
+  type SensorWithState,
+} from '../../store/queries/sensors';
 
 type SensorFields = Omit<NewSensor, 'reportsOnChange'>;
 
@@ -19,11 +23,32 @@ export function foldedSensorColumns(
   };
 }
 
+export function validRangeProblem({ validMin, validMax }: SensorFields): string | undefined {
+  const isEmpty = (validMin ?? -Infinity) >= (validMax ?? Infinity);
+  return isEmpty ? 'Must be above the lowest valid value' : undefined;
+}
+
+export function unitChangeProblem(before: SensorWithState, unit: string): string | undefined {
+  if (unit === before.unit || before.firstReadingAt === null) return undefined;
+  return `Its readings are in ${before.unit}. For another unit, archive it and add a new sensor.`;
+}
+
+/** `underSameRule` are the sensors of its asset and metric, on which there is a rule. */
+export function mixedUnitsProblem(
+  sensor: SensorFields,
+  underSameRule: SensorFields[],
+): string | undefined {
+  const other = underSameRule.find(({ id, unit }) => id !== sensor.id && unit !== sensor.unit);
+  return (
+    other &&
+    `A rule reads every ${other.metric} sensor of this asset in ${other.unit}. Use that unit or another metric.`
+  );
+}
+
 export async function checkSensor(view: View, sensor: SensorFields): Promise<void> {
   await requireInUse(view, 'assets', sensor.assetId, 'assetId');
-  if ((sensor.validMin ?? -Infinity) >= (sensor.validMax ?? Infinity)) {
-    throw invalid({ validMax: 'Must be above the lowest valid value' });
-  }
+  const validMax = validRangeProblem(sensor);
+  if (validMax) throw invalid({ validMax });
 
   const holder = await findSensorByDevice(view.db, view.orgId, sensor.externalDeviceId);
   if (holder && holder.id !== sensor.id) {
@@ -37,13 +62,8 @@ export async function checkSensor(view: View, sensor: SensorFields): Promise<voi
 async function checkUnitUnderRules({ db }: View, sensor: SensorFields): Promise<void> {
   const metric = foldCase(sensor.metric);
   if (!(await hasMetricRule(db, sensor.assetId, metric))) return;
-  const other = (await selectSensorsOfAssets(db, [sensor.assetId])).find(
-    ({ id, foldedMetric, unit }) =>
-      id !== sensor.id && foldedMetric === metric && unit !== sensor.unit,
-  );
-  if (other) {
-    throw invalid({
-      unit: `A rule reads every ${other.metric} sensor of this asset in ${other.unit}. Use that unit or another metric.`,
-    });
-  }
+  const siblings = await selectSensorsOfAssets(db, [sensor.assetId]);
+  const alike = siblings.filter(({ foldedMetric }) => foldedMetric === metric);
+  const unit = mixedUnitsProblem(sensor, alike);
+  if (unit) throw invalid({ unit });
 }

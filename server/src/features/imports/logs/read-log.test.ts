@@ -1,0 +1,216 @@
+import { describe, expect, test } from 'vitest';
+import { lines, workbook } from '../../../../test/imports';
+import { readLog } from './read-log';
+
+const sensor = { timeZone: 'UTC', unit: '°C', validMin: null, validMax: null };
+
+async function read(file, query = {}) {
+  const log = await readLog(Buffer.from(file), { ...query, sensor, now: Date.UTC(2027, 0) });
+  const readings = Array.from(
+    log.times,
+    (time, at) => `${new Date(time).toISOString().slice(0, 16)} ${log.values[at]}`,
+  );
+  return { ...log, ...log.details, readings };
+}
+
+const two = ['2026-03-14T13:00 4.5', '2026-03-14T13:30 -18'];
+
+describe('the same two readings come from', () => {
+  test.for([
+    ['2026-03-14T14:00:00+01:00', '2026-03-14T13:30:00.000Z'],
+    ['14/03/2026 13:00', '14/03/2026 13:30'],
+    ['3/14/26 1:00:00 PM', '3/14/26 1:30:00\u202fp.m.'],
+    ['14.03.2026 13:00', '14.03.2026 13:30'],
+    ['2026/03/14 13:00', '2026/03/14 13:30'],
+    ['14 Mar 2026 13:00', '"Sat, March 14, 2026 1:30 PM"'],
+    ['46095.541667', '46095.5625'],
+    ['1773493200', '1773495000000'],
+  ])('times such as %s', async ([first, second]) => {
+    expect((await read(lines('Time,Value', `${first},4.5`, `${second},-18`))).readings).toEqual(
+      two,
+    );
+  });
+
+  const [early, late] = ['2026-03-14 13:00', '2026-03-14 13:30'];
+  test.for(
+    Object.entries({
+      'decimal commas': ['Zeit;Wert', `${early};4,5`, `${late};−18,0`],
+      'exponents and full-width digits': ['Time,Value', `${early},4.5E+00`, `${late},-１８`],
+      'no headings': [`${early},4.5`, `${late},-18`],
+      'headings in any language': ['Czas;Wartość', `${early};4.5`, `${late};-18`],
+      'the newest first': ['Value,Time', `-18,${late}`, `4.5,${early}`],
+      'date and time apart': [
+        'Index,Date,Time,Elapsed,Reading °C,Event',
+        '1,14/03/2026,1:00 PM,0:00:00,4.5,Start',
+        '2,14/03/2026,1:30 PM,0:30:00,-18',
+      ],
+      'a column of units': [
+        'Part Number: X1',
+        `Mission Start: ${early}`,
+        '',
+        'Date/Time,Unit,Value',
+        `${early},C,4.5`,
+        `${late},C,-18`,
+      ],
+      'units after the values': [
+        ',Time,1',
+        'S/N,,612345',
+        'Property,,Temperature',
+        `1,${early},4.500 °C`,
+        `2,${late},-18.000 °C`,
+      ],
+      'several rows of headings': [
+        'TOA5,Roof,CR300,1021',
+        'TIMESTAMP,RECORD,AirT',
+        'TS,RN,Deg C',
+        ',,Avg',
+        `${early},0,4.5`,
+        `${late},1,-18`,
+      ],
+      'a summary above': [
+        'Statistic,Time,Value',
+        'Highest,2026-03-01 08:00,9',
+        '',
+        'No.,Time,Temperature°C',
+        `1,${early},4.5`,
+        `2,${late},-18`,
+      ],
+      'totals below': ['Time,Value', `${early},4.5`, `${late},-18`, ',', 'Total,-13.5'],
+      'headings on every page': [
+        'Time,Value',
+        `${early},4.5`,
+        'Page break',
+        'Time,Value',
+        `${late},-18`,
+      ],
+      'gaps in words': [
+        'Time,Value',
+        `${early},4.5`,
+        ...['n/a', 'NaN', '#DIV/0!', '--'].map(gap => `${late},${gap}`),
+        `${late},-18`,
+      ],
+      'a zone above the table': [
+        'Time zone:,UTC-05:00',
+        'Time,Value',
+        '2026-03-14 08:00,4.5',
+        '2026-03-14 08:30,-18',
+      ],
+    }),
+  )('a file with %s', async ([, rows]) => {
+    const { readings, errors, questions, unitMismatch } = await read(lines(...rows));
+    expect({ readings, errors, questions, unitMismatch }).toEqual({
+      readings: two,
+      errors: [],
+      questions: {},
+      unitMismatch: null,
+    });
+  });
+
+  test("a workbook's own dates", async () => {
+    const at = time => new Date(`${time}Z`);
+    const day = at('2026-03-14T00:00');
+    const file = await workbook({
+      Whole: [
+        ['Time', 'Value'],
+        [at('2026-03-14T13:00'), 4.5],
+        [at('2026-03-14T13:30'), -18],
+      ],
+      Apart: [
+        ['Date', 'Time', 'Value'],
+        [day, at('1899-12-30T13:00'), 4.5],
+        [day, at('1899-12-30T13:30'), -18],
+      ],
+    });
+    for (const sheet of ['Whole', 'Apart'])
+      expect((await read(file, { sheet })).readings).toEqual(two);
+  });
+});
+
+test.for([
+  [['Time,Value', '01/02/2026 10:00,4'], { dateOrder: 'mdy' }, '2026-01-02T10:00 4'],
+  [['Time,Value', '20-07-23 10:00,4'], { dateOrder: 'ymd' }, '2020-07-23T10:00 4'],
+  [['Time,Air,Air 2', '2026-01-02 10:00,4,5'], { column: 'air' }, '2026-01-02T10:00 4'],
+  [['Time\tValue', '2026-01-02 10:00\t1,015'], { decimalMark: 'point' }, '2026-01-02T10:00 1015'],
+])('%j is not read until told %j', async ([rows, answer, reading]) => {
+  const unanswered = await read(lines(...rows));
+  expect([Object.keys(unanswered.questions), unanswered.readings]).toEqual([
+    Object.keys(answer),
+    [],
+  ]);
+  expect((await read(lines(...rows), answer)).readings).toEqual([reading]);
+});
+
+test.for(['1.015,"22,5"', '"1,015",22.5'])(
+  'in %s, the neighbour settles the decimal mark',
+  async cells => {
+    const file = lines('Time,Pressure,Air', `2026-03-14 13:00,${cells}`);
+    expect((await read(file, { column: 'Pressure' })).readings).toEqual(['2026-03-14T13:00 1015']);
+  },
+);
+
+test('a pattern in the heading settles the date order', async () => {
+  expect((await read(lines('Time (dd/mm/yyyy),Value', '01/02/2026 10:00,4'))).readings).toEqual([
+    '2026-02-01T10:00 4',
+  ]);
+});
+
+test.for([
+  ['2026-02-30 10:00,4', 'is not a date'],
+  ['2026-03-14 25:00,4', 'is not a date and time'],
+  [',4', 'no time'],
+  ['1970-01-01 00:00,4', 'before 2000'],
+  ['2026-03-14 10:00,about 4', 'is not a number'],
+  ['2026-03-14 10:00,40 °F', 'is not a number'],
+  ['2026-03-14 10:00,4,5', 'decimal comma'],
+])('the row "%s" is a mistake wherever it stands', async ([bad, words]) => {
+  const good = ['2026-03-14 09:00,4', '2026-03-14 11:00,4'];
+  for (const place of [0, 1, 2]) {
+    const { errors } = await read(lines('Time,Value', ...good.toSpliced(place, 0, bad)));
+    expect(errors).toEqual([{ row: place + 2, message: expect.stringContaining(words) }]);
+  }
+});
+
+test("two sensors' readings are not mixed", async () => {
+  const file = lines('Time,Sensor ID,Value', '2026-03-14 09:00,a,4', '2026-03-14 09:01,b,-18');
+  expect((await read(file)).errors).toMatchObject([{ row: 3 }]);
+});
+
+describe('across a clock change', () => {
+  const timeZone = 'Europe/Berlin';
+  const hoursOf = async (day, times, query = { timeZone }) => {
+    const { readings, errors } = await read(
+      lines('Time,Value', ...times.map(time => `${day} ${time},4`)),
+      query,
+    );
+    return errors[0]?.message ?? readings.map(reading => reading.slice(11, 16)).join(' ');
+  };
+
+  test('the repeated hour keeps both its passes', async () => {
+    const times = ['01:30', '02:00', '02:30', '02:00', '02:30', '03:00'];
+    for (const inOrder of [times, times.toReversed()]) {
+      expect(await hoursOf('2026-10-25', inOrder)).toBe('23:30 00:00 00:30 01:00 01:30 02:00');
+    }
+    expect(await hoursOf('2026-10-25', ['01:00', '02:00', '02:00', '03:00'])).toBe(
+      '23:00 00:00 01:00 02:00',
+    );
+  });
+
+  test('a logger that ignores summer time needs its offset', async () => {
+    const times = ['01:30', '02:30', '03:30'];
+    expect(await hoursOf('2026-03-29', times)).toContain('skipped this time');
+    expect(await hoursOf('2026-03-29', times, { timeZone: 'UTC+1' })).toBe('00:30 01:30 02:30');
+  });
+});
+
+test('another unit is reported, and Fahrenheit is converted on request', async () => {
+  const file = heading => lines(`Time,${heading}`, '2026-03-14 13:00,40.1');
+  expect((await read(file('Pressure (kPa)'))).unitMismatch).toEqual({
+    file: 'kPa',
+    sensor: '°C',
+    canConvert: false,
+  });
+  expect(await read(file('Temperature_Fahrenheit'), { convert: true })).toMatchObject({
+    unitMismatch: { file: '°F', canConvert: true },
+    readings: [two[0]],
+  });
+});

@@ -1,0 +1,59 @@
+import type { DateOrder, RowError } from '@domain/api/imports';
+import { MINUTE } from '@domain/durations';
+import { memoize } from 'es-toolkit';
+import { CLOCK_TOLERANCE, EARLIEST } from '../../ingest/parse-reading';
+import type { Rows } from '../table/table';
+import { parseDate } from './dates';
+import type { Entry } from './find-entries';
+import { parseOffset } from './stamps';
+import { followWallClock } from './wall-clock';
+
+const zoneInHeading = /(?<![a-z])(?:UTC|GMT)(?: ?[+-] ?\d\d?(?::?\d\d)?)?(?![a-z])/i;
+const zoneSetting = /^time ?zone\W+((?:UTC|GMT)(?: ?[+-]\d\d?(?::?\d\d)?)?)$/i;
+
+/** The offset that a file states for all its times: in their heading, or on a line above. */
+export function findStatedOffset(timeHeading: string, above: Rows): number | undefined {
+  const zone =
+    zoneInHeading.exec(timeHeading)?.[0] ??
+    above.map(cells => zoneSetting.exec(cells.join(' '))?.[1]).find(Boolean);
+  return zone === undefined ? undefined : parseOffset(zone);
+}
+
+interface TimeSettings {
+  order: DateOrder;
+  statedOffset: number | undefined;
+  timeZone: string;
+  now: number;
+}
+
+/** One instant for each entry. */
+export function readTimes(
+  entries: Entry[],
+  { order, statedOffset, timeZone, now }: TimeSettings,
+): { times: number[]; errors: RowError[] } {
+  const midnightOf = memoize((date: string) => parseDate(date, order).toMillis());
+  const shownAt = (entry?: Entry): number =>
+    entry ? midnightOf(entry.date) + entry.sinceMidnight : NaN;
+  const isNewestFirst = shownAt(entries[0]) > shownAt(entries.at(-1));
+  const inZone = followWallClock(timeZone);
+  const errors: RowError[] = [];
+
+  function problemWith(time: number, { date }: Entry): string | undefined {
+    if (Number.isNaN(midnightOf(date))) return `${date} is not a date.`;
+    if (Number.isNaN(time)) {
+      return `Clocks in ${timeZone} skipped this time. If the logger ignores summer time, give its offset from UTC as the time zone.`;
+    }
+    if (time < EARLIEST) return `${date} is before 2000. Check the logger's clock.`;
+    if (time <= now + CLOCK_TOLERANCE) return undefined;
+    return `Its time on ${date} is in the future. Check the date order and the time zone.`;
+  }
+
+  const times = (isNewestFirst ? entries.toReversed() : entries).map(entry => {
+    const offset = entry.offset ?? statedOffset;
+    const time = offset === undefined ? inZone(shownAt(entry)) : shownAt(entry) - offset * MINUTE;
+    const message = problemWith(time, entry);
+    if (message) errors.push({ row: entry.row, message });
+    return time;
+  });
+  return { times: isNewestFirst ? times.reverse() : times, errors };
+}

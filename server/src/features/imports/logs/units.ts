@@ -1,0 +1,38 @@
+import { foldCase } from '@domain/fold-case';
+import { round } from 'es-toolkit';
+
+const spellings: Record<string, RegExp> = {
+  '°C': /(°|\bo|\bdeg(rees?)?) ?c\b|celsius|centigrade|^c$|[([]c[)\]]|\btemp\w* c$/,
+  '°F': /(°|\bdeg(rees?)?) ?f\b|fahrenheit|^o?f$|[([]o?f[)\]]|\btemp\w* o?f$/,
+  '%': /%|\brh\b|percent/,
+  hPa: /\b(hpa|mbar)\b/,
+  ppm: /\bppm\b/,
+};
+
+const conversions: Record<string, (value: number) => number> = {
+  '°F °C': value => round((value - 32) / 1.8, 3),
+  '°C °F': value => round(value * 1.8 + 32, 3),
+};
+
+function knownUnitIn(text: string): string | undefined {
+  const folded = foldCase(text).replaceAll('_', ' ');
+  return Object.keys(spellings).find(unit => spellings[unit]?.test(folded));
+}
+
+export function usualSpelling(unit: string): string {
+  return knownUnitIn(unit) ?? unit;
+}
+
+/** A common unit anywhere in a heading, or a short word in brackets at its end. */
+export function unitInHeading(heading: string): string | undefined {
+  const bracketed = /[([](?!(?:avg|min|max|mean)\b)([^\s\d()[\]][^\s()[\]]{0,6})[)\]]$/i;
+  return knownUnitIn(heading) ?? bracketed.exec(heading)?.[1];
+}
+
+export function isSameUnit(one: string, other: string): boolean {
+  return foldCase(usualSpelling(one)) === foldCase(usualSpelling(other));
+}
+
+export function conversion(from: string, to: string): ((value: number) => number) | undefined {
+  return conversions[`${usualSpelling(from)} ${usualSpelling(to)}`];
+}

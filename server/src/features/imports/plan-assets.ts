@@ -1,0 +1,118 @@
+import { unknownAssetDetails } from '@domain/api/assets';
+import type { FieldChange } from '@domain/field-changes';
+import { foldCase } from '@domain/fold-case';
+import { omit } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import type { View } from '../../platform/scope';
+import type { Row } from '../../store/db';
+import {
+  saveAssets,
+  selectAll,
+  selectPlacedAssets,
+  type PlacedAsset,
+} from '../../store/queries/imports';
+import { getOrganization } from '../../store/queries/organizations';
+import { insertRows } from '../../store/rows';
+import { foldedAssetColumns } from '../assets/asset-fields';
+import { matchAssets, withoutLeadingZeros, type AssetRow } from './match-assets';
+import { noteImport } from './note-import';
+import { lookUpBy, newValues, planRows, repeatFinder, visibleChanges, type Plan } from './plan';
+import type { RecordRows } from './records/fields';
+
+function identityOf({ tag, siteName, name, location, serialNumber }: AssetRow): string {
+  return tag ?? JSON.stringify([siteName, name, location, serialNumber]);
+}
+
+function changesTo(asset: PlacedAsset, row: AssetRow): FieldChange[] {
+  return visibleChanges({ ...asset }, omit(row, ['row'])).filter(
+    ({ from, to }) => withoutLeadingZeros(String(from)) !== to,
+  );
+}
+
+function hasSite(row: RecordRows['assets']): row is AssetRow {
+  return row.siteName !== undefined;
+}
+
+export async function planAssets(
+  { db, orgId, now }: View,
+  rows: RecordRows['assets'][],
+): Promise<Plan> {
+  const organization = await getOrganization(db, orgId);
+  const sitesNamed = lookUpBy(await selectAll(db, 'sites', orgId), site => site.name);
+  const teamsNamed = lookUpBy(await selectAll(db, 'teams', orgId), team => team.name);
+  const { assetOf, unsure } = matchAssets(
+    rows.filter(hasSite),
+    await selectPlacedAssets(db, orgId),
+  );
+  const fresh = { orgId, createdAt: now, archivedAt: null };
+  const newSites: Row<'sites'>[] = [];
+  const saved: Row<'assets'>[] = [];
+
+  // Rows that have found their assets come first, and may share a tag across sites as those do.
+  const findRepeat = repeatFinder();
+  for (const row of assetOf.keys()) findRepeat(row.row, identityOf(row));
+
+  function siteFor(name: string): Row<'sites'> | string {
+    const sites = sitesNamed(name);
+    if (sites.length === 0) {
+      const { timeZone } = organization;
+      sites.push({ ...fresh, id: randomUUID(), name, foldedName: foldCase(name), timeZone });
+      newSites.push(...sites);
+    }
+    const [site, namesake] = sites.filter(({ archivedAt }) => archivedAt === null);
+    if (namesake) return `Several sites are called ${name}. Rename one of them first.`;
+    return site ?? `The site ${name} is archived. Restore it first.`;
+  }
+
+  const { steps, errors } = planRows(rows, row => {
+    if (!hasSite(row)) return 'It names no site.';
+    const asset = assetOf.get(row);
+    const step = { name: row.name, place: row.siteName, changes: [] };
+    if (asset?.archivedAt) return { ...step, outcome: 'archived' };
+
+    const first = !asset && findRepeat(row.row, identityOf(row));
+    if (first && row.tag) return `The tag ${row.tag} is also on row ${first}.`;
+    if (first) return `It repeats row ${first}. If they are two assets, give each a tag.`;
+    if (unsure.has(row)) {
+      return `It is not clear which existing asset ${row.name} is. Give that asset a tag of its own in the app, and the same tag here.`;
+    }
+
+    const stays = asset && foldCase(asset.siteName) === foldCase(row.siteName);
+    const site = stays ? { id: asset.siteId, name: asset.siteName } : siteFor(row.siteName);
+    if (typeof site === 'string') return site;
+    const teams = row.teamName ? teamsNamed(row.teamName) : [];
+    const team = teams.find(({ id }) => id === asset?.teamId) ?? teams.find(one => !one.archivedAt);
+    if (row.teamName && !team) return `No team is called ${row.teamName}. Create it first.`;
+
+    const changes =
+      asset && changesTo(asset, { ...row, siteName: site.name, teamName: team?.name });
+    if (changes?.length === 0) return { ...step, outcome: 'unchanged' };
+    const fields = {
+      ...(asset ?? { ...unknownAssetDetails, ...fresh, ...row, id: randomUUID() }),
+      ...newValues(changes ?? []),
+      siteId: site.id,
+      teamId: team?.id ?? asset?.teamId ?? null,
+    };
+    saved.push(Object.assign(fields, foldedAssetColumns(fields)));
+    return changes ? { ...step, changes, outcome: 'updated' } : { ...step, outcome: 'created' };
+  });
+
+  return {
+    steps,
+    errors,
+    newSites: newSites.map(site => site.name),
+    async carryOut(change) {
+      if (saved.length === 0) return;
+      await insertRows(change.db, 'sites', newSites);
+      await saveAssets(change.db, saved);
+      const assetsAdded = steps.filter(step => step.outcome === 'created').length;
+      await noteImport(change, 'organization', organization, {
+        sitesAdded: newSites.length,
+        assetsAdded,
+        assetsChanged: saved.length - assetsAdded,
+      });
+      change.announce({ type: 'changed', resource: 'sites' });
+      change.announce({ type: 'changed', resource: 'assets' });
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { RecordKind } from '@domain/api/imports';
+import { MINUTE } from '@domain/durations';
+import { once } from 'es-toolkit';
+import { Piscina } from 'piscina';
+import { Refusal } from '../../platform/refusal';
+import type { Log } from './logs/read-log';
+import type { Records } from './records/read-records';
+import type { LogJob, RecordsJob, TableReply, TableRequest } from './table-thread';
+import { tooLarge } from './table/table';
+
+/** The thread, and the libraries that it loads, take memory only around an import. */
+const thread = once(
+  () =>
+    new Piscina<TableRequest, TableReply>({
+      filename: new URL('table-thread.js', import.meta.url).href,
+      minThreads: 0,
+      maxThreads: 1,
+      idleTimeout: MINUTE,
+      resourceLimits: { maxOldGenerationSizeMb: 1024 },
+      recordTiming: false,
+    }),
+);
+
+export function readOffThread(file: Uint8Array, job: LogJob): Promise<Log>;
+export function readOffThread<Kind extends RecordKind>(
+  file: Uint8Array,
+  job: RecordsJob & { kind: Kind },
+): Promise<Records<Kind>>;
+export async function readOffThread(file: Uint8Array, job: TableRequest['job']): Promise<unknown> {
+  try {
+    const reply = await thread().run({ file, job });
+    if ('refusal' in reply) throw new Refusal(...reply.refusal);
+    return reply.read;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+    throw tooLarge('The file has too many cells to read at once.');
+  }
+}

@@ -1,0 +1,103 @@
+import { HOUR } from '@domain/durations';
+import type { Reading } from '@domain/rules/condition';
+import { chunk } from 'es-toolkit';
+import { sql } from 'kysely';
+import { insertBulk } from '../bulk';
+import type { Db, Row } from '../db';
+import { bulkRows } from '../dialects/bulk-rows';
+
+export type PlacedAsset = Row<'assets'> & { siteName: string; teamName: string | null };
+export type SavedSensor = Omit<Row<'sensors'>, 'key' | 'archivedAt'>;
+
+const ROWS_IN_A_STATEMENT = 2000;
+
+/** Archived rows too. */
+export async function selectAll<Table extends 'sites' | 'teams' | 'workflowRules'>(
+  db: Db,
+  table: Table,
+  orgId: string,
+): Promise<Row<Table>[]> {
+  const all = sql<Row<Table>>`select * from ${sql.table(table)} where "orgId" = ${orgId}`;
+  return (await all.execute(db)).rows;
+}
+
+/** Archived assets too. */
+export function selectPlacedAssets(db: Db, orgId: string): Promise<PlacedAsset[]> {
+  return db
+    .selectFrom('assets')
+    .innerJoin('sites', 'sites.id', 'assets.siteId')
+    .leftJoin('teams', 'teams.id', 'assets.teamId')
+    .selectAll('assets')
+    .select(['sites.name as siteName', 'teams.name as teamName'])
+    .where('assets.orgId', '=', orgId)
+    .orderBy('assets.foldedName')
+    .orderBy('assets.id')
+    .execute();
+}
+
+function texts<Name extends string>(...names: Name[]) {
+  return Object.fromEntries(names.map(name => [name, 'text'])) as Record<Name, 'text'>;
+}
+
+/** Adds those that are new, and rewrites the others. */
+export async function saveAssets(db: Db, assets: Row<'assets'>[]): Promise<void> {
+  const columns = {
+    ...texts('id', 'orgId', 'siteId', 'teamId', 'name', 'category', 'location', 'tag'),
+    ...texts('serialNumber', 'make', 'model', 'notes'),
+    ...texts('foldedName', 'foldedCategory', 'foldedTag', 'searchText'),
+    createdAt: 'bigint',
+  } as const;
+  for (const rows of chunk(assets, ROWS_IN_A_STATEMENT)) {
+    await insertBulk(db, { table: 'assets', columns, rows, replacing: ['id'] });
+  }
+}
+
+export async function saveSensors(db: Db, sensors: SavedSensor[]): Promise<void> {
+  const columns = {
+    ...texts('id', 'orgId', 'assetId', 'name', 'metric', 'unit', 'externalDeviceId'),
+    ...texts('foldedName', 'foldedMetric', 'foldedDeviceId'),
+    offlineAfterMinutes: 'integer',
+    reportsOnChange: 'smallint',
+    validMin: 'float8',
+    validMax: 'float8',
+    createdAt: 'bigint',
+  } as const;
+  for (const rows of chunk(sensors, ROWS_IN_A_STATEMENT)) {
+    await insertBulk(db, { table: 'sensors', columns, rows, replacing: ['id'] });
+  }
+}
+
+/** At how many of these readings' instants the sensor has one already. */
+export async function countStoredTimes(
+  db: Db,
+  sensorKey: number,
+  readings: Reading[],
+): Promise<number> {
+  const times = bulkRows(
+    db,
+    { time: 'bigint' },
+    readings.map(({ recordedAt }) => [recordedAt]),
+  );
+  const { rows } = await sql<{ count: number }>`
+    select count((
+      select 1 from readings
+      where hour = given.time / ${sql.lit(HOUR)}
+        and "sensorKey" = ${sensorKey} and "recordedAt" = given.time
+    )) as count
+    from (${times}) as given`.execute(db);
+  return rows[0]?.count ?? 0;
+}
+
+/** Of every organisation, for a command that the host runs. */
+export function selectActiveAdmins(
+  db: Db,
+): Promise<(Row<'members'> & { organizationName: string })[]> {
+  return db
+    .selectFrom('members')
+    .innerJoin('organizations', 'organizations.id', 'members.orgId')
+    .selectAll('members')
+    .select('organizations.name as organizationName')
+    .where(is => is.and({ role: 'admin', status: 'active' }))
+    .orderBy('members.email')
+    .execute();
+}
