@@ -24,6 +24,10 @@ jest.mock('react-native-encrypted-storage', () => ({
   setItem: jest.fn(async (key, value) => void mockKeychain.set(key, value)),
   removeItem: jest.fn(async key => void mockKeychain.delete(key)),
 }));
+jest.mock('@react-native-documents/picker', () => ({
+  ...require('../preview/twins/documentPicker'),
+  pick: jest.fn(),
+}));
 jest.mock('react-native-file-access', () => require('../phoneFiles'));
 jest.mock('react-native-image-picker', () => require('./imagePicker'));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));

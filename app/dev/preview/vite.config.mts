@@ -8,6 +8,7 @@ const fromApp = (file: string) => path.resolve(import.meta.dirname, '../..', fil
 const twinFiles: Record<string, string> = {
   '@notifee/react-native': 'notifee.ts',
   '@react-native-community/datetimepicker': 'DateTimePicker.tsx',
+  '@react-native-documents/picker': 'documentPicker.ts',
   'react-native-encrypted-storage': 'encryptedStorage.ts',
   'react-native-file-access': 'fileAccess.ts',
   'react-native-image-picker': 'imagePicker.ts',

@@ -1,5 +1,5 @@
 import { errorSchema } from '@domain/api/errors';
-import axios from 'axios';
+import axios, { type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 import { REQUEST_TIMEOUT_MS } from '../config/limits';
 import { ApiError } from './ApiError';
@@ -35,6 +35,17 @@ function toFailure({ status, data }: Answer): ApiError {
   return new ApiError(status >= 502 && status <= 504 ? 'unreachable' : 'not_wrenchline');
 }
 
+function uploading({ upload }: ApiRequest): AxiosRequestConfig | undefined {
+  return (
+    upload && {
+      data: upload.content,
+      // axios does not recognise React Native's Blob, and would send it as JSON.
+      transformRequest: [],
+      onUploadProgress: ({ progress = 0 }) => upload.onProgress(progress),
+    }
+  );
+}
+
 function exchange(url: string, request: ApiRequest): Promise<Answer> {
   if (request.saveTo) {
     return download(url, request.headers, request.saveTo);
@@ -47,6 +58,7 @@ function exchange(url: string, request: ApiRequest): Promise<Answer> {
     timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
     signal: request.signal,
     validateStatus: null,
+    ...uploading(request),
   });
 }
 

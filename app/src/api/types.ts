@@ -23,6 +23,8 @@ export interface ApiRequest {
   signal?: AbortSignal;
   /** Makes a GET write its reply to disk. */
   saveTo?: Destination;
+  /** A file to send in place of `body`. Progress runs from 0 to 1. */
+  upload?: { content: Blob; onProgress: (share: number) => void };
 }
 
 /** Whose sign-in a call is made with. */

@@ -3,6 +3,9 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 /** Enough for a shrunk photo on a weak signal. */
 export const PHOTO_UPLOAD_TIMEOUT_MS = 120_000;
 
+/** Time to send the largest file over a slow connection, and to store its rows. */
+export const IMPORT_TIMEOUT_MS = 600_000;
+
 /** A download may take any time, but ends when nothing has arrived for this long. */
 export const DOWNLOAD_SILENCE_MS = 60_000;
 

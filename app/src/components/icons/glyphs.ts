@@ -29,6 +29,8 @@ export { default as DropletsIcon } from 'lucide-react-native/icons/droplets';
 export { default as EllipsisIcon } from 'lucide-react-native/icons/ellipsis';
 export { default as EyeIcon } from 'lucide-react-native/icons/eye';
 export { default as FanIcon } from 'lucide-react-native/icons/fan';
+export { default as FileSpreadsheetIcon } from 'lucide-react-native/icons/file-spreadsheet';
+export { default as FileUpIcon } from 'lucide-react-native/icons/file-up';
 export { default as FlameIcon } from 'lucide-react-native/icons/flame';
 export { default as FlaskConicalIcon } from 'lucide-react-native/icons/flask-conical';
 export { default as GaugeIcon } from 'lucide-react-native/icons/gauge';

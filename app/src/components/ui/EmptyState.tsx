@@ -4,6 +4,7 @@ import type { IconGlyph } from '../icons';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { TextLink } from './TextLink';
 
 export interface EmptyStateProps {
   icon: IconGlyph;
@@ -11,9 +12,17 @@ export interface EmptyStateProps {
   message: string;
   tone?: Tone;
   action?: { label: string; icon?: IconGlyph; onPress: () => void };
+  otherAction?: EmptyStateProps['action'];
 }
 
-export function EmptyState({ icon, title, message, tone = 'selected', action }: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'selected',
+  action,
+  otherAction,
+}: EmptyStateProps) {
   return (
     <View style={styles.state}>
       <IconTile icon={icon} tone={tone} size={64} />
@@ -26,6 +35,7 @@ export function EmptyState({ icon, title, message, tone = 'selected', action }: 
         </Text>
       </View>
       {action && <Button size="small" {...action} style={styles.action} />}
+      {otherAction && <TextLink {...otherAction} />}
     </View>
   );
 }
