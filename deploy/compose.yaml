@@ -17,6 +17,9 @@ services:
       MAIL_FROM: ${MAIL_FROM:-}
       DATABASE_URL: ${DATABASE_URL:-}
       METRICS_TOKEN: ${METRICS_TOKEN:-}
+      MQTT_URL: ${MQTT_URL:-}
+      MQTT_TOPICS: ${MQTT_TOPICS:-}
+      MQTT_INGEST_KEY: ${MQTT_INGEST_KEY:-}
     volumes:
       - data:/data
     # Unlike the default driver, this one rotates its files.

@@ -6,6 +6,7 @@ export const resources = [
   'sites',
   'assets',
   'sensors',
+  'heardDevices',
   'ingestKeys',
   'rules',
   'alerts',

@@ -6,25 +6,38 @@ import { pageOf, pageQuery } from './paging';
 
 export const DEFAULT_OFFLINE_MINUTES = 15;
 export const LONGEST_OFFLINE_MINUTES = 30 * 24 * 60;
+export const LONGEST_UNIT = 20;
 export const MOST_READINGS_IN_A_PAGE = 10_000;
 
 export const metric = text(1, 60);
+export const unit = text(1, LONGEST_UNIT);
+export const deviceId = text(0, 200);
 
-export const newSensorSchema = z.object({
-  id: id.optional(),
+const sensorFields = z.object({
   assetId: id,
   name: text(1, 120),
   metric,
-  unit: text(1, 20),
-  externalDeviceId: text(1, 200),
+  unit,
+  /** A gauge that people read. It has no device id, and is never offline. */
+  readByHand: z.boolean().optional(),
+  externalDeviceId: deviceId.optional(),
   offlineAfterMinutes: z.int().min(1).max(LONGEST_OFFLINE_MINUTES).optional(),
   reportsOnChange: z.boolean().optional(),
   validMin: z.number().nullish(),
   validMax: z.number().nullish(),
 });
+
+export const DEVICE_ID_MISSING = 'Enter the ID that the device sends';
+
+export const newSensorSchema = sensorFields
+  .extend({ id: id.optional() })
+  .refine(sensor => sensor.readByHand === true || Boolean(sensor.externalDeviceId), {
+    path: ['externalDeviceId'],
+    error: DEVICE_ID_MISSING,
+  });
 export type NewSensor = z.output<typeof newSensorSchema>;
 
-export const sensorPatchSchema = newSensorSchema.omit({ id: true }).partial().extend(archiving);
+export const sensorPatchSchema = sensorFields.partial().extend(archiving);
 export type SensorPatch = z.output<typeof sensorPatchSchema>;
 
 export const sensorQuery = archivableQuery.extend({
@@ -52,6 +65,8 @@ export const sensorSchema = z.object({
   name: z.string(),
   metric: z.string(),
   unit: z.string(),
+  readByHand: z.boolean(),
+  /** Empty for a gauge that is read by hand. */
   externalDeviceId: z.string(),
   offlineAfterMinutes: z.int(),
   reportsOnChange: z.boolean(),
@@ -91,6 +106,9 @@ export const readingsQuery = pageQuery.extend({
   points: queryNumber(z.int().min(4).max(MOST_READINGS_IN_A_PAGE)).optional(),
 });
 export type ReadingsQuery = z.output<typeof readingsQuery>;
+
+/** The time is required, because it is what makes a repeat harmless. */
+export const manualReadingSchema = z.object({ value: z.number(), recordedAt: instant });
 
 const readingSchema = z.object({ id: z.int(), value: z.number(), recordedAt: instant });
 

@@ -1,6 +1,8 @@
 import { existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { checkWrite } from '../features/health/watch-writes';
+import { tryBroker } from '../features/mqtt/broker';
+import { requireMqttSender } from '../features/mqtt/listen';
 import { freeBytes, inMegabytes } from '../platform/disk';
 import { createMailer } from '../platform/mailer';
 import { readSettings, type Settings } from '../platform/settings';
@@ -64,11 +66,23 @@ const checkMail: Check = async ({ smtpUrl, mailFrom, publicUrl }, sendTo) => {
   return [['ok', `${host} accepted a test message for ${sendTo}.`]];
 };
 
+const checkMqtt: Check = async settings => {
+  const { mqtt } = settings;
+  if (!mqtt) return [];
+  const { host } = new URL(mqtt.url);
+  await tryBroker(mqtt).catch((cause: unknown) => {
+    throw new Error(`Could not subscribe at ${host}, from MQTT_URL.`, { cause });
+  });
+  await withServices(settings, services => requireMqttSender(services, mqtt.ingestKey));
+  return [['ok', `${host} accepts the subscription, and the ingest key is valid.`]];
+};
+
 const checks = {
   Settings: checkSettings,
   Database: checkDatabase,
   Disk: checkDisk,
   Mail: checkMail,
+  MQTT: checkMqtt,
 };
 
 function report(subject: string, verdict: string, text: string): void {

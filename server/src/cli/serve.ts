@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import type { Logger } from 'pino';
 import { backUpBeforeUpgrade, backUpDaily } from '../features/backup/automatic-backups';
+import { startMqtt } from '../features/mqtt/listen';
 import { buildApi } from '../http/build-api';
 import { featureTimers } from '../http/features';
 import { createLog } from '../platform/log';
@@ -45,9 +46,10 @@ async function run(settings: Settings, log: Logger): Promise<void> {
       'Wrenchline is ready',
     );
     const stopTimers = startTimers(services, [...featureTimers, backUpDaily]);
+    const stopMqtt = startMqtt(services);
 
     log.info({ signal: await stopping }, 'Finishing the work under way');
-    await Promise.all([api.close(), stopTimers()]);
+    await Promise.all([api.close(), stopTimers(), stopMqtt()]);
   } finally {
     await services.store.close();
   }

@@ -20,7 +20,9 @@ Settings are environment variables, and none is required:
   PUBLIC_URL     the address that phones use
   TRUST_PROXY    loopback, or the addresses of the proxies in front of it
   SIGNUP         open, or invite-only to allow the first organisation alone
-  METRICS_TOKEN  switches /metrics on, for callers who bear this token`;
+  METRICS_TOKEN  switches /metrics on, for callers who bear this token
+  MQTT_URL       mqtt://user:password@host:port, a broker to take readings from, with
+                 MQTT_TOPICS (filters, separated by commas) and MQTT_INGEST_KEY`;
 
 // Every file and folder that a command makes is for its owner alone.
 process.umask(0o077);
@@ -39,7 +41,7 @@ program
 program.addCommand(importCommand());
 program
   .command('doctor')
-  .description('check the settings, database, disk and mail')
+  .description('check the settings, database, disk, mail and MQTT broker')
   .option('--send-to <email>', 'also send a test message')
   .action(doctor);
 program

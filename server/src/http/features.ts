@@ -8,6 +8,8 @@ import { auditRoutes } from '../features/audit/routes';
 import { checklistRoutes } from '../features/checklists/routes';
 import { escalateOrders } from '../features/escalation/escalate-orders';
 import { healthRoutes } from '../features/health/routes';
+import { heardDeviceRoutes } from '../features/heard-devices/routes';
+import { saveHeardDevices } from '../features/heard-devices/save-heard';
 import { importRoutes } from '../features/imports/routes';
 import { ingestKeyRoutes } from '../features/ingest-keys/routes';
 import { ingestRoutes } from '../features/ingest/routes';
@@ -21,6 +23,7 @@ import { overviewRoutes } from '../features/overview/routes';
 import { photoRoutes } from '../features/photos/routes';
 import { problemRoutes } from '../features/problems/routes';
 import { ruleRoutes } from '../features/rules/routes';
+import { senderRoutes } from '../features/senders/routes';
 import { sensorRoutes } from '../features/sensors/routes';
 import { siteRoutes } from '../features/sites/routes';
 import { teamRoutes } from '../features/teams/routes';
@@ -36,6 +39,7 @@ export const featureRoutes: Record<string, Routes> = {
   audit: auditRoutes,
   checklists: checklistRoutes,
   health: healthRoutes,
+  'heard-devices': heardDeviceRoutes,
   imports: importRoutes,
   ingest: ingestRoutes,
   'ingest-keys': ingestKeyRoutes,
@@ -49,6 +53,7 @@ export const featureRoutes: Record<string, Routes> = {
   problems: problemRoutes,
   teams: teamRoutes,
   rules: ruleRoutes,
+  senders: senderRoutes,
   sensors: sensorRoutes,
   sites: siteRoutes,
   'work-orders': workOrderRoutes,
@@ -59,6 +64,7 @@ export const featureTimers: Timer[] = [
   forgetExpiredSignIns,
   ...alertTimers,
   escalateOrders,
+  saveHeardDevices,
   dropStaleMail,
   deliverMail,
 ];

@@ -22,6 +22,10 @@ test.each([
   ['TRUST_PROXY', 'maybe'],
   ['SIGNUP', 'closed'],
   ['METRICS_TOKEN', 'short'],
+  ['MQTT_URL', 'http://broker.example'],
+  ['MQTT_TOPICS', 'tele/#/SENSOR'],
+  ['MQTT_TOPICS', 'tele/+/SENSOR,'],
+  ['MQTT_INGEST_KEY', 'password'],
 ])('a wrong %s is named', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must`));
 });

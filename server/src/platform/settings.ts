@@ -3,6 +3,9 @@ import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import type { DatabaseLocation } from '../store/store';
 
+// `+` stands for one whole level, and `#` for all the rest. Shared subscriptions start with `$`.
+const topicFilter = /^(?!\$|$)((\+|[^/+#]*)\/)*(\+|#|[^/+#]*)$/;
+
 const environmentSchema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4600),
   HOST: z
@@ -40,7 +43,28 @@ const environmentSchema = z.object({
     .string()
     .regex(/^\S{16,}$/, 'must be 16 characters or more, without spaces')
     .optional(),
+  MQTT_URL: z
+    .url({ protocol: /^(mqtt|ws)s?$/, hostname: /./, error: 'must look like mqtt://host:port' })
+    .optional(),
+  MQTT_TOPICS: z
+    .string()
+    .transform(list => list.trim().split(/\s*,\s*/))
+    .refine(
+      filters => filters.every(filter => topicFilter.test(filter)),
+      'must be a list of topic filters, such as zigbee2mqtt/#,tele/+/SENSOR',
+    )
+    .optional(),
+  MQTT_INGEST_KEY: z
+    .string()
+    .regex(/^wli_\S+$/, 'must be an ingest key, which starts with wli_')
+    .optional(),
 });
+
+export interface MqttSettings {
+  url: string;
+  topics: string[];
+  ingestKey: string;
+}
 
 export interface Settings {
   port: number;
@@ -54,10 +78,20 @@ export interface Settings {
   trustProxy: boolean | string[];
   signup: 'open' | 'invite-only';
   metricsToken: string | undefined;
+  mqtt: MqttSettings | undefined;
 }
 
 export function sqliteFileIn(dataDir: string): string {
   return join(dataDir, 'wrenchline.db');
+}
+
+function readMqtt(given: z.output<typeof environmentSchema>): MqttSettings | undefined {
+  const { MQTT_URL: url, MQTT_TOPICS: topics, MQTT_INGEST_KEY: ingestKey } = given;
+  if (url && topics && ingestKey) return { url, topics, ingestKey };
+  const names = ['MQTT_URL', 'MQTT_TOPICS', 'MQTT_INGEST_KEY'] as const;
+  const missing = names.filter(name => !given[name]);
+  if (missing.length === names.length) return undefined;
+  throw new Error(`${missing.join(' and ')} must be set too, for MQTT to work.`);
 }
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -84,5 +118,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
     trustProxy: data.TRUST_PROXY,
     signup: data.SIGNUP,
     metricsToken: data.METRICS_TOKEN,
+    mqtt: readMqtt(data),
   };
 }

@@ -3,6 +3,7 @@ import { memoize } from 'es-toolkit';
 import { perServer } from '../../platform/per-server';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
+import { noteStrangers } from '../heard-devices/strangers';
 import { CommitQueue } from './commit-queue';
 import type { IngestResult, Sender } from './delivery';
 import { refuseKey } from './identify-sender';
@@ -36,20 +37,24 @@ export function refuseWhenBusy(services: Services, orgId: string): void {
   }
 }
 
+export function refuseTooMany(sent: readonly unknown[]): void {
+  if (sent.length > MAX_INGEST_READINGS) {
+    const limit = MAX_INGEST_READINGS.toLocaleString('en');
+    throw new Refusal(413, 'too_many_readings', `Send at most ${limit} readings at a time.`);
+  }
+}
+
 /**
  * The one way in for live readings, each `{externalDeviceId, value, recordedAt?}` as it was sent.
  * Resolves once they are evaluated and on disk, with the alerts and orders that they cause.
  */
 export async function ingest(
   services: Services,
-  { orgId, keyId }: Sender,
+  sender: Sender,
   sent: readonly unknown[],
 ): Promise<IngestResult> {
-  if (sent.length > MAX_INGEST_READINGS) {
-    const limit = MAX_INGEST_READINGS.toLocaleString('en');
-    throw new Refusal(413, 'too_many_readings', `Send at most ${limit} readings at a time.`);
-  }
-
+  const { orgId, keyId } = sender;
+  refuseTooMany(sent);
   refuseWhenBusy(services, orgId);
 
   const all = backlogOf(services);
@@ -58,8 +63,11 @@ export async function ingest(
   all.weight += weight;
   own.weight += weight;
   try {
-    const result = await own.queue.add({ keyId, readings: sent.map(parseReading) });
+    const readings = sent.map(parseReading);
+    const result = await own.queue.add({ keyId, readings });
     if (!result) throw refuseKey();
+    const { rejected } = result;
+    if (rejected.length > 0) noteStrangers(services, sender, { sent, readings }, rejected);
     return result;
   } finally {
     all.weight -= weight;

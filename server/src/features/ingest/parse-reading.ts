@@ -23,7 +23,7 @@ const timeWithOffset = new RegExp(
   'i',
 );
 
-function parseValue(value: unknown): number {
+export function parseValue(value: unknown): number {
   if (typeof value === 'boolean') return Number(value);
   const number = typeof value === 'string' && decimal.test(value.trim()) ? Number(value) : value;
   return typeof number === 'number' && Number.isFinite(number) ? number : NaN;

@@ -11,6 +11,8 @@ export interface WatchedSensor extends ReportingSensor {
   watches: Watch[];
 }
 
+const MOST_UNKNOWN_IDS = 20_000;
+
 /**
  * The keys, sensors and rule states of one organisation that ingest has read so far. Ingest keeps
  * them in step with what it writes, so they stay true until anything else changes the organisation.
@@ -19,6 +21,8 @@ export class Roster {
   readonly #keys = new Map<string, Row<'ingestKeys'>>();
   /** Under the registered spelling too, which spares most readings the case folding. */
   readonly #sensors = new Map<string, WatchedSensor>();
+  /** Spares a look-up for the fields that a gateway sends all day and nobody wants. */
+  readonly #unknownIds = new Set<string>();
 
   /** Whether a key is still valid. It notes the use, at most once a minute. */
   async useKey({ db, now }: Change, keyId: string): Promise<boolean> {
@@ -33,7 +37,13 @@ export class Roster {
   }
 
   find(externalDeviceId: string): WatchedSensor | undefined {
-    return this.#sensors.get(externalDeviceId) ?? this.#sensors.get(foldCase(externalDeviceId));
+    const sensor = this.#sensors.get(externalDeviceId);
+    if (sensor || this.#unknownIds.has(externalDeviceId)) return sensor;
+    return this.#sensors.get(foldCase(externalDeviceId));
+  }
+
+  hasLookedUp(externalDeviceId: string): boolean {
+    return this.find(externalDeviceId) !== undefined || this.#unknownIds.has(externalDeviceId);
   }
 
   async load({ db, orgId }: Change, externalDeviceIds: string[]): Promise<void> {
@@ -45,5 +55,7 @@ export class Roster {
       const sensor = Object.assign(row, { watches: watches[row.sensorKey] ?? [] });
       this.#sensors.set(sensor.externalDeviceId, sensor).set(sensor.foldedDeviceId, sensor);
     }
+    if (this.#unknownIds.size > MOST_UNKNOWN_IDS) this.#unknownIds.clear();
+    for (const id of externalDeviceIds) if (!this.find(id)) this.#unknownIds.add(id);
   }
 }

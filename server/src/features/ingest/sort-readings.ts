@@ -19,7 +19,10 @@ export interface Intake {
   untimed: Arrival[];
 }
 
-function faultOf({ value, recordedAt }: ParsedReading, now: number): RejectionCode | undefined {
+export function faultOf(
+  { value, recordedAt }: ParsedReading,
+  now: number,
+): RejectionCode | undefined {
   if (Number.isNaN(value)) return 'invalid_value';
   if (Number.isNaN(recordedAt)) return 'invalid_timestamp';
   return (recordedAt ?? now) > now + CLOCK_TOLERANCE ? 'future_timestamp' : undefined;

@@ -35,7 +35,7 @@ function findStrangers(roster: Roster, deliveries: Delivery[]): string[] {
   const strangers = new Set<string>();
   for (const { readings } of deliveries) {
     for (const { externalDeviceId: id } of readings) {
-      if (!strangers.has(id) && !roster.find(id)) strangers.add(id);
+      if (!strangers.has(id) && !roster.hasLookedUp(id)) strangers.add(id);
     }
   }
   return [...strangers];

@@ -5,7 +5,7 @@ import { toFlag } from '../../store/flag';
 import { insertRow } from '../../store/rows';
 import { noteSensorChange } from './note-change';
 import { readSensor } from './read-sensors';
-import { checkSensor, foldedSensorColumns } from './sensor-fields';
+import { checkSensor, foldedSensorColumns, storedDeviceId } from './sensor-fields';
 
 export function createSensor(
   change: MemberChange,
@@ -13,13 +13,19 @@ export function createSensor(
 ): Promise<Created<SensorDetail>> {
   return createOnce(change, 'sensors', fields.id, {
     async create(id) {
-      const sensor = { offlineAfterMinutes: DEFAULT_OFFLINE_MINUTES, ...fields, id };
+      const sensor = {
+        offlineAfterMinutes: DEFAULT_OFFLINE_MINUTES,
+        ...fields,
+        id,
+        externalDeviceId: storedDeviceId(id, fields),
+      };
       await checkSensor(change, sensor);
       await insertRow(change.db, 'sensors', {
         ...sensor,
         ...foldedSensorColumns(sensor),
         orgId: change.orgId,
         reportsOnChange: toFlag(sensor.reportsOnChange ?? false),
+        readByHand: toFlag(sensor.readByHand ?? false),
         createdAt: change.now,
       });
       await noteSensorChange(change, sensor, 'created');

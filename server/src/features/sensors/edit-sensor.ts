@@ -6,12 +6,14 @@ import { invalid } from '../../platform/refusal';
 import type { MemberChange } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import { toFlag } from '../../store/flag';
+import { updateSensorStates } from '../../store/queries/sensor-states';
 import type { SensorWithState } from '../../store/queries/sensors';
 import { updateRow } from '../../store/rows';
+import { endOfflineAlerts } from '../alerts/mark-offline';
 import { releaseSensors } from '../alerts/restart-runs';
 import { noteSensorChange } from './note-change';
-import { readSensor, requireSensor } from './read-sensors';
-import { checkSensor, foldedSensorColumns, unitChangeProblem } from './sensor-fields';
+import { describeSensor, readSensor, requireSensor } from './read-sensors';
+import { checkSensor, foldedSensorColumns, storedDeviceId, unitChangeProblem } from './sensor-fields';
 
 export async function editSensor(
   change: MemberChange,
@@ -30,20 +32,29 @@ async function saveFields(
   before: SensorWithState,
   fields: Omit<SensorPatch, 'archived'>,
 ): Promise<SensorWithState> {
-  const edited = { ...before, ...fields };
+  const shown = describeSensor(before);
+  const externalDeviceId = storedDeviceId(before.id, { ...shown, ...fields });
+  const edited = { ...before, ...fields, externalDeviceId };
   const unit = unitChangeProblem(before, edited.unit);
   if (unit) throw invalid({ unit });
   await checkSensor(change, edited);
   await updateRow(change.db, 'sensors', before.id, {
     ...fields,
     ...foldedSensorColumns(edited),
+    externalDeviceId,
     reportsOnChange: toFlag(fields.reportsOnChange),
+    readByHand: toFlag(fields.readByHand),
   });
+  // Silence from before a change between hand and device says nothing about the new source.
+  if (fields.readByHand === !shown.readByHand && before.lastReceivedAt !== null) {
+    await updateSensorStates(change.db, [before.key], { online: 1, lastReceivedAt: change.now });
+    await endOfflineAlerts(change, [before.id]);
+  }
   await releaseSensors(change, [before.id]);
 
   const after = await requireSensor(change, before.id);
   const changes = changedFields(
-    { ...before, asset: before.assetName, reportsOnChange: before.reportsOnChange === 1 },
+    { ...omit(shown, ['probeFault', 'thresholds']), asset: before.assetName },
     { ...omit(fields, ['assetId']), asset: after.assetName },
   );
   await noteSensorChange(change, after, 'changed', changes);

@@ -89,7 +89,7 @@ async function longestUsualSilence(
   sensor: SensorWithState,
   until: number,
 ): Promise<number> {
-  if (sensor.reportsOnChange) return Infinity;
+  if (sensor.reportsOnChange || sensor.readByHand) return Infinity;
   const interval = await measureInterval(view, sensor, until + 1);
   return fittingOfflineMinutes(interval, sensor.offlineAfterMinutes) * MINUTE;
 }

@@ -11,7 +11,7 @@ import { findSensor, selectSensorPage, type SensorWithState } from '../../store/
 
 const READINGS_THAT_SHOW_THE_INTERVAL = 12;
 
-function describeSensor(sensor: SensorWithState, watches: Watch[] = []): Sensor {
+export function describeSensor(sensor: SensorWithState, watches: Watch[] = []): Sensor {
   const { probeFaultValue: value, probeFaultAt: at } = sensor;
   const thresholds = watches.map(({ ruleId, condition, run }) => ({
     ruleId,
@@ -21,6 +21,8 @@ function describeSensor(sensor: SensorWithState, watches: Watch[] = []): Sensor 
   return {
     ...sensor,
     reportsOnChange: sensor.reportsOnChange === 1,
+    readByHand: sensor.readByHand === 1,
+    externalDeviceId: sensor.readByHand ? '' : sensor.externalDeviceId,
     online: sensor.online === 1,
     probeFault: value === null || at === null ? null : { value, at },
     thresholds: sortBy(thresholds, ['threshold']),
@@ -58,7 +60,7 @@ export async function readSensor(view: View, id: string): Promise<SensorDetail> 
   const sensor = await requireSensor(view, id);
   const [watches, interval] = await Promise.all([
     selectWatches(view.db, [sensor.key]),
-    measureInterval(view, sensor),
+    sensor.readByHand ? null : measureInterval(view, sensor),
   ]);
   const fitting = fittingOfflineMinutes(interval, sensor.offlineAfterMinutes);
   return {

@@ -1,6 +1,7 @@
 import { idParams } from '@domain/api/fields';
 import { pageOf } from '@domain/api/paging';
 import {
+  manualReadingSchema,
   newSensorSchema,
   readingsPageSchema,
   readingsQuery,
@@ -12,10 +13,11 @@ import {
 import { answerCreated, createdResponses, type Routes } from '../../platform/routing';
 import { createSensor } from './create-sensor';
 import { editSensor } from './edit-sensor';
+import { enterReading } from './enter-reading';
 import { listReadings } from './list-readings';
 import { listSensors, readSensor } from './read-sensors';
 
-export const sensorRoutes: Routes = api => {
+export const sensorRoutes: Routes = (api, services) => {
   api.get('/sensors', {
     config: { access: 'member' },
     schema: {
@@ -62,5 +64,16 @@ export const sensorRoutes: Routes = api => {
       response: { 200: readingsPageSchema },
     },
     handler: ({ view, params, query }) => view(listReadings, params.id, query),
+  });
+
+  api.post('/sensors/:id/readings', {
+    config: { access: 'member' },
+    schema: {
+      summary: 'Enter a reading of a gauge that is read by hand',
+      params: idParams,
+      body: manualReadingSchema,
+      response: { 200: sensorDetailSchema },
+    },
+    handler: ({ view, params, body }) => view(enterReading, services, params.id, body),
   });
 };

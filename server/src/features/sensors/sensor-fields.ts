@@ -1,4 +1,4 @@
-import type { NewSensor } from '@domain/api/sensors';
+import { DEVICE_ID_MISSING, type NewSensor } from '@domain/api/sensors';
 import { foldCase } from '@domain/fold-case';
 import { requireInUse } from '../../platform/archiving';
 import { invalid } from '../../platform/refusal';
@@ -11,7 +11,19 @@ import {
   type SensorWithState,
 } from '../../store/queries/sensors';
 
-type SensorFields = Omit<NewSensor, 'reportsOnChange'>;
+type SensorFields = Omit<NewSensor, 'reportsOnChange' | 'readByHand'> & {
+  externalDeviceId: string;
+};
+
+/** The id under which ingest knows the sensor. */
+export function storedDeviceId(
+  id: string,
+  { readByHand, externalDeviceId }: Partial<NewSensor>,
+): string {
+  if (readByHand) return id;
+  if (!externalDeviceId) throw invalid({ externalDeviceId: DEVICE_ID_MISSING });
+  return externalDeviceId;
+}
 
 export function foldedSensorColumns(
   sensor: SensorFields,

@@ -55,6 +55,7 @@ export async function up(db: Db): Promise<void> {
     unit: text,
     offlineAfterMinutes: integer,
     reportsOnChange: flag,
+    readByHand: flag,
     validMin: nullable(float),
     validMax: nullable(float),
     ...archivable,
@@ -64,6 +65,23 @@ export async function up(db: Db): Promise<void> {
   await index(db, 'sensors', ['orgId', 'foldedDeviceId'])
     .unique()
     .where(sql.ref('archivedAt'), 'is', null)
+    .execute();
+
+  await table(db, 'heardDevices', {
+    orgId: reference('organizations'),
+    foldedDeviceId: text,
+    externalDeviceId: text,
+    keyId: text,
+    lastValue: nullable(float),
+    lastReadingAt: instant,
+    fault: nullable(text),
+    unit: nullable(text),
+    intervalSeconds: nullable(float),
+    recentTimes: text,
+    firstHeardAt: instant,
+    lastHeardAt: instant,
+  })
+    .addPrimaryKeyConstraint('heardDevices_key', ['orgId', 'foldedDeviceId'])
     .execute();
 
   await table(db, 'workflowRules', {

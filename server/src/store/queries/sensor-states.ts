@@ -90,6 +90,7 @@ export function selectSilentSensors(
     .innerJoin('sensors', 'key', 'sensorKey')
     .select(['orgId', 'sensorKey'])
     .where('online', '=', 1)
+    .where('readByHand', '=', 0)
     .where('archivedAt', 'is', null)
     .where(limit, '<=', now - listeningSince)
     .where(sql<number>`"lastReceivedAt" + ${limit}`, '<=', now);

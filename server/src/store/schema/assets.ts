@@ -1,3 +1,4 @@
+import type { RejectionCode } from '@domain/api/ingest';
 import type { AssignMode, Comparator, Priority } from '@domain/vocabulary';
 import type { Generated } from 'kysely';
 import type { Flag } from '../flag';
@@ -40,8 +41,27 @@ export interface AssetTables {
     unit: string;
     offlineAfterMinutes: number;
     reportsOnChange: Flag;
+    /** Such a gauge has no device, so its own id stands in for a device's. */
+    readByHand: Flag;
     validMin: number | null;
     validMax: number | null;
+  };
+  heardDevices: {
+    orgId: string;
+    foldedDeviceId: string;
+    externalDeviceId: string;
+    keyId: string;
+    lastValue: number | null;
+    lastReadingAt: number;
+    /** What else was wrong with its last reading. */
+    fault: RejectionCode | null;
+    unit: string | null;
+    /** As the device itself states it. */
+    intervalSeconds: number | null;
+    /** The instants of its latest readings, as JSON. */
+    recentTimes: string;
+    firstHeardAt: number;
+    lastHeardAt: number;
   };
   workflowRules: Archivable & {
     sensorId: string | null;
