@@ -10,9 +10,8 @@ test('an Admin goes from an empty organisation to a first sensor order', async (
   phone,
   page,
 }) => {
-  const tap = name => page.getByRole('button', { name, exact: true }).last().click();
+  const { tap, see } = phone;
   const type = (name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
-  const see = text => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await org.addTeam({ name: 'Refrigeration' });
   await phone.signIn(org.admin);
 

@@ -34,6 +34,12 @@ export class Phone {
       .toContain(`/work-orders/${orderId}`);
   }
 
+  tap = (name: string | RegExp) =>
+    this.page.getByRole('button', { name, exact: true }).last().click();
+
+  see = (text: string | RegExp) =>
+    expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
   async openTab(name: string) {
     await this.page.getByRole('tab', { name }).click();
   }

@@ -8,6 +8,7 @@ import { jobs, type Job, type Update } from './jobs';
 import { foundOrganisation, type Organisation } from './organisation';
 import { emailOf, FOUNDER, logins } from './people';
 import { Simulator } from './simulator';
+import { addFuelGauge, hearNewProbe } from './unwired';
 
 const LENGTH = 30 * DAY;
 
@@ -69,7 +70,8 @@ export async function playHistory(server: LocalServer, present: number): Promise
   const organisation = await foundOrganisation(server);
   const { admin, ids } = organisation;
   const { key } = await admin.create<{ key: string }>('/ingest-keys', { name: 'Site gateways' });
-  const simulator = new Simulator(withBearer(server.url, key), present, present - LENGTH);
+  const gateway = withBearer(server.url, key);
+  const simulator = new Simulator(gateway, present, present - LENGTH);
 
   const readNotifications = (name: string): Happening => ({
     ago: 1.5 * DAY,
@@ -97,6 +99,8 @@ export async function playHistory(server: LocalServer, present: number): Promise
           teamIds: [ids.get('Refrigeration')],
         }),
     },
+    { ago: 3 * HOUR, happen: () => addFuelGauge(organisation, server.clock.now()) },
+    { ago: 10 * MINUTE, happen: () => hearNewProbe(gateway, server.clock.now()) },
     // The boiler's pressure sensor sends its last reading, and is missed.
     { ago: 110 * MINUTE },
     { ago: 94 * MINUTE },

@@ -2,6 +2,7 @@ import { alerts } from '../screens/alerts/routes';
 import { assets } from '../screens/assets/routes';
 import { audit } from '../screens/audit/routes';
 import { checklists } from '../screens/checklists/routes';
+import { heardDevices } from '../screens/heard-devices/routes';
 import { ingestKeys } from '../screens/ingest-keys/routes';
 import { members } from '../screens/members/routes';
 import { notSent } from '../screens/not-sent/routes';
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   alerts,
   assets,
   sensors,
+  heardDevices,
   ingestKeys,
   teams,
   members,

@@ -32,6 +32,13 @@ export const enums = {
     deactivated: 'Deactivated',
     reactivated: 'Reactivated',
   },
+  heardReason: {
+    archived: 'Its sensor is archived. Restore that one, or add a new one.',
+    invalid_value: 'Its value is not a number, so a sensor would reject it.',
+    invalid_timestamp:
+      'Its time is unreadable or its clock is not set, so a sensor would reject it.',
+    future_timestamp: 'Its clock is ahead of the server’s, so a sensor would reject it.',
+  },
   auditField: {
     alert_mail: 'Alerts by email',
     assign_mode: 'Assignment',

@@ -15,7 +15,7 @@ export function IngestKeyFormScreen({ route }: ScreenProps<'IngestKeyForm'>) {
 
   // A made-up value must not land in the history of a sensor that is at work.
   const sensors = useSensors({}, { skip: !!route.params });
-  const unused = sensors.items.find(sensor => sensor.lastReadingAt === null);
+  const unused = sensors.items.find(sensor => sensor.lastReadingAt === null && !sensor.readByHand);
 
   if (issued) {
     return (

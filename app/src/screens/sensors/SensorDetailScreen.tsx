@@ -18,7 +18,7 @@ import { useCan } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { joinFacts } from '../../utils';
-import { FIRST_RANGE_HOURS, RangeSegments } from './components/RangeSegments';
+import { firstRangeHours, RangeSegments } from './components/RangeSegments';
 import { SensorAdvice } from './components/SensorAdvice';
 import { SensorCard } from './components/SensorCard';
 import { SensorFacts } from './components/SensorFacts';
@@ -40,7 +40,7 @@ function SensorPage({ data, savedAt, refresh }: Loaded<SensorDetail> & { data: S
   const navigation = useAppNavigation();
   const canManage = useCan('manageAssets');
   const [edit] = useEditSensor();
-  const [hours, setHours] = useState(FIRST_RANGE_HOURS);
+  const [hours, setHours] = useState(firstRangeHours([data]));
   const refreshAll = useRefreshWith(refresh, ['sensors']);
   const sensor = useLiveSensor(data);
   const { id, archivedAt } = sensor;

@@ -5,13 +5,23 @@ import {
   newSensorSchema,
   type Sensor,
 } from '@domain/api/sensors';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAsset } from '../../api/assets';
+import { useAdoptHeardReading } from '../../api/heardDevices';
 import { useCreateSensor, useEditSensor, useSensor } from '../../api/sensors';
 import { WrenchIcon } from '../../components/icons';
 import { assetOptions } from '../../components/pickers';
 import { ArchiveButton } from '../../components/records';
-import { FormScreen, FormSection, PickerField, TextField, Unloaded } from '../../components/ui';
+import {
+  attempt,
+  FormScreen,
+  FormSection,
+  PickerField,
+  SwitchField,
+  TextField,
+  Unloaded,
+} from '../../components/ui';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -20,19 +30,20 @@ import { SensorOptions } from './components/SensorOptions';
 
 export function SensorFormScreen({ route }: ScreenProps<'SensorForm'>) {
   const { t } = useTranslation();
-  const { id = '', start = {} } = route.params ?? {};
+  const { id = '', start = {}, wasHeard } = route.params ?? {};
   const sensor = useSensor(id, { skip: !id });
   const asset = useAsset(start.assetId ?? '', { skip: !start.assetId });
   if (id && !sensor.data) {
     return <Unloaded title={t('sensors.detail.edit')} query={sensor} />;
   }
-  return <SensorForm sensor={sensor.data} start={start} asset={asset.data} />;
+  return <SensorForm sensor={sensor.data} start={start} asset={asset.data} wasHeard={wasHeard} />;
 }
 
 interface Props {
   sensor?: Sensor;
   start: Partial<NewSensor>;
   asset?: Asset;
+  wasHeard?: boolean;
 }
 
 const BLANK = {
@@ -40,6 +51,7 @@ const BLANK = {
   name: '',
   metric: '',
   unit: '',
+  readByHand: false,
   externalDeviceId: '',
   offlineAfterMinutes: DEFAULT_OFFLINE_MINUTES,
   reportsOnChange: false,
@@ -47,11 +59,12 @@ const BLANK = {
   validMax: null,
 };
 
-function SensorForm({ sensor, start, asset }: Props) {
+function SensorForm({ sensor, start, asset, wasHeard }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [create] = useCreateSensor();
   const [edit] = useEditSensor();
+  const [adopt] = useAdoptHeardReading();
   const { form, control, save } = useRecordForm({
     schema: newSensorSchema,
     record: sensor,
@@ -59,6 +72,14 @@ function SensorForm({ sensor, start, asset }: Props) {
     create,
     edit,
   });
+  const readByHand = useWatch({ control, name: 'readByHand' });
+
+  function showCreated({ id }: Sensor) {
+    if (wasHeard) {
+      attempt(() => adopt(id));
+    }
+    navigation.replace('SensorDetail', { id });
+  }
 
   return (
     <FormScreen
@@ -67,7 +88,7 @@ function SensorForm({ sensor, start, asset }: Props) {
       creating={!sensor}
       form={form}
       onSubmit={save}
-      onSaved={sensor ? undefined : ({ id }) => navigation.replace('SensorDetail', { id })}
+      onSaved={sensor ? undefined : showCreated}
     >
       <FormSection>
         <PickerField
@@ -84,15 +105,25 @@ function SensorForm({ sensor, start, asset }: Props) {
         />
         <TextField required control={control} name="name" label={t('sensors.form.name')} />
         <MetricFields form={form} hasReadings={!!sensor?.lastReadingAt} />
-        <TextField
-          required
-          control={control}
-          name="externalDeviceId"
-          label={t('sensors.form.deviceId')}
-          hint={t('sensors.form.deviceIdHint')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        {!wasHeard && (
+          <SwitchField
+            control={control}
+            name="readByHand"
+            label={t('manualReadings.readByHand')}
+            hint={t('manualReadings.readByHandHint')}
+          />
+        )}
+        {!readByHand && (
+          <TextField
+            required
+            control={control}
+            name="externalDeviceId"
+            label={t('sensors.form.deviceId')}
+            hint={t('sensors.form.deviceIdHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
       </FormSection>
       <SensorOptions control={control} />
       {sensor && (

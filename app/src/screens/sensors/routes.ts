@@ -7,8 +7,8 @@ import { SensorListScreen } from './SensorListScreen';
 declare module '../../navigation/routes' {
   interface ScreenParams {
     SensorDetail: { id: string };
-    /** `start` fills in the form of a new sensor. */
-    SensorForm: { id?: string; start?: Partial<NewSensor> } | undefined;
+    /** `start` fills in the form of a new sensor. One that `wasHeard` gets its last reading. */
+    SensorForm: { id?: string; start?: Partial<NewSensor>; wasHeard?: boolean } | undefined;
     SensorList: { which: 'uncovered' | 'archived' };
   }
 }

@@ -1,12 +1,13 @@
 import type { QueueItem } from '../../../services/queueStorage';
 import type { QueueKind } from '../defineKind';
+import { manualReading } from './manualReading';
 import { notificationChange } from './notificationChange';
 import { orderEvent } from './orderEvent';
 import { orderPhoto } from './orderPhoto';
 import { problemReport } from './problemReport';
 import { stepAnswer } from './stepAnswer';
 
-const KINDS: QueueKind[] = [orderEvent, stepAnswer, orderPhoto, problemReport, notificationChange];
+const KINDS: QueueKind[] = [orderEvent, stepAnswer, orderPhoto, problemReport, manualReading, notificationChange];
 
 export function kindOf(item: QueueItem): QueueKind {
   const kind = KINDS.find(({ name }) => name === item.kind);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PlusIcon } from '../../../components/icons';
 import { Button } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { FIRST_RANGE_HOURS, RangeSegments } from '../../sensors/components/RangeSegments';
+import { firstRangeHours, RangeSegments } from '../../sensors/components/RangeSegments';
 import { SensorCard } from '../../sensors/components/SensorCard';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 export function AssetSensors({ asset, canAdd }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [hours, setHours] = useState(FIRST_RANGE_HOURS);
+  const [hours, setHours] = useState(firstRangeHours(asset.sensors));
 
   return (
     <>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { useHeardDevices } from '../../../api/heardDevices';
 import {
   ArchiveIcon,
   type IconGlyph,
   KeyRoundIcon,
   MapPinIcon,
+  RadioIcon,
   ThermometerIcon,
   WorkflowIcon,
   WrenchIcon,
@@ -23,6 +25,13 @@ type Entry = [icon: IconGlyph, label: string, open: () => void, detail?: string]
 export function AdminMenu({ menu, onClose }: Props) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
+  const count = useHeardDevices({}, { skip: menu === null }).data?.total;
+  const heard: Entry = [
+    RadioIcon,
+    t('heardDevices.title'),
+    () => navigate('HeardDevices'),
+    count ? t('heardDevices.waiting', { count }) : t('heardDevices.purpose'),
+  ];
 
   const entries: Record<MenuName, Entry[]> = {
     add: [
@@ -34,8 +43,10 @@ export function AdminMenu({ menu, onClose }: Props) {
         () => navigate('SensorForm'),
         t('assets.add.sensorDetail'),
       ],
+      heard,
     ],
     more: [
+      heard,
       [KeyRoundIcon, t('ingestKeys.title'), () => navigate('IngestKeys')],
       [WorkflowIcon, t('sensors.uncovered'), () => navigate('SensorList', { which: 'uncovered' })],
       [ArchiveIcon, t('assets.archived'), () => navigate('ArchivedAssets')],

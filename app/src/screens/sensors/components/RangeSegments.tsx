@@ -1,3 +1,4 @@
+import type { Sensor } from '@domain/api/sensors';
 import { useTranslation } from 'react-i18next';
 import { Segments } from '../../../components/ui';
 
@@ -6,7 +7,9 @@ interface Props {
   onChange: (hours: number) => void;
 }
 
-export const FIRST_RANGE_HOURS = 24;
+/** A day would show one point of a gauge that is read by hand, or none. */
+export const firstRangeHours = (sensors: Sensor[]): number =>
+  sensors.length > 0 && sensors.every(sensor => sensor.readByHand) ? 30 * 24 : 24;
 
 export function RangeSegments({ hours, onChange }: Props) {
   const { t } = useTranslation();

@@ -24,7 +24,7 @@ export function SensorAdvice({ sensor }: Props) {
     observedIntervalSeconds,
   } = sensor;
 
-  if (stateOf(sensor).kind === 'waiting') {
+  if (stateOf(sensor).kind === 'waiting' && !sensor.readByHand) {
     return (
       <Advice
         icon={KeyRoundIcon}

@@ -1,11 +1,12 @@
 import type { Sensor } from '@domain/api/sensors';
 import { upperFirst } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
-import { ChevronRightIcon, Icon } from '../../../components/icons';
+import { ChevronRightIcon, HandIcon, Icon } from '../../../components/icons';
 import { Card, Dot, Row, SensorValue, Text, Touchable, useTime } from '../../../components/ui';
 import { type ColorName, sizes, type Tone } from '../../../theme';
 import { formatAge, joinFacts } from '../../../utils';
 import { type SensorState, stateOf, useLiveSensor } from '../sensorState';
+import { ReadingEntry } from './ReadingEntry';
 import { SensorHistory } from './SensorHistory';
 import { StateNotice } from './StateNotice';
 
@@ -41,7 +42,11 @@ export function SensorCard({ sensor: fetched, hours, onOpen }: Props) {
           {onOpen && <Icon icon={ChevronRightIcon} color="muted" size={17} />}
         </Row>
         <Row>
-          <Dot tone={dot} />
+          {sensor.readByHand ? (
+            <Icon icon={HandIcon} color="secondary" size={14} />
+          ) : (
+            <Dot tone={dot} />
+          )}
           <Text variant="caption" color="secondary" style={styles.shrink}>
             {joinFacts(
               upperFirst(sensor.metric),
@@ -60,6 +65,7 @@ export function SensorCard({ sensor: fetched, hours, onOpen }: Props) {
     <Card>
       {onOpen ? <Touchable onPress={onOpen}>{head}</Touchable> : head}
       <StateNotice state={state} unit={unit} time={time} />
+      {sensor.readByHand && state.kind !== 'archived' && <ReadingEntry sensor={sensor} />}
       {lastValue !== null && lastReadingAt !== null && (
         <SensorHistory
           key={hours}

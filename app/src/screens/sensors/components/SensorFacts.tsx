@@ -1,8 +1,9 @@
 import type { SensorDetail } from '@domain/api/sensors';
-import { MINUTE, SECOND } from '@domain/durations';
+import { MINUTE } from '@domain/durations';
 import { useTranslation } from 'react-i18next';
 import { Fact, FactGrid, SectionHeader, useTime } from '../../../components/ui';
 import { formatDuration, formatValue } from '../../../utils';
+import { formatInterval } from '../formatInterval';
 
 interface Props {
   sensor: SensorDetail;
@@ -12,8 +13,7 @@ export function SensorFacts({ sensor }: Props) {
   const { t } = useTranslation();
   const time = useTime(sensor.timeZone);
   const { lastReadingAt, observedIntervalSeconds: seconds, validMin, validMax, unit } = sensor;
-  const interval =
-    seconds !== null && formatDuration(Math.ceil(seconds) * SECOND, { seconds: seconds < 120 });
+  const interval = seconds !== null && formatInterval(seconds);
 
   return (
     <>
@@ -29,7 +29,7 @@ export function SensorFacts({ sensor }: Props) {
             : interval && t('sensors.detail.every', { interval })}
         </Fact>
         <Fact label={t('sensors.form.offlineAfter')}>
-          {formatDuration(sensor.offlineAfterMinutes * MINUTE)}
+          {!sensor.readByHand && formatDuration(sensor.offlineAfterMinutes * MINUTE)}
         </Fact>
         <Fact label={t('sensors.form.validMin')}>
           {validMin !== null && formatValue(validMin, unit)}

@@ -11,26 +11,30 @@ interface Props {
 
 export function SensorOptions({ control }: Props) {
   const { t } = useTranslation();
-  const [minutes, reportsOnChange] = useWatch({
+  const [minutes, reportsOnChange, readByHand] = useWatch({
     control,
-    name: ['offlineAfterMinutes', 'reportsOnChange'],
+    name: ['offlineAfterMinutes', 'reportsOnChange', 'readByHand'],
   });
   const summary = joinFacts(
-    !!minutes && t('sensors.form.offlineSummary', { limit: formatDuration(minutes * MINUTE) }),
+    !readByHand &&
+      !!minutes &&
+      t('sensors.form.offlineSummary', { limit: formatDuration(minutes * MINUTE) }),
     reportsOnChange && t('sensors.form.reportsOnChange'),
   );
 
   return (
     <FormSection title={t('sensors.form.options')} fold="closed" summary={summary}>
-      <NumberField
-        required
-        whole
-        control={control}
-        name="offlineAfterMinutes"
-        label={t('sensors.form.offlineAfter')}
-        suffix={t('sensors.form.minutes')}
-        hint={t('sensors.form.offlineHint')}
-      />
+      {!readByHand && (
+        <NumberField
+          required
+          whole
+          control={control}
+          name="offlineAfterMinutes"
+          label={t('sensors.form.offlineAfter')}
+          suffix={t('sensors.form.minutes')}
+          hint={t('sensors.form.offlineHint')}
+        />
+      )}
       <SwitchField
         control={control}
         name="reportsOnChange"

@@ -61,6 +61,8 @@ function RuleForm({ rule, sensorId }: { rule?: Rule; sensorId: string | null }) 
   const title = t('workflows.form.defaultTitle', { unit: sensor?.unit ?? '' }).trim();
   useSuggested(form, 'titleTemplate', !rule && title);
   useSuggested(form, 'teamId', !rule && (scope.asset?.teamId ?? ''));
+  // A gauge's next reading may be days away, so one has to be enough.
+  useSuggested(form, 'sustainMinutes', !rule && (sensor?.readByHand ? 0 : BLANK.sustainMinutes));
 
   return (
     <FormScreen
