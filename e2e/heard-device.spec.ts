@@ -1,5 +1,5 @@
 import { MINUTE } from '@domain/durations';
-import { expect, test } from './fixtures';
+import { test } from './fixtures';
 
 test('a new device is heard, tapped and registered, and shows its value', async ({
   server,

@@ -13,7 +13,7 @@ export const metric = text(1, 60);
 export const unit = text(1, LONGEST_UNIT);
 export const deviceId = text(0, 200);
 
-const sensorFields = z.object({
+export const sensorFields = z.object({
   assetId: id,
   name: text(1, 120),
   metric,

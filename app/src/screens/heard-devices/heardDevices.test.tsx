@@ -16,7 +16,7 @@ test('a device appears while the list is open, and one tap fills in its sensor f
   expect(screen.getByText('11.5 °C')).toBeOnTheScreen();
   expect(screen.getByText('Every 20 min')).toBeOnTheScreen();
 
-  await press(/^air.?cellar/);
+  await press('air');
   expect(await screen.findByLabelText('Device ID')).toHaveDisplayValue('cellar:air');
   expect(screen.getByLabelText('Metric')).toHaveDisplayValue('Temperature');
   expect(screen.getByLabelText('Unit')).toHaveDisplayValue('°C');

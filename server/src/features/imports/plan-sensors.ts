@@ -79,6 +79,7 @@ export async function planSensors({ db, orgId, now }: View, rows: SensorRow[]): 
       ...newValues(changes),
       assetId: asset.id,
       reportsOnChange: toFlag(row.reportsOnChange) ?? before?.reportsOnChange ?? 0,
+      readByHand: before?.readByHand ?? 0,
     };
     const unitProblem = before && unitChangeProblem(before, sensor.unit);
     if (unitProblem) return unitProblem;

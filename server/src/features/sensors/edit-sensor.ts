@@ -13,7 +13,12 @@ import { endOfflineAlerts } from '../alerts/mark-offline';
 import { releaseSensors } from '../alerts/restart-runs';
 import { noteSensorChange } from './note-change';
 import { describeSensor, readSensor, requireSensor } from './read-sensors';
-import { checkSensor, foldedSensorColumns, storedDeviceId, unitChangeProblem } from './sensor-fields';
+import {
+  checkSensor,
+  foldedSensorColumns,
+  storedDeviceId,
+  unitChangeProblem,
+} from './sensor-fields';
 
 export async function editSensor(
   change: MemberChange,

@@ -58,6 +58,7 @@ export async function saveSensors(db: Db, sensors: SavedSensor[]): Promise<void>
     ...texts('foldedName', 'foldedMetric', 'foldedDeviceId'),
     offlineAfterMinutes: 'integer',
     reportsOnChange: 'smallint',
+    readByHand: 'smallint',
     validMin: 'float8',
     validMax: 'float8',
     createdAt: 'bigint',

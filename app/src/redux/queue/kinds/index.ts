@@ -7,7 +7,14 @@ import { orderPhoto } from './orderPhoto';
 import { problemReport } from './problemReport';
 import { stepAnswer } from './stepAnswer';
 
-const KINDS: QueueKind[] = [orderEvent, stepAnswer, orderPhoto, problemReport, manualReading, notificationChange];
+const KINDS: QueueKind[] = [
+  orderEvent,
+  stepAnswer,
+  orderPhoto,
+  problemReport,
+  manualReading,
+  notificationChange,
+];
 
 export function kindOf(item: QueueItem): QueueKind {
   const kind = KINDS.find(({ name }) => name === item.kind);

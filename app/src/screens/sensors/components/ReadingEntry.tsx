@@ -15,7 +15,7 @@ import {
 } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { manualReading } from '../../../redux/queue/kinds/manualReading';
-import { formatAge, formatValue, joinFacts } from '../../../utils';
+import { formatAge, formatValue } from '../../../utils';
 
 interface Props {
   sensor: Sensor;

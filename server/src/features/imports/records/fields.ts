@@ -1,6 +1,6 @@
 import { newAssetSchema } from '@domain/api/assets';
 import type { RecordKind } from '@domain/api/imports';
-import { newSensorSchema } from '@domain/api/sensors';
+import { deviceId, sensorFields } from '@domain/api/sensors';
 import { newSiteSchema } from '@domain/api/sites';
 import { assetHeadings, sensorHeadings } from '@domain/tables/headings';
 import { z } from 'zod';
@@ -12,8 +12,9 @@ const assetRow = newAssetSchema
   .omit({ id: true, siteId: true, teamId: true })
   .extend({ siteName, teamName: z.string().optional() });
 
-const sensorRow = newSensorSchema
-  .omit({ id: true, assetId: true })
+const sensorRow = sensorFields
+  .omit({ assetId: true, readByHand: true })
+  .extend({ externalDeviceId: deviceId.min(1) })
   .extend({ siteName, assetName: z.string().optional(), assetTag: z.string().optional() })
   .extend({ reportsOnChange: z.stringbool('Write yes or no').optional() });
 
