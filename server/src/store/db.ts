@@ -6,6 +6,7 @@ import type { MonitoringTables } from './schema/monitoring';
 import type { NotificationTables } from './schema/notifications';
 import type { PeopleTables } from './schema/people';
 import type { ProofOfWorkTables } from './schema/proof-of-work';
+import type { ScheduleTables } from './schema/schedules';
 import type { WorkOrderTables } from './schema/work-orders';
 
 export interface Tables
@@ -14,6 +15,7 @@ export interface Tables
     PeopleTables,
     AssetTables,
     WorkOrderTables,
+    ScheduleTables,
     ProofOfWorkTables,
     MonitoringTables,
     HostingTables,

@@ -9,6 +9,7 @@ import * as monitoring from './0005-monitoring';
 import * as notifications from './0006-notifications';
 import * as hosting from './0007-hosting';
 import * as proofOfWork from './0009-proof-of-work';
+import * as schedules from './0010-schedules';
 
 export const migrations: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -19,6 +20,7 @@ export const migrations: Record<string, Migration> = {
   '0006-notifications': notifications,
   '0007-hosting': hosting,
   '0009-proof-of-work': proofOfWork,
+  '0010-schedules': schedules,
 };
 
 async function selectApplied(db: Db): Promise<string[]> {
