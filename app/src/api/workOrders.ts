@@ -24,10 +24,18 @@ export const orderEventRequest = (orderId: string, event: NewOrderEvent): ApiReq
   body: { ...event, deviceAt: event.deviceAt && instant.encode(event.deviceAt) },
 });
 
+/** `within` is a query string from the server, such as a report gives with each figure. */
+export type OrdersQuery = WorkOrderQuery & { within?: string };
+
+export const ordersRequest = (path: string, { within, ...query }: OrdersQuery) => ({
+  path: within ? `${path}?${within}` : path,
+  query,
+});
+
 /** As the server last said. Screens use `hooks/useWorkOrders`, which adds pending changes. */
 export const useServerOrders = defineList({
   name: 'workOrders',
-  request: (query: WorkOrderQuery) => ({ path: '/work-orders', query }),
+  request: (query: OrdersQuery) => ordersRequest('/work-orders', query),
   reply: workOrderPageSchema,
   shows: ['workOrders'],
 });

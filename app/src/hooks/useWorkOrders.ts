@@ -1,10 +1,10 @@
-import type { WorkOrder, WorkOrderPage, WorkOrderQuery } from '@domain/api/work-orders';
+import type { WorkOrder, WorkOrderPage } from '@domain/api/work-orders';
 import type { OrderStatus } from '@domain/vocabulary';
 import { pick } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useServerOverview } from '../api/overview';
 import type { Loaded, Paged, QueryOptions } from '../api/results';
-import { useServerOrder, useServerOrders } from '../api/workOrders';
+import { type OrdersQuery, useServerOrder, useServerOrders } from '../api/workOrders';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { orderEvent, orderLane } from '../redux/queue/kinds/orderEvent';
 import {
@@ -32,7 +32,7 @@ export function useOverview(): Loaded<ShownOverview> {
 }
 
 export function useWorkOrders(
-  filter: WorkOrderQuery,
+  filter: OrdersQuery,
   options?: QueryOptions,
 ): Paged<ShownOrder, WorkOrderPage> {
   const { data, items, ...query } = useServerOrders(filter, options);

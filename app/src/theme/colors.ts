@@ -24,6 +24,9 @@ export const colors = {
   queuedFill: '#FFF7E6',
   queuedEdge: '#F0C36D',
 
+  chartGood: '#3FA464',
+  chartWarning: '#D97706',
+
   card: 'rgba(255,255,255,0.85)',
   cardEdge: 'rgba(255,255,255,0.75)',
   glass: 'rgba(255,255,255,0.6)',

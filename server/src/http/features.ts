@@ -7,6 +7,7 @@ import { appLinkRoutes } from '../features/app-links/routes';
 import { auditRoutes } from '../features/audit/routes';
 import { checklistRoutes } from '../features/checklists/routes';
 import { escalateOrders } from '../features/escalation/escalate-orders';
+import { exportRoutes } from '../features/exports/routes';
 import { healthRoutes } from '../features/health/routes';
 import { heardDeviceRoutes } from '../features/heard-devices/routes';
 import { saveHeardDevices } from '../features/heard-devices/save-heard';
@@ -24,6 +25,7 @@ import { photoRoutes } from '../features/photos/routes';
 import { problemRoutes } from '../features/problems/routes';
 import { ruleRoutes } from '../features/rules/routes';
 import { senderRoutes } from '../features/senders/routes';
+import { sensorLogRoutes } from '../features/sensor-log/routes';
 import { sensorRoutes } from '../features/sensors/routes';
 import { siteRoutes } from '../features/sites/routes';
 import { teamRoutes } from '../features/teams/routes';
@@ -38,6 +40,7 @@ export const featureRoutes: Record<string, Routes> = {
   'app-links': appLinkRoutes,
   audit: auditRoutes,
   checklists: checklistRoutes,
+  exports: exportRoutes,
   health: healthRoutes,
   'heard-devices': heardDeviceRoutes,
   imports: importRoutes,
@@ -54,6 +57,7 @@ export const featureRoutes: Record<string, Routes> = {
   teams: teamRoutes,
   rules: ruleRoutes,
   senders: senderRoutes,
+  'sensor-log': sensorLogRoutes,
   sensors: sensorRoutes,
   sites: siteRoutes,
   'work-orders': workOrderRoutes,

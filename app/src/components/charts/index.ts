@@ -1,2 +1,4 @@
+export * from './Bar';
+export * from './ColumnChart';
 export * from './SensorChart';
 export * from './Sparkline';

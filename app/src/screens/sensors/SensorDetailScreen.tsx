@@ -18,6 +18,7 @@ import { useCan } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { joinFacts } from '../../utils';
+import { SensorLogRow } from '../exports/SensorLogRow';
 import { firstRangeHours, RangeSegments } from './components/RangeSegments';
 import { SensorAdvice } from './components/SensorAdvice';
 import { SensorCard } from './components/SensorCard';
@@ -70,6 +71,7 @@ function SensorPage({ data, savedAt, refresh }: Loaded<SensorDetail> & { data: S
         {sensor.lastValue !== null && <RangeSegments hours={hours} onChange={setHours} />}
         <SensorCard sensor={sensor} hours={hours} />
         {canEdit && <SensorAdvice sensor={sensor} />}
+        <SensorLogRow sensor={sensor} />
         {!archivedAt && <SensorRules sensor={sensor} />}
         <SensorFacts sensor={sensor} />
       </ScrollBody>

@@ -20,6 +20,7 @@ declare module '../../navigation/routes' {
       title: string;
       assetId?: string;
       teamId?: string;
+      within?: string;
       status?: readonly OrderStatus[];
     };
   }

@@ -1,7 +1,6 @@
 import type { Limit } from '@domain/rules/condition';
 import { formatValue } from '@domain/rules/title';
 import type { Comparator } from '@domain/vocabulary';
-import type { PlacedSensor } from '../../store/queries/sensor-places';
 
 const comparisons: Record<Comparator, string> = {
   gt: 'above',
@@ -10,11 +9,11 @@ const comparisons: Record<Comparator, string> = {
   lte: 'at or below',
 };
 
-export function quantity(value: number, { unit }: PlacedSensor): string {
+export function quantity(value: number, { unit }: { unit: string }): string {
   return `${formatValue(value)} ${unit}`.trimEnd();
 }
 
 /** Such as "above 8 °C". */
-export function pastLimit({ comparator, threshold }: Limit, sensor: PlacedSensor): string {
+export function pastLimit({ comparator, threshold }: Limit, sensor: { unit: string }): string {
   return `${comparisons[comparator]} ${quantity(threshold, sensor)}`;
 }

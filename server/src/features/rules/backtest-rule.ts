@@ -19,7 +19,7 @@ import { requirePeriod } from '../sensors/period';
 import { requireScope } from './rule-scope';
 
 /** Hands history to the evaluator as ingest would have, and gives each run once. */
-async function* replay(
+export async function* replay(
   condition: Condition,
   history: AsyncIterable<Reading[]>,
   silentUntil: number,

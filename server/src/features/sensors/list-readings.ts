@@ -84,7 +84,7 @@ async function thinnedPage(
 }
 
 /** An hourly sensor draws a line, even while its offline limit is still the default. */
-async function longestUsualSilence(
+export async function longestUsualSilence(
   view: View,
   sensor: SensorWithState,
   until: number,

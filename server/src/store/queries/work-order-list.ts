@@ -1,8 +1,8 @@
 import type { Page } from '@domain/api/paging';
 import type { WorkOrderQuery } from '@domain/api/work-orders';
 import { keyBy } from 'es-toolkit';
-import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../db';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Db, Row, Tables } from '../db';
 import { firstOfRanges, isInRanges, type Ranges } from '../dialects/first-of-ranges';
 import { throughIndex } from '../dialects/through-index';
 import { limitToPage, selectPage } from '../paging';
@@ -25,13 +25,13 @@ function rangesOf({ ranges, statuses }: OrderMatches): Ranges {
   return { ...ranges, status: statuses };
 }
 
-function matching(
+export function matching(
   db: Db,
   matches: OrderMatches,
-  sort: keyof typeof sortings,
+  sort: keyof typeof sortings = 'due',
   isInRange = isInRanges(db, rangesOf(matches)),
-) {
-  const index = matches.scope === 'numbers' ? 'orgId_number' : `${matches.scope}_${sort}`;
+): SelectQueryBuilder<Tables & { workOrders: Row<'workOrders'> }, 'workOrders', object> {
+  const index = matches.shortcut ?? `${matches.scope}_${sort}`;
   return db
     .selectFrom(throughIndex(db, 'workOrders', `workOrders_${index}`))
     .where(eb => eb.and([isInRange, ...matches.conditions]));
@@ -48,8 +48,7 @@ export async function selectOrderPage(
     const positions = matching(db, matches, sort, isInRange).select(['number', 'dueOrNever']);
     return sql<Position>`${limitToPage(positions, sorting, { cursor, limit })}`;
   };
-  const candidates =
-    matches.scope === 'numbers' ? firstOf() : firstOfRanges(db, rangesOf(matches), firstOf);
+  const candidates = matches.shortcut ? firstOf() : firstOfRanges(db, rangesOf(matches), firstOf);
   const { items, nextCursor } = await selectPage(
     db.selectFrom(candidates.as('candidates')).select(['number', 'dueOrNever']),
     sorting,
@@ -63,7 +62,7 @@ export async function selectOrderPage(
 
 export async function countOrders(db: Db, matches: OrderMatches, atMost?: number): Promise<number> {
   if (matches.statuses.length === 0) return 0;
-  const orders = matching(db, matches, 'due').select('number');
+  const orders = matching(db, matches).select('number');
   const { count } = await db
     .selectFrom((atMost === undefined ? orders : orders.limit(atMost)).as('counted'))
     .select(eb => eb.fn.countAll<number>().as('count'))

@@ -25,8 +25,10 @@ const scopes = [
  */
 export interface OrderMatches {
   orgId: string;
-  /** Where to start looking: `numbers` when a search has found few enough orders to name. */
-  scope: (typeof scopes)[number]['name'] | 'organization' | 'numbers';
+  /** The list indexes to look in. */
+  scope: (typeof scopes)[number]['name'] | 'organization';
+  /** An index that narrows the matches more than those do, but leaves them to be sorted. */
+  shortcut?: 'orgId_number';
   statuses: readonly OrderStatus[];
   ranges: Ranges;
   conditions: RawBuilder<boolean>[];
@@ -41,7 +43,7 @@ async function narrowBySearch(db: Db, matches: OrderMatches, q: string): Promise
   const found = await selectNumbersByTitle(db, matches.orgId, q, MOST_RARE_MATCHES + 1);
   return found.length > MOST_RARE_MATCHES
     ? narrowed(matches, sql`(${titleHolds(q)} or number = ${number})`)
-    : narrowed({ ...matches, scope: 'numbers' }, isAnyOf(db, 'number', [number, ...found]));
+    : narrowed({ ...matches, shortcut: 'orgId_number' }, isAnyOf(db, 'number', [number, ...found]));
 }
 
 export function onlyOverdue(matches: OrderMatches, now: number): OrderMatches {

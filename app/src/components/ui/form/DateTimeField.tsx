@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,8 @@ interface Props {
   /** The site's zone; the organisation's by default. */
   timeZone?: string | null;
   placeholder?: string;
+  /** Asks for no time, and holds a date such as "2027-01-07". */
+  dayOnly?: boolean;
 }
 
 /** Holds an ISO instant, as the API's schemas take it, or null. */
@@ -24,14 +27,19 @@ export function DateTimeField<Values extends FieldValues, Output>({
   name,
   timeZone,
   placeholder,
+  dayOnly,
   ...box
 }: FieldProps<Values, Output> & Props) {
   const { t } = useTranslation();
   const time = useTime(timeZone);
   const { field, error } = useField({ control, name });
   const [draft, setDraft] = useState<Date | null>(null);
-  const chosen = field.value ? Date.parse(field.value) : null;
-  const choose = (date: Date) => field.onChange(date.toISOString());
+  const read = (text: string) =>
+    dayOnly ? fromWallClock(dayjs.utc(text), time.timeZone) : Date.parse(text);
+  const chosen = field.value ? read(field.value) : null;
+  const choose = (date: Date) =>
+    field.onChange(dayOnly ? time.pattern(date.getTime(), 'YYYY-MM-DD') : date.toISOString());
+  const describe = dayOnly ? time.day : time.dayTime;
 
   function open() {
     const sameHourTomorrow = toWallClock(time.now, time.timeZone).add(1, 'day').startOf('hour');
@@ -48,7 +56,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
         timeZoneName: time.timeZone,
         onValueChange: (_, date) => then(date),
       });
-    ask('date', start, day => ask('time', day, choose));
+    ask('date', start, dayOnly ? choose : day => ask('time', day, choose));
   }
 
   return (
@@ -58,21 +66,21 @@ export function DateTimeField<Values extends FieldValues, Output>({
         error={error}
         icon={CalendarIcon}
         placeholder={placeholder ?? t('kit.form.chooseDate')}
-        text={chosen === null ? undefined : time.dayTime(chosen)}
+        text={chosen === null ? undefined : describe(chosen)}
         onPress={open}
         onClear={box.required ? undefined : () => field.onChange(null)}
       />
       <Sheet
         visible={draft !== null}
         title={box.label}
-        subtitle={draft ? time.dayTime(draft.getTime()) : undefined}
+        subtitle={draft ? describe(draft.getTime()) : undefined}
         onClose={() => setDraft(null)}
       >
         {draft && (
           <>
             <DateTimePicker
               accessibilityLabel={box.label}
-              mode="datetime"
+              mode={dayOnly ? 'date' : 'datetime'}
               display="inline"
               themeVariant="light"
               accentColor={colors.brand}

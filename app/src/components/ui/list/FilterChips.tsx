@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 import { FilterChip } from './FilterChip';
@@ -6,9 +7,11 @@ import type { Filter, ListControls } from './useListControls';
 interface Props<Key extends string> {
   filters: readonly Filter<Key>[];
   controls: ListControls<Key>;
+  /** Chips of the screen's own, which come first. */
+  children?: ReactNode;
 }
 
-export function FilterChips<Key extends string>({ filters, controls }: Props<Key>) {
+export function FilterChips<Key extends string>({ filters, controls, children }: Props<Key>) {
   return (
     <ScrollView
       horizontal
@@ -17,6 +20,7 @@ export function FilterChips<Key extends string>({ filters, controls }: Props<Key
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
+      {children}
       {filters.map(filter => (
         <FilterChip
           key={filter.key}

@@ -10,6 +10,7 @@ import {
 } from '../../../components/ui';
 import { useCan } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { ExportButton } from '../../exports/ExportButton';
 import { AdminMenu, type MenuName } from './AdminMenu';
 import { useSiteTree } from './useSiteTree';
 
@@ -44,16 +45,26 @@ export function AssetsScreen() {
           </>
         }
         summary={
-          !!counts?.sensors && (
-            <Counts
-              phrases={[
-                t('assets.sensorCount', { count: counts.sensors }),
-                counts.pastThreshold > 0 && {
-                  alarm: t('assets.pastThreshold', { count: counts.pastThreshold }),
-                },
-                counts.offline > 0 && t('assets.offline', { count: counts.offline }),
-              ]}
-            />
+          tree.list.items.length > 0 &&
+          counts && (
+            <>
+              <Counts
+                phrases={[
+                  counts.sensors > 0 && t('assets.sensorCount', { count: counts.sensors }),
+                  counts.pastThreshold > 0 && {
+                    alarm: t('assets.pastThreshold', { count: counts.pastThreshold }),
+                  },
+                  counts.offline > 0 && t('assets.offline', { count: counts.offline }),
+                ]}
+              />
+              <ExportButton
+                inline
+                label={t('exporting.assets')}
+                title={t('exporting.assetsFile')}
+                path="/exports/assets.csv"
+                query={{ q: tree.controls.q }}
+              />
+            </>
           )
         }
         empty={{

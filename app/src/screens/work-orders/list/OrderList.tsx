@@ -2,6 +2,7 @@ import { isLive } from '@domain/work-orders/moves';
 import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ordersRequest } from '../../../api/workOrders';
 import { CircleCheckIcon } from '../../../components/icons';
 import { RecordBones } from '../../../components/records';
 import {
@@ -13,6 +14,7 @@ import {
 import { useMember } from '../../../hooks/useSession';
 import { useOverview, useWorkOrders } from '../../../hooks/useWorkOrders';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { ExportButton } from '../../exports/ExportButton';
 import { useNoOrdersState } from '../useNoOrdersState';
 import { OrderCard } from './OrderCard';
 import { type OrderFilterKey, orderFilters, toOrderFilter } from './orderFilters';
@@ -20,8 +22,8 @@ import { type OrderSort, OrderSummary } from './OrderSummary';
 
 interface Props {
   initial: Chosen<OrderFilterKey>;
-  /** Confines the list to one asset or team, on a pushed screen. */
-  scope?: { title: string; assetId?: string; teamId?: string };
+  /** Confines the list to one asset, team or figure of a report, on a pushed screen. */
+  scope?: { title: string; assetId?: string; teamId?: string; within?: string };
 }
 
 export function OrderList({ initial, scope }: Props) {
@@ -36,12 +38,13 @@ export function OrderList({ initial, scope }: Props) {
   const isAllLive = statuses.length > 0 && statuses.every(isLive);
   const sort = chosenSort ?? (isAllLive ? 'due' : 'newest');
 
-  const orders = useWorkOrders({
+  const filter = {
     ...toOrderFilter(controls),
     ...(scope?.assetId && { assetId: [scope.assetId] }),
     ...(scope?.teamId && { teamId: [scope.teamId] }),
-    sort,
-  });
+    within: scope?.within,
+  };
+  const orders = useWorkOrders({ ...filter, sort });
   const hasOrders = useOverview().data?.hasOrders;
   const noOrders = useNoOrdersState(scope?.assetId);
   const allDone: EmptyStateProps = {
@@ -54,15 +57,23 @@ export function OrderList({ initial, scope }: Props) {
 
   const offered = orderFilters(member.id).filter(({ key }) => !(key === 'teamId' && scope?.teamId));
   const isMine = controls.values('assigneeId').includes(member.id);
+  const title = scope?.title ?? t(isMine ? 'workOrders.myTitle' : 'workOrders.title');
 
   return (
     <ListScreen
-      title={scope?.title ?? t(isMine ? 'workOrders.myTitle' : 'workOrders.title')}
+      title={title}
+      actions={
+        <ExportButton
+          label={t('exporting.orders')}
+          title={title}
+          {...ordersRequest('/exports/work-orders.csv', filter)}
+        />
+      }
       onBack={scope && navigation.goBack}
       controls={controls}
       searchPlaceholder={t('workOrders.list.search')}
       // The filters that the list opens with come first, so none acts from out of sight.
-      filters={partition(offered, ({ key }) => key in initial).flat()}
+      filters={scope?.within ? undefined : partition(offered, ({ key }) => key in initial).flat()}
       summary={<OrderSummary page={orders.data} sort={sort} onSort={setSort} />}
       view={sort}
       list={orders}
@@ -70,7 +81,10 @@ export function OrderList({ initial, scope }: Props) {
       renderItem={order => <OrderCard order={order} />}
       bones={<RecordBones />}
       empty={hasOrders && isAllLive ? allDone : noOrders}
-      add={noOrders.action && { label: t('workOrders.new'), onPress: noOrders.action.onPress }}
+      add={
+        !scope?.within &&
+        noOrders.action && { label: t('workOrders.new'), onPress: noOrders.action.onPress }
+      }
     />
   );
 }

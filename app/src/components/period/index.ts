@@ -1,0 +1,2 @@
+export * from './PeriodFields';
+export * from './presets';

@@ -1,0 +1,42 @@
+import { press } from '../../../dev/jest/gestures';
+import { renderApp, rig } from '../../../dev/jest/rig';
+import { sharedFile } from '../../../dev/jest/shareSheet';
+
+test("shares the orders that the list's filters leave", async () => {
+  const { id } = await rig.org.addOrder({ title: 'Raised twice' });
+  await rig.org.admin.create(`/work-orders/${id}/events`, {
+    type: 'status',
+    fromStatus: 'open',
+    toStatus: 'cancelled',
+    text: 'A duplicate',
+  });
+  await rig.org.addOrder({ title: 'Paint the gate' });
+  await renderApp({ as: rig.org.admin, open: ['WorkOrders'] });
+
+  await press('Export these orders as CSV');
+  const { name, text } = await sharedFile();
+  expect(name).toMatch(/^Work-Orders-[\d-]{10}\.csv$/);
+  expect(text).toContain('Paint the gate');
+  expect(text).not.toContain('Raised twice');
+});
+
+test('shares the assets', async () => {
+  await rig.org.addAsset({ name: 'Boiler 1' });
+  await renderApp({ as: rig.org.admin, open: ['Assets'] });
+  await press('Export');
+  expect((await sharedFile()).text).toContain('Boiler 1');
+});
+
+test("shares a sensor's log for the chosen days, after a failure too", async () => {
+  const { id } = await rig.org.addSensor();
+  rig.server.faults.add('fail', { on: /log\.pdf/, times: 1 });
+  await renderApp({ as: rig.org.admin, open: ['SensorDetail', { id }] });
+
+  await press(/^Sensor log/);
+  await press('Previous year');
+  await press('Share PDF');
+  await press('Retry');
+  const { name, text } = await sharedFile();
+  expect(name).toMatch(/^(\d{4})-01-01-\1-12-31-.*Fridge-air\.pdf$/);
+  expect(text).toMatch(/^%PDF/);
+});

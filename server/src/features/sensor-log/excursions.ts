@@ -1,0 +1,100 @@
+import { breaches, worseValue, type Limit, type Reading } from '@domain/rules/condition';
+import { isExcursion } from '@domain/rules/evaluate';
+import { sortBy } from 'es-toolkit';
+import type { Days } from '../../platform/days';
+import type { View } from '../../platform/scope';
+import { readHistory, selectLatestReadings } from '../../store/queries/reading-history';
+import type { Watch } from '../../store/queries/rule-states';
+import { selectAlertsDuring, type AlertWithOrder } from '../../store/queries/sensor-log';
+import type { SensorWithState } from '../../store/queries/sensors';
+import { replay } from '../rules/backtest-rule';
+import { requireListable } from './entry-limit';
+
+export interface LoggedExcursion extends Limit {
+  startedAt: number;
+  endedAt: number | null;
+  peak: number;
+  /** Absent when only the readings show it, as with imported history. */
+  alert?: AlertWithOrder;
+}
+
+const SEARCH_STEP = 500;
+
+/** Widens the period to a reading within the limit on each side, so that no run is cut short. */
+async function withWholeRuns({ db }: View, sensor: SensorWithState, limit: Limit, period: Days) {
+  const isWithin = ({ value }: Reading) => !breaches(limit, value);
+
+  async function lastWithin(before: number): Promise<number> {
+    const earlier = await selectLatestReadings(db, sensor, { count: SEARCH_STEP, before });
+    const oldest = earlier.at(-1);
+    if (!oldest) return before;
+    return earlier.find(isWithin)?.recordedAt ?? lastWithin(oldest.recordedAt);
+  }
+
+  const since = await lastWithin(period.since);
+  const afterwards = { since: period.before, until: Infinity };
+  for await (const later of readHistory(db, sensor, afterwards, SEARCH_STEP)) {
+    const within = later.find(isWithin);
+    if (within) return { since, until: within.recordedAt };
+  }
+  return { since, until: Infinity };
+}
+
+async function findInReadings(
+  view: View,
+  sensor: SensorWithState,
+  { condition }: Watch,
+  period: Days,
+) {
+  const range = await withWholeRuns(view, sensor, condition, period);
+  const history = readHistory(view.db, sensor, range);
+  const whole = { startedAt: period.since, endedAt: period.before };
+  const found: LoggedExcursion[] = [];
+  for await (const runs of replay(condition, history, Math.min(range.until, view.now))) {
+    const during = runs.filter(run => isExcursion(run) && overlap(run, whole));
+    found.push(...during.map(run => ({ ...condition, ...run })));
+    requireListable(found, 'excursions');
+  }
+  return found;
+}
+
+type Stretch = Pick<LoggedExcursion, 'startedAt' | 'endedAt'>;
+
+function overlap(a: Stretch, b: Stretch): boolean {
+  return a.startedAt < (b.endedAt ?? Infinity) && b.startedAt < (a.endedAt ?? Infinity);
+}
+
+/**
+ * The alerts that were raised, under the limits of their day, and what today's rules find in the
+ * readings besides.
+ */
+export async function findExcursions(
+  view: View,
+  sensor: SensorWithState,
+  watches: Watch[],
+  period: Days,
+): Promise<LoggedExcursion[]> {
+  const alerts = await selectAlertsDuring(view.db, sensor.id, period);
+  requireListable(alerts, 'excursions');
+  const raised = alerts.map(alert => ({ ...alert, alert }));
+  const unraised: LoggedExcursion[] = [];
+
+  for (const watch of watches) {
+    for (const run of await findInReadings(view, sensor, watch, period)) {
+      const hasItsLimit = ({ comparator, threshold }: Limit) =>
+        comparator === run.comparator && threshold === run.threshold;
+      const known = raised.filter(
+        other => overlap(other.alert, run) && (other.ruleId === watch.ruleId || hasItsLimit(other)),
+      );
+      if (known.length === 0) unraised.push(run);
+
+      // An alert knows nothing of readings that were imported, or that came before its rule.
+      for (const excursion of known.filter(hasItsLimit)) {
+        excursion.startedAt = Math.min(excursion.startedAt, run.startedAt);
+        excursion.endedAt &&= run.endedAt && Math.max(excursion.endedAt, run.endedAt);
+        excursion.peak = worseValue(run.comparator, excursion.peak, run.peak);
+      }
+    }
+  }
+  return sortBy([...raised, ...unraised], ['startedAt']);
+}
