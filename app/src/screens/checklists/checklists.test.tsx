@@ -13,6 +13,8 @@ test('a manager adds a step with a range to a listed checklist, and moves it up'
 
   await press('Add step');
   await type('What to do or check', 'Coil temperature');
+  await press('Close');
+  await press('Add step');
   await press('Number', 'radio');
   await type('Lowest', '-8');
   await type('Highest', '-12');
@@ -42,6 +44,8 @@ test('Complete waits for the required steps, and a reading out of range opens a 
   await press('Pass', 'radio');
   await press('Enter the reading');
   await type('Reading', '7,5');
+  await press('Close');
+  await press('Enter the reading');
   await press('Record fail');
 
   await screen.findByRole('link', { name: 'Follow-up #2' });

@@ -23,7 +23,7 @@ export function FullPhoto({ photo, label }: Props) {
       {error && <ErrorState error={error} onRetry={retry} />}
       {!error && !uri && <ActivityIndicator size="large" color={colors.inverse} />}
       {!!uri && (
-        <ResumableZoom>
+        <ResumableZoom maxScale={4}>
           <Image
             accessible
             role="img"

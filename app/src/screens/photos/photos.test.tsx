@@ -45,6 +45,19 @@ test('a file that is no image is refused in words, and discarding it deletes it'
   await filesAre([]);
 });
 
+test('discarding unsent changes at sign-out deletes their photos', async () => {
+  await openOrder();
+  rig.server.faults.add('fail', { on: /^POST .*photos/ });
+  await press('Take photo');
+  await screen.findByRole('button', { name: 'Photo 1, pending' });
+  await press('Back');
+  await press('More', 'tab');
+  await press('Settings');
+  await press('Sign out');
+  await press(/^Discard/);
+  await filesAre([]);
+});
+
 test('a refused permission points to the settings', async () => {
   await openOrder();
   launchCamera.mockResolvedValueOnce({ errorCode: 'permission' });

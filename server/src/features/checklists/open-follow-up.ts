@@ -10,7 +10,7 @@ import { openWorkOrder } from '../work-orders/open-work-order';
 type Failure = Pick<NewAnswer, 'value' | 'note'>;
 
 function describeReading({ min, max, unit }: Row<'orderSteps'>, value: number): string {
-  const amount = (number: number | null) => `${String(number)} ${unit}`.trim();
+  const amount = (number: number | null): string => `${String(number)} ${unit}`.trim();
   const limit = min !== null && value < min ? `at least ${amount(min)}` : `at most ${amount(max)}`;
   return `It read ${amount(value)}, and should be ${limit}.`;
 }

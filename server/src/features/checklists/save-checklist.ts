@@ -18,7 +18,7 @@ function toStep({ label, kind, required = true, ...range }: NewStep): Step {
   return { label, kind, required, min: null, max: null, unit: '', ...(kind === 'number' && range) };
 }
 
-function columnsOf({ name, steps }: NewChecklist) {
+function columnsOf({ name, steps }: NewChecklist): Record<'name' | 'foldedName' | 'steps', string> {
   return { name, foldedName: foldCase(name), steps: JSON.stringify(steps.map(toStep)) };
 }
 

@@ -1,5 +1,5 @@
 import { PHOTO_SIDE, type PhotoSize } from '@domain/api/photos';
-import { once } from 'es-toolkit';
+import { Mutex, once } from 'es-toolkit';
 import { Refusal } from '../../platform/refusal';
 
 export type Images = Record<PhotoSize, Uint8Array>;
@@ -26,8 +26,7 @@ function refuseContent(): never {
 }
 
 /** Draws the upload afresh, upright. Only pixels carry over, so its location data is left behind. */
-export async function prepareImages(upload: unknown): Promise<Images> {
-  if (!Buffer.isBuffer(upload) || upload.length === 0) refuseContent();
+async function redraw(upload: Buffer): Promise<Images> {
   const sharp = await loadSharp();
 
   const header = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseContent);
@@ -44,4 +43,13 @@ export async function prepareImages(upload: unknown): Promise<Images> {
     .catch(refuseContent);
   const thumbnail = await sharp(full).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer();
   return { full, thumbnail };
+}
+
+const decoder = new Mutex();
+
+/** One at a time, which bounds memory and leaves Node's few worker threads to other requests. */
+export async function prepareImages(upload: unknown): Promise<Images> {
+  if (!Buffer.isBuffer(upload) || upload.length === 0) refuseContent();
+  await decoder.acquire();
+  return redraw(upload).finally(() => decoder.release());
 }

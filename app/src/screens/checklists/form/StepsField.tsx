@@ -1,4 +1,5 @@
 import { MOST_STEPS, type NewChecklist, type NewStep } from '@domain/api/checklists';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import {
   Field,
   IconButton,
   Row,
-  Sheet,
   Titles,
   Touchable,
   useField,
@@ -19,7 +19,7 @@ import { enumLabel } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { joinFacts } from '../../../utils';
 import { describeRange } from '../describeRange';
-import { StepForm } from './StepForm';
+import { StepSheet } from './StepSheet';
 
 interface Props {
   control: Control<NewChecklist>;
@@ -30,11 +30,17 @@ export function StepsField({ control, hint }: Props) {
   const { t } = useTranslation();
   const { field, error } = useField({ control, name: 'steps' });
   const steps = field.value as NewStep[];
-  const [opened, setOpened] = useState<number | null>(null);
+  const [sheet, setSheet] = useState({ position: -1, steps, visible: false, draft: 0 });
+  const close = () => setSheet({ ...sheet, visible: false });
+
+  function open(position: number) {
+    const isSameStep = position === sheet.position && isEqual(steps, sheet.steps);
+    setSheet({ position, steps, visible: true, draft: sheet.draft + Number(!isSameStep) });
+  }
 
   function splice(position: number, count: number, ...added: NewStep[]) {
     field.onChange([...steps.slice(0, position), ...added, ...steps.slice(position + count)]);
-    setOpened(null);
+    close();
   }
   const swapWithNext = (position: number) =>
     splice(position, 2, ...steps.slice(position, position + 2).reverse());
@@ -44,7 +50,7 @@ export function StepsField({ control, hint }: Props) {
       <Divided>
         {steps.map((step, position) => (
           <Row key={position} gap="xxs">
-            <Touchable onPress={() => setOpened(position)} style={styles.step}>
+            <Touchable onPress={() => open(position)} style={styles.step}>
               <Titles
                 variant="value"
                 title={`${position + 1}. ${step.label}`}
@@ -78,21 +84,17 @@ export function StepsField({ control, hint }: Props) {
         icon={PlusIcon}
         label={t('checklists.form.addStep')}
         disabled={steps.length >= MOST_STEPS}
-        onPress={() => setOpened(steps.length)}
+        onPress={() => open(steps.length)}
       />
-      <Sheet
-        visible={opened !== null}
-        title={t('checklists.form.step', { number: (opened ?? 0) + 1 })}
-        onClose={() => setOpened(null)}
-      >
-        {opened !== null && (
-          <StepForm
-            step={steps[opened]}
-            onDone={step => splice(opened, 1, step)}
-            onRemove={() => splice(opened, 1)}
-          />
-        )}
-      </Sheet>
+      <StepSheet
+        key={sheet.draft}
+        visible={sheet.visible}
+        title={t('checklists.form.step', { number: sheet.position + 1 })}
+        step={steps[sheet.position]}
+        onDone={step => splice(sheet.position, 1, step)}
+        onRemove={() => splice(sheet.position, 1)}
+        onClose={close}
+      />
     </Field>
   );
 }

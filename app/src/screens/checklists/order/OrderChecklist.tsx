@@ -2,8 +2,8 @@ import type { WorkOrderDetail } from '@domain/api/work-orders';
 import { isAnswered } from '@domain/work-orders/steps';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { attempt, Pill, RowsCard, SectionHeader, Sheet } from '../../../components/ui';
-import { AnswerForm } from './AnswerForm';
+import { attempt, Pill, RowsCard, SectionHeader } from '../../../components/ui';
+import { AnswerSheet } from './AnswerSheet';
 import { StepRow } from './StepRow';
 import { useOrderSteps } from './useOrderSteps';
 
@@ -16,10 +16,9 @@ interface Props {
 export function OrderChecklist({ order, canAnswer, savedAt }: Props) {
   const { t } = useTranslation();
   const { steps, answer } = useOrderSteps(order);
-  const [openedId, setOpenedId] = useState<string>();
-  const opened = steps.find(step => step.id === openedId);
+  const [sheet, setSheet] = useState({ stepId: '', visible: false });
+  const opened = steps.find(step => step.id === sheet.stepId);
   const answered = steps.filter(isAnswered).length;
-  const close = () => setOpenedId(undefined);
 
   if (order.checklistName === null) {
     return null;
@@ -45,24 +44,21 @@ export function OrderChecklist({ order, canAnswer, savedAt }: Props) {
             number={position + 1}
             disabled={!canAnswer}
             onAnswer={value => attempt(() => answer(step, value))}
-            onOpen={() => setOpenedId(step.id)}
+            onOpen={() => setSheet({ stepId: step.id, visible: true })}
           />
         ))}
       </RowsCard>
-      <Sheet
-        visible={!!opened}
-        title={opened?.label ?? ''}
-        subtitle={order.title}
-        savedAt={savedAt}
-        onClose={close}
-      >
-        {opened && (
-          <AnswerForm
-            step={opened}
-            onSubmit={(value, note) => answer(opened, value, note).then(close)}
-          />
-        )}
-      </Sheet>
+      {opened && (
+        <AnswerSheet
+          key={opened.id}
+          step={opened}
+          visible={sheet.visible}
+          subtitle={order.title}
+          savedAt={savedAt}
+          onSubmit={(value, note) => answer(opened, value, note)}
+          onClose={() => setSheet({ ...sheet, visible: false })}
+        />
+      )}
     </>
   );
 }

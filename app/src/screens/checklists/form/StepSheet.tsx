@@ -8,7 +8,7 @@ import {
   enumOptions,
   FieldRow,
   NumberField,
-  Row,
+  Sheet,
   SwitchField,
   TextField,
   useSubmit,
@@ -17,13 +17,17 @@ import {
 
 interface Props {
   step: NewStep | undefined;
+  title: string;
+  visible: boolean;
+  onClose: () => void;
   onDone: (step: NewStep) => void;
   onRemove: () => void;
 }
 
 const BLANK: NewStep = { label: '', kind: 'tick', required: true, min: null, max: null, unit: '' };
 
-export function StepForm({ step, onDone, onRemove }: Props) {
+/** What was typed is still there when it opens again. */
+export function StepSheet({ step, onDone, onRemove, ...sheet }: Props) {
   const { t } = useTranslation();
   const form = useZodForm(newStepSchema, step ?? BLANK);
   const { control } = form;
@@ -31,7 +35,24 @@ export function StepForm({ step, onDone, onRemove }: Props) {
   const kind = useWatch({ control, name: 'kind' });
 
   return (
-    <>
+    <Sheet
+      {...sheet}
+      footer={
+        <>
+          {' '}
+          {step && (
+            <Button
+              grow={1}
+              variant="dangerQuiet"
+              icon={Trash2Icon}
+              label={t('common.remove')}
+              onPress={onRemove}
+            />
+          )}
+          <Button grow={2} label={t('common.done')} onPress={submit} />
+        </>
+      }
+    >
       <TextField required control={control} name="label" label={t('checklists.form.label')} />
       <ChoiceField
         control={control}
@@ -53,18 +74,6 @@ export function StepForm({ step, onDone, onRemove }: Props) {
         </FieldRow>
       )}
       <SwitchField control={control} name="required" label={t('checklists.form.required')} />
-      <Row gap="md" align="stretch">
-        {step && (
-          <Button
-            grow={1}
-            variant="dangerQuiet"
-            icon={Trash2Icon}
-            label={t('common.remove')}
-            onPress={onRemove}
-          />
-        )}
-        <Button grow={2} label={t('common.done')} onPress={submit} />
-      </Row>
-    </>
+    </Sheet>
   );
 }
