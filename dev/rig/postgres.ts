@@ -11,6 +11,9 @@ import { findProgram } from './find-program.ts';
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 const NOBODY = { uid: 65_534, gid: 65_534 };
 
+/** For programs that refuse to run as root, as PostgreSQL does. */
+export const unprivileged = process.getuid?.() === 0 ? NOBODY : undefined;
+
 export interface PostgresCluster {
   url: string;
   /** Runs `pg_ctl` on this cluster. */
@@ -46,8 +49,7 @@ export async function startPostgres(
     .map(([name, value]) => `-c ${name}=${value}`)
     .join(' ');
 
-  // PostgreSQL refuses to run as root.
-  const run = execa({ cwd: tmpdir(), ...(process.getuid?.() === 0 && NOBODY) });
+  const run = execa({ cwd: tmpdir(), ...unprivileged });
   const control: PostgresCluster['control'] = (...command) =>
     run(join(programs, 'pg_ctl'), [
       '-D',
