@@ -59,6 +59,15 @@ describe('the Android project', () => {
     assert.deepEqual(captures(security, /<certificates src="(\w+)"/g), ['system', 'user']);
   });
 
+  test('keeps its data out of backups and off a new phone', () => {
+    assert.match(manifest, /allowBackup="false"/);
+    assert.match(manifest, /dataExtractionRules="@xml\/data_extraction"/);
+    assert.deepEqual(
+      captures(read(`${main}/res/xml/data_extraction.xml`), /<exclude domain="(\w+)"/g),
+      ['root', 'file', 'database', 'sharedpref'],
+    );
+  });
+
   test('signs a release from the environment, never with the debug key', () => {
     assert.match(gradle, /storePassword System\.getenv/);
     assert.doesNotMatch(gradle, /signingConfigs\.debug|Password ["']/);
@@ -101,13 +110,20 @@ describe('the Android project', () => {
 describe('the iOS project', () => {
   const plist = read('ios/Wrenchline/Info.plist');
   const project = read('ios/Wrenchline.xcodeproj/project.pbxproj');
-  const delegate = read('ios/Wrenchline/AppDelegate.swift');
+  const delegate = read('ios/Wrenchline/SceneDelegate.swift');
   const setting = key => [...new Set(captures(project, new RegExp(`${key} = (.*);`, 'g')))];
 
   test("carries the app's name, identifier and version", () => {
     assert.ok(delegate.includes(`withModuleName: "${name}"`));
     assert.deepEqual(setting('PRODUCT_BUNDLE_IDENTIFIER'), ['com.wrenchline.app']);
     assert.deepEqual(setting('MARKETING_VERSION'), [version]);
+  });
+
+  test('meets the demands of Xcode 27: a scene, and no resource bundle for an older iOS', () => {
+    assert.match(plist, /UISceneDelegateClassName<\/key>\s*<string>.*\.SceneDelegate</);
+    assert.ok(project.includes('SceneDelegate.swift in Sources */,'));
+    assert.match(delegate, /UIWindow\(windowScene:/);
+    assert.match(read('ios/Podfile'), /resource_bundle_targets[^]*IPHONEOS_DEPLOYMENT_TARGET/);
   });
 
   test('asks only for the camera, the local network and photos, and says why', () => {
