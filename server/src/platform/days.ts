@@ -14,10 +14,10 @@ export interface Days extends DayRange {
   before: number;
 }
 
-const dayOf = (time: DateTime) => time.toFormat('yyyy-MM-dd');
+const dayOf = (time: DateTime): string => time.toFormat('yyyy-MM-dd');
 
 function daysBetween(since: number, before: number, timeZone: string): Days {
-  const dayAt = (time: number) => dayOf(DateTime.fromMillis(time, { zone: timeZone }));
+  const dayAt = (time: number): string => dayOf(DateTime.fromMillis(time, { zone: timeZone }));
   return { from: dayAt(since), to: dayAt(before - 1), timeZone, since, before };
 }
 

@@ -17,10 +17,10 @@ export interface Table<Item> {
 /** Few enough to write without keeping a reading waiting. */
 export const ROWS_IN_A_BATCH = 500;
 
-const guarded = (cell: Cell) => (typeof cell === 'string' ? guardFormula(cell) : cell);
-const toLines = (rows: Cell[][]) => `${Papa.unparse(rows)}\r\n`;
+const guarded = (cell: Cell): Cell => (typeof cell === 'string' ? guardFormula(cell) : cell);
+const toLines = (rows: Cell[][]): string => `${Papa.unparse(rows)}\r\n`;
 
-async function* write<Item>({ columns, batches }: Table<Item>) {
+async function* write<Item>({ columns, batches }: Table<Item>): AsyncGenerator<string> {
   // Without the mark, Excel reads UTF-8 as the system's old code page.
   yield Papa.BYTE_ORDER_MARK + toLines([Object.keys(columns)]);
   const cells = Object.values(columns);

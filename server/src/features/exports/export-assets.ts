@@ -7,7 +7,7 @@ import { ROWS_IN_A_BATCH, type Table } from './csv';
 
 const columns = mapValues(invert(assetHeadings), field => (asset: Asset) => asset[field]);
 
-async function* readAssets({ db, orgId }: View, filter: AssetQuery) {
+async function* readAssets({ db, orgId }: View, filter: AssetQuery): AsyncGenerator<Asset[]> {
   let cursor: string | undefined;
   do {
     const query = { ...filter, cursor, limit: ROWS_IN_A_BATCH };

@@ -10,8 +10,8 @@ import { zoneClock } from './zone-clock';
 
 function orderColumns(organizationZone: string): Columns<ExportedOrder> {
   const clockOf = memoize(zoneClock);
-  const zoneOf = (order: ExportedOrder) => order.timeZone ?? organizationZone;
-  const local = (time: number | null, order: ExportedOrder) =>
+  const zoneOf = (order: ExportedOrder): string => order.timeZone ?? organizationZone;
+  const local = (time: number | null, order: ExportedOrder): string | null =>
     time === null ? null : clockOf(zoneOf(order)).wallTime(time);
 
   return {

@@ -14,13 +14,13 @@ export function zoneClock(timeZone: string): ZoneClock {
   const zone = IANAZone.create(timeZone);
   const offsetOnDay = memoize((day: number) => zone.offset(day * DAY));
 
-  function offsetAt(time: number) {
+  function offsetAt(time: number): number {
     const day = Math.floor(time / DAY);
     const offset = offsetOnDay(day);
     return offset === offsetOnDay(day + 1) ? offset : zone.offset(time);
   }
 
-  const shifted = (time: number) => new Date(time + offsetAt(time) * MINUTE).toISOString();
+  const shifted = (time: number): string => new Date(time + offsetAt(time) * MINUTE).toISOString();
 
   return {
     wallTime: time => shifted(time).slice(0, -'.000Z'.length).replace('T', ' '),

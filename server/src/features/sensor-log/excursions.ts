@@ -8,6 +8,7 @@ import type { Watch } from '../../store/queries/rule-states';
 import { selectAlertsDuring, type AlertWithOrder } from '../../store/queries/sensor-log';
 import type { SensorWithState } from '../../store/queries/sensors';
 import { replay } from '../rules/backtest-rule';
+import type { Period } from '../sensors/period';
 import { requireListable } from './entry-limit';
 
 export interface LoggedExcursion extends Limit {
@@ -21,8 +22,13 @@ export interface LoggedExcursion extends Limit {
 const SEARCH_STEP = 500;
 
 /** Widens the period to a reading within the limit on each side, so that no run is cut short. */
-async function withWholeRuns({ db }: View, sensor: SensorWithState, limit: Limit, period: Days) {
-  const isWithin = ({ value }: Reading) => !breaches(limit, value);
+async function withWholeRuns(
+  { db }: View,
+  sensor: SensorWithState,
+  limit: Limit,
+  period: Days,
+): Promise<Period> {
+  const isWithin = ({ value }: Reading): boolean => !breaches(limit, value);
 
   async function lastWithin(before: number): Promise<number> {
     const earlier = await selectLatestReadings(db, sensor, { count: SEARCH_STEP, before });
@@ -45,7 +51,7 @@ async function findInReadings(
   sensor: SensorWithState,
   { condition }: Watch,
   period: Days,
-) {
+): Promise<LoggedExcursion[]> {
   const range = await withWholeRuns(view, sensor, condition, period);
   const history = readHistory(view.db, sensor, range);
   const whole = { startedAt: period.since, endedAt: period.before };
@@ -81,7 +87,7 @@ export async function findExcursions(
 
   for (const watch of watches) {
     for (const run of await findInReadings(view, sensor, watch, period)) {
-      const hasItsLimit = ({ comparator, threshold }: Limit) =>
+      const hasItsLimit = ({ comparator, threshold }: Limit): boolean =>
         comparator === run.comparator && threshold === run.threshold;
       const known = raised.filter(
         other => overlap(other.alert, run) && (other.ruleId === watch.ruleId || hasItsLimit(other)),

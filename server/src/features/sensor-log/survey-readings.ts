@@ -44,16 +44,16 @@ export async function surveyReadings(
   const longWaits: Span[] = [];
   let last = previous;
 
-  const heldAt = (recordedAt: number, reading?: Reading) =>
+  const heldAt = (recordedAt: number, reading?: Reading): Reading[] =>
     sensor.reportsOnChange && reading ? [{ value: reading.value, recordedAt }] : [];
 
-  function waitUntil(to: number) {
+  function waitUntil(to: number): void {
     const from = last?.recordedAt ?? since;
     const isNeverHeard = !last && to === end;
     if (isNeverHeard || to - from > silence) longWaits.push({ from, to });
   }
 
-  async function* readDayByDay() {
+  async function* readDayByDay(): AsyncGenerator<Reading[]> {
     for (const bounds of splitDays(period, 'day')) {
       const day: LoggedDay = { ...bounds, count: 0 };
       days.push(day);

@@ -24,7 +24,7 @@ const MOST_TIME_TICKS = 8;
 const THINNEST_BAND = 1.2;
 const ONE_LINE = { lineBreak: false };
 
-function timeTicks({ period, days }: SensorLog) {
+function timeTicks({ period, days }: SensorLog): { time: number; label: string }[] {
   const [unit, pattern] =
     days.length <= 2
       ? (['hour', 'HH:mm'] as const)
@@ -40,7 +40,7 @@ function timeTicks({ period, days }: SensorLog) {
     .map(start => ({ time: start.toMillis(), label: start.toFormat(pattern) }));
 }
 
-function drawAxes(pdf: Pdf, { x, y, left, top }: Frame, log: SensorLog) {
+function drawAxes(pdf: Pdf, { x, y, left, top }: Frame, log: SensorLog): void {
   styled(pdf, 'note');
   for (const value of y.ticks(VALUE_TICKS)) {
     const label = formatValue(value);
@@ -56,13 +56,13 @@ function drawAxes(pdf: Pdf, { x, y, left, top }: Frame, log: SensorLog) {
   }
 }
 
-function drawBands(pdf: Pdf, { x, top }: Frame, spans: Span[], color: string) {
+function drawBands(pdf: Pdf, { x, top }: Frame, spans: Span[], color: string): void {
   for (const { from, to } of spans) {
     pdf.rect(x(from), top, Math.max(THINNEST_BAND, x(to) - x(from)), HEIGHT).fill(color);
   }
 }
 
-function drawTrace(pdf: Pdf, { x, y }: Frame, { trace, gaps, sensor }: SensorLog) {
+function drawTrace(pdf: Pdf, { x, y }: Frame, { trace, gaps, sensor }: SensorLog): void {
   let last: Reading | undefined;
   let gapsPassed = 0;
   pdf.save().lineWidth(0.7).lineJoin('round').lineCap('round').strokeColor(colors.brand);
@@ -78,15 +78,15 @@ function drawTrace(pdf: Pdf, { x, y }: Frame, { trace, gaps, sensor }: SensorLog
   pdf.stroke().restore();
 }
 
-function drawLimit(pdf: Pdf, left: number, right: number, y: number) {
+function drawLimit(pdf: Pdf, left: number, right: number, y: number): void {
   pdf.save().dash(3, { space: 2 }).lineWidth(0.7).strokeColor(colors.alarm);
   pdf.moveTo(left, y).lineTo(right, y).stroke().restore();
 }
 
-function drawLegend(pdf: Pdf, { left, top }: Frame, { sensor }: SensorLog, limits: number[]) {
+function drawLegend(pdf: Pdf, { left, top }: Frame, { sensor }: SensorLog, limits: number[]): void {
   const y = top + HEIGHT + 27;
   let x = left;
-  function name(label: string) {
+  function name(label: string): void {
     styled(pdf, 'note').text(label, x + 18, y - 5, ONE_LINE);
     x += pdf.widthOfString(label) + 34;
   }

@@ -11,7 +11,7 @@ import { describePeriod, joinFacts } from './wording';
 
 const FOOTER_HEIGHT = 60;
 
-function drawSignOff(pdf: Pdf) {
+function drawSignOff(pdf: Pdf): void {
   makeRoom(pdf, 44);
   const y = pdf.y + 32;
   const width = CONTENT_WIDTH / 3;
@@ -23,7 +23,7 @@ function drawSignOff(pdf: Pdf) {
 }
 
 /** Each page names what it belongs to, so that a loose or missing sheet is noticed. */
-function drawFooters(pdf: Pdf, log: SensorLog, title: string) {
+function drawFooters(pdf: Pdf, log: SensorLog, title: string): void {
   const { count } = pdf.bufferedPageRange();
   const origin = `Made with Wrenchline by ${log.madeBy} on ${localTime(log.madeAt, log.sensor.timeZone)}`;
   const box = { width: CONTENT_WIDTH - 70, height: 12, ellipsis: true };

@@ -27,7 +27,7 @@ function describeResponse(alert: AlertWithOrder | undefined, timeZone: string): 
 
 export async function drawExcursions(pdf: Pdf, log: SensorLog): Promise<void> {
   const { excursions, conditions, sensor } = log;
-  const at = (time: number) => localTime(time, sensor.timeZone);
+  const at = (time: number): string => localTime(time, sensor.timeZone);
   const meaning =
     conditions.length > 0
       ? 'An excursion lasts from the first reading past a limit to the next one within it. Spells shorter than the time that the limit allows are not listed.'

@@ -11,7 +11,7 @@ import { describeCondition, describePeriod, formatCount, formatLength, joinFacts
 const GAP = 6;
 const TILE_HEIGHT = 52;
 
-function drawFacts(pdf: Pdf, facts: Record<string, string>) {
+function drawFacts(pdf: Pdf, facts: Record<string, string>): void {
   const top = pdf.y;
   const width = CONTENT_WIDTH / 3;
   const bottoms = Object.entries(facts).map(([label, value], index) => {
@@ -48,11 +48,11 @@ export function drawHeading(pdf: Pdf, log: SensorLog): void {
 
 export function drawFigures(pdf: Pdf, { days, sensor, period, excursions, gaps }: SensorLog): void {
   const extremes = days.flatMap(day => [day.lowest ?? [], day.highest ?? []].flat());
-  const ofReading = (reading?: Reading) =>
+  const ofReading = (reading?: Reading): string[] =>
     reading
       ? [quantity(reading.value, sensor), localTime(reading.recordedAt, sensor.timeZone)]
       : ['–'];
-  const ofSpans = (spans: Span[]) =>
+  const ofSpans = (spans: Span[]): string[] =>
     spans.length > 0
       ? [formatCount(spans.length), `${formatLength(timeCovered(spans, period))} in all`]
       : ['None'];

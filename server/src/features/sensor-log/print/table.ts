@@ -28,7 +28,7 @@ export async function drawTable<Item>(
     return { ...column, x: MARGIN + left + PADDING.x, box: { width, align: column.align } };
   });
 
-  function drawHeadings() {
+  function drawHeadings(): void {
     const top = pdf.y;
     pdf.rect(MARGIN, top, CONTENT_WIDTH, HEADING_HEIGHT).fill(colors.tile);
     for (const { heading, x, box } of placed)
