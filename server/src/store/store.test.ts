@@ -52,6 +52,23 @@ test('a write that the database refuses takes its transaction with it, even if c
   expect(await store.read.selectFrom('accounts').select('id').execute()).toEqual([{ id: 'c' }]);
 });
 
+test('a write that outlives its failed transaction does not travel with the next', async ({
+  server,
+  skip,
+}) => {
+  const { store, settings } = server.services;
+  skip(settings.database.kind !== 'sqlite');
+  let escaped;
+  const failing = store.write('test', async db => {
+    escaped = db;
+    throw new Error('Failed');
+  });
+  await expect(failing).rejects.toThrow();
+  await expect(insertRow(escaped, 'accounts', account('a'))).rejects.toThrow('rolled back');
+  await store.write('test', db => insertRow(db, 'accounts', account('b')));
+  expect(await store.read.selectFrom('accounts').select('id').execute()).toEqual([{ id: 'b' }]);
+});
+
 test('paging visits tied rows once each, and refuses a cursor that it did not make', async ({
   server,
 }) => {

@@ -1,40 +1,20 @@
 import { MINUTE } from '@domain/durations';
 import { Mutex } from 'es-toolkit';
-import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
+import { CompiledQuery, type Driver } from 'kysely';
 import { Piscina } from 'piscina';
-import type { Statement } from './send-along';
-import type {
-  SqliteReply,
-  SqliteRequest,
-  SqliteResult,
-  SqliteStatement,
-  SqliteTarget,
-} from './sqlite-messages';
+import type { SqliteReply, SqliteRequest, SqliteTarget } from './sqlite-messages';
+import { SqliteTurn } from './sqlite-turn';
 
 const READER_THREADS = 3;
-const MOST_STATEMENTS_UNSENT = 16;
-
-function toRows({ names, values }: SqliteResult): unknown[] {
-  const rows = [];
-  for (let place = 0; place < values.length;) {
-    const row: Record<string, unknown> = {};
-    for (const name of names) row[name] = values[place++];
-    rows.push(row);
-  }
-  return rows;
-}
 
 /** Runs statements on worker threads, so neither a disk sync nor a long read stalls requests. */
-export class ThreadedSqliteDriver implements Driver, DatabaseConnection {
+export class ThreadedSqliteDriver implements Driver {
   readonly #threads: Piscina<SqliteRequest, SqliteReply>;
   /** The writer is lent to one transaction at a time; readers take single statements from anyone. */
-  readonly #writerTurn: Mutex | undefined;
-  readonly #unsent: SqliteStatement[] = [];
-  /** Set when a write that was reported done may not have been, so that nothing commits without it. */
-  #doomedBy: Error | undefined;
+  readonly #writerLock: Mutex | undefined;
 
   constructor(target: SqliteTarget) {
-    this.#writerTurn = target.readonly ? undefined : new Mutex();
+    this.#writerLock = target.readonly ? undefined : new Mutex();
     this.#threads = new Piscina({
       filename: new URL('sqlite-thread.js', import.meta.url).href,
       workerData: target,
@@ -42,6 +22,8 @@ export class ThreadedSqliteDriver implements Driver, DatabaseConnection {
       maxThreads: target.readonly ? READER_THREADS : 1,
       idleTimeout: 10 * MINUTE,
       recordTiming: false,
+      // These threads keep nothing, and would each let 48 MB of garbage gather.
+      resourceLimits: { maxYoungGenerationSizeMb: 6 },
     });
   }
 
@@ -49,56 +31,35 @@ export class ThreadedSqliteDriver implements Driver, DatabaseConnection {
     return Promise.resolve();
   }
 
-  async acquireConnection(): Promise<DatabaseConnection> {
-    await this.#writerTurn?.acquire();
-    return this;
+  async acquireConnection(): Promise<SqliteTurn> {
+    await this.#writerLock?.acquire();
+    return new SqliteTurn(async statements => {
+      const reply = await this.#threads.run(statements);
+      if ('error' in reply) throw Object.assign(new Error(reply.error.message), reply.error);
+      return reply;
+    });
   }
 
   releaseConnection(): Promise<void> {
-    this.#writerTurn?.release();
+    this.#writerLock?.release();
     return Promise.resolve();
   }
 
-  async beginTransaction(): Promise<void> {
-    await this.executeQuery({ ...CompiledQuery.raw('begin immediate'), needsNoAnswer: true });
+  async beginTransaction(turn: SqliteTurn): Promise<void> {
+    await turn.executeQuery({ ...CompiledQuery.raw('begin immediate'), needsNoAnswer: true });
   }
 
-  async commitTransaction(): Promise<void> {
-    await this.executeQuery(CompiledQuery.raw('commit'));
+  async commitTransaction(turn: SqliteTurn): Promise<void> {
+    await turn.executeQuery(CompiledQuery.raw('commit'));
   }
 
-  async rollbackTransaction(): Promise<void> {
-    this.#unsent.length = 0;
-    this.#doomedBy = undefined;
-    await this.executeQuery(CompiledQuery.raw('rollback'));
-  }
-
-  async executeQuery<Row>({
-    sql,
-    parameters,
-    needsNoAnswer,
-  }: Statement): Promise<QueryResult<Row>> {
-    if (this.#doomedBy) throw this.#doomedBy;
-    const count = this.#unsent.push({ sql, parameters });
-    if (needsNoAnswer && count <= MOST_STATEMENTS_UNSENT) return { rows: [] };
-
-    try {
-      const reply = await this.#threads.run(this.#unsent.splice(0));
-      if ('error' in reply) throw Object.assign(new Error(reply.error.message), reply.error);
-      return { rows: toRows(reply) as Row[], numAffectedRows: reply.numAffectedRows };
-    } catch (error) {
-      if (count > 1) this.#doomedBy = error as Error;
-      throw error;
-    }
-  }
-
-  streamQuery(): never {
-    throw new Error('Read long results page by page instead of streaming them.');
+  rollbackTransaction(turn: SqliteTurn): Promise<void> {
+    return turn.rollBack();
   }
 
   async destroy(): Promise<void> {
     // Closing the writer folds the write-ahead log back into the database file.
-    if (this.#writerTurn) await this.#threads.run('close');
+    if (this.#writerLock) await this.#threads.run('close');
     await this.#threads.close();
   }
 }

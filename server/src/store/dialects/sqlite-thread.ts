@@ -20,6 +20,8 @@ function open(): Database.Database {
     // With the default, NORMAL, a power cut can take acknowledged commits with it.
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
+    // Each bulk statement would otherwise copy the pages that it changes to a temporary file.
+    database.pragma('temp_store = MEMORY');
     // The log grows for as long as a backup reads, and would otherwise never shrink again.
     database.pragma(`journal_size_limit = ${64 * 2 ** 20}`);
     return database;
@@ -36,6 +38,9 @@ function connection(): Database.Database {
 
 const statements = new LRUCache<string, Database.Statement>({
   max: 300,
+  // An insert of many rows is long, holds memory to match, and seldom comes again.
+  maxSize: 200_000,
+  sizeCalculation: (_, sql) => sql.length,
   memoMethod: sql => connection().prepare(sql),
 });
 
