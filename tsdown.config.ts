@@ -6,6 +6,8 @@ export default defineConfig({
     'sqlite-thread': 'server/src/store/dialects/sqlite-thread.ts',
     'table-thread': 'server/src/features/imports/table-thread.ts',
   },
+  // As hundreds of small modules, these take longer to load and hold more memory.
+  deps: { alwaysBundle: ['es-toolkit', 'kysely'] },
   fixedExtension: false,
   logLevel: 'warn',
 });

@@ -1,5 +1,5 @@
 import { SECOND } from '@domain/durations';
-import { createTransport } from 'nodemailer';
+import { once } from 'es-toolkit';
 
 export interface Mail {
   to: string;
@@ -15,17 +15,21 @@ export interface Mailer {
 }
 
 export function createMailer(smtpUrl: string, from: string): Mailer {
-  // Someone is waiting on a sign-in code, and the app gives up after 15 seconds.
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: 10 * SECOND,
-    greetingTimeout: 10 * SECOND,
-    socketTimeout: 30 * SECOND,
+  // Loaded on first use, to keep an idle server small.
+  const transport = once(async () => {
+    const { createTransport } = await import('nodemailer');
+    // Someone is waiting on a sign-in code, and the app gives up after 15 seconds.
+    return createTransport({
+      url: smtpUrl,
+      connectionTimeout: 10 * SECOND,
+      greetingTimeout: 10 * SECOND,
+      socketTimeout: 30 * SECOND,
+    });
   });
   return {
-    verify: () => transport.verify(),
+    verify: async () => (await transport()).verify(),
     async send(mail) {
-      await transport.sendMail({ ...mail, from });
+      await (await transport()).sendMail({ ...mail, from });
     },
   };
 }

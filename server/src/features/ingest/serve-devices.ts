@@ -67,6 +67,8 @@ export function serveDevices(api: Api, services: Services): void {
   api.addHook('onRoute', route => {
     route.bodyLimit = MAX_INGEST_BYTES;
   });
+  // A tally has nothing for its schema to convert or hide.
+  api.setSerializerCompiler(() => tally => JSON.stringify(tally));
 
   // Devices label JSON as plain text, as a form or not at all.
   api.removeAllContentTypeParsers();
