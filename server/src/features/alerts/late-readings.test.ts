@@ -42,7 +42,7 @@ test('an excursion that arrives late gets an order that says when it began and e
   await server.pass(1);
   expect(await fridge.alertLines()).toEqual(['10..20..30 peak 14 late']);
   expect((await plant.detailOf((await plant.orders())[0])).description).toBe(
-    'Fridge air was above 8 °C from 6 Jan 2027, 10:10 until 6 Jan 2027, 10:30, reaching 14 °C. These readings arrived late.',
+    'Fridge air was above 8 °C from 6 Jan 2027, 10:10 until 6 Jan 2027, 10:30 (Europe/Oslo), reaching 14 °C. These readings arrived late.',
   );
 });
 

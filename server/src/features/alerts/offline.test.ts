@@ -82,6 +82,21 @@ test('sensors of a site that drop within 15 minutes share a notification', async
   expect((await org.admin.get('/alerts?kind=offline')).body.total).toBe(5);
 });
 
+test('someone who has deleted the shared notification hears of the next silence afresh', async ({
+  server,
+  plant,
+}) => {
+  const { manager } = plant;
+  const second = await plant.addProbe({ offlineAfterMinutes: 20 });
+  for (const probe of [await plant.addProbe(usualLimit), second]) await probe.send('0:4');
+  await server.pass(15 * MINUTE);
+  const [{ id }] = await plant.toldTo(manager);
+  await manager.patch('/notifications', { ids: [id], action: 'deleted' });
+
+  await server.pass(5 * MINUTE);
+  expect(await plant.toldTo(manager)).toMatchObject([{ targetId: second.assetId, read: false }]);
+});
+
 test('a sensor that goes silent while breaching is told of by itself', async ({
   server,
   org,

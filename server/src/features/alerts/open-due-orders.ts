@@ -7,6 +7,7 @@ import type { Row } from '../../store/db';
 import { getPlacedSensor } from '../../store/queries/sensor-places';
 import {
   linkAlerts,
+  renewLinkedAlerts,
   selectLiveOrdersOfRules,
   selectRulesById,
   selectWaitingAlerts,
@@ -102,6 +103,8 @@ export async function openDueOrders(
     links.push({ id, workOrderId: order.id });
   }
 
+  const followedUp = stillFiring.map(({ id }) => id).filter(id => outcomes.get(id)?.isNewOrder);
+  await renewLinkedAlerts(db, followedUp);
   await linkAlerts(db, links);
   if (links.length > 0) change.announce({ type: 'changed', resource: 'alerts' });
   return outcomes;

@@ -2,9 +2,9 @@ import { HOUR, MINUTE, SECOND } from '@domain/durations';
 import { expect } from 'vitest';
 import { test } from '../../../test/plant';
 
-function addLeakRope(plant, reportsOnChange = true) {
+function addLeakRope(plant, reportsOnChange = true, cooldownMinutes = 0) {
   return plant.addFridge(
-    { comparator: 'gte', threshold: 1, sustainMinutes: 5 },
+    { comparator: 'gte', threshold: 1, sustainMinutes: 5, cooldownMinutes },
     { metric: 'leak', unit: 'wet', reportsOnChange },
   );
 }
@@ -51,4 +51,24 @@ test('a backlog sent one reading at a time invents no leak', async ({ server, pl
   await rope.send('3:0');
   await server.pass(HOUR);
   expect(await rope.alerts()).toEqual([]);
+});
+
+test('a closed order is followed by another after the cooldown only if the rope is still wet', async ({
+  server,
+  plant,
+}) => {
+  const [wet, dried] = [await addLeakRope(plant, true, 30), await addLeakRope(plant, true, 30)];
+  for (const rope of [wet, dried]) await rope.post([{ value: true }]);
+  await server.pass(5 * MINUTE);
+  for (const order of await plant.orders()) await plant.cancel(order);
+  await server.pass(30 * MINUTE - 1);
+  await dried.post([{ value: false }]);
+  expect(await plant.orders()).toHaveLength(2);
+
+  server.clock.advance(1);
+  await Promise.all([server.pass(), server.pass()]);
+  await server.pass(HOUR);
+  const later = (await plant.orders()).slice(2);
+  expect(later).toMatchObject([{ sensorId: wet.id, createdAt: '2027-01-07T09:35:00.000Z' }]);
+  expect(await wet.alerts()).toMatchObject([{ endedAt: null, workOrderId: later[0].id }]);
 });

@@ -9,7 +9,7 @@ import {
 } from '../../store/queries/offline-alerts';
 import type { PlacedSensor } from '../../store/queries/sensor-places';
 import { updateRow } from '../../store/rows';
-import { localTime } from '../notifications/local-time';
+import { zonedTime } from '../notifications/local-time';
 import { notify, type Message } from '../notifications/notify';
 import { pastLimit, quantity } from './phrases';
 
@@ -27,7 +27,7 @@ export interface Silence {
 
 function aboutOne({ sensor, since, breached }: Silence): Message {
   const { name, assetName, lastValue, probeFaultValue } = sensor;
-  const sentences = [`${name} has sent no reading since ${localTime(since, sensor.timeZone)}.`];
+  const sentences = [`${name} has sent no reading since ${zonedTime(since, sensor.timeZone)}.`];
   if (breached && lastValue !== null) {
     sentences.push(`Its last, ${quantity(lastValue, sensor)}, was still out of range.`);
   }

@@ -2,7 +2,7 @@ import { cooldownEndsAt } from '@domain/rules/timing';
 import type { Row } from '../../store/db';
 import type { PlacedSensor } from '../../store/queries/sensor-places';
 import type { NamedOrder } from '../../store/queries/work-orders';
-import { localTime } from '../notifications/local-time';
+import { localTime, zonedTime } from '../notifications/local-time';
 import type { Message } from '../notifications/notify';
 import { about, orderMail, type AlertWording } from '../work-orders/order-messages';
 import type { Incident } from './incident';
@@ -14,13 +14,13 @@ interface Facts {
   incident: Incident;
 }
 
+/** An order keeps these words for good, so they must stay true after the excursion has ended. */
 function whatHappened({ rule, sensor, incident: { startedAt, endedAt, peak } }: Facts): string {
-  const [limit, start] = [pastLimit(rule, sensor), localTime(startedAt, sensor.timeZone)];
-  const course =
-    endedAt === null
-      ? `has been ${limit} since ${start}`
-      : `was ${limit} from ${start} until ${localTime(endedAt, sensor.timeZone)}`;
-  return `${sensor.name} ${course}, reaching ${quantity(peak, sensor)}.`;
+  const { name, timeZone } = sensor;
+  const [limit, worst] = [pastLimit(rule, sensor), quantity(peak, sensor)];
+  return endedAt === null
+    ? `${name} went ${limit} on ${zonedTime(startedAt, timeZone)} and reached ${worst}.`
+    : `${name} was ${limit} from ${localTime(startedAt, timeZone)} until ${zonedTime(endedAt, timeZone)}, reaching ${worst}.`;
 }
 
 export function orderDescription(facts: Facts): string {
@@ -51,7 +51,7 @@ export function alertOnLiveOrder(facts: Facts, order: NamedOrder): Message {
 export function alertInCooldown(facts: Facts): Message {
   const { rule, sensor } = facts;
   const wording = alertWording(facts);
-  const end = localTime(cooldownEndsAt(rule), sensor.timeZone);
+  const end = zonedTime(cooldownEndsAt(rule), sensor.timeZone);
   return {
     ...wording,
     kind: 'alert',

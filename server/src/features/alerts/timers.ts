@@ -1,7 +1,8 @@
 import { SECOND } from '@domain/durations';
+import type { Run } from '@domain/rules/evaluate';
 import { BACKFILL_QUIET } from '@domain/rules/late';
 import { cooldownEndsAt } from '@domain/rules/timing';
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk, groupBy, pick, uniq } from 'es-toolkit';
 import { perServer } from '../../platform/per-server';
 import type { Change } from '../../platform/scope';
 import type { Services } from '../../platform/services';
@@ -9,6 +10,7 @@ import { changeEachOrganization, type Timer } from '../../platform/timers';
 import { selectSensorsToJudge } from '../../store/queries/late-readings';
 import { selectHoldingSensors, selectWatches } from '../../store/queries/rule-states';
 import { selectSilentSensors, type DueSensor } from '../../store/queries/sensor-states';
+import { selectStandingAlerts } from '../../store/queries/standing-alerts';
 import { selectRulesWithWaitingAlerts } from '../../store/queries/threshold-alerts';
 import { Findings } from './findings';
 import { judgeBackfills } from './late-readings';
@@ -77,6 +79,23 @@ const endCooldowns: Timer = {
   },
 };
 
+/** Does for a last value that still stands what the next reading does for any other sensor. */
+const followClosedOrders: Timer = {
+  name: 'follow closed orders',
+  every: 10 * SECOND,
+  async run(services) {
+    const standing = await selectStandingAlerts(services.store.read);
+    const due = standing.filter(alert => cooldownEndsAt(alert) <= services.clock.now());
+    await actOnDue(services, due, async change => {
+      const incidents = (await selectStandingAlerts(change.db, change.orgId)).map(alert => ({
+        ...alert,
+        trigger: pick((JSON.parse(alert.run) as Run).latest, ['value', 'recordedAt']),
+      }));
+      return openDueOrders(change, uniq(incidents.map(({ ruleId }) => ruleId)), incidents);
+    });
+  },
+};
+
 const lastOutageOf = perServer(({ startedAt }) => ({ endedAt: startedAt, failedWrites: 0 }));
 
 /** While the database takes no writes, no reading gets in either, so that counts as being down. */
@@ -101,4 +120,10 @@ const noticeSilentSensors: Timer = {
   },
 };
 
-export const alertTimers = [judgeLateReadings, holdLastValues, endCooldowns, noticeSilentSensors];
+export const alertTimers = [
+  judgeLateReadings,
+  holdLastValues,
+  endCooldowns,
+  followClosedOrders,
+  noticeSilentSensors,
+];

@@ -48,6 +48,17 @@ test('a Manager who acknowledges spares the Admins', async ({ server, org, crew 
   expect(await escalationsAfter(HOUR, org, crew)).toEqual({ manager: 1, admin: 0 });
 });
 
+test('acknowledging an order does not silence the one that follows it', async ({ org, crew }) => {
+  const { order, report } = await fireRule(org, { teamId: crew.teamId });
+  await crew.tomas.create(`/alerts/${order.alert.id}/acknowledge`);
+  await move(crew.nora, order, 'open', 'cancelled');
+  await report(9.5);
+  expect(await escalationsAfter(15 * MINUTE, org, crew)).toEqual({ manager: 1, admin: 0 });
+
+  await crew.nora.create(`/alerts/${order.alert.id}/acknowledge`);
+  expect(await escalationsAfter(HOUR, org, crew)).toEqual({ manager: 1, admin: 0 });
+});
+
 test('with every app closed, the assignee gone, mail down and a restart, the alert and its escalation arrive', async ({
   server,
   org,

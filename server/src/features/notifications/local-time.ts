@@ -9,3 +9,8 @@ const formatIn = memoize(
 export function localTime(time: number, timeZone: string): string {
   return formatIn(timeZone).format(time);
 }
+
+/** For a message, whose reader may be anywhere: "7 Jan 2027, 09:12 (Europe/Oslo)". */
+export function zonedTime(time: number, timeZone: string): string {
+  return `${localTime(time, timeZone)} (${timeZone})`;
+}

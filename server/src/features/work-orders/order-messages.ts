@@ -1,7 +1,7 @@
 import type { MoveName, StatusMove } from '@domain/work-orders/moves';
 import { capitalize, compact } from 'es-toolkit';
 import type { NamedOrder } from '../../store/queries/work-orders';
-import { localTime } from '../notifications/local-time';
+import { zonedTime } from '../notifications/local-time';
 import type { Message } from '../notifications/notify';
 
 const LONGEST_QUOTE = 200;
@@ -25,7 +25,7 @@ export function orderMail(order: NamedOrder, headline: string): Message['mail'] 
     Priority: capitalize(order.priority),
     Asset: order.assetName,
     Site: order.siteName,
-    Due: dueAt === null ? null : `${localTime(dueAt, timeZone)} (${timeZone})`,
+    Due: dueAt === null ? null : zonedTime(dueAt, timeZone),
     Team: order.teamName,
     Assignee: order.assigneeName ?? 'Nobody yet',
   };

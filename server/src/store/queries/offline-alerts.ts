@@ -20,6 +20,7 @@ export async function selectRecentlyReported(
   return new Set(alerts.map(({ sensorId }) => sensorId));
 }
 
+/** A notification that its reader has deleted can carry no further news, so it is left out. */
 export function selectOfflineNotices(
   db: Db,
   siteId: string,
@@ -27,7 +28,8 @@ export function selectOfflineNotices(
 ): Promise<OfflineNotice[]> {
   return db
     .selectFrom('offlineNotices')
-    .selectAll()
+    .innerJoin('notifications', 'notifications.id', 'notificationId')
+    .selectAll('offlineNotices')
     .where('siteId', '=', siteId)
     .where('sentAt', '>=', since)
     .execute();

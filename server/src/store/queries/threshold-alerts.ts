@@ -24,6 +24,17 @@ export function linkAlerts(db: Db, links: { id: string; workOrderId: string }[])
   });
 }
 
+/** An acknowledgement answers for the order that the alert had then, and not for the next one. */
+export async function renewLinkedAlerts(db: Db, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  await db
+    .updateTable('alerts')
+    .set({ acknowledgedBy: null, acknowledgedAt: null })
+    .where(isAnyOf(db, 'id', ids))
+    .where('workOrderId', 'is not', null)
+    .execute();
+}
+
 /** The alerts of one rule and sensor that had not ended before `since`. */
 export function selectAlertsSince(db: Db, watch: Watch, since: number): Promise<KnownAlert[]> {
   return db
