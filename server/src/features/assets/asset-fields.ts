@@ -1,10 +1,10 @@
 import { foldCase } from '@domain/fold-case';
 import { requireInUse } from '../../platform/archiving';
-import { requireReferenced } from '../../platform/ownership';
 import { invalid } from '../../platform/refusal';
 import type { View } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import { findAssetByTag } from '../../store/queries/assets';
+import { requireWorkingTeam } from '../teams/require-team';
 
 type FoldedColumns = Pick<
   Row<'assets'>,
@@ -27,7 +27,7 @@ export async function checkAsset(
   { id, siteId, teamId, tag }: AssetFields,
 ): Promise<void> {
   await requireInUse(view, 'sites', siteId, 'siteId');
-  if (teamId) await requireReferenced(view, 'teams', teamId, 'teamId');
+  if (teamId) await requireWorkingTeam(view, teamId);
   const holder = tag ? await findAssetByTag(view.db, siteId, tag) : undefined;
   if (holder && holder.id !== id) {
     throw invalid({ tag: `${holder.name} at the same site already has the tag ${holder.tag}` });

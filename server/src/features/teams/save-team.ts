@@ -4,7 +4,8 @@ import { createOnce, type Created } from '../../platform/create-once';
 import { invalid, Refusal } from '../../platform/refusal';
 import type { Change, View } from '../../platform/scope';
 import type { Row } from '../../store/db';
-import { findTeamNamed, hasRules } from '../../store/queries/teams';
+import { selectAssetPage } from '../../store/queries/assets';
+import { findTeamNamed, hasRules, releaseAssetsOfTeam } from '../../store/queries/teams';
 import { insertRow, updateRow } from '../../store/rows';
 import { readTeam } from './read-teams';
 
@@ -29,6 +30,11 @@ async function requireIdle({ db }: View, team: Team): Promise<void> {
   }
   if (await hasRules(db, team.id)) {
     throw new Refusal(409, 'team_in_use', 'A workflow sends orders to this team. Change it first.');
+  }
+  const [asset] = (await selectAssetPage(db, team.orgId, { teamId: [team.id], limit: 1 })).items;
+  if (asset) {
+    const problem = `This team looks after ${asset.name}. Give its assets another team first.`;
+    throw new Refusal(409, 'team_in_use', problem);
   }
 }
 
@@ -58,7 +64,11 @@ export async function editTeam(
   { name, archived, ...details }: TeamEdit,
 ): Promise<Team> {
   const team = await readTeam(change, id);
-  if (archived && !team.archivedAt) await requireIdle(change, team);
+  if (archived && !team.archivedAt) {
+    await requireIdle(change, team);
+    // Only archived assets are left, and they must not come back naming this team.
+    await releaseAssetsOfTeam(change.db, id);
+  }
   await updateRow(change.db, 'teams', id, {
     ...details,
     ...(name && (await uniqueName(change, id, name))),

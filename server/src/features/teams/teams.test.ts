@@ -141,15 +141,28 @@ test("leaving a team returns that team's orders and no others", async ({ org }) 
   expect((await read(manager, '/notifications')).items).toMatchObject([{ targetId: returned.id }]);
 });
 
-test('a team with live orders or a workflow cannot be archived', async ({ org }) => {
-  const [busy, ruled] = [await org.addTeam(), await org.addTeam()];
+test('a team with live orders, a workflow or an asset cannot be archived', async ({ org }) => {
+  const [busy, ruled, keeper] = [await org.addTeam(), await org.addTeam(), await org.addTeam()];
+  await org.addAsset({ teamId: keeper.id });
   await org.addOrder({ teamId: busy.id });
   await org.addRule({ sensorId: (await org.addSensor()).id, teamId: ruled.id });
-  for (const { id } of [busy, ruled]) {
+  for (const { id } of [busy, ruled, keeper]) {
     expect((await org.admin.patch(`/teams/${id}`, { archived: true })).body.code).toBe(
       'team_in_use',
     );
   }
+});
+
+test('no asset names an archived team', async ({ org }) => {
+  const { id: teamId } = await org.addTeam();
+  const path = `/assets/${(await org.addAsset({ teamId })).id}`;
+  await org.admin.patch(path, { archived: true });
+  await org.admin.patch(`/teams/${teamId}`, { archived: true });
+
+  const restored = await org.admin.patch(path, { archived: false });
+  expect(restored.body).toMatchObject({ archivedAt: null, teamId: null });
+  const { body } = await org.admin.patch(path, { teamId });
+  expect(body.fields).toEqual({ teamId: 'This team is archived' });
 });
 
 test('an archived team takes no people or work, and is restored with its members', async ({

@@ -4,6 +4,7 @@ import { orderRights } from '@domain/work-orders/rights';
 import { timeWorked } from '@domain/work-orders/time-worked';
 import { omit } from 'es-toolkit';
 import { createOnce, type Created } from '../../platform/create-once';
+import { requireOwned } from '../../platform/ownership';
 import { forbidden, invalid } from '../../platform/refusal';
 import type { MemberChange } from '../../platform/scope';
 import { findActiveTeamMember } from '../../store/queries/assignment';
@@ -20,7 +21,7 @@ import {
   type CallersOrder,
 } from './describe-work-order';
 import { requireStepsAnswered } from './order-checklist';
-import { commented, moved } from './order-messages';
+import { commented, moved, needsAssignee } from './order-messages';
 import { returnOrdersToTeam } from './return-orders-to-team';
 import { addToTimelines, reviseOrder } from './timeline';
 
@@ -45,13 +46,19 @@ async function comment(
   await notifyFollowers(change, order, commented(order, caller.displayName, event.text));
 }
 
-/** A finished order keeps its assignee, who may be gone by the time it is reopened. */
-async function releaseIfAssigneeLeft(
-  change: MemberChange,
-  { teamId, assigneeId }: CallersOrder,
-): Promise<void> {
-  if (!teamId || !assigneeId || (await findActiveTeamMember(change.db, teamId, assigneeId))) return;
-  await returnOrdersToTeam(change, assigneeId, teamId);
+/** A finished order keeps its team and assignee, which may be gone by the time it is reopened. */
+async function releaseIfOrphaned(change: MemberChange, id: string): Promise<void> {
+  const order = await requireOrder(change, id);
+  const { teamId, assigneeId } = order;
+  if (!teamId) return;
+  const team = await requireOwned(change, 'teams', teamId);
+  if (team.archivedAt !== null) {
+    await reviseOrder(change, order, { teamId: null, assigneeId: null }, { type: 'assigned' });
+    const message = needsAssignee(order, `Its team, ${team.name}, has been archived.`);
+    await notify(change, await teamManagers(change, []), message);
+  } else if (assigneeId && !(await findActiveTeamMember(change.db, teamId, assigneeId))) {
+    await returnOrdersToTeam(change, assigneeId, teamId);
+  }
 }
 
 async function recordTimeWorked({ db }: MemberChange, order: CallersOrder): Promise<void> {
@@ -87,7 +94,7 @@ async function changeStatus(
   );
   await recordTimeWorked(change, order);
   await notifyFollowers(change, order, moved(order, caller.displayName, move, text));
-  if (move.name === 'reopen') await releaseIfAssigneeLeft(change, order);
+  if (move.name === 'reopen') await releaseIfOrphaned(change, order.id);
 }
 
 function isOutdated(event: NewOrderEvent, order: CallersOrder): boolean {

@@ -72,6 +72,14 @@ test('a reopened order goes back to its team if the assignee has gone', async ({
   expect(await inboxOf(crew.nora)).toMatchObject([{ title: '#1 needs an assignee' }]);
 });
 
+test('a reopened order goes to the Managers if its team is archived', async ({ org, crew }) => {
+  const order = await bringTo(crew.tomas, await crew.orderFor(crew.tomas), 'completed');
+  await org.admin.patch(`/teams/${crew.teamId}`, { archived: true });
+  const { body } = await move(org.admin, order, 'completed', 'open');
+  expect(body).toMatchObject({ status: 'open', teamId: null, assigneeId: null });
+  expect(await inboxOf(crew.nora)).toMatchObject([{ title: '#1 needs an assignee' }]);
+});
+
 test('a replayed event changes nothing, even after the order has moved on', async ({
   org,
   crew,

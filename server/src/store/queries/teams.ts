@@ -69,6 +69,10 @@ export async function hasRules(db: Db, teamId: string): Promise<boolean> {
   return Boolean(rule);
 }
 
+export async function releaseAssetsOfTeam(db: Db, teamId: string): Promise<void> {
+  await db.updateTable('assets').set({ teamId: null }).where('teamId', '=', teamId).execute();
+}
+
 /** Puts the member last in the team's round-robin order. */
 export async function appendTeamMember(db: Db, place: Place): Promise<void> {
   const { lastRoundRobinOrder } = await db
