@@ -64,6 +64,7 @@ export async function sendInvitation(change: MemberChange, id: string): Promise<
   });
   await queueMail(change, {
     to: invitation.email,
+    memberId: invitation.memberId,
     ...(await invitationLetter(change, invitation)),
   });
   change.announce({ type: 'changed', resource: 'members', id: invitation.memberId });

@@ -188,3 +188,20 @@ test('the outbox keeps nothing without SMTP, and nothing for over a week', async
   await server.pass(2 * DAY);
   expect(await waiting(server)).toEqual([]);
 });
+
+test('waiting mail is dropped when its invitation is revoked or its member deactivated', async ({
+  server,
+  org,
+}) => {
+  const { id: teamId } = await org.addTeam();
+  const tomas = await org.addMember('technician', { teamIds: [teamId] });
+  await org.addOrder({ teamId, assigneeId: tomas.id, priority: 'urgent' });
+  const invite = email => org.admin.create('/invitations', { email, role: 'technician' });
+  const mistyped = await invite('bae@quay.example');
+  await invite('bea@quay.example');
+
+  await org.admin.create(`/invitations/${mistyped.id}/revoke`);
+  await org.admin.create(`/members/${tomas.id}/deactivate`);
+  await server.pass();
+  expect(server.mail.inbox.flatMap(mail => mail.to)).toEqual(['bea@quay.example']);
+});

@@ -5,6 +5,8 @@ import { letterAsMail, type Letter } from './letter';
 
 interface OutgoingMail extends Letter {
   to: string;
+  /** The mail is dropped if this member loses their place before it leaves. */
+  memberId?: string;
   /** Alerts leave before all other mail. */
   isAlert?: boolean;
 }
@@ -12,11 +14,12 @@ interface OutgoingMail extends Letter {
 /** Stores a mail in the transaction of its cause. A server without SMTP keeps none. */
 export async function queueMail(
   { db, now, settings }: Change,
-  { to, isAlert = false, ...letter }: OutgoingMail,
+  { to, memberId, isAlert = false, ...letter }: OutgoingMail,
 ): Promise<void> {
   if (!settings.smtpUrl) return;
   await insertRow(db, 'outbox', {
     ...letterAsMail(to, letter),
+    memberId,
     isAlert: toFlag(isAlert),
     failures: 0,
     dueAt: now,

@@ -7,6 +7,7 @@ import type { MemberChange, View } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import { getInvitationOf } from '../../store/queries/invitations';
 import { countMembers } from '../../store/queries/members';
+import { deleteMailFor } from '../../store/queries/outbox';
 import { updateRow } from '../../store/rows';
 import { returnOrdersToTeam } from '../work-orders/return-orders-to-team';
 import { readMember } from './read-members';
@@ -52,6 +53,7 @@ export async function deactivateMember(change: MemberChange, id: string): Promis
   if (member.status === 'active') {
     await refuseIfLastAdmin(change, member);
     await updateRow(change.db, 'members', id, { status: 'deactivated' });
+    await deleteMailFor(change.db, id);
     await returnOrdersToTeam(change, id);
     await recordMemberChange(change, member, 'deactivated');
   }

@@ -44,9 +44,14 @@ function linkTo({ settings }: Change, { targetType, targetId }: Message): Letter
   }
 }
 
-function mailMessage(change: Change, to: string, message: Message): Promise<void> {
+function mailMessage(
+  change: Change,
+  member: Pick<Caller, 'id' | 'email'>,
+  message: Message,
+): Promise<void> {
   return queueMail(change, {
-    to,
+    to: member.email,
+    memberId: member.id,
     subject: message.title,
     ...message.mail,
     paragraphs: [message.body],
@@ -79,7 +84,7 @@ export async function notifyEach(change: AnyChange, deliveries: Delivery[]): Pro
     rows.push({ ...content, id, orgId, memberId: member.id, read: 0 as const, createdAt: now });
     change.announce({ type: 'notified', memberId: member.id, notificationId: id });
     if (member.alertMail && (mail || content.kind === 'alert')) {
-      await mailMessage(change, member.email, message);
+      await mailMessage(change, member, message);
     }
   }
   await insertRows(db, 'notifications', rows);

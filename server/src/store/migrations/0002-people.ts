@@ -98,6 +98,7 @@ export async function up(db: Db): Promise<void> {
   await table(db, 'outbox', {
     sequence: serialKey(db),
     isAlert: flag,
+    memberId: `${nullable(reference('members'))} on delete cascade`,
     to: text,
     subject: text,
     text,

@@ -39,6 +39,10 @@ export async function deleteMail(db: Db, sequence: number): Promise<void> {
   await db.deleteFrom('outbox').where('sequence', '=', sequence).execute();
 }
 
+export async function deleteMailFor(db: Db, memberId: string): Promise<void> {
+  await db.deleteFrom('outbox').where('memberId', '=', memberId).execute();
+}
+
 /** Returns how many were deleted. */
 export async function deleteMailQueuedBefore(db: Db, instant: number): Promise<number> {
   const result = await db.deleteFrom('outbox').where('queuedAt', '<', instant).executeTakeFirst();

@@ -65,6 +65,8 @@ export interface PeopleTables {
   outbox: {
     sequence: Generated<number>;
     isAlert: Flag;
+    /** A revoked or declined invitation removes its member, and with that its mail. */
+    memberId: string | null;
     to: string;
     subject: string;
     text: string;
