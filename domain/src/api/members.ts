@@ -22,8 +22,8 @@ export const profileEditSchema = z.object({ displayName, alertMail: z.boolean() 
 export type ProfileEdit = z.output<typeof profileEditSchema>;
 
 export const memberSchema = membershipSchema.omit({ organization: true, alertMail: true }).extend({
-  /** For an invited member, the teams that accepting will join. */
-  teams: z.array(z.object({ id, name: z.string() })),
+  /** For an invited member, the teams that accepting will join, with no place in the round yet. */
+  teams: z.array(z.object({ id, name: z.string(), roundRobinOrder: z.int().nullable() })),
   openOrderCount: z.int(),
   /** Set while the member is invited. */
   invitation: invitationSchema

@@ -118,6 +118,18 @@ export const workOrderPageSchema = pageOf(workOrderSchema).extend({
 });
 export type WorkOrderPage = z.output<typeof workOrderPageSchema>;
 
+/** Every field of the order itself. The app's lists keep only the shorter form above. */
+const wholeOrderSchema = workOrderSchema.extend({
+  description: z.string(),
+  resolutionNote: optionalText,
+  cancelReason: optionalText,
+  /** The triggering reading, among those of `sensorId`. */
+  readingId: z.int().nullable(),
+});
+
+export const wholeOrderPageSchema = workOrderPageSchema.extend(pageOf(wholeOrderSchema).shape);
+export type WholeOrderPage = z.output<typeof wholeOrderPageSchema>;
+
 const orderEventSchema = z.object({
   id,
   workOrderId: id,
@@ -150,10 +162,7 @@ const triggerSchema = z.object({
 });
 export type Trigger = z.output<typeof triggerSchema>;
 
-export const workOrderDetailSchema = workOrderSchema.extend({
-  description: z.string(),
-  resolutionNote: optionalText,
-  cancelReason: optionalText,
+export const workOrderDetailSchema = wholeOrderSchema.extend({
   createdByName: optionalText,
   /** Whether the caller belongs to the order's team. */
   isInTeam: z.boolean(),

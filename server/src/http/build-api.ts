@@ -9,6 +9,7 @@ import { publishMetrics } from '../features/metrics/publish-metrics';
 import { notFound } from '../platform/refusal';
 import type { Api } from '../platform/routing';
 import type { Services } from '../platform/services';
+import { allowEmptyBodies } from './allow-empty-bodies';
 import { answerError } from './answer-errors';
 import { drainOnClose } from './drain-on-close';
 import { featureRoutes } from './features';
@@ -36,6 +37,7 @@ export async function buildApi(services: Services): Promise<Api> {
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => Promise.reject(notFound()));
+  allowEmptyBodies(api);
   drainOnClose(api);
   guardRoutes(api, services);
   await publishOpenApi(api);

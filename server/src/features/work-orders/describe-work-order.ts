@@ -21,12 +21,23 @@ export async function requireOrder({ db, caller }: MemberView, id: string): Prom
   return { ...order, isInTeam: order.sharedTeamId !== null };
 }
 
+function triggerOf({ trigger }: NamedOrder): Trigger | null {
+  return trigger === null ? null : (JSON.parse(trigger) as Trigger);
+}
+
+/** A reading's instant is its id. */
+export function withReadingId<Order extends NamedOrder>(
+  order: Order,
+): Order & Pick<WorkOrderDetail, 'readingId'> {
+  return { ...order, readingId: triggerOf(order)?.recordedAt ?? null };
+}
+
 async function describeEvidence(
   { db }: View,
   order: NamedOrder,
 ): Promise<Pick<WorkOrderDetail, 'trigger' | 'sensor' | 'alert'>> {
-  if (!order.trigger || !order.sensorId) return { trigger: null, sensor: null, alert: null };
-  const trigger = JSON.parse(order.trigger) as Trigger;
+  const trigger = triggerOf(order);
+  if (!trigger || !order.sensorId) return { trigger: null, sensor: null, alert: null };
   const sensor = await getSensorNow(db, order.sensorId);
   const alert = await findLatestAlert(db, order.id);
   return {
@@ -44,7 +55,7 @@ export async function describeWorkOrder(view: MemberView, id: string): Promise<W
   const order = await requireOrder(view, id);
   const events = await selectTimeline(view.db, id);
   return {
-    ...order,
+    ...withReadingId(order),
     ...(await describeEvidence(view, order)),
     steps: await selectOrderSteps(view.db, order),
     followUpOf: (await findFollowedOrder(view.db, id)) ?? null,

@@ -1,4 +1,4 @@
-import type { WorkOrderPage, WorkOrderQuery } from '@domain/api/work-orders';
+import type { WholeOrderPage, WorkOrderQuery } from '@domain/api/work-orders';
 import { isLive } from '@domain/work-orders/moves';
 import { partition } from 'es-toolkit';
 import type { View } from '../../platform/scope';
@@ -8,13 +8,14 @@ import {
   onlyOverdue,
   type OrderMatches,
 } from '../../store/queries/work-order-matches';
+import { withReadingId } from './describe-work-order';
 
 /** Finished orders pile up for years, and counting them all would slow every list. */
 const MOST_FINISHED_COUNTED = 1000;
 /** No index counts the matches of a search: each has to be read. */
 const MOST_FOUND_COUNTED = 100;
 
-type Counts = Pick<WorkOrderPage, 'total' | 'isTotalCapped' | 'overdue'>;
+type Counts = Pick<WholeOrderPage, 'total' | 'isTotalCapped' | 'overdue'>;
 
 async function countMatches({ db, now }: View, matches: OrderMatches): Promise<Counts> {
   const cap = MOST_FINISHED_COUNTED;
@@ -33,12 +34,12 @@ async function countFound({ db, now }: View, matches: OrderMatches): Promise<Cou
   return { total, isTotalCapped: false, overdue: await countOrders(db, onlyOverdue(matches, now)) };
 }
 
-export async function listWorkOrders(view: View, query: WorkOrderQuery): Promise<WorkOrderPage> {
+export async function listWorkOrders(view: View, query: WorkOrderQuery): Promise<WholeOrderPage> {
   const matches = await matchOrders(view.db, view.orgId, query, view.now);
   const count = query.q ? countFound : countMatches;
   const [page, counts] = await Promise.all([
     selectOrderPage(view.db, matches, query),
     query.cursor ? undefined : count(view, matches),
   ]);
-  return { ...page, ...counts };
+  return { ...page, items: page.items.map(withReadingId), ...counts };
 }

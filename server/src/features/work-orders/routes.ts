@@ -2,9 +2,9 @@ import { idParams } from '@domain/api/fields';
 import {
   newOrderEventSchema,
   newWorkOrderSchema,
+  wholeOrderPageSchema,
   workOrderDetailSchema,
   workOrderEditSchema,
-  workOrderPageSchema,
   workOrderQuery,
 } from '@domain/api/work-orders';
 import { answerCreated, createdResponses, type Routes } from '../../platform/routing';
@@ -20,7 +20,7 @@ export const workOrderRoutes: Routes = api => {
     schema: {
       summary: 'List work orders',
       querystring: workOrderQuery,
-      response: { 200: workOrderPageSchema },
+      response: { 200: wholeOrderPageSchema },
     },
     handler: ({ view, query }) => view(listWorkOrders, query),
   });

@@ -11,11 +11,10 @@ function places(db: Db) {
   const promised = db
     .selectFrom('invitationTeams')
     .innerJoin('invitations', 'invitations.id', 'invitationTeams.invitationId')
-    .select(['memberId', 'teamId'])
+    .select(eb => ['memberId', 'teamId', eb.lit<number | null>(null).as('roundRobinOrder')])
     .where('invitations.status', '=', 'pending');
-  return db.selectFrom(
-    db.selectFrom('teamMembers').select(['memberId', 'teamId']).unionAll(promised).as('places'),
-  );
+  const held = db.selectFrom('teamMembers').select(['memberId', 'teamId', 'roundRobinOrder']);
+  return db.selectFrom(promised.unionAll(held).as('places'));
 }
 
 function placedIn(db: Db, teamIds: string[]) {
@@ -85,10 +84,10 @@ export function findMemberByEmail(
 export function selectTeamsOfMembers(
   db: Db,
   memberIds: string[],
-): Promise<{ memberId: string; id: string; name: string }[]> {
+): Promise<{ memberId: string; id: string; name: string; roundRobinOrder: number | null }[]> {
   return places(db)
     .innerJoin('teams', 'teams.id', 'places.teamId')
-    .select(['memberId', 'teams.id', 'teams.name'])
+    .select(['memberId', 'teams.id', 'teams.name', 'roundRobinOrder'])
     .where(isAnyOf(db, 'memberId', memberIds))
     .where('teams.archivedAt', 'is', null)
     .orderBy('teams.foldedName')
