@@ -17,19 +17,25 @@ const PUSH_ID_KEY = 'push-id';
 /** Push with no vendor. It rides the app's own socket, so it cannot wake an app that is closed. */
 export function createLivePushChannel(live: LiveService, storage: GuardedStorage): PushChannel {
   let isEnabled = false;
+  let pushId: string | undefined;
   return {
     async register() {
       if (!(await notifier.askPermission())) {
         return null;
       }
-      const pushId = (await storage.getItem(PUSH_ID_KEY)) ?? newId();
+      pushId = (await storage.getItem(PUSH_ID_KEY)) ?? newId();
       await storage.setItem(PUSH_ID_KEY, pushId);
       return pushId;
     },
 
     onMessage: handler =>
       live.onMessage(message => {
-        if (isEnabled && message.type === 'notification') {
+        if (
+          isEnabled &&
+          message.type === 'notification' &&
+          pushId &&
+          message.pushIds.includes(pushId)
+        ) {
           handler(message.notification);
         }
       }),

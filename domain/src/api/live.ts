@@ -35,7 +35,12 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('heartbeat') }),
   z.object({ type: z.literal('changed'), resources: z.array(growingEnum(resources)) }),
-  z.object({ type: z.literal('notification'), notification: notificationSchema }),
+  z.object({
+    type: z.literal('notification'),
+    notification: notificationSchema,
+    /** The member's phones that have push switched on. Any other only lists it. */
+    pushIds: z.array(z.string()),
+  }),
   z.object({ type: z.literal('readings'), latest: z.array(liveValueSchema) }),
 ]);
 export type ServerMessage = z.output<typeof serverMessageSchema>;

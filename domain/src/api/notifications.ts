@@ -56,3 +56,6 @@ export const deviceRegistrationSchema = z.object({
   enabled: z.boolean(),
 });
 export type DeviceRegistration = z.output<typeof deviceRegistrationSchema>;
+
+export const registeredDeviceSchema = deviceRegistrationSchema.extend({ memberId: id });
+export type RegisteredDevice = z.output<typeof registeredDeviceSchema>;

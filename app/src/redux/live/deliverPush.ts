@@ -1,6 +1,7 @@
 import { deviceRegistrationSchema } from '@domain/api/notifications';
 import { noop } from 'es-toolkit';
 import { Platform } from 'react-native';
+import { backoffDelay } from '../../services/backoff';
 import { inTurn } from '../../services/inTurn';
 import { notifier } from '../../services/notifier';
 import { selectIsOnline } from '../connection/slice';
@@ -15,6 +16,8 @@ export const deliverPush: Job = (store, { push, connectionCues }) => {
   let pushId: string | null = null;
   let registeredAs: boolean | undefined;
   let isStopped = false;
+  let failures = 0;
+  let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function checkPermission(): Promise<boolean> {
     const { wantsPush, isPushDenied } = store.getState().session;
@@ -46,9 +49,15 @@ export const deliverPush: Job = (store, { push, connectionCues }) => {
     }
   }
 
+  /** The server pushes nothing to a phone that it has no record of. */
+  function tryAgainLater() {
+    clearTimeout(retry);
+    retry = isStopped ? undefined : setTimeout(sync, backoffDelay(failures++));
+  }
+
   function sync() {
     push.setEnabled(store.getState().session.wantsPush);
-    run(register).catch(noop);
+    run(register).catch(tryAgainLater);
   }
 
   return stopAll([
@@ -58,6 +67,7 @@ export const deliverPush: Job = (store, { push, connectionCues }) => {
     connectionCues(sync),
     () => {
       isStopped = true;
+      clearTimeout(retry);
       // They belong to the member who is leaving.
       notifier.clear().catch(noop);
     },

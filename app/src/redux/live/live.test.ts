@@ -89,6 +89,13 @@ describe('push', () => {
     os.restore();
   });
 
+  test('a registration that fails is made again', async () => {
+    rig.server.faults.add('fail', { on: /device-registrations/, times: 5 });
+    await TestPhone.of(rig.org.admin);
+
+    await hasDevices([{ memberId: rig.org.admin.id, enabled: 1 }]);
+  });
+
   test('switched off, it shows nothing and tells the server', async () => {
     const push = createFixedPushChannel();
     const phone = await TestPhone.of(rig.org.admin, { push });

@@ -57,6 +57,18 @@ test('a new order is hinted to its organisation, and its notification sent to th
   expect(aiko.all('notification')).toEqual([]);
 });
 
+test("push is addressed to the member's own phones that have it on", async ({ server, crew }) => {
+  const register = (person, pushId, enabled = true) =>
+    person.create('/device-registrations', { pushId, platform: 'ios', enabled });
+  await register(crew.tomas, 'own');
+  await register(crew.tomas, 'muted', false);
+  await register(crew.tomas, 'handed-on');
+  await register(crew.aiko, 'handed-on');
+  const phone = await connect(server, crew.tomas);
+  await crew.orderFor(crew.tomas);
+  expect((await phone.receives('notification')).pushIds).toEqual(['own']);
+});
+
 test('a burst of readings reaches only their watchers, as the latest value', async ({
   server,
   org,

@@ -3,6 +3,7 @@ import { SECOND } from '@domain/durations';
 import { groupBy } from 'es-toolkit';
 import type { Hint } from '../../platform/hints';
 import type { Services } from '../../platform/services';
+import { selectEnabledDevices } from '../../store/queries/device-registrations';
 import { selectAdmittedSessionIds } from '../../store/queries/live-access';
 import { selectNotifications } from '../../store/queries/notifications';
 import { findRow } from '../../store/rows';
@@ -67,13 +68,19 @@ export class Room {
     const news = this.#news;
     this.#news = new News();
     const ids = [...this.phones].flatMap(phone => news.notificationIdsFor(phone.memberId));
-    const rows = ids.length > 0 ? await selectNotifications(this.services.store.read, ids) : [];
+    const db = this.services.store.read;
+    const rows = ids.length > 0 ? await selectNotifications(db, ids) : [];
     const notifications = groupBy(rows.map(describeNotification), ({ memberId }) => memberId);
+    const devices = groupBy(
+      rows.length > 0 ? await selectEnabledDevices(db, Object.keys(notifications)) : [],
+      ({ memberId }) => memberId,
+    );
     for (const phone of this.phones) {
       const resources = news.resourcesFor(phone.memberId);
       if (resources.length > 0) phone.send({ type: 'changed', resources });
+      const pushIds = devices[phone.memberId]?.map(({ pushId }) => pushId) ?? [];
       for (const notification of notifications[phone.memberId] ?? []) {
-        phone.send({ type: 'notification', notification });
+        phone.send({ type: 'notification', notification, pushIds });
       }
     }
   }

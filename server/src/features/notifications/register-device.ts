@@ -1,4 +1,4 @@
-import type { DeviceRegistration } from '@domain/api/notifications';
+import type { DeviceRegistration, RegisteredDevice } from '@domain/api/notifications';
 import type { MemberChange } from '../../platform/scope';
 import { toFlag } from '../../store/flag';
 import { saveDeviceRegistration } from '../../store/queries/device-registrations';
@@ -6,11 +6,8 @@ import { saveDeviceRegistration } from '../../store/queries/device-registrations
 export async function registerDevice(
   { db, caller }: MemberChange,
   device: DeviceRegistration,
-): Promise<DeviceRegistration> {
-  await saveDeviceRegistration(db, {
-    ...device,
-    memberId: caller.id,
-    enabled: toFlag(device.enabled),
-  });
-  return device;
+): Promise<RegisteredDevice> {
+  const registered = { ...device, memberId: caller.id };
+  await saveDeviceRegistration(db, { ...registered, enabled: toFlag(device.enabled) });
+  return registered;
 }

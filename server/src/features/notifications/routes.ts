@@ -4,6 +4,7 @@ import {
   notificationCountsSchema,
   notificationPageSchema,
   notificationQuery,
+  registeredDeviceSchema,
 } from '@domain/api/notifications';
 import type { Routes } from '../../platform/routing';
 import { changeNotifications } from './change-notifications';
@@ -36,7 +37,7 @@ export const notificationRoutes: Routes = api => {
     schema: {
       summary: 'Register this phone as mine',
       body: deviceRegistrationSchema,
-      response: { 200: deviceRegistrationSchema },
+      response: { 200: registeredDeviceSchema },
     },
     handler: ({ change, body }) => change(registerDevice, body),
   });

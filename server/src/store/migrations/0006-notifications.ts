@@ -35,4 +35,5 @@ export async function up(db: Db): Promise<void> {
     platform: text,
     enabled: flag,
   }).execute();
+  await index(db, 'deviceRegistrations', ['memberId']).execute();
 }

@@ -1,4 +1,5 @@
 import type { Db, Row } from '../db';
+import { isAnyOf } from '../dialects/is-any-of';
 
 /** A `pushId` belongs to whoever registered it last. */
 export async function saveDeviceRegistration(
@@ -9,5 +10,17 @@ export async function saveDeviceRegistration(
     .insertInto('deviceRegistrations')
     .values(registration)
     .onConflict(conflict => conflict.column('pushId').doUpdateSet(registration))
+    .execute();
+}
+
+export function selectEnabledDevices(
+  db: Db,
+  memberIds: string[],
+): Promise<Row<'deviceRegistrations'>[]> {
+  return db
+    .selectFrom('deviceRegistrations')
+    .selectAll()
+    .where(isAnyOf(db, 'memberId', memberIds))
+    .where('enabled', '=', 1)
     .execute();
 }
