@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { alertSchema } from './alerts';
-import { growingEnum } from './fields';
+import { growingEnum, id } from './fields';
 import { workOrderSchema } from './work-orders';
 
 /** From an empty organisation to its first workflow, in order. */
@@ -15,6 +15,8 @@ export const overviewSchema = z.object({
     activeAlerts: z.int(),
     unread: z.int(),
   }),
+  /** The caller's latest status changes from a phone, which may not know that they arrived. */
+  countedEventIds: z.array(id),
   alerts: z.array(alertSchema),
   /** The caller's live orders, soonest due first. */
   nextDue: z.array(workOrderSchema),

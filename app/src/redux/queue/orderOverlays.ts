@@ -112,12 +112,13 @@ export function overlayList(
 }
 
 export function overlayCounts(
-  counts: Overview['counts'],
+  { counts, countedEventIds }: Overview,
   pending: Pending[],
   now: number,
 ): Overview['counts'] {
+  const uncounted = pending.filter(({ id }) => !countedEventIds.includes(id));
   function adjust(count: number, applies: (order: OrderChange['order']) => boolean) {
-    const gained = sumBy(pending, ({ payload: { order, event } }) =>
+    const gained = sumBy(uncounted, ({ payload: { order, event } }) =>
       event.type === 'status' && applies(order)
         ? Number(isLive(event.toStatus)) - Number(isLive(event.fromStatus))
         : 0,
@@ -140,7 +141,7 @@ export function overlayOverview(
 ): ShownOverview {
   return {
     ...overview,
-    counts: overlayCounts(overview.counts, pending, now),
+    counts: overlayCounts(overview, pending, now),
     nextDue: overview.nextDue
       .map(order => overlayRow(order, pending))
       .filter(({ status }) => isLive(status)),

@@ -2,6 +2,7 @@ import { liveStatuses } from '@domain/vocabulary';
 import { addCrew, workOn } from '../../../dev/jest/crew';
 import { rig } from '../../../dev/jest/rig';
 import { TestPhone, until } from '../../../dev/jest/TestPhone';
+import { useServerOverview } from '../../api/overview';
 import { useOverview, useWorkOrder, useWorkOrders } from '../../hooks/useWorkOrders';
 
 jest.mock('../../services/backoff', () => ({ backoffDelay: () => 20 }));
@@ -69,6 +70,22 @@ describe('storage', () => {
 });
 
 describe('sending', () => {
+  test('a change whose reply was lost is counted once on Overview', async () => {
+    const { phone, orders, faults } = await startShift(3);
+    const overview = phone.mount(useOverview).result;
+    const fromServer = phone.mount(useServerOverview).result;
+    faults.add('drop-reply', { on: /^POST \/work-orders/ });
+    await phone.change(orders[0], 'cancelled', 'A duplicate');
+    await until(() => expect(fromServer.current.data?.counts.open).toBe(2));
+    expect(phone.waiting).toHaveLength(1);
+    expect(overview.current.data.counts).toMatchObject({ open: 2, assignedToMe: 2 });
+
+    faults.clear();
+    faults.add('fail', { on: /^GET \/overview/ });
+    await phone.hasSentAll();
+    expect(overview.current.data.counts).toMatchObject({ open: 2, assignedToMe: 2 });
+  });
+
   test('a repeated 500 holds back only that order', async () => {
     const { phone, orders, faults, tomas } = await startShift(2);
     faults.add('fail', { on: new RegExp(`^POST /work-orders/${orders[0].id}`) });

@@ -9,6 +9,7 @@ test('a new organisation has zero counts, and its Admin is led through the set-u
 }) => {
   expect(await overviewOf(org.admin)).toEqual({
     counts: { open: 0, overdue: 0, assignedToMe: 0, activeAlerts: 0, unread: 0 },
+    countedEventIds: [],
     alerts: [],
     nextDue: [],
     hasOrders: false,

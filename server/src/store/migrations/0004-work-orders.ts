@@ -112,4 +112,7 @@ export async function up(db: Db): Promise<void> {
     deviceAt: nullable(instant),
   }).execute();
   await index(db, 'workOrderEvents', ['workOrderId', 'sequence']).execute();
+  await index(db, 'workOrderEvents', ['actorId', 'type', 'sequence'])
+    .where('deviceAt', 'is not', null)
+    .execute();
 }

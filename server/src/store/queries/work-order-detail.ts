@@ -20,6 +20,22 @@ export function selectTimeline(db: Db, workOrderId: string): Promise<NamedEvent[
     .execute();
 }
 
+export async function selectLatestPhoneMoveIds(
+  db: Db,
+  actorId: string,
+  limit: number,
+): Promise<string[]> {
+  const moves = await db
+    .selectFrom('workOrderEvents')
+    .select('id')
+    .where(eb => eb.and({ actorId, type: 'status' }))
+    .where('deviceAt', 'is not', null)
+    .orderBy('sequence', 'desc')
+    .limit(limit)
+    .execute();
+  return moves.map(({ id }) => id);
+}
+
 type SensorNow = Pick<Row<'sensors'>, 'metric' | 'offlineAfterMinutes' | 'reportsOnChange'> &
   Record<'lastValue' | 'lastReadingAt', number | null>;
 

@@ -71,8 +71,8 @@ export const orderEvent = defineKind<OrderChange, WorkOrderDetail>({
   onSent: (order, item) => dispatch => {
     dispatch(adoptOrder(order));
     dispatch(
-      useServerOverview.patch(({ counts }) => {
-        Object.assign(counts, overlayCounts(counts, [item], Date.now()));
+      useServerOverview.patch(overview => {
+        overview.counts = overlayCounts(overview, [item], Date.now());
       }),
     );
   },
