@@ -14,7 +14,8 @@ export const QUICK_PROBE_TIMEOUT_MS = 1_000;
 
 /**
  * Android cannot read back an AsyncStorage entry of about 2 MB, and holds 6 MB in all.
- * These keep every key under 1 MB, and the cache and the queue together under 3 MB.
+ * These keep every key under 1 MB, and the cache and the queues together under 3 MB.
+ * What other members have left unsent comes out of the cache's share first.
  */
 export const STORAGE_LIMITS = {
   cacheEntryBytes: 500_000,

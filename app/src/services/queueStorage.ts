@@ -5,6 +5,8 @@ import { STORAGE_LIMITS } from '../config/limits';
 import { inTurn } from './inTurn';
 import { byteLength, type GuardedStorage } from './storage';
 
+const ANY_QUEUE = /^(unreadable-)?queue:/;
+
 const storedItem = z.object({
   /** Sent along as the client id, which makes sending twice harmless. */
   id: z.string(),
@@ -25,6 +27,8 @@ export type QueueItem<Payload = unknown> = z.infer<typeof storedItem> & { payloa
 
 export interface QueueStorage {
   read(scope: string): Promise<QueueItem[]>;
+  /** Counts the bytes that other members' queues take, which can't grow while this one is in use. */
+  measureOthers(scope: string): Promise<number>;
   /** Resolves with the new items once they are in storage. On a rejection nothing has changed. */
   update(scope: string, change: (items: QueueItem[]) => QueueItem[]): Promise<QueueItem[]>;
 }
@@ -33,6 +37,7 @@ export function createQueueStorage(storage: GuardedStorage): QueueStorage {
   const run = inTurn();
   const known = new Map<string, QueueItem[]>();
   const keyOf = (scope: string) => `queue:${scope}`;
+  let bytesOfOthers = 0;
 
   async function readStored(key: string): Promise<QueueItem[]> {
     const text = await storage.getItem(key);
@@ -56,12 +61,19 @@ export function createQueueStorage(storage: GuardedStorage): QueueStorage {
   return {
     read: scope => run(() => load(scope)),
 
+    async measureOthers(scope) {
+      bytesOfOthers = await storage.measure(key => ANY_QUEUE.test(key) && key !== keyOf(scope));
+      return bytesOfOthers;
+    },
+
     update: (scope, change) =>
       run(async () => {
         const before = await load(scope);
         const items = change(before);
         const text = JSON.stringify({ version: 1, items });
-        if (items.length > before.length && byteLength(text) > STORAGE_LIMITS.queueBytes) {
+        const { queueBytes, cacheBytes } = STORAGE_LIMITS;
+        const room = queueBytes - Math.max(0, bytesOfOthers - cacheBytes);
+        if (items.length > before.length && byteLength(text) > room) {
           throw new ApiError('storage', { code: 'queue_full' });
         }
         await (items.length > 0

@@ -1,4 +1,5 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { sumBy } from 'es-toolkit';
 import { ApiError, throwStorageError } from '../api/ApiError';
 import { inTurn } from './inTurn';
 
@@ -11,6 +12,8 @@ export interface GuardedStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  /** The space that the matching keys take. */
+  measure(matches: (key: string) => boolean): Promise<number>;
   /** The last read of this key succeeded and found nothing. */
   isKnownEmpty(key: string): boolean;
 }
@@ -45,6 +48,12 @@ export function guardStorage(storage: PhoneStorage, makeRoom: () => Promise<void
       }),
     setItem: (key, value) => write(key, () => storage.setItem(key, value)),
     removeItem: key => write(key, () => storage.removeItem(key)),
+    measure: matches =>
+      run(async () => {
+        const keys = (await storage.getAllKeys()).filter(matches);
+        const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
+        return sumBy(pairs, pair => byteLength(pair.join('')));
+      }),
     isKnownEmpty: key => lastRead.get(key) === 'empty',
   };
 }

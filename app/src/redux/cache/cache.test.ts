@@ -61,6 +61,27 @@ test('with 5,000 orders seen, storage stays within its bounds and keeps my own',
   expect(sum(sizes)).toBeGreaterThan(1_500_000);
 });
 
+test("other members' unsent changes count towards the 3 MB, and are kept", async () => {
+  const { tomas, orders } = await addCrew(1);
+  const phone = await TestPhone.of(tomas);
+  await phone.hasSaved(orders);
+  const order = phone.glance(useWorkOrder, orders[0].id).data;
+  const others = ['queue:aiko', 'queue:nora', 'queue:helen'];
+  others.forEach(key => phone.disk.set(key, 'x'.repeat(900_000)));
+  rig.server.faults.add('offline');
+  await phone.launch();
+
+  for (const number of range(200)) {
+    phone.store.dispatch(replySaved(`seen ${number}`, { text: 'x'.repeat(9000) }, Date.now()));
+  }
+  const comments = range(12).map(() => phone.changeAsShown(order, 'comment', '冷'.repeat(4000)));
+
+  await expect(Promise.all(comments)).rejects.toMatchObject({ code: 'queue_full' });
+  expect(phone.waiting).toHaveLength(8);
+  expect(Buffer.byteLength([...phone.disk].join())).toBeLessThan(3_000_000);
+  expect([...phone.disk.keys()]).toEqual(expect.arrayContaining(others));
+});
+
 test('a list is read page by page to its end', async () => {
   const { tomas } = await addCrew(5);
   const list = (await TestPhone.of(tomas)).mount(useWorkOrders, { limit: 2 }).result;

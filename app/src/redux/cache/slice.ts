@@ -8,19 +8,21 @@ export interface CacheState {
   entries: CacheEntries;
   /** What the member needs without signal, which is therefore the last to be evicted. */
   pinnedKeys: string[];
+  /** The part of the cache's space that other members' unsent changes take. */
+  reservedBytes: number;
 }
 
-const initialState: CacheState = { entries: {}, pinnedKeys: [] };
+const initialState: CacheState = { entries: {}, pinnedKeys: [], reservedBytes: 0 };
 
 /** Evicting a little more than is needed spares the next saves the sort. */
 const SHARE_KEPT = 0.9;
 
-function withinLimits({ entries, pinnedKeys }: CacheState): CacheEntries {
+function withinLimits({ entries, pinnedKeys, reservedBytes }: CacheState): CacheEntries {
   const all = Object.entries(entries);
   const evicted: string[] = [];
   let bytes = sumBy(all, ([, entry]) => entry.bytes);
   const fits = (share: number) =>
-    bytes <= share * STORAGE_LIMITS.cacheBytes &&
+    bytes <= share * (STORAGE_LIMITS.cacheBytes - reservedBytes) &&
     all.length - evicted.length <= share * STORAGE_LIMITS.cacheEntries;
   if (fits(1)) {
     return entries;
@@ -42,8 +44,8 @@ export const cacheSlice = createSlice({
   name: 'cache',
   initialState,
   reducers: {
-    cacheRestored(state, { payload }: PayloadAction<CacheEntries>) {
-      state.entries = payload;
+    cacheRestored(state, { payload }: PayloadAction<Omit<CacheState, 'pinnedKeys'>>) {
+      Object.assign(state, payload);
     },
     replySaved: {
       prepare: (key: string, data: unknown, savedAt: number) => ({
@@ -51,13 +53,14 @@ export const cacheSlice = createSlice({
       }),
       reducer(draft, { payload }: PayloadAction<{ key: string; entry: CacheEntry }>) {
         const { key, entry } = payload;
-        const { entries, pinnedKeys } = original(draft)!;
+        const state = original(draft)!;
+        const { entries } = state;
         return {
-          pinnedKeys,
+          ...state,
           entries:
             entry.bytes > STORAGE_LIMITS.cacheEntryBytes
               ? omit(entries, [key])
-              : withinLimits({ pinnedKeys, entries: { ...entries, [key]: entry } }),
+              : withinLimits({ ...state, entries: { ...entries, [key]: entry } }),
         };
       },
     },
