@@ -1,31 +1,16 @@
 import type { RecordImportQuery, RecordKind, RecordReport, RowOutcome } from '@domain/api/imports';
 import { requireInUse } from '../../platform/archiving';
-import type { Actor, View } from '../../platform/scope';
+import type { Actor } from '../../platform/scope';
 import { requireSound } from './findings';
-import type { Plan, Step } from './plan';
-import { planAssets } from './plan-assets';
-import { planSensors } from './plan-sensors';
+import type { Plan, Planner, Step } from './plan';
+import { assetPlanner } from './plan-assets';
+import { sensorPlanner } from './plan-sensors';
 import { readOffThread } from './read-off-thread';
-import type { RecordRows } from './records/fields';
 import type { Records } from './records/read-records';
 
 const MOST_EXAMPLES = 20;
 
-const planners: { [Kind in RecordKind]: (view: View, rows: RecordRows[Kind][]) => Promise<Plan> } =
-  {
-    assets: planAssets,
-    sensors: planSensors,
-  };
-
-function planKind<Kind extends RecordKind>(
-  view: View,
-  kind: Kind,
-  rows: RecordRows[Kind][],
-): Promise<Plan> {
-  return planners[kind](view, rows);
-}
-
-function reportOn(records: Records, { steps, errors, newSites }: Plan): RecordReport {
+function reportOn(records: Omit<Records, 'rows'>, { steps, errors, newSites }: Plan): RecordReport {
   const those = (outcome: RowOutcome): Step[] => steps.filter(step => step.outcome === outcome);
   const [created, updated, archived] = [those('created'), those('updated'), those('archived')];
   return requireSound(
@@ -42,33 +27,51 @@ function reportOn(records: Records, { steps, errors, newSites }: Plan): RecordRe
   );
 }
 
-/** All or nothing. The file is read before the transaction begins, and matched inside it. */
-export async function importRecords(
+async function applySite({ view }: Actor, { rows }: Records, siteId: string): Promise<void> {
+  const site = await view(scope => requireInUse(scope, 'sites', siteId, 'siteId'));
+  for (const row of rows) row.siteName ??= site.name;
+}
+
+async function follow<Row, Stock>(
   { view, change }: Actor,
+  { takeStock, plan }: Planner<Row, Stock>,
+  records: Omit<Records, 'rows'> & { rows: Row[] },
+  dryRun = false,
+): Promise<RecordReport> {
+  const stock = await view(takeStock);
+  const draft = await view(plan, stock, records.rows);
+  const preview = reportOn(records, draft);
+  if (dryRun || preview.created + preview.updated === 0) return preview;
+
+  // Ingest waits for the transaction, so the plan is made again only if something has changed.
+  return change(async scope => {
+    const current = await takeStock(scope);
+    const isSame = JSON.stringify(current) === JSON.stringify(stock);
+    const final = isSame ? draft : await plan(scope, current, records.rows);
+    const report = reportOn(records, final);
+    await final.carryOut(scope);
+    return report;
+  });
+}
+
+/** All or nothing. */
+export async function importRecords(
+  actor: Actor,
   kind: RecordKind,
   file: Uint8Array,
   query: RecordImportQuery,
 ): Promise<RecordReport> {
-  const records = await readOffThread(file, { ...query, kind });
-
-  async function plan(scope: View): Promise<Plan> {
-    const { rows, questions } = records;
-    if (query.siteId) {
-      const site = await requireInUse(scope, 'sites', query.siteId, 'siteId');
-      for (const row of rows) row.siteName ??= site.name;
-    } else if (kind === 'assets' && rows.length > 0 && !rows.some(row => row.siteName)) {
-      questions.siteId = 'The file names no site. Choose one, or match a column to Site.';
-      return planKind(scope, kind, []);
-    }
-    return planKind(scope, kind, rows);
+  async function read<Kind extends RecordKind>(as: Kind): Promise<Records<Kind>> {
+    const records = await readOffThread(file, { ...query, kind: as });
+    if (query.siteId) await applySite(actor, records, query.siteId);
+    return records;
   }
+  if (kind === 'sensors') return follow(actor, sensorPlanner, await read(kind), query.dryRun);
 
-  const isDoomed = records.errors.length > 0 || records.rows.length === 0;
-  if (query.dryRun || isDoomed) return reportOn(records, await view(plan));
-  return change(async scope => {
-    const planned = await plan(scope);
-    const report = reportOn(records, planned);
-    await planned.carryOut(scope);
-    return report;
-  });
+  const records = await read(kind);
+  if (records.rows.length > 0 && !records.rows.some(row => row.siteName)) {
+    records.questions.siteId = 'The file names no site. Choose one, or match a column to Site.';
+    records.rows = [];
+  }
+  return follow(actor, assetPlanner, records, query.dryRun);
 }

@@ -1,6 +1,5 @@
-import { foldCase } from '@domain/fold-case';
-import { groupBy } from 'es-toolkit';
 import type { PlacedAsset } from '../../store/queries/imports';
+import { groupOf } from './plan';
 import type { RecordRows } from './records/fields';
 
 export type AssetRow = RecordRows['assets'] & { siteName: string };
@@ -53,11 +52,12 @@ const rounds: Round[] = [
 ];
 
 function grouped<Item extends Described>(items: Item[], key: Key): Map<string, Item[]> {
-  const groups = groupBy(items, item => {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
     const parts = key(item);
-    return parts ? foldCase(JSON.stringify(parts.map(part => part ?? ''))) : '';
-  });
-  return new Map(Object.entries(groups).filter(([name]) => name));
+    if (parts) groupOf(groups, parts.join('\0')).push(item);
+  }
+  return groups;
 }
 
 export interface Matches {

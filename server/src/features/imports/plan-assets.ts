@@ -1,7 +1,8 @@
 import { unknownAssetDetails } from '@domain/api/assets';
+import type { RowOutcome } from '@domain/api/imports';
 import type { FieldChange } from '@domain/field-changes';
 import { foldCase } from '@domain/fold-case';
-import { omit } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { View } from '../../platform/scope';
 import type { Row } from '../../store/db';
@@ -16,7 +17,15 @@ import { insertRows } from '../../store/rows';
 import { foldedAssetColumns } from '../assets/asset-fields';
 import { matchAssets, withoutLeadingZeros, type AssetRow } from './match-assets';
 import { noteImport } from './note-import';
-import { lookUpBy, newValues, planRows, repeatFinder, visibleChanges, type Plan } from './plan';
+import {
+  lookUpBy,
+  newValues,
+  planRows,
+  repeatFinder,
+  visibleChanges,
+  type Plan,
+  type Step,
+} from './plan';
 import type { RecordRows } from './records/fields';
 
 function identityOf({ tag, siteName, name, location, serialNumber }: AssetRow): string {
@@ -24,8 +33,8 @@ function identityOf({ tag, siteName, name, location, serialNumber }: AssetRow): 
 }
 
 function changesTo(asset: PlacedAsset, row: AssetRow): FieldChange[] {
-  return visibleChanges({ ...asset }, omit(row, ['row'])).filter(
-    ({ from, to }) => withoutLeadingZeros(String(from)) !== to,
+  return visibleChanges(asset, row).filter(
+    ({ field, from, to }) => field !== 'row' && withoutLeadingZeros(String(from)) !== to,
   );
 }
 
@@ -33,17 +42,31 @@ function hasSite(row: RecordRows['assets']): row is AssetRow {
   return row.siteName !== undefined;
 }
 
-export async function planAssets(
-  { db, orgId, now }: View,
+interface Stock {
+  organization: Pick<Row<'organizations'>, 'id' | 'name' | 'timeZone'>;
+  sites: Row<'sites'>[];
+  teams: Row<'teams'>[];
+  assets: PlacedAsset[];
+}
+
+async function takeStock({ db, orgId }: View): Promise<Stock> {
+  return {
+    organization: pick(await getOrganization(db, orgId), ['id', 'name', 'timeZone']),
+    sites: await selectAll(db, 'sites', orgId),
+    teams: await selectAll(db, 'teams', orgId),
+    assets: await selectPlacedAssets(db, orgId),
+  };
+}
+
+async function plan(
+  { orgId, now }: View,
+  stock: Stock,
   rows: RecordRows['assets'][],
 ): Promise<Plan> {
-  const organization = await getOrganization(db, orgId);
-  const sitesNamed = lookUpBy(await selectAll(db, 'sites', orgId), site => site.name);
-  const teamsNamed = lookUpBy(await selectAll(db, 'teams', orgId), team => team.name);
-  const { assetOf, unsure } = matchAssets(
-    rows.filter(hasSite),
-    await selectPlacedAssets(db, orgId),
-  );
+  const { organization } = stock;
+  const sitesNamed = lookUpBy(stock.sites, site => site.name);
+  const teamsNamed = lookUpBy(stock.teams, team => team.name);
+  const { assetOf, unsure } = matchAssets(rows.filter(hasSite), stock.assets);
   const fresh = { orgId, createdAt: now, archivedAt: null };
   const newSites: Row<'sites'>[] = [];
   const saved: Row<'assets'>[] = [];
@@ -64,11 +87,16 @@ export async function planAssets(
     return site ?? `The site ${name} is archived. Restore it first.`;
   }
 
-  const { steps, errors } = planRows(rows, row => {
+  const { steps, errors } = await planRows(rows, row => {
     if (!hasSite(row)) return 'It names no site.';
     const asset = assetOf.get(row);
-    const step = { name: row.name, place: row.siteName, changes: [] };
-    if (asset?.archivedAt) return { ...step, outcome: 'archived' };
+    const step = (outcome: RowOutcome, changes: FieldChange[] = []): Omit<Step, 'row'> => ({
+      outcome,
+      name: row.name,
+      place: row.siteName,
+      changes,
+    });
+    if (asset?.archivedAt) return step('archived');
 
     const first = !asset && findRepeat(row.row, identityOf(row));
     if (first && row.tag) return `The tag ${row.tag} is also on row ${first}.`;
@@ -85,16 +113,16 @@ export async function planAssets(
     if (row.teamName && !team) return `No team is called ${row.teamName}. Create it first.`;
 
     const changes =
-      asset && changesTo(asset, { ...row, siteName: site.name, teamName: team?.name });
-    if (changes?.length === 0) return { ...step, outcome: 'unchanged' };
-    const fields = {
-      ...(asset ?? { ...unknownAssetDetails, ...fresh, ...row, id: randomUUID() }),
-      ...newValues(changes ?? []),
-      siteId: site.id,
-      teamId: team?.id ?? asset?.teamId ?? null,
-    };
-    saved.push(Object.assign(fields, foldedAssetColumns(fields)));
-    return changes ? { ...step, changes, outcome: 'updated' } : { ...step, outcome: 'created' };
+      asset &&
+      changesTo(asset, Object.assign({}, row, { siteName: site.name, teamName: team?.name }));
+    if (changes?.length === 0) return step('unchanged');
+    // Spreading these into one another takes several times as long, and as much memory.
+    const fields = asset
+      ? Object.assign({}, asset, newValues(changes ?? []))
+      : Object.assign({ id: randomUUID() }, unknownAssetDetails, fresh, row);
+    const placed = Object.assign(fields, { siteId: site.id, teamId: team?.id ?? fields.teamId });
+    saved.push(Object.assign(placed, foldedAssetColumns(placed)));
+    return step(asset ? 'updated' : 'created', changes);
   });
 
   return {
@@ -116,3 +144,5 @@ export async function planAssets(
     },
   };
 }
+
+export const assetPlanner = { takeStock, plan };

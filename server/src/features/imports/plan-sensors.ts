@@ -2,6 +2,7 @@ import { DEFAULT_OFFLINE_MINUTES } from '@domain/api/sensors';
 import { omit } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { View } from '../../platform/scope';
+import type { Row } from '../../store/db';
 import { toFlag } from '../../store/flag';
 import {
   saveSensors,
@@ -10,7 +11,7 @@ import {
   type PlacedAsset,
   type SavedSensor,
 } from '../../store/queries/imports';
-import { selectSensorsOfAssets } from '../../store/queries/sensors';
+import { selectSensorsOfAssets, type SensorWithState } from '../../store/queries/sensors';
 import { releaseSensors } from '../alerts/restart-runs';
 import { recordAudits, type AuditedChange } from '../audit/record-audit';
 import {
@@ -44,20 +45,28 @@ function assetFinder(assets: PlacedAsset[]): (row: SensorRow) => PlacedAsset | s
   };
 }
 
-export async function planSensors({ db, orgId, now }: View, rows: SensorRow[]): Promise<Plan> {
+interface Stock {
+  assets: PlacedAsset[];
+  existing: SensorWithState[];
+  rules: Row<'workflowRules'>[];
+}
+
+async function takeStock({ db, orgId }: View): Promise<Stock> {
   const assets = (await selectPlacedAssets(db, orgId)).filter(asset => !asset.archivedAt);
-  const existing = await selectSensorsOfAssets(
-    db,
-    assets.map(asset => asset.id),
-  );
+  const assetIds = assets.map(asset => asset.id);
   const rules = (await selectAll(db, 'workflowRules', orgId)).filter(rule => !rule.archivedAt);
+  return { assets, rules, existing: await selectSensorsOfAssets(db, assetIds) };
+}
+
+async function plan({ orgId, now }: View, stock: Stock, rows: SensorRow[]): Promise<Plan> {
+  const { assets, existing, rules } = stock;
   const findAsset = assetFinder(assets);
   const ofDevice = lookUpBy(existing, sensor => sensor.externalDeviceId);
   const findRepeat = repeatFinder();
   const saved: (SavedSensor & { row: number })[] = [];
   const audits: AuditedChange[] = [];
 
-  const { steps, errors } = planRows(rows, row => {
+  const { steps, errors } = await planRows(rows, row => {
     const first = findRepeat(row.row, row.externalDeviceId);
     if (first) return `The device ID ${row.externalDeviceId} is also on row ${first}.`;
     const asset = findAsset(row);
@@ -125,3 +134,5 @@ export async function planSensors({ db, orgId, now }: View, rows: SensorRow[]): 
     },
   };
 }
+
+export const sensorPlanner = { takeStock, plan };

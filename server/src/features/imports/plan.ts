@@ -1,8 +1,12 @@
 import type { RowError, RowOutcome } from '@domain/api/imports';
 import { changedFields, type FieldChange } from '@domain/field-changes';
 import { foldCase } from '@domain/fold-case';
+import { setImmediate } from 'node:timers/promises';
+import type { MemberChange, View } from '../../platform/scope';
 import { tidy } from './table/table';
-import type { MemberChange } from '../../platform/scope';
+
+/** Other requests are answered in the pauses. */
+const ROWS_WITHOUT_A_PAUSE = 500;
 
 export interface Step {
   row: number;
@@ -20,17 +24,24 @@ export interface Plan {
   carryOut: (change: MemberChange) => Promise<void>;
 }
 
+export interface Planner<Row, Stock> {
+  /** Reads everything in the database that a plan depends on. */
+  takeStock: (view: View) => Promise<Stock>;
+  plan: (view: View, stock: Stock, rows: Row[]) => Promise<Plan>;
+}
+
 /** `planRow` gives a row's step, or what is wrong with the row. */
-export function planRows<Row extends { row: number }>(
+export async function planRows<Row extends { row: number }>(
   rows: Row[],
   planRow: (row: Row) => Omit<Step, 'row'> | string,
-): Pick<Plan, 'steps' | 'errors'> {
+): Promise<Pick<Plan, 'steps' | 'errors'>> {
   const steps: Step[] = [];
   const errors: RowError[] = [];
-  for (const row of rows) {
+  for (const [count, row] of rows.entries()) {
+    if (count % ROWS_WITHOUT_A_PAUSE === 0) await setImmediate();
     const planned = planRow(row);
     if (typeof planned === 'string') errors.push({ row: row.row, message: planned });
-    else steps.push({ ...planned, row: row.row });
+    else steps.push(Object.assign(planned, { row: row.row }));
   }
   return { steps, errors };
 }
@@ -46,20 +57,21 @@ export function newValues(changes: FieldChange[]): object {
   return Object.fromEntries(changes.map(({ field, to }) => [field, to]));
 }
 
-/** Finds items by a name in any letter case. */
+/** The group of that name in any letter case, which starts empty. */
+export function groupOf<Item>(groups: Map<string, Item[]>, name: string): Item[] {
+  const key = foldCase(name);
+  const group = groups.get(key) ?? [];
+  groups.set(key, group);
+  return group;
+}
+
 export function lookUpBy<Item>(
   items: Item[],
   nameOf: (item: Item) => string,
 ): (name: string) => Item[] {
   const index = new Map<string, Item[]>();
-  const named = (name: string): Item[] => {
-    const key = foldCase(name);
-    const found = index.get(key) ?? [];
-    index.set(key, found);
-    return found;
-  };
-  for (const item of items) named(nameOf(item)).push(item);
-  return named;
+  for (const item of items) groupOf(index, nameOf(item)).push(item);
+  return name => groupOf(index, name);
 }
 
 /** Tells which earlier row had the same key, if any. */

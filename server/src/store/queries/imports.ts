@@ -2,6 +2,7 @@ import { HOUR } from '@domain/durations';
 import type { Reading } from '@domain/rules/condition';
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
 import { insertBulk } from '../bulk';
 import type { Db, Row } from '../db';
 import { bulkRows } from '../dialects/bulk-rows';
@@ -17,7 +18,9 @@ export async function selectAll<Table extends 'sites' | 'teams' | 'workflowRules
   table: Table,
   orgId: string,
 ): Promise<Row<Table>[]> {
-  const all = sql<Row<Table>>`select * from ${sql.table(table)} where "orgId" = ${orgId}`;
+  const all = sql<
+    Row<Table>
+  >`select * from ${sql.table(table)} where "orgId" = ${orgId} order by id`;
   return (await all.execute(db)).rows;
 }
 
@@ -49,6 +52,8 @@ export async function saveAssets(db: Db, assets: Row<'assets'>[]): Promise<void>
   } as const;
   for (const rows of chunk(assets, ROWS_IN_A_STATEMENT)) {
     await insertBulk(db, { table: 'assets', columns, rows, replacing: ['id'] });
+    // A statement may be queued without any wait, and other requests need their turn.
+    await setImmediate();
   }
 }
 

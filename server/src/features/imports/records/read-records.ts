@@ -104,7 +104,7 @@ export async function readRecords(
       ? 'It has more cells than there are headings. Put quotation marks around text that holds the separator.'
       : readRow(cells);
     if (typeof read === 'string') errors.push({ row, message: read });
-    else rows.push({ ...read, row });
+    else rows.push(Object.assign(read, { row }));
   }
 
   const columns = describeColumns(headings, body, matching);
