@@ -3,6 +3,7 @@ import { assets } from '../screens/assets/routes';
 import { audit } from '../screens/audit/routes';
 import { checklists } from '../screens/checklists/routes';
 import { heardDevices } from '../screens/heard-devices/routes';
+import { imports } from '../screens/imports/routes';
 import { ingestKeys } from '../screens/ingest-keys/routes';
 import { members } from '../screens/members/routes';
 import { notSent } from '../screens/not-sent/routes';
@@ -28,6 +29,7 @@ export const features: Feature[] = [
   assets,
   sensors,
   heardDevices,
+  imports,
   ingestKeys,
   teams,
   members,

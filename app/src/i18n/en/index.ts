@@ -9,6 +9,7 @@ export * from './enums';
 export * from './exporting';
 export * from './failures';
 export * from './heardDevices';
+export * from './imports';
 export * from './ingestKeys';
 export * from './kit';
 export * from './manualReadings';

@@ -18,6 +18,7 @@ import { useCan } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { joinFacts } from '../../utils';
+import { ImportReadingsRow } from '../imports/components/ImportReadingsRow';
 import { SensorLogRow } from '../exports/SensorLogRow';
 import { firstRangeHours, RangeSegments } from './components/RangeSegments';
 import { SensorAdvice } from './components/SensorAdvice';
@@ -73,6 +74,7 @@ function SensorPage({ data, savedAt, refresh }: Loaded<SensorDetail> & { data: S
         {canEdit && <SensorAdvice sensor={sensor} />}
         <SensorLogRow sensor={sensor} />
         {!archivedAt && <SensorRules sensor={sensor} />}
+        {canEdit && <ImportReadingsRow sensorId={id} />}
         <SensorFacts sensor={sensor} />
       </ScrollBody>
     </Screen>

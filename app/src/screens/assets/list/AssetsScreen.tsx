@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Building2Icon, EllipsisIcon, PlusIcon } from '../../../components/icons';
+import { Building2Icon, EllipsisIcon, FileUpIcon, PlusIcon } from '../../../components/icons';
 import {
   ConnectionPill,
   Counts,
@@ -21,6 +21,11 @@ export function AssetsScreen() {
   const isCramped = useIsCramped();
   const [menu, setMenu] = useState<MenuName | null>(null);
   const { counts, ...tree } = useSiteTree();
+  const importAssets = {
+    icon: FileUpIcon,
+    label: t('imports.assets.title'),
+    onPress: () => navigation.navigate('RecordImport', { kind: 'assets' }),
+  };
   const addSite = {
     icon: PlusIcon,
     label: t('assets.add.site'),
@@ -71,7 +76,7 @@ export function AssetsScreen() {
           icon: Building2Icon,
           title: t('assets.emptyTitle'),
           message: t(canManage ? 'assets.emptyMessage' : 'assets.emptyForOthers'),
-          action: canManage ? addSite : undefined,
+          ...(canManage && { action: addSite, otherAction: importAssets }),
         }}
         add={canManage && { label: t('assets.add.title'), onPress: () => setMenu('add') }}
       />
