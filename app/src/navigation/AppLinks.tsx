@@ -12,7 +12,17 @@ import { Linking } from 'react-native';
 
 const SCHEME = /^wrenchline:\/\//i;
 
-const WaitingLink = createContext({ url: null as string | null, clear: () => {} });
+interface Link {
+  name: string;
+  params: unknown;
+  /** Leaves the link waiting again, for the screens that are about to be mounted. */
+  putBack: () => void;
+}
+
+const WaitingLink = createContext({
+  url: null as string | null,
+  setUrl: (_url: string | null) => {},
+});
 
 /** Holds the latest `wrenchline://` link until a screen takes it, through sign-in if need be. */
 export function AppLinks({ children }: PropsWithChildren) {
@@ -24,7 +34,7 @@ export function AppLinks({ children }: PropsWithChildren) {
     return () => subscription.remove();
   }, []);
 
-  const waiting = useMemo(() => ({ url, clear: () => setUrl(null) }), [url]);
+  const waiting = useMemo(() => ({ url, setUrl }), [url]);
   return <WaitingLink value={waiting}>{children}</WaitingLink>;
 }
 
@@ -32,17 +42,14 @@ export function AppLinks({ children }: PropsWithChildren) {
  * Takes the waiting link once it matches one of `paths`, such as `{ Join: 'join' }`. Anyone can
  * write a link, so `follow` has to check its parameters.
  */
-export function useAppLink(
-  paths: Record<string, string>,
-  follow: (link: { name: string; params: unknown }) => void,
-) {
-  const { url, clear } = useContext(WaitingLink);
+export function useAppLink(paths: Record<string, string>, follow: (link: Link) => void) {
+  const { url, setUrl } = useContext(WaitingLink);
 
   const offer = useEffectEvent((path: string) => {
     const route = getStateFromPath(path, { screens: paths })?.routes[0];
     if (route && Object.hasOwn(paths, route.name)) {
-      clear();
-      follow({ name: route.name, params: route.params });
+      setUrl(null);
+      follow({ name: route.name, params: route.params, putBack: () => setUrl(url) });
     }
   });
 

@@ -27,3 +27,8 @@ test("the joining page gives the app the server's public address", async ({ serv
 test('only an id is put into a link', async ({ server }) => {
   expect((await server.anonymous.get('/open/assets/%22%3E%3Cb%3E')).status).toBe(422);
 });
+
+test("a record's page passes its organisation on to the app", async ({ server, org }) => {
+  const page = await server.anonymous.get(`/open/assets/${randomUUID()}?org=${org.id}`);
+  expect(page.body).toContain(`?org=${org.id}&amp;server=127.0.0.1`);
+});

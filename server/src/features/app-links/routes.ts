@@ -1,13 +1,13 @@
-import { idParams } from '@domain/api/fields';
+import { id, idParams } from '@domain/api/fields';
 import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
 import type { Routes } from '../../platform/routing';
 import { letterAsHtml } from '../mail/letter';
-
-const records = { 'work-orders': 'work order', assets: 'asset', alerts: 'alert' };
+import { directLink, linkedRecords } from './app-link';
 
 /** These pages need no sign-in, so they read nothing: every id gets the same answer. */
 export const appLinkRoutes: Routes = (api, { settings }) => {
-  function handOver(reply: FastifyReply, subject: string, path: string): FastifyReply {
+  function handOver(reply: FastifyReply, subject: string, url: string): FastifyReply {
     return reply
       .type('text/html; charset=utf-8')
       .header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'")
@@ -16,18 +16,26 @@ export const appLinkRoutes: Routes = (api, { settings }) => {
         letterAsHtml({
           subject,
           paragraphs: ['Tap the button on a phone that has the Wrenchline app.'],
-          link: { label: 'Open the app', url: `wrenchline://${path}` },
+          link: { label: 'Open the app', url },
           footnote: `No app yet? Ask your Admin for it, then sign in to ${settings.publicUrl}`,
         }),
       );
   }
 
-  for (const [path, record] of Object.entries(records)) {
+  for (const [path, record] of Object.entries(linkedRecords)) {
     api.get(`/open/${path}/:id`, {
       config: { access: 'public' },
-      schema: { summary: `A page that opens one ${record} in the app`, params: idParams },
-      handler: ({ params }, reply) =>
-        handOver(reply, `Open this ${record}`, `${path}/${params.id}`),
+      schema: {
+        summary: `A page that opens one ${record} in the app`,
+        params: idParams,
+        querystring: z.object({ org: id.optional() }),
+      },
+      handler: ({ params, query }, reply) =>
+        handOver(
+          reply,
+          `Open this ${record}`,
+          directLink({ settings, orgId: query.org }, `${path}/${params.id}`),
+        ),
     });
   }
 
@@ -35,6 +43,10 @@ export const appLinkRoutes: Routes = (api, { settings }) => {
     config: { access: 'public' },
     schema: { summary: "A page that gives the app this server's address" },
     handler: (_request, reply) =>
-      handOver(reply, 'Join your team', `join?server=${encodeURIComponent(settings.publicUrl)}`),
+      handOver(
+        reply,
+        'Join your team',
+        `wrenchline://join?server=${encodeURIComponent(settings.publicUrl)}`,
+      ),
   });
 };

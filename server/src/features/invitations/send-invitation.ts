@@ -39,7 +39,7 @@ async function invitationLetter(
       ['Your role', place],
       ['Server address', settings.publicUrl],
     ],
-    link: { label: 'Open the invitation', url: appLink(settings, 'join') },
+    link: { label: 'Open the invitation', url: appLink({ settings }, 'join') },
     footnote: 'If you were not expecting this, you can ignore it.',
   };
 }

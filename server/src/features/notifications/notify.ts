@@ -31,14 +31,14 @@ interface Sent {
   memberId: string;
 }
 
-function linkTo({ settings }: Change, { targetType, targetId }: Message): Letter['link'] {
+function linkTo(change: Change, { targetType, targetId }: Message): Letter['link'] {
   switch (targetType) {
     case 'work_order':
-      return { label: 'Open the work order', url: appLink(settings, `work-orders/${targetId}`) };
+      return { label: 'Open the work order', url: appLink(change, `work-orders/${targetId}`) };
     case 'asset':
-      return { label: 'Open the asset', url: appLink(settings, `assets/${targetId}`) };
+      return { label: 'Open the asset', url: appLink(change, `assets/${targetId}`) };
     case 'alert':
-      return { label: 'See the alerts', url: appLink(settings, `alerts/${targetId}`) };
+      return { label: 'See the alerts', url: appLink(change, `alerts/${targetId}`) };
     default:
       return undefined;
   }
