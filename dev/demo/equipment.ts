@@ -192,6 +192,13 @@ export const sites: Record<string, DemoAsset[]> = {
       team: 'Ventilation',
       sensors: [
         {
+          name: 'Run hours',
+          metric: 'runtime',
+          unit: 'h',
+          externalDeviceId: 'ml-fan:hours',
+          signal: { usual: 8412, swing: 0, risePerHour: 0.6 },
+        },
+        {
           name: 'Exhaust air',
           ...temperature,
           externalDeviceId: 'ml-extract:air',

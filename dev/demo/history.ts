@@ -7,6 +7,7 @@ import { sites } from './equipment';
 import { jobs, type Job, type Update } from './jobs';
 import { foundOrganisation, type Organisation } from './organisation';
 import { emailOf, FOUNDER, logins } from './people';
+import { scheduledWork } from './schedules';
 import { Simulator } from './simulator';
 import { addFuelGauge, hearNewProbe } from './unwired';
 
@@ -84,6 +85,7 @@ export async function playHistory(server: LocalServer, present: number): Promise
 
   const happenings: Happening[] = [
     ...jobs.flatMap(job => happeningsOf(server, organisation, job)),
+    ...scheduledWork(server, organisation, present),
     ...logins.map(({ name }) => readNotifications(name)),
     {
       ago: 12 * DAY,

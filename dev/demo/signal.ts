@@ -11,6 +11,8 @@ interface Excursion {
 export interface Signal {
   usual: number;
   swing: number;
+  /** For a counter, which stands at `usual` in the present. */
+  risePerHour?: number;
   decimals?: number;
   excursions?: Excursion[];
   silences?: { from: number; until?: number }[];
@@ -25,7 +27,7 @@ function ease(elapsed: number): number {
 
 /** What the sensor read that long ago, or nothing while it was silent. */
 export function valueOf(signal: Signal, ago: number): number | undefined {
-  const { usual, swing, decimals = 1, excursions = [], silences = [] } = signal;
+  const { usual, swing, risePerHour = 0, decimals = 1, excursions = [], silences = [] } = signal;
   if (silences.some(({ from, until = -Infinity }) => ago < from && ago > until)) return undefined;
 
   const wave = (period: number): number => Math.sin((2 * Math.PI * ago) / period);
@@ -37,5 +39,5 @@ export function valueOf(signal: Signal, ago: number): number | undefined {
     const pull = ease(from - ago) - ease(until - ago);
     return before + pull * (level + drift / 2 - before);
   }, usual + drift);
-  return round(value, decimals);
+  return round(value - (risePerHour * ago) / HOUR, decimals);
 }

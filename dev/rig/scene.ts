@@ -93,6 +93,20 @@ export class Scene<Server extends Host = LocalServer> {
     });
   }
 
+  /** `fields` gives `firstDueAt`. Unless told otherwise the schedule is weekly, by the calendar. */
+  async addSchedule(fields: Fields): Promise<Resource> {
+    return this.admin.create('/schedules', {
+      title: `Round ${++this.#count}`,
+      basis: 'calendar',
+      every: 1,
+      unit: 'week',
+      priority: 'medium',
+      teamId: fields.teamId ?? (await this.#someTeam()).id,
+      assignMode: 'least_open',
+      ...fields,
+    });
+  }
+
   addOrder(fields?: Fields): Promise<Resource> {
     return this.admin.create('/work-orders', {
       title: `Job ${++this.#count}`,

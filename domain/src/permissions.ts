@@ -14,6 +14,8 @@ const grants = {
   reopenOrders: admins,
   manageTeams: adminsAndManagers,
   manageOrders: adminsAndManagers,
+  manageSchedules: adminsAndManagers,
+  printLabels: adminsAndManagers,
   manageChecklists: adminsAndManagers,
 };
 

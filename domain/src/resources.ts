@@ -11,6 +11,7 @@ export const resources = [
   'rules',
   'alerts',
   'workOrders',
+  'schedules',
   'checklists',
   'notifications',
 ] as const;

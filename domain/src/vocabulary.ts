@@ -20,7 +20,7 @@ export const liveStatuses = ['open', 'in_progress', 'on_hold'] as const;
 export const orderStatuses = [...liveStatuses, 'completed', 'cancelled'] as const;
 export type OrderStatus = (typeof orderStatuses)[number];
 
-export const orderSources = ['manual', 'sensor'] as const;
+export const orderSources = ['manual', 'sensor', 'schedule'] as const;
 export type OrderSource = (typeof orderSources)[number];
 
 export const orderEventTypes = ['created', 'status', 'assigned', 'comment', 'edited'] as const;

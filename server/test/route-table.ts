@@ -73,6 +73,15 @@ export const routesByAccess = {
   manager: [
     'POST /checklists',
     'PATCH /checklists/{id}',
+    'GET /labels.pdf',
+    'GET /schedules',
+    'POST /schedules',
+    'GET /schedules/agenda',
+    'POST /schedules/preview',
+    'GET /schedules/{id}',
+    'PATCH /schedules/{id}',
+    'GET /schedules/{id}/occurrences',
+    'POST /schedules/{id}/preview',
     'POST /teams',
     'PATCH /teams/{id}',
     'POST /teams/{id}/members',
@@ -161,6 +170,13 @@ export function validBodies(ids) {
     { ...job, assetId },
     { ...job, assetId: null, siteId },
   ];
+  const weekly = { basis: 'calendar', every: 1, unit: 'week', firstDueAt: '2030-01-07T09:00:00Z' };
+  const timings = [
+    { ...weekly, assetId },
+    { ...weekly, assetId: null, siteId },
+    { basis: 'counter', every: 500, sensorId },
+  ];
+  const schedules = timings.map(timing => ({ ...timing, ...action, title: 'Service' }));
   const asset = { name: 'Kettle', siteId, teamId };
   const invitation = { role: 'technician', teamIds: [teamId] };
   const period = { since: '2027-01-01T00:00:00Z', until: '2027-01-08T00:00:00Z' };
@@ -173,6 +189,10 @@ export function validBodies(ids) {
     'POST /invitations': [{ ...invitation, email: 'one@new.example' }],
     'POST /members': [{ ...invitation, email: 'two@new.example' }],
     'POST /members/{id}/role': [{ role: 'technician' }],
+    'POST /schedules': schedules,
+    'PATCH /schedules/{id}': schedules,
+    'POST /schedules/preview': timings,
+    'POST /schedules/{id}/preview': timings,
     'POST /sensors': [
       { assetId, name: 'Lid', metric: 'door', unit: 'open', externalDeviceId: 'lid' },
     ],
@@ -230,6 +250,8 @@ export async function furnish(org) {
     members: technician.id,
     organizations: org.id,
     photos: photos[0].id,
+    schedules: (await org.addSchedule({ assetId: asset.id, firstDueAt: '2027-02-01T09:00:00Z' }))
+      .id,
     sensors: sensor.id,
     sites: asset.siteId,
     steps: steps[0].id,

@@ -5,12 +5,14 @@ import { checklists } from '../screens/checklists/routes';
 import { heardDevices } from '../screens/heard-devices/routes';
 import { imports } from '../screens/imports/routes';
 import { ingestKeys } from '../screens/ingest-keys/routes';
+import { labels } from '../screens/labels/routes';
 import { members } from '../screens/members/routes';
 import { notSent } from '../screens/not-sent/routes';
 import { notifications } from '../screens/notifications/routes';
 import { overview } from '../screens/overview/routes';
 import { photos } from '../screens/photos/routes';
 import { problems } from '../screens/problems/routes';
+import { schedules } from '../screens/schedules/routes';
 import { sensors } from '../screens/sensors/routes';
 import { settings } from '../screens/settings/routes';
 import { setup } from '../screens/setup/routes';
@@ -27,6 +29,7 @@ export const features: Feature[] = [
   problems,
   alerts,
   assets,
+  labels,
   sensors,
   heardDevices,
   imports,
@@ -34,6 +37,7 @@ export const features: Feature[] = [
   teams,
   members,
   workflows,
+  schedules,
   checklists,
   audit,
   notifications,

@@ -3,7 +3,14 @@ import { fieldChangeSchema } from '../field-changes';
 import { commaList, growingEnum, id, instant, text } from './fields';
 import { pageOf, pageQuery } from './paging';
 
-export const auditSubjects = ['organization', 'member', 'rule', 'sensor', 'ingest_key'] as const;
+export const auditSubjects = [
+  'organization',
+  'member',
+  'rule',
+  'schedule',
+  'sensor',
+  'ingest_key',
+] as const;
 export type AuditSubject = (typeof auditSubjects)[number];
 
 export const auditActions = [

@@ -103,6 +103,8 @@ export const scheduleSchema = dueTimesSchema.extend({
   checklistId: id.nullable(),
   checklistName: z.string().nullable(),
   enabled: z.boolean(),
+  /** The due time of its last order, while that is overdue. */
+  overdueSince: instant.nullable(),
   archivedAt: instant.nullable(),
   /** When its asset, site or sensor was archived, which keeps it from opening orders. */
   placeArchivedAt: instant.nullable(),

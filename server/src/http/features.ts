@@ -15,6 +15,7 @@ import { importRoutes } from '../features/imports/routes';
 import { ingestKeyRoutes } from '../features/ingest-keys/routes';
 import { ingestRoutes } from '../features/ingest/routes';
 import { invitationRoutes } from '../features/invitations/routes';
+import { labelRoutes } from '../features/labels/routes';
 import { liveRoutes } from '../features/live/routes';
 import { deliverMail, dropStaleMail } from '../features/mail/deliver-mail';
 import { memberRoutes } from '../features/members/routes';
@@ -24,6 +25,8 @@ import { overviewRoutes } from '../features/overview/routes';
 import { photoRoutes } from '../features/photos/routes';
 import { problemRoutes } from '../features/problems/routes';
 import { ruleRoutes } from '../features/rules/routes';
+import { scheduleRoutes } from '../features/schedules/routes';
+import { openScheduledOrders } from '../features/schedules/timer';
 import { senderRoutes } from '../features/senders/routes';
 import { sensorLogRoutes } from '../features/sensor-log/routes';
 import { sensorRoutes } from '../features/sensors/routes';
@@ -47,6 +50,7 @@ export const featureRoutes: Record<string, Routes> = {
   ingest: ingestRoutes,
   'ingest-keys': ingestKeyRoutes,
   invitations: invitationRoutes,
+  labels: labelRoutes,
   live: liveRoutes,
   members: memberRoutes,
   notifications: notificationRoutes,
@@ -56,6 +60,7 @@ export const featureRoutes: Record<string, Routes> = {
   problems: problemRoutes,
   teams: teamRoutes,
   rules: ruleRoutes,
+  schedules: scheduleRoutes,
   senders: senderRoutes,
   'sensor-log': sensorLogRoutes,
   sensors: sensorRoutes,
@@ -67,6 +72,7 @@ export const featureRoutes: Record<string, Routes> = {
 export const featureTimers: Timer[] = [
   forgetExpiredSignIns,
   ...alertTimers,
+  openScheduledOrders,
   escalateOrders,
   saveHeardDevices,
   dropStaleMail,

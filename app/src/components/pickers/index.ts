@@ -1,3 +1,4 @@
+export * from './AssignmentFields';
 export * from './ChecklistField';
 export * from './recordOptions';
 export * from './TimeZoneField';

@@ -1,9 +1,11 @@
 import { useAssets } from '../../api/assets';
 import { useMembers } from '../../api/members';
+import { useSensors } from '../../api/sensors';
 import { useSites } from '../../api/sites';
 import { useTeams } from '../../api/teams';
 import { enumLabel, i18next } from '../../i18n';
 import { joinFacts } from '../../utils';
+import { metricIcon } from '../icons';
 import { serverOptions } from '../ui';
 
 const bySearch = (q: string) => ({ q });
@@ -24,6 +26,13 @@ export const assetOptions = serverOptions(useAssets, bySearch, asset => ({
   label: asset.name,
   detail: joinFacts(asset.siteName, asset.location, asset.tag),
   asset,
+}));
+
+export const sensorOptions = serverOptions(useSensors, bySearch, sensor => ({
+  value: sensor.id,
+  label: sensor.name,
+  detail: joinFacts(sensor.assetName, sensor.siteName),
+  icon: metricIcon(sensor.metric),
 }));
 
 /** Active members, of one team or of all, each with the work that they already hold. */

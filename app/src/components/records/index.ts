@@ -11,3 +11,4 @@ export * from './RecordBones';
 export * from './RecordLink';
 export * from './Signature';
 export * from './StatusPill';
+export * from './SwitchCard';

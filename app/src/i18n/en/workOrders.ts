@@ -14,6 +14,7 @@ export const workOrders = {
   pending: 'Pending',
   waiting: 'Waiting to be sent',
   fromSensor: 'Opened by a sensor',
+  fromSchedule: 'Opened by a schedule',
   fields: {
     title: 'Title',
     description: 'Description',

@@ -8,9 +8,10 @@ import type { MemberChange, View } from '../../platform/scope';
 import { selectAssetPageBySite } from '../../store/queries/assets';
 import { selectSensorsWithLimit } from '../../store/queries/rules';
 import { selectSensorsOfAssets, type SensorWithState } from '../../store/queries/sensors';
+import { checkPolicy } from '../work-orders/choose-assignee';
 import { insertRule } from './create-rule';
 import { noteRuleChange } from './note-change';
-import { checkAssignment, fieldsOf, type RuleFields } from './rule-fields';
+import { fieldsOf, type RuleFields } from './rule-fields';
 import { requireScope } from './rule-scope';
 
 const MOST_ASSETS = 2000;
@@ -43,7 +44,7 @@ export async function planCopies(
   const rule = fieldsOf(await requireOwned(view, 'workflowRules', id));
   const [model] = await requireScope(view, rule);
   if (!model) throw invalid({ metric: 'The rule covers no sensor yet, so its unit is unknown' });
-  await checkAssignment(view, rule);
+  await checkPolicy(view, rule);
   if (siteId) await requireInUse(view, 'sites', siteId, 'siteId');
 
   const assets = await selectAssetPageBySite(db, orgId, {

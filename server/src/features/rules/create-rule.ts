@@ -2,14 +2,12 @@ import type { NewRule, Rule } from '@domain/api/rules';
 import { createOnce, type Created } from '../../platform/create-once';
 import type { Change, MemberChange } from '../../platform/scope';
 import { insertRow } from '../../store/rows';
+import { checkPolicy, NOBODY_YET } from '../work-orders/choose-assignee';
 import { checkChecklist } from '../work-orders/order-checklist';
 import { noteRuleChange } from './note-change';
 import { readRule } from './read-rules';
-import { checkAssignment, columnsOf, ruleDefaults, type RuleFields } from './rule-fields';
+import { columnsOf, ruleDefaults, type RuleFields } from './rule-fields';
 import { requireScope } from './rule-scope';
-
-/** Before every member's `roundRobinOrder`, so that the first in the team goes first. */
-const NOBODY_YET = -1;
 
 export async function insertRule(
   { db, orgId, now }: Change,
@@ -30,7 +28,7 @@ export function createRule(change: MemberChange, fields: NewRule): Promise<Creat
     async create(id) {
       const rule = { ...ruleDefaults, ...fields };
       await requireScope(change, rule);
-      await checkAssignment(change, rule);
+      await checkPolicy(change, rule);
       await checkChecklist(change, rule);
       await insertRule(change, id, rule);
       await noteRuleChange(change, await readRule(change, id), 'created');

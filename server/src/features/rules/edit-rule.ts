@@ -4,13 +4,12 @@ import { requireOwned } from '../../platform/ownership';
 import type { MemberChange } from '../../platform/scope';
 import { updateRow } from '../../store/rows';
 import { restartRule } from '../alerts/restart-runs';
+import { checkPolicy, policyFields } from '../work-orders/choose-assignee';
 import { checkChecklist } from '../work-orders/order-checklist';
 import { noteRuleChange, ruleChanges } from './note-change';
 import { readRule } from './read-rules';
-import { checkAssignment, columnsOf, fieldsOf, isSameCondition, patched } from './rule-fields';
+import { columnsOf, fieldsOf, isSameCondition, patched } from './rule-fields';
 import { requireScope } from './rule-scope';
-
-const assignmentFields = ['teamId', 'assignMode', 'fixedMemberId'] as const;
 
 export async function editRule(
   change: MemberChange,
@@ -21,11 +20,11 @@ export async function editRule(
   const rule = patched(fieldsOf(row), patch);
   const move = archiveMove(row, archived);
   const isNewCondition = !isSameCondition(row, rule);
-  const isNewAssignment = assignmentFields.some(field => rule[field] !== row[field]);
+  const isNewAssignment = policyFields.some(field => rule[field] !== row[field]);
 
   // Only what changes is checked, so a rule whose member has left can still be switched off.
   if (isNewCondition || move === 'restored') await requireScope(change, rule);
-  if (isNewAssignment || move === 'restored') await checkAssignment(change, rule);
+  if (isNewAssignment || move === 'restored') await checkPolicy(change, rule);
   await checkChecklist(change, rule, row);
 
   const before = await readRule(change, id);

@@ -6,12 +6,8 @@ import {
 } from '@domain/api/rules';
 import { foldCase } from '@domain/fold-case';
 import { isEqual, pick } from 'es-toolkit';
-import { invalid } from '../../platform/refusal';
-import type { View } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import { toFlag } from '../../store/flag';
-import { findActiveTeamMember } from '../../store/queries/assignment';
-import { requireWorkingTeam } from '../teams/require-team';
 
 /** All that an Admin sets on a rule. */
 export type RuleFields = Required<Omit<NewRule, 'id'>>;
@@ -54,15 +50,4 @@ export function isSameCondition(a: RuleCondition, b: RuleCondition): boolean {
     metric: foldCase(rule.metric ?? ''),
   }));
   return isEqual(first, second);
-}
-
-export async function checkAssignment(
-  view: View,
-  { teamId, assignMode, fixedMemberId }: RuleFields,
-): Promise<void> {
-  const team = await requireWorkingTeam(view, teamId);
-  if (assignMode !== 'fixed') return;
-  if (!fixedMemberId || !(await findActiveTeamMember(view.db, teamId, fixedMemberId))) {
-    throw invalid({ fixedMemberId: `Choose an active member of ${team.name}` });
-  }
 }

@@ -5,6 +5,7 @@ import { invalid, Refusal } from '../../platform/refusal';
 import type { Change, View } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import { selectAssetPage } from '../../store/queries/assets';
+import { hasSchedules } from '../../store/queries/schedules';
 import { findTeamNamed, hasRules, releaseAssetsOfTeam } from '../../store/queries/teams';
 import { insertRow, updateRow } from '../../store/rows';
 import { readTeam } from './read-teams';
@@ -24,12 +25,15 @@ async function uniqueName(
   return { name, foldedName };
 }
 
-async function requireIdle({ db }: View, team: Team): Promise<void> {
+async function requireIdle({ db, orgId }: View, team: Team): Promise<void> {
   if (team.openOrderCount > 0) {
     throw new Refusal(409, 'team_in_use', "Finish or reassign this team's open orders first.");
   }
   if (await hasRules(db, team.id)) {
     throw new Refusal(409, 'team_in_use', 'A workflow sends orders to this team. Change it first.');
+  }
+  if (await hasSchedules(db, orgId, team.id)) {
+    throw new Refusal(409, 'team_in_use', 'A schedule sends orders to this team. Change it first.');
   }
   const [asset] = (await selectAssetPage(db, team.orgId, { teamId: [team.id], limit: 1 })).items;
   if (asset) {

@@ -10,6 +10,7 @@ import type { MemberChange } from '../../platform/scope';
 import { findActiveTeamMember } from '../../store/queries/assignment';
 import { selectTimeline } from '../../store/queries/work-order-detail';
 import { updateRow } from '../../store/rows';
+import { wakeScheduleOfOrder } from '../../store/queries/schedules';
 import { notify, type Message } from '../notifications/notify';
 import { teamManagers } from '../notifications/recipients';
 import { assignWorkOrder } from './assign-work-order';
@@ -94,6 +95,7 @@ async function changeStatus(
   );
   await recordTimeWorked(change, order);
   await notifyFollowers(change, order, moved(order, caller.displayName, move, text));
+  if (order.source === 'schedule') await wakeScheduleOfOrder(change.db, order.id, now);
   if (move.name === 'reopen') await releaseIfOrphaned(change, order.id);
 }
 

@@ -1,11 +1,13 @@
 import type { AssignMode } from '@domain/vocabulary';
-import type { Change } from '../../platform/scope';
+import { invalid } from '../../platform/refusal';
+import type { Change, View } from '../../platform/scope';
 import {
   findActiveTeamMember,
   findLeastLoaded,
   findNextInTurn,
   type Candidate,
 } from '../../store/queries/assignment';
+import { requireWorkingTeam } from '../teams/require-team';
 
 interface AssignmentPolicy {
   teamId: string;
@@ -13,6 +15,22 @@ interface AssignmentPolicy {
   fixedMemberId: string | null;
   /** The last assignee's place in the round, so that removing a member skips nobody. */
   rrCursor: number;
+}
+
+/** Before every member's `roundRobinOrder`, so that the first in the team goes first. */
+export const NOBODY_YET = -1;
+
+export const policyFields = ['teamId', 'assignMode', 'fixedMemberId'] as const;
+
+export async function checkPolicy(
+  view: View,
+  { teamId, assignMode, fixedMemberId }: Omit<AssignmentPolicy, 'rrCursor'>,
+): Promise<void> {
+  const team = await requireWorkingTeam(view, teamId);
+  if (assignMode !== 'fixed') return;
+  if (!fixedMemberId || !(await findActiveTeamMember(view.db, teamId, fixedMemberId))) {
+    throw invalid({ fixedMemberId: `Choose an active member of ${team.name}` });
+  }
 }
 
 async function findCandidate(

@@ -40,6 +40,8 @@ export async function up(db: Db): Promise<void> {
     followedCompletionAt: nullable(instant),
     nextDueAt: nullable(instant),
     wakeAt: nullable(instant),
+    wakeSensorKey: nullable(integer),
+    wakeAtTotal: nullable(float),
     counted: float,
     baseline: nullable(float),
     lastDueAt: nullable(instant),
@@ -50,7 +52,9 @@ export async function up(db: Db): Promise<void> {
   await index(db, 'schedules', ['orgId', 'foldedTitle', 'id']).execute();
   await index(db, 'schedules', ['lastOrderId']).execute();
   await index(db, 'schedules', ['wakeAt']).execute();
-  await index(db, 'schedules', ['sensorId']).where('sensorId', 'is not', null).execute();
+  await index(db, 'schedules', ['wakeSensorKey', 'wakeAtTotal'])
+    .where('wakeSensorKey', 'is not', null)
+    .execute();
 
   await table(db, 'scheduleOccurrences', {
     sequence: serialKey(db),

@@ -1,4 +1,5 @@
 import type { AlertKind, Comparator } from '@domain/vocabulary';
+import type { Generated } from 'kysely';
 import type { Flag } from '../flag';
 import type { Owned } from './owned';
 
@@ -24,6 +25,8 @@ export interface MonitoringTables {
     sensorKey: number;
     firstReadingAt: number | null;
     lastValue: number | null;
+    /** With `lastValue`, all that a counting sensor has counted. Of other sensors it says nothing. */
+    lostByResets: Generated<number>;
     lastReadingAt: number | null;
     /** Null while the sensor is waiting for its first reading. Imported history does not count. */
     lastReceivedAt: number | null;

@@ -32,8 +32,10 @@ export interface ScheduleTables {
     /** The last order's `completedAt`, once the series has taken account of it. */
     followedCompletionAt: number | null;
     nextDueAt: number | null;
-    /** When the timer next has to look at it. */
+    /** The timer next looks at it at this time, or when this sensor reaches this total. */
     wakeAt: number | null;
+    wakeSensorKey: number | null;
+    wakeAtTotal: number | null;
     /** The units counted towards the next occurrence when the sensor's total was `baseline`. */
     counted: number;
     baseline: number | null;

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useAsset, useEditAsset } from '../../../api/assets';
-import { PencilIcon } from '../../../components/icons';
+import { PencilIcon, QrCodeIcon } from '../../../components/icons';
 import { ArchivedCard } from '../../../components/records';
 import {
+  Button,
   DetailHeader,
   IconButton,
   OfflineBanner,
@@ -16,6 +17,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { joinFacts } from '../../../utils';
 import { AssetProblems } from '../../problems/AssetProblems';
+import { AssetSchedules } from '../../schedules/AssetSchedules';
 import { AssetFacts } from './AssetFacts';
 import { AssetOrders } from './AssetOrders';
 import { AssetSensors } from './AssetSensors';
@@ -25,6 +27,8 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
   const { id } = route.params;
   const navigation = useAppNavigation();
   const canManage = useCan('manageAssets');
+  const canPlan = useCan('manageSchedules');
+  const canPrint = useCan('printLabels');
   const { data: asset, ...query } = useAsset(id);
   const refresh = useRefreshWith(query.refresh, ['sensors', 'workOrders']);
   const [edit] = useEditAsset();
@@ -52,7 +56,17 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
         <AssetProblems asset={asset} />
         <AssetSensors asset={asset} canAdd={canEdit} />
         <AssetOrders asset={asset} />
+        {canPlan && !asset.archivedAt && <AssetSchedules asset={asset} />}
         <AssetFacts asset={asset} />
+        {canPrint && !asset.archivedAt && (
+          <Button
+            size="small"
+            variant="glass"
+            icon={QrCodeIcon}
+            label={t('labels.printOne')}
+            onPress={() => navigation.navigate('Labels', { assetId: id })}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

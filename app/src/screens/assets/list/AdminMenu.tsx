@@ -5,6 +5,7 @@ import {
   type IconGlyph,
   KeyRoundIcon,
   MapPinIcon,
+  QrCodeIcon,
   RadioIcon,
   ThermometerIcon,
   WorkflowIcon,
@@ -17,12 +18,13 @@ export type MenuName = 'add' | 'more';
 
 interface Props {
   menu: MenuName | null;
+  printLabels: () => void;
   onClose: () => void;
 }
 
 type Entry = [icon: IconGlyph, label: string, open: () => void, detail?: string];
 
-export function AdminMenu({ menu, onClose }: Props) {
+export function AdminMenu({ menu, printLabels, onClose }: Props) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const count = useHeardDevices({}, { skip: menu === null }).data?.total;
@@ -47,6 +49,7 @@ export function AdminMenu({ menu, onClose }: Props) {
     ],
     more: [
       heard,
+      [QrCodeIcon, t('labels.title'), printLabels],
       [KeyRoundIcon, t('ingestKeys.title'), () => navigate('IngestKeys')],
       [WorkflowIcon, t('sensors.uncovered'), () => navigate('SensorList', { which: 'uncovered' })],
       [ArchiveIcon, t('assets.archived'), () => navigate('ArchivedAssets')],

@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Building2Icon, EllipsisIcon, FileUpIcon, PlusIcon } from '../../../components/icons';
+import {
+  Building2Icon,
+  EllipsisIcon,
+  FileUpIcon,
+  PlusIcon,
+  QrCodeIcon,
+} from '../../../components/icons';
 import {
   ConnectionPill,
   Counts,
@@ -26,6 +32,7 @@ export function AssetsScreen() {
     label: t('imports.assets.title'),
     onPress: () => navigation.navigate('RecordImport', { kind: 'assets' }),
   };
+  const printLabels = () => navigation.navigate('Labels', { q: tree.controls.q });
   const addSite = {
     icon: PlusIcon,
     label: t('assets.add.site'),
@@ -39,7 +46,10 @@ export function AssetsScreen() {
         title={t('assets.title')}
         actions={
           <>
-            {!(canManage && isCramped) && <ConnectionPill />}
+            {!isCramped && <ConnectionPill />}
+            {!canManage && (
+              <IconButton icon={QrCodeIcon} label={t('labels.title')} onPress={printLabels} />
+            )}
             {canManage && (
               <IconButton
                 icon={EllipsisIcon}
@@ -80,7 +90,7 @@ export function AssetsScreen() {
         }}
         add={canManage && { label: t('assets.add.title'), onPress: () => setMenu('add') }}
       />
-      <AdminMenu menu={menu} onClose={() => setMenu(null)} />
+      <AdminMenu menu={menu} printLabels={printLabels} onClose={() => setMenu(null)} />
     </>
   );
 }

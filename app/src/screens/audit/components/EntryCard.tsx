@@ -2,6 +2,7 @@ import type { AuditEntry } from '@domain/api/audit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
+  CalendarClockIcon,
   type IconGlyph,
   KeyRoundIcon,
   RadioIcon,
@@ -21,6 +22,7 @@ interface Props {
 const subjectIcons: Record<string, IconGlyph> = {
   member: UserRoundIcon,
   rule: WorkflowIcon,
+  schedule: CalendarClockIcon,
   sensor: RadioIcon,
   ingest_key: KeyRoundIcon,
 };

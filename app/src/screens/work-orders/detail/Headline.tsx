@@ -1,7 +1,6 @@
 import type { WorkOrder } from '@domain/api/work-orders';
 import { StyleSheet, View } from 'react-native';
-import { RadioIcon } from '../../../components/icons';
-import { PriorityPill, StatusPill } from '../../../components/records';
+import { PriorityPill, sourceMark, StatusPill } from '../../../components/records';
 import { Pill, Row, Text } from '../../../components/ui';
 import { enumLabel } from '../../../i18n';
 import { spacing } from '../../../theme';
@@ -23,7 +22,7 @@ export function Headline({ order: { title, status, priority, source } }: Props) 
           <Pill
             size="large"
             tone="selected"
-            icon={source === 'sensor' ? RadioIcon : undefined}
+            icon={sourceMark(source)?.icon}
             label={enumLabel('source', source)}
           />
         )}

@@ -2,6 +2,7 @@ import type { OrderEvent } from '@domain/api/work-orders';
 import type { FieldChange } from '@domain/field-changes';
 import { findMove, type MoveName } from '@domain/work-orders/moves';
 import {
+  CalendarClockIcon,
   BanIcon,
   CheckIcon,
   type IconGlyph,
@@ -101,6 +102,9 @@ export function describeEvent(event: OrderEvent, source: string, time: TimeForma
     case 'created':
       if (event.actorName) {
         return { icon: PlusIcon, name, sentence: t('workOrders.timeline.createdBy', { name }) };
+      }
+      if (source === 'schedule') {
+        return { icon: CalendarClockIcon, sentence: t('workOrders.fromSchedule') };
       }
       return source === 'sensor'
         ? { icon: RadioIcon, sentence: t('workOrders.timeline.createdByWorkflow') }

@@ -1,16 +1,13 @@
 import type { NewRule, Rule } from '@domain/api/rules';
-import { assignModes, priorities } from '@domain/vocabulary';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { priorities } from '@domain/vocabulary';
+import { FormProvider, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useTeam } from '../../../api/teams';
-import { UserRoundIcon, UsersRoundIcon } from '../../../components/icons';
-import { ChecklistField, memberOptions, teamOptions } from '../../../components/pickers';
+import { AssignmentFields, ChecklistField, useTeamName } from '../../../components/pickers';
 import {
   ChoiceField,
   enumOptions,
   FormSection,
   NumberField,
-  PickerField,
   TextField,
 } from '../../../components/ui';
 import { enumLabel } from '../../../i18n';
@@ -21,15 +18,14 @@ interface Props {
   rule?: Rule;
 }
 
-export function OrderSection({ form: { control, setValue }, rule }: Props) {
+export function OrderSection({ form, rule }: Props) {
   const { t } = useTranslation();
-  const [priority, teamId, assignMode, cooldown] = useWatch({
+  const { control } = form;
+  const [priority, teamId, cooldown] = useWatch({
     control,
-    name: ['priority', 'teamId', 'assignMode', 'cooldownMinutes'],
+    name: ['priority', 'teamId', 'cooldownMinutes'],
   });
-  const isSavedTeam = teamId === rule?.teamId;
-  const { data: team } = useTeam(teamId, { skip: !teamId || isSavedTeam });
-  const teamName = isSavedTeam ? rule.teamName : team?.name;
+  const teamName = useTeamName(teamId, rule);
   const minutes = { control, whole: true, suffix: t('workflows.form.minutes') };
 
   return (
@@ -56,38 +52,9 @@ export function OrderSection({ form: { control, setValue }, rule }: Props) {
         options={enumOptions('priority', priorities)}
       />
       <ChecklistField control={control} name="checklistId" record={rule} />
-      <PickerField
-        required
-        control={control}
-        name="teamId"
-        label={t('workflows.form.team')}
-        icon={UsersRoundIcon}
-        options={teamOptions}
-        known={teamName ? [{ value: teamId, label: teamName }] : []}
-        onChosen={([chosen]) => chosen?.value !== teamId && setValue('fixedMemberId', null)}
-      />
-      <ChoiceField
-        control={control}
-        name="assignMode"
-        label={t('workflows.form.assignMode')}
-        options={enumOptions('assignMode', assignModes)}
-      />
-      {assignMode === 'fixed' && (
-        <PickerField
-          required
-          control={control}
-          name="fixedMemberId"
-          label={t('workflows.form.member')}
-          icon={UserRoundIcon}
-          disabled={!teamId}
-          options={memberOptions({ teamId })}
-          known={
-            rule?.fixedMemberId
-              ? [{ value: rule.fixedMemberId, label: rule.fixedMemberName ?? '' }]
-              : []
-          }
-        />
-      )}
+      <FormProvider {...form}>
+        <AssignmentFields record={rule} />
+      </FormProvider>
       <NumberField
         required
         {...minutes}

@@ -2,19 +2,10 @@ import type { NewRule, RuleScope } from '@domain/api/rules';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSensors } from '../../../api/sensors';
 import { metricIcon } from '../../../components/icons';
-import {
-  PickerBox,
-  PickerSheet,
-  Row,
-  serverOptions,
-  Switch,
-  Titles,
-  useField,
-} from '../../../components/ui';
+import { sensorOptions } from '../../../components/pickers';
+import { PickerBox, PickerSheet, Row, Switch, Titles, useField } from '../../../components/ui';
 import { useHeld } from '../../../hooks/useHeld';
-import { joinFacts } from '../../../utils';
 import type { Scope } from './useScope';
 
 interface Props {
@@ -23,17 +14,6 @@ interface Props {
 }
 
 const NAMES = ['sensorId', 'assetId', 'metric'] as const;
-
-const sensorOptions = serverOptions(
-  useSensors,
-  q => ({ q }),
-  sensor => ({
-    value: sensor.id,
-    label: sensor.name,
-    detail: joinFacts(sensor.assetName, sensor.siteName),
-    icon: metricIcon(sensor.metric),
-  }),
-);
 
 /** A sensor, which a switch widens to all the sensors of its metric on its asset. */
 export function ScopeField({ form, scope }: Props) {

@@ -1,0 +1,78 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import type { IconGlyph } from '../icons';
+import { attempt, Card, IconTile, Row, Switch, Titles } from '../ui';
+
+interface Props {
+  icon: IconGlyph;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+  switchLabel: string;
+  /** False for an archived record, which has no switch. */
+  power: ReturnType<typeof usePower> | false;
+  children: ReactNode;
+}
+
+/** The switch moves at the tap, and follows the list again once that has a newer record. */
+export function usePower(
+  record: { enabled: boolean },
+  save: (enabled: boolean) => Promise<unknown>,
+) {
+  const [flip, setFlip] = useState<{ of: unknown; enabled: boolean }>();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function switchTo(enabled: boolean) {
+    setFlip({ of: record, enabled });
+    setIsSaving(true);
+    try {
+      await save(enabled).finally(() => setIsSaving(false));
+    } catch (error) {
+      setFlip(undefined);
+      throw error;
+    }
+  }
+
+  return {
+    value: (flip?.of === record ? flip : record).enabled,
+    disabled: isSaving,
+    onChange: (enabled: boolean) => attempt(() => switchTo(enabled)),
+  };
+}
+
+/** The card of something that acts by itself while it is switched on. */
+export function SwitchCard({
+  icon,
+  title,
+  subtitle,
+  onPress,
+  switchLabel,
+  power,
+  children,
+}: Props) {
+  const isOn = power && power.value;
+  // The switch lies over the card, since screen readers can't reach a control inside another.
+  return (
+    <View>
+      <Card onPress={onPress} style={styles.card}>
+        <Row gap="md" style={power && styles.besideSwitch}>
+          <IconTile icon={icon} tone={isOn ? 'brand' : 'muted'} />
+          <Titles title={title} subtitle={subtitle} color={isOn ? 'ink' : 'muted'} />
+        </Row>
+        {children}
+      </Card>
+      {power && (
+        <View style={styles.switch}>
+          <Switch label={switchLabel} {...power} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  besideSwitch: { paddingRight: 60 },
+  switch: { position: 'absolute', top: spacing.md + 1, right: spacing.lg },
+});

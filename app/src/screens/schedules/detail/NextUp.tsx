@@ -1,0 +1,61 @@
+import type { Schedule } from '@domain/api/schedules';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ArchiveIcon, GaugeIcon, PauseIcon, RepeatIcon } from '../../../components/icons';
+import { Card, IconTile, Notice, Row, Titles, useTime } from '../../../components/ui';
+import { colors, spacing } from '../../../theme';
+import { joinFacts } from '../../../utils';
+import { DueTimes } from '../DueTimes';
+import { describeCount, describeInterval, describeNext } from '../wording';
+
+interface Props {
+  schedule: Schedule;
+}
+
+function Outlook({ schedule }: Props) {
+  const { t } = useTranslation();
+  const { counted, every } = schedule;
+  if (schedule.placeArchivedAt) {
+    return <Notice tone="muted" icon={ArchiveIcon} message={t('schedules.detail.placeArchived')} />;
+  }
+  if (!schedule.enabled) {
+    return <Notice tone="muted" icon={PauseIcon} message={t('schedules.detail.pausedNotice')} />;
+  }
+  if (!schedule.sensorId) {
+    return <DueTimes times={schedule} />;
+  }
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('schedules.detail.progress')}
+      aria-valuetext={describeCount(schedule)}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${Math.min(1, counted / every) * 100}%` }]} />
+    </View>
+  );
+}
+
+export function NextUp({ schedule }: Props) {
+  const time = useTime(schedule.timeZone);
+  const { enabled, archivedAt, placeArchivedAt, sensorName } = schedule;
+  const isRunning = enabled && !archivedAt && !placeArchivedAt;
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={sensorName ? GaugeIcon : RepeatIcon} tone={isRunning ? 'brand' : 'muted'} />
+        <Titles
+          title={describeInterval(schedule)}
+          subtitle={joinFacts(sensorName, isRunning && describeNext(schedule, time))}
+        />
+      </Row>
+      {!archivedAt && <Outlook schedule={schedule} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: spacing.xs, backgroundColor: colors.edge },
+  fill: { height: spacing.sm, borderRadius: spacing.xs, backgroundColor: colors.brand },
+});

@@ -1,0 +1,61 @@
+import type { Schedule } from '@domain/api/schedules';
+import { useTranslation } from 'react-i18next';
+import { useEditSchedule } from '../../../api/schedules';
+import {
+  assetIcon,
+  CalendarClockIcon,
+  ClockIcon,
+  GaugeIcon,
+  RepeatIcon,
+} from '../../../components/icons';
+import { SwitchCard, usePower } from '../../../components/records';
+import { Divider, IconText, Row, useTime } from '../../../components/ui';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { joinFacts } from '../../../utils';
+import { describeInterval, describeNext } from '../wording';
+
+interface Props {
+  schedule: Schedule;
+  archived?: boolean;
+}
+
+export const scheduleIcon = ({
+  assetCategory,
+  assetName,
+}: Pick<Schedule, 'assetCategory' | 'assetName'>) =>
+  assetName ? assetIcon(assetCategory ?? '', assetName) : CalendarClockIcon;
+
+export function ScheduleCard({ schedule, archived }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const time = useTime(schedule.timeZone);
+  const { id, title, assetName, siteName, teamName } = schedule;
+  const [edit] = useEditSchedule();
+  const power = usePower(schedule, enabled => edit({ id, enabled }));
+
+  return (
+    <SwitchCard
+      icon={scheduleIcon(schedule)}
+      title={title}
+      subtitle={joinFacts(assetName ?? siteName, teamName)}
+      onPress={() => navigation.navigate('ScheduleDetail', { id })}
+      switchLabel={t('schedules.switch', { title })}
+      power={!archived && power}
+    >
+      <Divider />
+      <Row spread wrap>
+        <IconText icon={RepeatIcon} color={!archived && power.value ? 'brand' : 'muted'}>
+          {describeInterval(schedule)}
+        </IconText>
+        {!archived && (
+          <IconText
+            icon={schedule.sensorId ? GaugeIcon : ClockIcon}
+            color={schedule.overdueSince ? 'danger' : 'secondary'}
+          >
+            {describeNext(schedule, time)}
+          </IconText>
+        )}
+      </Row>
+    </SwitchCard>
+  );
+}

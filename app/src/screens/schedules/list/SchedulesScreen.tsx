@@ -1,0 +1,116 @@
+import type { Schedule } from '@domain/api/schedules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSchedules } from '../../../api/schedules';
+import { ArchiveIcon, CalendarClockIcon, PlusIcon } from '../../../components/icons';
+import { siteOptions, teamOptions } from '../../../components/pickers';
+import {
+  CardBones,
+  Counts,
+  IconButton,
+  ListScreen,
+  Segments,
+  useListControls,
+} from '../../../components/ui';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Agenda } from './Agenda';
+import { ScheduleCard } from './ScheduleCard';
+
+const VIEWS = ['all', 'agenda'] as const;
+const MOST_WITHOUT_SEARCH = 8;
+
+const rows = { bones: <CardBones height={110} />, keyOf: (schedule: Schedule) => schedule.id };
+
+export function SchedulesScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('all');
+  const controls = useListControls<'siteId' | 'teamId'>();
+  const query = {
+    q: controls.q,
+    siteId: controls.values('siteId'),
+    teamId: controls.values('teamId'),
+  };
+  const list = useSchedules(query);
+  const countOfAll = useSchedules({}).items.length;
+  const { total = 0, enabled = 0 } = list.data?.summary ?? {};
+  const add = { label: t('schedules.add'), onPress: () => navigate('ScheduleForm') };
+
+  const frame = {
+    title: t('schedules.title'),
+    actions: (
+      <IconButton
+        icon={ArchiveIcon}
+        label={t('schedules.archived')}
+        onPress={() => navigate('ArchivedSchedules')}
+      />
+    ),
+    toolbar: (
+      <Segments
+        label={t('schedules.views.label')}
+        options={VIEWS.map(value => ({ value, label: t(`schedules.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+    ),
+    controls,
+    ...((controls.isNarrowed || countOfAll > MOST_WITHOUT_SEARCH) && {
+      searchPlaceholder: t('schedules.search'),
+      filters: [
+        { key: 'siteId', label: t('schedules.form.site'), options: siteOptions, multiple: true },
+        { key: 'teamId', label: t('workflows.form.team'), options: teamOptions, multiple: true },
+      ] as const,
+    }),
+    add: countOfAll > 0 && add,
+  };
+
+  if (view === 'agenda') {
+    return <Agenda {...frame} query={query} />;
+  }
+  return (
+    <ListScreen
+      {...frame}
+      {...rows}
+      list={list}
+      renderItem={schedule => <ScheduleCard schedule={schedule} />}
+      summary={
+        total > 0 && (
+          <Counts
+            phrases={[
+              t('schedules.count', { count: total }),
+              enabled < total && t('schedules.pausedCount', { count: total - enabled }),
+            ]}
+          />
+        )
+      }
+      empty={{
+        icon: CalendarClockIcon,
+        title: t('schedules.emptyTitle'),
+        message: t('schedules.emptyMessage'),
+        action: { ...add, icon: PlusIcon },
+      }}
+    />
+  );
+}
+
+export function ArchivedSchedulesScreen() {
+  const { t } = useTranslation();
+  const { goBack } = useAppNavigation();
+  const controls = useListControls();
+  return (
+    <ListScreen
+      {...rows}
+      title={t('schedules.archived')}
+      onBack={goBack}
+      controls={controls}
+      searchPlaceholder={t('schedules.search')}
+      list={useSchedules({ q: controls.q, archived: true })}
+      renderItem={schedule => <ScheduleCard archived schedule={schedule} />}
+      empty={{
+        icon: ArchiveIcon,
+        title: t('archive.emptyTitle'),
+        message: t('archive.emptyMessage'),
+      }}
+    />
+  );
+}
