@@ -1,8 +1,8 @@
 import type { DayRange } from '@domain/api/day-range';
 import { isEqual } from 'es-toolkit';
-import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, DateTimeField, FieldRow, Row, useTime } from '../ui';
+import { ChoiceField, DateTimeField, FieldRow, useTime } from '../ui';
 import { periodPresets } from './presets';
 
 interface Props {
@@ -13,24 +13,24 @@ interface Props {
 
 export function PeriodFields({ form: { control, reset }, timeZone, onPreset }: Props) {
   const { t } = useTranslation();
-  const presets = periodPresets(useTime(timeZone));
+  const presets = Object.values(periodPresets(useTime(timeZone)));
   const chosen = useWatch({ control });
+  const choice = useForm({
+    values: { preset: presets.findIndex(({ range }) => isEqual(range, chosen)) },
+  });
 
   return (
     <>
-      <Row wrap>
-        {Object.values(presets).map(({ label, range }) => (
-          <Chip
-            key={label}
-            label={label}
-            selected={isEqual(range, chosen)}
-            onPress={() => {
-              reset(range);
-              onPreset?.();
-            }}
-          />
-        ))}
-      </Row>
+      <ChoiceField
+        control={choice.control}
+        name="preset"
+        label={t('period.shortcuts')}
+        options={presets.map(({ label }, value) => ({ label, value }))}
+        onChosen={index => {
+          reset(presets[index]?.range);
+          onPreset?.();
+        }}
+      />
       <FieldRow>
         {(['from', 'to'] as const).map(name => (
           <DateTimeField

@@ -1,5 +1,6 @@
 export const period = {
   title: 'Period',
+  shortcuts: 'Quick choices',
   from: 'First day',
   to: 'Last day',
   presets: {

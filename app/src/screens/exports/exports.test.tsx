@@ -33,7 +33,7 @@ test("shares a sensor's log for the chosen days, after a failure too", async () 
   await renderApp({ as: rig.org.admin, open: ['SensorDetail', { id }] });
 
   await press(/^Sensor log/);
-  await press('Previous year');
+  await press('Previous year', 'radio');
   await press('Share PDF');
   await press('Retry');
   const { name, text } = await sharedFile();
