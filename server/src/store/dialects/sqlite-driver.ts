@@ -1,30 +1,21 @@
-import { MINUTE } from '@domain/durations';
-import { Mutex } from 'es-toolkit';
+import { Semaphore } from 'es-toolkit';
 import { CompiledQuery, type Driver } from 'kysely';
-import { Piscina } from 'piscina';
-import type { SqliteReply, SqliteRequest, SqliteTarget } from './sqlite-messages';
+import type { SqliteTarget } from './sqlite-messages';
 import { SqliteTurn } from './sqlite-turn';
+import { SqliteWorker } from './sqlite-worker';
 
 const READER_THREADS = 3;
 
 /** Runs statements on worker threads, so neither a disk sync nor a long read stalls requests. */
 export class ThreadedSqliteDriver implements Driver {
-  readonly #threads: Piscina<SqliteRequest, SqliteReply>;
-  /** The writer is lent to one transaction at a time; readers take single statements from anyone. */
-  readonly #writerLock: Mutex | undefined;
+  readonly #places: Semaphore;
+  readonly #started: SqliteWorker[] = [];
+  /** The last to finish goes next, because its caches are the warmest. */
+  readonly #idle: SqliteWorker[] = [];
+  #isClosed = false;
 
-  constructor(target: SqliteTarget) {
-    this.#writerLock = target.readonly ? undefined : new Mutex();
-    this.#threads = new Piscina({
-      filename: new URL('sqlite-thread.js', import.meta.url).href,
-      workerData: target,
-      minThreads: target.readonly ? 0 : 1,
-      maxThreads: target.readonly ? READER_THREADS : 1,
-      idleTimeout: 10 * MINUTE,
-      recordTiming: false,
-      // These threads keep nothing, and would each let 48 MB of garbage gather.
-      resourceLimits: { maxYoungGenerationSizeMb: 6 },
-    });
+  constructor(private readonly target: SqliteTarget) {
+    this.#places = new Semaphore(target.readonly ? READER_THREADS : 1);
   }
 
   init(): Promise<void> {
@@ -32,16 +23,18 @@ export class ThreadedSqliteDriver implements Driver {
   }
 
   async acquireConnection(): Promise<SqliteTurn> {
-    await this.#writerLock?.acquire();
-    return new SqliteTurn(async statements => {
-      const reply = await this.#threads.run(statements);
-      if ('error' in reply) throw Object.assign(new Error(reply.error.message), reply.error);
-      return reply;
-    });
+    await this.#places.acquire();
+    let worker = this.#idle.pop();
+    if (!worker || (worker.hasEnded && !this.#isClosed)) {
+      worker = new SqliteWorker(this.target);
+      this.#started.push(worker);
+    }
+    return new SqliteTurn(worker);
   }
 
-  releaseConnection(): Promise<void> {
-    this.#writerLock?.release();
+  releaseConnection({ worker }: SqliteTurn): Promise<void> {
+    this.#idle.push(worker);
+    this.#places.release();
     return Promise.resolve();
   }
 
@@ -58,8 +51,7 @@ export class ThreadedSqliteDriver implements Driver {
   }
 
   async destroy(): Promise<void> {
-    // Closing the writer folds the write-ahead log back into the database file.
-    if (this.#writerLock) await this.#threads.run('close');
-    await this.#threads.close();
+    this.#isClosed = true;
+    for (const worker of this.#started) await worker.close();
   }
 }

@@ -19,4 +19,4 @@ export interface SqliteResult {
 }
 
 /** An error travels as data, because its `code` would not survive being thrown between threads. */
-export type SqliteReply = SqliteResult | { error: { code: string; message: string } };
+export type SqliteReply = SqliteResult | { error: { code?: string; message: string } };

@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
-import { workerData } from 'node:worker_threads';
+import { parentPort, workerData } from 'node:worker_threads';
 import type {
   SqliteReply,
   SqliteRequest,
@@ -58,13 +58,15 @@ function execute({ sql, parameters }: SqliteStatement): SqliteResult {
   return { names: statement.columns().map(column => column.name), values };
 }
 
-export default function answer(request: SqliteRequest): SqliteReply {
+function answer(request: SqliteRequest): SqliteReply {
   try {
     if (request !== 'close') return request.map(execute).at(-1) ?? noRows;
     opened?.close();
     return noRows;
   } catch (error) {
-    if (!(error instanceof Database.SqliteError)) throw error;
-    return { error: { code: error.code, message: error.message } };
+    const { code, message } = error as NodeJS.ErrnoException;
+    return { error: { code, message } };
   }
 }
+
+parentPort?.on('message', (request: SqliteRequest) => parentPort?.postMessage(answer(request)));

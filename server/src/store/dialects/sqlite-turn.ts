@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import type { DatabaseConnection, QueryResult } from 'kysely';
 import type { Statement } from './send-along';
 import type { SqliteResult, SqliteStatement } from './sqlite-messages';
+import type { SqliteWorker } from './sqlite-worker';
 
 const MOST_STATEMENTS_UNSENT = 16;
 
@@ -24,7 +25,7 @@ export class SqliteTurn implements DatabaseConnection {
   #previous: Promise<unknown> = Promise.resolve();
   #isRolledBack = false;
 
-  constructor(private readonly run: (statements: SqliteStatement[]) => Promise<SqliteResult>) {}
+  constructor(readonly worker: SqliteWorker) {}
 
   async executeQuery<Row>({
     sql,
@@ -36,14 +37,14 @@ export class SqliteTurn implements DatabaseConnection {
     if (needsNoAnswer && count <= MOST_STATEMENTS_UNSENT) return { rows: [] };
 
     const statements = this.#unsent.splice(0);
-    const result = await (this.#previous = this.#previous.then(() => this.run(statements)));
+    const result = await (this.#previous = this.#previous.then(() => this.worker.run(statements)));
     return { rows: toRows(result) as Row[], numAffectedRows: result.numAffectedRows };
   }
 
   async rollBack(): Promise<void> {
     this.#isRolledBack = true;
     await this.#previous.catch(noop);
-    await this.run([{ sql: 'rollback', parameters: [] }]);
+    await this.worker.run([{ sql: 'rollback', parameters: [] }]);
   }
 
   streamQuery(): never {
