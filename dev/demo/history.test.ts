@@ -15,7 +15,7 @@ test("the month ends with the cooler about to open an order for the demo's techn
 
   const simulator = await playHistory(server, present);
   expect((await tomas.get('/overview')).body.counts).toMatchObject({
-    open: 11,
+    open: 13,
     overdue: 1,
     assignedToMe: 2,
     activeAlerts: 2,

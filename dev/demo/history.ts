@@ -7,6 +7,7 @@ import { sites } from './equipment';
 import { jobs, type Job, type Update } from './jobs';
 import { foundOrganisation, type Organisation } from './organisation';
 import { emailOf, FOUNDER, logins } from './people';
+import { proofOfWork } from './proof';
 import { scheduledWork } from './schedules';
 import { Simulator } from './simulator';
 import { addFuelGauge, hearNewProbe } from './unwired';
@@ -86,6 +87,7 @@ export async function playHistory(server: LocalServer, present: number): Promise
   const happenings: Happening[] = [
     ...jobs.flatMap(job => happeningsOf(server, organisation, job)),
     ...scheduledWork(server, organisation, present),
+    ...proofOfWork(server, organisation),
     ...logins.map(({ name }) => readNotifications(name)),
     {
       ago: 12 * DAY,

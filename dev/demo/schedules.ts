@@ -58,6 +58,7 @@ export function scheduledWork(
       unit: 'month',
       firstDueAt: nineOClock(16),
       leadDays: 7,
+      checklistId: ids.get('Cooler inspection'),
     });
     await add('Clear lint from the duct', 'Dryer extract fan', 'Ventilation', {
       basis: 'completion',
