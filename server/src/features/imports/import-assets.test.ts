@@ -154,6 +154,13 @@ test('without a known tag, a row finds its asset by site and name', async ({ org
   expect(errors).toEqual([{ row: 2, message: expect.stringContaining('not clear which') }]);
 });
 
+test('two existing assets cannot be given one tag', async ({ org }) => {
+  await send(org, lines('Site,Name', 'A,Fan', 'A,Lift'));
+  expect((await report(org, lines('Site,Name,Tag', 'A,Fan,T1', 'A,Lift,t1'))).errors).toEqual([
+    { row: 3, message: 'The tag t1 is also on row 2.' },
+  ]);
+});
+
 test('whatever the forms allow imports back unchanged', async ({ org }) => {
   const [mill, quay] = [await org.addSite({ name: 'Mill' }), await org.addSite({ name: 'Quay' })];
   const assets = [

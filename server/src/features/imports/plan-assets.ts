@@ -32,6 +32,14 @@ function identityOf({ tag, siteName, name, location, serialNumber }: AssetRow): 
   return tag ?? JSON.stringify([siteName, name, location, serialNumber]);
 }
 
+function isSame(one: string, other: string): boolean {
+  return one === other || foldCase(one) === foldCase(other);
+}
+
+function keepsIdentity([{ siteName, tag }, asset]: [AssetRow, PlacedAsset]): boolean {
+  return isSame(siteName, asset.siteName) && isSame(tag ?? asset.tag, asset.tag);
+}
+
 function changesTo(asset: PlacedAsset, row: AssetRow): FieldChange[] {
   return visibleChanges(asset, row).filter(
     ({ field, from, to }) => field !== 'row' && withoutLeadingZeros(String(from)) !== to,
@@ -71,9 +79,10 @@ async function plan(
   const newSites: Row<'sites'>[] = [];
   const saved: Row<'assets'>[] = [];
 
-  // Rows that have found their assets come first, and may share a tag across sites as those do.
+  // Rows that restate an asset come first, and may share a tag across sites as those assets do.
   const findRepeat = repeatFinder();
-  for (const row of assetOf.keys()) findRepeat(row.row, identityOf(row));
+  const restated = new Set([...assetOf].filter(keepsIdentity).map(([row]) => row));
+  for (const row of restated) findRepeat(row.row, identityOf(row));
 
   function siteFor(name: string): Row<'sites'> | string {
     const sites = sitesNamed(name);
@@ -98,14 +107,14 @@ async function plan(
     });
     if (asset?.archivedAt) return step('archived');
 
-    const first = !asset && findRepeat(row.row, identityOf(row));
+    const first = !restated.has(row) && findRepeat(row.row, identityOf(row));
     if (first && row.tag) return `The tag ${row.tag} is also on row ${first}.`;
     if (first) return `It repeats row ${first}. If they are two assets, give each a tag.`;
     if (unsure.has(row)) {
       return `It is not clear which existing asset ${row.name} is. Give that asset a tag of its own in the app, and the same tag here.`;
     }
 
-    const stays = asset && foldCase(asset.siteName) === foldCase(row.siteName);
+    const stays = asset && isSame(asset.siteName, row.siteName);
     const site = stays ? { id: asset.siteId, name: asset.siteName } : siteFor(row.siteName);
     if (typeof site === 'string') return site;
     const teams = row.teamName ? teamsNamed(row.teamName) : [];

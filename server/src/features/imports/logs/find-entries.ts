@@ -25,6 +25,14 @@ function findSecondSource(entries: Entry[], headings: string[]): RowError[] {
   });
 }
 
+/** With times of day in a form that was not recognised, one reading a day would be left. */
+function findLostClock(entries: Entry[]): RowError[] {
+  if (entries.some(({ sinceMidnight }) => sinceMidnight > 0)) return [];
+  const repeat = entries.find(({ date }, at) => date === entries[at - 1]?.date);
+  const message = 'Its date repeats, with no time of day. Write times like 13:30.';
+  return repeat ? [{ row: repeat.row, message }] : [];
+}
+
 /** Passes over remarks, repeated headings and whatever follows the table, such as totals. */
 export function findEntries(
   { rows, separator }: Table,
@@ -64,5 +72,8 @@ export function findEntries(
       entries.push(Object.assign(stamp, { row, cells }));
     }
   }
-  return { entries, errors: [...errors, ...findSecondSource(entries, headings)] };
+  return {
+    entries,
+    errors: [...errors, ...findSecondSource(entries, headings), ...findLostClock(entries)],
+  };
 }

@@ -175,6 +175,11 @@ test("two sensors' readings are not mixed", async () => {
   expect((await read(file)).errors).toMatchObject([{ row: 3 }]);
 });
 
+test('readings do not collapse onto midnight when their times are not understood', async () => {
+  const file = lines('Date,Time,Value', '2026-03-14,09h00,4', '2026-03-14,09h30,5');
+  expect((await read(file)).errors).toMatchObject([{ row: 3 }]);
+});
+
 describe('across a clock change', () => {
   const timeZone = 'Europe/Berlin';
   const hoursOf = async (day, times, query = { timeZone }) => {
