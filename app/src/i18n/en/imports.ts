@@ -3,8 +3,7 @@ export const imports = {
     title: 'Import assets',
     menuDetail: 'From a spreadsheet, with their sites',
     introTitle: 'Bring in your asset register',
-    intro:
-      'Choose a CSV or XLSX file with one asset to a row. You see what will change before anything is saved.',
+    intro: 'Choose a CSV or XLSX file with one asset to a row. You check it before it is saved.',
   },
   sensors: {
     title: 'Import sensors',

@@ -55,6 +55,7 @@ export function RecordImportScreen({ route }: ScreenProps<'RecordImport'>) {
           />
         </Card>
       )}
+      {report && !failure && <RowExamples report={report} outcome="updated" />}
       {report && (
         <ColumnList
           columns={report.columns}
@@ -65,7 +66,7 @@ export function RecordImportScreen({ route }: ScreenProps<'RecordImport'>) {
       )}
       {report &&
         !failure &&
-        (['updated', 'archived', 'created'] as const).map(outcome => (
+        (['archived', 'created'] as const).map(outcome => (
           <RowExamples key={outcome} report={report} outcome={outcome} />
         ))}
     </ImportFrame>

@@ -1,8 +1,9 @@
 import type { FileReport } from '@domain/api/imports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Card, Divided, SectionHeader, Text } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, RowsCard, SectionHeader, Text } from '../../../components/ui';
+import { spacing } from '../../../theme';
 import { MoreRows } from './MoreRows';
 
 const ROWS_AT_FIRST = 5;
@@ -15,18 +16,16 @@ export function RowErrors({ errors, errorCount }: FileReport) {
   return (
     <>
       <SectionHeader title={t('imports.mistakes')} count={errorCount} />
-      <Card>
-        <Divided>
-          {errors.slice(0, limit).map(({ row, message }) => (
-            <View accessible key={`${row} ${message}`}>
-              <Text variant="meta" weight="heavy" color="danger">
-                {t('imports.row', { row })}
-              </Text>
-              <Text>{message}</Text>
-            </View>
-          ))}
-        </Divided>
-      </Card>
+      <RowsCard>
+        {errors.slice(0, limit).map(({ row, message }) => (
+          <View accessible key={`${row} ${message}`} style={styles.row}>
+            <Text variant="meta" weight="heavy" color="danger">
+              {t('imports.row', { row })}
+            </Text>
+            <Text>{message}</Text>
+          </View>
+        ))}
+      </RowsCard>
       {limit < errors.length ? (
         <Button
           size="small"
@@ -40,3 +39,7 @@ export function RowErrors({ errors, errorCount }: FileReport) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+});
