@@ -14,7 +14,7 @@ const compiler = {
   'win32-x64': 'win64-bin/hermesc.exe',
 }[`${process.platform}-${process.arch}`];
 
-const shipped = ['src/', 'node_modules/', '../domain/src/', 'index.js', 'app.json'];
+const shipped = ['src/', 'node_modules/', '../domain/src/', 'index.js', 'app.json', 'package.json'];
 
 for (const platform of ['android', 'ios']) {
   describe(`the ${platform} release bundle`, () => {

@@ -34,6 +34,7 @@ export const settings = {
     title: 'Server',
     version: 'Wrenchline {{version}}',
   },
+  appVersion: 'App version {{version}}',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { version as appVersion } from '../../../package.json';
 import { expectApiError } from '../../api/ApiError';
 import { useServerHealth } from '../../api/settings';
 import { ChevronRightIcon, Icon, ServerIcon } from '../../components/icons';
@@ -15,6 +16,7 @@ import {
   Screen,
   ScrollBody,
   SectionHeader,
+  Text,
   Titles,
 } from '../../components/ui';
 import { useMember, useServerUrl } from '../../hooks/useSession';
@@ -70,6 +72,9 @@ export function SettingsScreen() {
           />
           <SignOutRow />
         </RowsCard>
+        <Text variant="meta" color="secondary" align="center">
+          {t('settings.appVersion', { version: appVersion })}
+        </Text>
       </ScrollBody>
     </Screen>
   );

@@ -17,6 +17,7 @@ async function comment(text) {
 test("a technician edits their name, and sees none of an Admin's rows", async () => {
   await openSettings(await rig.org.addMember('technician', { name: 'Tomas' }));
   await screen.findByText(/^Wrenchline \d+\.\d+/);
+  expect(screen.getByText(/^App version \d+\.\d+\.\d+$/)).toBeOnTheScreen();
   expect(screen.getByText(rig.server.address)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Workflows|Members|Alder Quay|Switch/ })).toBeNull();
 
