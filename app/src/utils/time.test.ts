@@ -23,6 +23,21 @@ test('a time is labelled only when the phone’s clock reads differently', () =>
   expect(timeFormat('Pacific/Marquesas', noon).time(noon)).toBe('02:30 UTC−9:30');
 });
 
+test('a zone that is newer than the phone goes by its older name, or else by UTC', () => {
+  const { DateTimeFormat } = Intl;
+  const oldPhone = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (/Kyiv|Juarez/.test(options.timeZone)) {
+      throw new RangeError('Invalid timezone name!');
+    }
+    return new DateTimeFormat(locale, options);
+  });
+  const noon = at('2027-01-07T12:00Z');
+
+  expect(timeFormat('Europe/Kyiv', noon).time(noon)).toMatch(/^14:00/);
+  expect(timeFormat('America/Ciudad_Juarez', noon).time(noon)).toMatch(/^12:00( UTC)?$/);
+  oldPhone.mockRestore();
+});
+
 test.each([
   ['2027-07-01T00:00', '2027-07-01T04:00Z'],
   ['2027-03-14T02:30', '2027-03-14T07:30Z'],

@@ -2,6 +2,7 @@ import { DAY, MINUTE } from '@domain/durations';
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import { i18next } from '../i18n';
+import { zoneOnPhone } from './zones';
 
 dayjs.extend(utc);
 
@@ -11,7 +12,7 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
   const clock =
     clocks.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: zoneOnPhone(timeZone),
       hourCycle: 'h23',
       year: 'numeric',
       month: 'numeric',

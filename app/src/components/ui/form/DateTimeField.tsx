@@ -5,7 +5,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { colors } from '../../../theme';
-import { fromWallClock, toWallClock } from '../../../utils';
+import { fromWallClock, toWallClock, zoneOnPhone } from '../../../utils';
 import { CalendarIcon } from '../../icons';
 import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
@@ -53,7 +53,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
         mode,
         value,
         is24Hour: true,
-        timeZoneName: time.timeZone,
+        timeZoneName: zoneOnPhone(time.timeZone),
         onValueChange: (_, date) => then(date),
       });
     ask('date', start, dayOnly ? choose : day => ask('time', day, choose));
@@ -84,7 +84,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
               display="inline"
               themeVariant="light"
               accentColor={colors.brand}
-              timeZoneName={time.timeZone}
+              timeZoneName={zoneOnPhone(time.timeZone)}
               value={draft}
               onValueChange={(_, date) => setDraft(date)}
               style={styles.picker}
