@@ -54,6 +54,21 @@ module.exports = [
           })),
         },
       ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal'],
+          message: 'It can freeze iOS while a screen is leaving. Use Dialog or Sheet.',
+        },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...['structuredClone', 'TextDecoder', 'URL', 'URLSearchParams'].map(name => ({
+          name,
+          message: 'A phone lacks this, or has only part of what the browser and Jest have.',
+        })),
+      ],
       'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }],
     },
   },

@@ -27,6 +27,9 @@ export const sizes = {
   narrowScreen: 360,
 } as const;
 
+/** What lies over the page and its sheets, from the bottom up. */
+export const layers = { dialog: 1, toast: 2 } as const;
+
 export const shadows = {
   glass: '0px 1px 2px rgba(16,24,40,0.05), 0px 6px 18px rgba(16,24,40,0.05)',
   raised: '0px 2px 6px rgba(16,24,40,0.08), 0px 10px 30px rgba(16,24,40,0.16)',

@@ -47,6 +47,7 @@ export * from './Unloaded';
 export * from './useBottomInset';
 export * from './useDebounced';
 export * from './useIsCramped';
+export * from './useSpoken';
 export * from './useTime';
 export * from './form/ChoiceField';
 export * from './form/DateTimeField';

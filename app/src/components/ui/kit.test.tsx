@@ -1,7 +1,7 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 import { z } from 'zod';
-import { Button, KitProvider, NumberField, Sheet, Text, useSubmit, useZodForm } from '.';
+import { Button, Dialog, KitProvider, NumberField, Sheet, Text, useSubmit, useZodForm } from '.';
 import { press, type } from '../../../dev/jest/gestures';
 import { enumLabel } from '../../i18n';
 
@@ -23,21 +23,33 @@ test('a number is kept as typed, and saved only once it is one', async () => {
   await press('Save');
   await screen.findByText(/^Enter a number/);
   expect(screen.getByLabelText('Threshold')).toHaveDisplayValue('-');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      expect.stringMatching(/^Enter a number/),
+      { queue: true },
+    ),
+  );
   await type('Threshold', '-18,5');
   await press('Save');
 
   await waitFor(() => expect(onSave.mock.calls).toEqual([[{ threshold: -18.5 }]]));
 });
 
-test('Android’s Back closes an open sheet and goes no further', () => {
+test.each([
+  ['sheet', onClose => <Sheet visible title="Leave?" onClose={onClose} />],
+  ['dialog', onClose => <Dialog visible title="Leave?" confirmLabel="Leave" onCancel={onClose} />],
+])('a %s hides the page from screen readers, and takes Android’s Back', (_, overlay) => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   const onClose = jest.fn();
   render(
-    <Sheet visible title="Priority" onClose={onClose}>
-      <Text>Urgent</Text>
-    </Sheet>,
+    <>
+      <Text>Page</Text>
+      {overlay(onClose)}
+    </>,
     { wrapper: KitProvider },
   );
+  expect(screen.getByText('Leave?')).toBeOnTheScreen();
+  expect(screen.queryByText('Page')).toBeNull();
 
   const [, pressBack] = listen.mock.lastCall;
 

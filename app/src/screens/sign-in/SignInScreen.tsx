@@ -11,6 +11,7 @@ import {
   Text,
   TextField,
   TextLink,
+  useSpoken,
 } from '../../components/ui';
 import { WelcomeScreen } from '../../components/welcome/WelcomeScreen';
 import { useJoinLink } from '../../hooks/useJoinLink';
@@ -28,6 +29,7 @@ export function SignInScreen({ navigation }: SignInProps<'SignIn'>) {
 
   const [offer, setOffer] = useState({ server: '', isOpen: false });
   const closeOffer = () => setOffer({ ...offer, isOpen: false });
+  useSpoken(problem);
   useJoinLink(server => {
     navigation.popTo('SignIn');
     setOffer({ server, isOpen: true });

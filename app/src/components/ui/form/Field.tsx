@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { Text } from '../Text';
+import { useSpoken } from '../useSpoken';
 
 interface Props {
   label?: string;
@@ -13,6 +14,7 @@ interface Props {
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, required, hint, error, children }: Props) {
+  useSpoken(error);
   return (
     <View style={styles.field}>
       {!!label && (

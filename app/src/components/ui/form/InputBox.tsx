@@ -54,6 +54,8 @@ export function InputBox({
           aria-label={label}
           accessibilityHint={error ?? hint}
           readOnly={disabled}
+          // iOS leaves a text area under the keyboard if it scrolls by itself, so it grows instead.
+          scrollEnabled={input.multiline ? false : undefined}
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
@@ -68,7 +70,6 @@ export function InputBox({
 const styles = StyleSheet.create({
   area: {
     minHeight: 104,
-    maxHeight: 200,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     lineHeight: typography.input.lineHeight,

@@ -1,26 +1,30 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalHost } from '@gorhom/portal';
 import { createContext, type ReactNode, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ToastHost } from './ToastHost';
 
-export const CountSheetContext = createContext<(change: 1 | -1) => void>(() => {});
+export const CountOverlayContext = createContext<(change: 1 | -1) => void>(() => {});
+
+export const DIALOG_HOST = 'dialogs';
 
 interface Props {
   children: ReactNode;
 }
 
-/** Hosts the sheets and the toast, and hides the page from screen readers while a sheet covers it. */
+/** Hosts sheets, dialogs and the toast, and hides a covered page from screen readers. */
 export function KitProvider({ children }: Props) {
-  const [openSheets, countSheet] = useReducer((count: number, change: 1 | -1) => count + change, 0);
+  const [overlays, countOverlay] = useReducer((count: number, change: 1 | -1) => count + change, 0);
   return (
-    <CountSheetContext value={countSheet}>
+    <CountOverlayContext value={countOverlay}>
       <BottomSheetModalProvider>
-        <View collapsable={false} aria-hidden={openSheets > 0} style={styles.page}>
+        <View collapsable={false} aria-hidden={overlays > 0} style={styles.page}>
           {children}
         </View>
+        <PortalHost name={DIALOG_HOST} />
       </BottomSheetModalProvider>
       <ToastHost />
-    </CountSheetContext>
+    </CountOverlayContext>
   );
 }
 

@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ import { OfflineBanner } from '../OfflineBanner';
 import { Row } from '../Row';
 import { useHeaderBottom } from '../useHeaderBottom';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
-import { useSheetPresence } from './useSheetPresence';
+import { useOverlay } from './useOverlay';
 
 interface Props extends SheetHeaderProps {
   visible: boolean;
@@ -51,12 +51,19 @@ export function Sheet(props: Props) {
 }
 
 function Opening({ visible, onClose, footer, tall, savedAt, children, ...header }: Props) {
-  const { ref, close } = useSheetPresence(visible, onClose);
+  const ref = useRef<BottomSheetModal>(null);
+  const close = useOverlay(visible, onClose);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
   const bannerTime = visible ? savedAt : undefined;
   const top = useHeaderBottom();
+  useEffect(() => {
+    const sheet = visible ? ref.current : null;
+    sheet?.present();
+    return () => sheet?.dismiss();
+  }, [visible]);
+
   const renderScrim = useCallback(
     (props: BottomSheetBackdropProps) => (
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.passThrough]}>

@@ -2,7 +2,7 @@ import { SECOND } from '@domain/durations';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { colors, radii, shadows, sizes, spacing, tones } from '../../../theme';
+import { colors, layers, radii, shadows, sizes, spacing, tones } from '../../../theme';
 import { joinFacts } from '../../../utils';
 import { CheckIcon, CircleAlertIcon, InfoIcon, TriangleAlertIcon } from '../../icons';
 import { IconTile } from '../IconTile';
@@ -77,6 +77,7 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
+    zIndex: layers.toast,
     left: spacing.md,
     right: spacing.md,
     alignItems: 'center',

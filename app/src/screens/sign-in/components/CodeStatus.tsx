@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, TimerIcon } from '../../../components/icons';
-import { Row, Strong, Text } from '../../../components/ui';
+import { Row, Strong, Text, useSpoken } from '../../../components/ui';
 import { formatDuration } from '../../../utils';
 
 interface Props {
@@ -16,6 +16,7 @@ interface Props {
 export function CodeStatus({ sentAt, problem }: Props) {
   const { t } = useTranslation();
   const [now, setNow] = useState(Date.now);
+  useSpoken(problem);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), SECOND);
     return () => clearInterval(timer);

@@ -1,16 +1,17 @@
-import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
-import { CountSheetContext } from './KitProvider';
+import { CountOverlayContext } from './KitProvider';
 
-/** Presents a sheet while `visible`. Android's Back, or leaving its screen, asks to close it. */
-export function useSheetPresence(visible: boolean, onClose: () => void) {
-  const ref = useRef<BottomSheetModal>(null);
-  const countSheet = useContext(CountSheetContext);
+/**
+ * For whatever covers the page while `visible`. Android's Back, or leaving its screen, asks to
+ * close it, and so does the function that is returned.
+ */
+export function useOverlay(visible: boolean, onClose: () => void): () => void {
+  const countOverlay = useContext(CountOverlayContext);
   const navigation = useContext(NavigationContext);
 
-  // The library reports a dismissal when its animation ends, by when another sheet may have opened.
+  // A sheet reports its dismissal when its animation ends, by when another may have opened.
   const closeIfVisible = useRef<(() => void) | null>(null);
   useEffect(() => {
     closeIfVisible.current = visible ? onClose : null;
@@ -26,21 +27,18 @@ export function useSheetPresence(visible: boolean, onClose: () => void) {
     if (!visible) {
       return;
     }
-    const sheet = ref.current;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       close();
       return true;
     });
     Keyboard.dismiss();
-    sheet?.present();
-    countSheet(1);
+    countOverlay(1);
     return () => {
       back.remove();
       Keyboard.dismiss();
-      sheet?.dismiss();
-      countSheet(-1);
+      countOverlay(-1);
     };
-  }, [visible, close, countSheet]);
+  }, [visible, close, countOverlay]);
 
-  return { ref, close };
+  return close;
 }
