@@ -32,7 +32,7 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${untranspiled.join('|')})/)`],
   globalSetup: '<rootDir>/dev/jest/buildStandIn.js',
   testEnvironment: '<rootDir>/dev/jest/environment.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/dev/jest/hermes.js', 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/jest/nativeModules.ts'],
   testTimeout: 60_000,
 };

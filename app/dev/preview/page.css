@@ -17,6 +17,7 @@ body,
   height: 100%;
   margin: 0;
   overflow: clip;
+  font-synthesis: none;
 }
 
 #root {

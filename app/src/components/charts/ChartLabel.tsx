@@ -22,6 +22,8 @@ export function ChartLabel({ x, y, anchor = 'start', alarm, children }: Props) {
       textAnchor={anchor}
       fontSize={typography.small.fontSize}
       fontFamily={alarm ? fonts.heavy : fonts.bold}
+      // On iOS, SVG text takes the face by its weight, whichever one the family names.
+      fontWeight={alarm ? '900' : '700'}
       fill={alarm ? colors.danger : colors.secondary}
     >
       {children}

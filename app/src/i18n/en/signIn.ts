@@ -6,6 +6,7 @@ export const signIn = {
   serverPlaceholder: 'maintenance.example.com',
   serverInvalid: 'Enter an address such as maintenance.example.com.',
   serverUnencrypted: 'This address is not encrypted. Use https unless you are only trying it out.',
+  serverNeedsHttps: 'No server answered. Most phones refuse an http address, so try https.',
   serverUnreachable: 'No server answered at this address. Check it, and your connection.',
   serverForeign: 'This address is not a Wrenchline server.',
   email: 'Email',

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { expectApiError } from '../../api/ApiError';
-import { parseServerAddress } from '../../api/serverAddress';
+import { isUnencrypted, parseServerAddress } from '../../api/serverAddress';
 import { useZodForm } from '../../components/ui';
 import { useServerUrl } from '../../hooks/useSession';
 import { i18next } from '../../i18n';
@@ -31,10 +31,13 @@ export function useSignInForm(onReady: (params: SignInRoutes['Code']) => void) {
   const form = useZodForm(schema, { serverUrl: useServerUrl() ?? '', email: '' });
   const [busyWith, setBusyWith] = useState<CodeSource>();
 
-  function showProblem(error: unknown) {
+  function showProblem(error: unknown, serverUrl: string) {
     const { kind } = expectApiError(error);
     if (kind === 'refused') {
       form.setError('root', { message: describeSignInError(error) });
+    } else if (kind === 'unreachable' && isUnencrypted(serverUrl)) {
+      // A phone reports its own refusal of plain HTTP as it does any other network error.
+      form.setError('serverUrl', { message: t('signIn.serverNeedsHttps') });
     } else {
       const key = kind === 'unreachable' ? 'signIn.serverUnreachable' : 'signIn.serverForeign';
       form.setError('serverUrl', { message: t(key) });
@@ -52,7 +55,7 @@ export function useSignInForm(onReady: (params: SignInRoutes['Code']) => void) {
         }
         onReady({ identity, sentAt: source === 'mail' ? Date.now() : undefined });
       } catch (error) {
-        showProblem(error);
+        showProblem(error, identity.serverUrl);
       } finally {
         setBusyWith(undefined);
       }

@@ -33,7 +33,8 @@ function useRuleList(archived?: boolean) {
     bones: <CardBones height={120} />,
     keyOf: (rule: Rule) => rule.id,
     renderItem: (rule: Rule) => (
-      <RuleCard rule={rule} archived={archived} namesSite={hasNamesake(rule)} />
+      // The list reuses its rows, and a switch would slide from the state of another rule.
+      <RuleCard key={rule.id} rule={rule} archived={archived} namesSite={hasNamesake(rule)} />
     ),
   };
 }
