@@ -1,7 +1,9 @@
+import { recordKinds } from '@domain/api/imports';
 import { useTranslation } from 'react-i18next';
 import { useHeardDevices } from '../../../api/heardDevices';
 import {
   ArchiveIcon,
+  FileUpIcon,
   type IconGlyph,
   KeyRoundIcon,
   MapPinIcon,
@@ -45,6 +47,12 @@ export function AdminMenu({ menu, printLabels, onClose }: Props) {
         () => navigate('SensorForm'),
         t('assets.add.sensorDetail'),
       ],
+      ...recordKinds.map((kind): Entry => [
+        FileUpIcon,
+        t(`imports.${kind}.title`),
+        () => navigate('RecordImport', { kind }),
+        t(`imports.${kind}.menuDetail`),
+      ]),
       heard,
     ],
     more: [
