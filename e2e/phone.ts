@@ -23,14 +23,14 @@ export class Phone {
     await page.keyboard.press('Enter');
     await expect.poll(() => server.codeSentTo(email)).not.toBe(earlierCode);
     const code = page.getByRole('textbox', { name: /code/i });
-    await code.fill(server.codeSentTo(email));
+    await code.fill(server.codeSentTo(email) ?? '');
     await expect(code).toBeHidden();
   }
 
   /** Waits until the order can be opened with no signal. */
   async hasSaved(orderId: string) {
     await expect
-      .poll(() => this.page.evaluate(() => Object.keys(localStorage).join()))
+      .poll(() => this.page.evaluate('Object.keys(localStorage).join()'))
       .toContain(`/work-orders/${orderId}`);
   }
 

@@ -37,7 +37,9 @@ export class SqliteTurn implements DatabaseConnection {
     if (needsNoAnswer && count <= MOST_STATEMENTS_UNSENT) return { rows: [] };
 
     const statements = this.#unsent.splice(0);
-    const result = await (this.#previous = this.#previous.then(() => this.worker.run(statements)));
+    const running = this.#previous.then(() => this.worker.run(statements));
+    this.#previous = running;
+    const result = await running;
     return { rows: toRows(result) as Row[], numAffectedRows: result.numAffectedRows };
   }
 
