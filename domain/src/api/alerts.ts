@@ -48,5 +48,9 @@ export const alertQuerySchema = pageQuery.extend({
 export type AlertQuery = z.output<typeof alertQuerySchema>;
 
 /** `total` comes with the first page. */
-export const alertPageSchema = pageOf(alertSchema).extend({ total: z.int().optional() });
+export const alertPageSchema = pageOf(alertSchema).extend({
+  total: z.int().optional(),
+  /** Unless only active alerts are wanted, they are counted up to a limit: show "1,000+". */
+  isTotalCapped: z.boolean().optional(),
+});
 export type AlertPage = z.output<typeof alertPageSchema>;

@@ -14,14 +14,11 @@ async function admit(
 ): Promise<void> {
   const token = bearerToken(request);
   if (!token) throw unauthenticated();
-  request.account = await authenticate(services, token);
+  const { memberships, ...account } = await authenticate(services, token);
+  request.account = account;
   if (access === 'account') return;
 
-  const caller = await identifyCaller(
-    services,
-    request.account,
-    request.headers['x-organization-id']?.toString(),
-  );
+  const caller = identifyCaller(memberships, request.headers['x-organization-id']?.toString());
   if (access !== 'member' && !can(caller.role, access)) throw forbidden();
   Object.assign(request, actAs(services, caller));
 }

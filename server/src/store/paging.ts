@@ -22,7 +22,8 @@ function readCursor(cursor: string, keys: SortKey<string, never>[]): unknown[] {
   return keys.map((key, position) => {
     const value: unknown = values[position];
     if ('text' in key && typeof value === 'string' && !value.includes('\0')) return value;
-    if ('integer' in key && Number.isSafeInteger(value)) return sql`cast(${value} as bigint)`;
+    // Without the plus, SQLite would enter the index by the first key alone.
+    if ('integer' in key && Number.isSafeInteger(value)) return sql`+cast(${value} as bigint)`;
     throw new InvalidCursorError();
   });
 }

@@ -8,6 +8,7 @@ export const alerts = {
   offline: 'Offline',
   count_one: '{{count}} alert',
   count_other: '{{count}} alerts',
+  cappedCount: '{{total}}+ alerts',
   activeCount_one: '{{count}} active alert',
   activeCount_other: '{{count}} active alerts',
   began: 'Began',

@@ -6,6 +6,7 @@ import { RecordBones } from '../../components/records';
 import { Counts, ListScreen, Segments } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { formatNumber } from '../../utils';
 import { AlertCard } from './components/AlertCard';
 
 const VIEWS = ['active', 'all'] as const;
@@ -16,7 +17,12 @@ export function AlertsScreen({ route }: ScreenProps<'Alerts'>) {
   const [view, setView] = useState<(typeof VIEWS)[number]>(route.params?.active ? 'active' : 'all');
   const active = view === 'active';
   const alerts = useAlerts({ active: active || undefined });
-  const count = alerts.data?.total;
+  const { total: count, isTotalCapped } = alerts.data ?? {};
+  const counted =
+    count !== undefined &&
+    (isTotalCapped
+      ? t('alerts.cappedCount', { total: formatNumber(count) })
+      : t(active ? 'alerts.activeCount' : 'alerts.count', { count }));
 
   return (
     <ListScreen
@@ -30,13 +36,7 @@ export function AlertsScreen({ route }: ScreenProps<'Alerts'>) {
           onChange={setView}
         />
       }
-      summary={
-        <Counts
-          phrases={[
-            count !== undefined && t(active ? 'alerts.activeCount' : 'alerts.count', { count }),
-          ]}
-        />
-      }
+      summary={<Counts phrases={[counted]} />}
       view={view}
       list={alerts}
       keyOf={alert => alert.id}

@@ -1,15 +1,9 @@
 import { invalid, Refusal } from '../../platform/refusal';
-import type { Account, Caller } from '../../platform/scope';
-import type { Services } from '../../platform/services';
-import { selectMemberships } from '../../store/queries/accounts';
+import type { Caller } from '../../platform/scope';
+import type { Row } from '../../store/db';
 
-/** Read at every request, so that a new role or a deactivation holds at once. */
-export async function identifyCaller(
-  { store }: Services,
-  account: Account,
-  orgId: string | undefined,
-): Promise<Caller> {
-  const memberships = await selectMemberships(store.read, account.id);
+/** Memberships are read at every request, so that a new role or a deactivation holds at once. */
+export function identifyCaller(memberships: Row<'members'>[], orgId: string | undefined): Caller {
   const [caller, another] = memberships.filter(
     member => member.status === 'active' && (!orgId || member.orgId === orgId.toLowerCase()),
   );

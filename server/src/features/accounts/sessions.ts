@@ -6,7 +6,7 @@ import type { Account } from '../../platform/scope';
 import { hashSecret, newSecret } from '../../platform/secrets';
 import type { Services } from '../../platform/services';
 import type { Db, Row } from '../../store/db';
-import { findSessionPair, type SessionPair } from '../../store/queries/sessions';
+import { findSessionPair, findTokenHolder, type SessionPair } from '../../store/queries/sessions';
 import { deleteRow, insertRow, updateRow } from '../../store/rows';
 
 const ACCESS_LIFETIME = 15 * MINUTE;
@@ -36,7 +36,7 @@ function awaitsFirstUse(pair: SessionPair): boolean {
 }
 
 function confirm(db: Db, pair: SessionPair): Promise<void> {
-  return updateRow(db, 'sessions', pair.sessionId, { confirmedPairId: pair.id });
+  return updateRow(db, 'sessions', pair.sessionId, { confirmedPairId: pair.pairId });
 }
 
 export async function openSession(db: Db, accountId: string, now: number): Promise<TokenPair> {
@@ -48,9 +48,9 @@ export async function openSession(db: Db, accountId: string, now: number): Promi
 export async function authenticate(
   { store, clock }: Services,
   accessToken: string,
-): Promise<Account & { sessionId: string }> {
+): Promise<Account & { sessionId: string; memberships: Row<'members'>[] }> {
   const accessHash = hashSecret(accessToken);
-  const pair = await findSessionPair(store.read, 'accessHash', accessHash);
+  const pair = await findTokenHolder(store.read, accessHash);
   if (!pair || pair.issuedAt + ACCESS_LIFETIME <= clock.now()) throw unauthenticated();
   if (awaitsFirstUse(pair)) {
     await store.write(SESSIONS_LOCK, async db => {
@@ -58,7 +58,8 @@ export async function authenticate(
       if (current && awaitsFirstUse(current)) await confirm(db, current);
     });
   }
-  return { id: pair.accountId, email: pair.email, sessionId: pair.sessionId };
+  const { accountId: id, accountEmail: email, sessionId, memberships } = pair;
+  return { id, email, sessionId, memberships };
 }
 
 export async function refreshSession(
@@ -71,12 +72,12 @@ export async function refreshSession(
     if (!pair || pair.issuedAt + REFRESH_LIFETIME <= now) return undefined;
     if (awaitsFirstUse(pair)) {
       await confirm(db, pair);
-    } else if (pair.id !== pair.confirmedPairId) {
+    } else if (pair.pairId !== pair.confirmedPairId) {
       // The phone has moved on from this token, so someone else holds a copy.
       await deleteRow(db, 'sessions', pair.sessionId);
       return undefined;
     }
-    return issuePair(db, { sessionId: pair.sessionId, parentId: pair.id, issuedAt: now });
+    return issuePair(db, { sessionId: pair.sessionId, parentId: pair.pairId, issuedAt: now });
   });
   if (!tokens) throw unauthenticated('This sign-in has ended. Sign in again.');
   return tokens;

@@ -1,21 +1,26 @@
 import type { Alert, AlertPage, AlertQuery } from '@domain/api/alerts';
+import type { Page } from '@domain/api/paging';
 import { notFound } from '../../platform/refusal';
 import type { View } from '../../platform/scope';
-import { countAlerts, selectAlerts } from '../../store/queries/alerts';
+import { selectCounts } from '../../store/counts';
+import { alertCount, selectAlerts } from '../../store/queries/alerts';
 import { selectSparklines } from '../../store/queries/sparklines';
 
+/** Active alerts are all counted, but ended ones pile up for years. */
+const MOST_COUNTED = 1000;
+
 /** The latest to fire comes first. */
-export async function listAlerts(
+export async function readAlertPage(
   { db, orgId, now }: View,
   query: AlertQuery & { id?: string },
-): Promise<AlertPage> {
+): Promise<Page<Alert>> {
   const { items, nextCursor } = await selectAlerts(db, orgId, query);
   const sparklines = await selectSparklines(
     db,
     // Stopping short of the reading that ended an alert keeps a brief excursion in the picture.
     items.map(alert => ({ ...alert, until: alert.endedAt === null ? now : alert.endedAt - 1 })),
   );
-  const page = {
+  return {
     items: items.map((alert, place) => ({
       ...alert,
       late: alert.late === 1,
@@ -23,12 +28,23 @@ export async function listAlerts(
     })),
     nextCursor,
   };
+}
+
+export async function listAlerts(view: View, query: AlertQuery): Promise<AlertPage> {
+  const { db, orgId } = view;
+  const page = await readAlertPage(view, query);
   if (query.cursor) return page;
-  return { ...page, total: nextCursor ? await countAlerts(db, orgId, query) : items.length };
+  if (!page.nextCursor) return { ...page, total: page.items.length };
+
+  const atMost = query.active ? undefined : MOST_COUNTED + 1;
+  const { total } = await selectCounts(db, { total: alertCount(db, orgId, query, atMost) });
+  return total === atMost
+    ? { ...page, total: MOST_COUNTED, isTotalCapped: true }
+    : { ...page, total };
 }
 
 export async function getAlert(view: View, id: string): Promise<Alert> {
-  const [alert] = (await listAlerts(view, { id })).items;
+  const [alert] = (await readAlertPage(view, { id })).items;
   if (!alert) throw notFound();
   return alert;
 }

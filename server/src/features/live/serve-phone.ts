@@ -27,7 +27,7 @@ export function servePhone(services: Services, rooms: Rooms, socket: WebSocket):
 
   async function admit({ accessToken, organizationId }: Hello): Promise<void> {
     const account = await authenticate(services, accessToken);
-    const member = await identifyCaller(services, account, organizationId);
+    const member = identifyCaller(account.memberships, organizationId);
     if (socket.readyState !== socket.OPEN) return;
     clearTimeout(deadline);
     phone = new Phone(socket, member.id, account.sessionId);

@@ -2,12 +2,14 @@ import { setupSteps, type Overview } from '@domain/api/overview';
 import { can } from '@domain/permissions';
 import { liveStatuses } from '@domain/vocabulary';
 import type { MemberView, View } from '../../platform/scope';
-import { countUnread } from '../../store/queries/notifications';
+import { selectCounts } from '../../store/counts';
+import { alertCount } from '../../store/queries/alerts';
+import { notificationCount } from '../../store/queries/notifications';
 import { selectSetupProgress } from '../../store/queries/setup-progress';
 import { selectLatestPhoneMoveIds } from '../../store/queries/work-order-detail';
-import { countOrders, selectOrderPage } from '../../store/queries/work-order-list';
+import { orderCount, selectOrderPage } from '../../store/queries/work-order-list';
 import { matchOrders, onlyOverdue } from '../../store/queries/work-order-matches';
-import { listAlerts } from '../alerts/list-alerts';
+import { readAlertPage } from '../alerts/list-alerts';
 
 const ALERTS_SHOWN = 3;
 const ORDERS_SHOWN = 5;
@@ -15,11 +17,11 @@ const ORDERS_SHOWN = 5;
 const MOVES_NAMED = 50;
 
 /** Active alerts come first, so that newer ones that have ended never push them off the screen. */
-async function latestAlerts(view: View): Promise<{ alerts: Overview['alerts']; active: number }> {
-  const { items, total = 0 } = await listAlerts(view, { active: true, limit: ALERTS_SHOWN });
+async function latestAlerts(view: View): Promise<Overview['alerts']> {
+  const { items } = await readAlertPage(view, { active: true, limit: ALERTS_SHOWN });
   const limit = ALERTS_SHOWN - items.length;
-  const ended = limit > 0 ? (await listAlerts(view, { active: false, limit })).items : [];
-  return { alerts: [...items, ...ended], active: total };
+  const ended = limit > 0 ? (await readAlertPage(view, { active: false, limit })).items : [];
+  return [...items, ...ended];
 }
 
 export async function describeOverview(view: MemberView): Promise<Overview> {
@@ -27,20 +29,22 @@ export async function describeOverview(view: MemberView): Promise<Overview> {
   const status = [...liveStatuses];
   const live = await matchOrders(db, orgId, { status }, now);
   const mine = await matchOrders(db, orgId, { status, assigneeId: [caller.id] }, now);
-  const [open, overdue, assignedToMe, countedEventIds, unread, nextDue, { alerts, active }, has] =
-    await Promise.all([
-      countOrders(db, live),
-      countOrders(db, onlyOverdue(live, now)),
-      countOrders(db, mine),
-      selectLatestPhoneMoveIds(db, caller.id, MOVES_NAMED),
-      countUnread(db, caller.id),
-      selectOrderPage(db, mine, { sort: 'due', limit: ORDERS_SHOWN }),
-      latestAlerts(view),
-      selectSetupProgress(db, caller),
-    ]);
+  const [counts, countedEventIds, nextDue, alerts, has] = await Promise.all([
+    selectCounts(db, {
+      open: orderCount(db, live),
+      overdue: orderCount(db, onlyOverdue(live, now)),
+      assignedToMe: orderCount(db, mine),
+      activeAlerts: alertCount(db, orgId, { active: true }),
+      unread: notificationCount(db, caller.id, true),
+    }),
+    selectLatestPhoneMoveIds(db, caller.id, MOVES_NAMED),
+    selectOrderPage(db, mine, { sort: 'due', limit: ORDERS_SHOWN }),
+    latestAlerts(view),
+    selectSetupProgress(db, caller),
+  ]);
   const stepsLeft = can(caller.role, 'manageRules') ? setupSteps.filter(step => !has[step]) : [];
   return {
-    counts: { open, overdue, assignedToMe, activeAlerts: active, unread },
+    counts,
     countedEventIds,
     alerts,
     nextDue: nextDue.items,

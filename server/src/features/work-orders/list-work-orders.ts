@@ -2,7 +2,8 @@ import type { WholeOrderPage, WorkOrderQuery } from '@domain/api/work-orders';
 import { isLive } from '@domain/work-orders/moves';
 import { partition } from 'es-toolkit';
 import type { View } from '../../platform/scope';
-import { countOrders, selectOrderPage } from '../../store/queries/work-order-list';
+import { selectCounts } from '../../store/counts';
+import { countOrders, orderCount, selectOrderPage } from '../../store/queries/work-order-list';
 import {
   matchOrders,
   onlyOverdue,
@@ -20,11 +21,11 @@ type Counts = Pick<WholeOrderPage, 'total' | 'isTotalCapped' | 'overdue'>;
 async function countMatches({ db, now }: View, matches: OrderMatches): Promise<Counts> {
   const cap = MOST_FINISHED_COUNTED;
   const [liveStatuses, finalStatuses] = partition(matches.statuses, isLive);
-  const [live, overdue, finished] = await Promise.all([
-    countOrders(db, { ...matches, statuses: liveStatuses }),
-    countOrders(db, onlyOverdue(matches, now)),
-    countOrders(db, { ...matches, statuses: finalStatuses }, cap + 1),
-  ]);
+  const { live, overdue, finished } = await selectCounts(db, {
+    live: orderCount(db, { ...matches, statuses: liveStatuses }),
+    overdue: orderCount(db, onlyOverdue(matches, now)),
+    finished: orderCount(db, { ...matches, statuses: finalStatuses }, cap + 1),
+  });
   return { total: live + Math.min(finished, cap), isTotalCapped: finished > cap, overdue };
 }
 

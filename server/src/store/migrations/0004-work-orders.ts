@@ -17,7 +17,7 @@ const ranges = ['status', 'priority', 'source'];
 
 /** Each covers the filters that are less selective than its own. See `work-order-matches.ts`. */
 const listIndexes = {
-  organization: { key: ['orgId', ...ranges], covers: [] },
+  organization: { key: ['orgId', ...ranges], covers: ['foldedTitle'] },
   team: { key: ['teamId', ...ranges, 'orgId'], covers: [] },
   site: { key: ['siteId', ...ranges, 'orgId'], covers: ['teamId'] },
   assignee: { key: ['assigneeOrNone', ...ranges, 'orgId'], covers: ['siteId', 'teamId'] },
@@ -26,12 +26,14 @@ const listIndexes = {
 
 const listSorts = { newest: ['number', 'dueOrNever'], due: ['dueOrNever', 'number'] };
 
-const addTitle = sql`insert into "workOrderTitles" (rowid, title) values (new.key, new."foldedTitle")`;
+const addTitle = sql`insert into "workOrderTitles" (rowid, title)
+  values (new.key, new."foldedTitle" || '  ')`;
 
 const titleTrigrams = {
   sqlite: [
     sql`create virtual table "workOrderTitles" using fts5(
       title, content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1')`,
+    sql`create virtual table "workOrderTrigrams" using fts5vocab("workOrderTitles", instance)`,
     sql`create trigger "workOrders_titled" after insert on "workOrders" begin ${addTitle}; end`,
     sql`create trigger "workOrders_retitled" after update of "foldedTitle" on "workOrders"
       begin delete from "workOrderTitles" where rowid = old.key; ${addTitle}; end`,
@@ -46,7 +48,6 @@ const titleTrigrams = {
 async function indexOrders(db: Db): Promise<void> {
   const isLive = sql<boolean>`status in ('open', 'in_progress', 'on_hold')`;
   await index(db, 'workOrders', ['orgId', 'number']).unique().execute();
-  await index(db, 'workOrders', ['orgId', 'foldedTitle', 'number']).execute();
   await index(db, 'workOrders', ['assigneeId', 'status']).where(isLive).execute();
   await index(db, 'workOrders', ['ruleId', 'sensorId']).where(isLive).execute();
   await index(db, 'workOrders', ['orgId', 'escalateAt'])

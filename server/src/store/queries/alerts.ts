@@ -1,8 +1,10 @@
 import type { AlertQuery } from '@domain/api/alerts';
 import type { Page } from '@domain/api/paging';
-import { sql, type InferResult } from 'kysely';
+import { sql, type InferResult, type RawBuilder } from 'kysely';
+import { countOf } from '../counts';
 import type { Db } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
+import { isOfOrganization } from '../dialects/is-of-organization';
 import { selectPage } from '../paging';
 
 type AlertFilter = Pick<AlertQuery, 'active' | 'sensorId' | 'kind'> & {
@@ -11,12 +13,14 @@ type AlertFilter = Pick<AlertQuery, 'active' | 'sensorId' | 'kind'> & {
 };
 
 function matching(db: Db, orgId: string, { id, ruleId, active, sensorId, kind }: AlertFilter) {
-  let alerts = db.selectFrom('alerts').where('alerts.orgId', '=', orgId);
+  let alerts = db.selectFrom('alerts').where(isOfOrganization(db, 'alerts', orgId));
   if (id) alerts = alerts.where('alerts.id', '=', id);
   if (ruleId) alerts = alerts.where('alerts.ruleId', '=', ruleId);
   if (active !== undefined) alerts = alerts.where('endedAt', active ? 'is' : 'is not', null);
   if (sensorId) alerts = alerts.where(isAnyOf(db, 'alerts.sensorId', sensorId));
-  if (kind) alerts = alerts.where(isAnyOf(db, 'alerts.kind', kind));
+  // Only a single value lets the kind's index give the alerts in order.
+  if (kind?.length === 1) alerts = alerts.where('alerts.kind', 'in', kind);
+  else if (kind) alerts = alerts.where(isAnyOf(db, 'alerts.kind', kind));
   return alerts;
 }
 
@@ -56,11 +60,13 @@ export function selectAlerts(
   );
 }
 
-export async function countAlerts(db: Db, orgId: string, filter: AlertFilter): Promise<number> {
-  const { count } = await matching(db, orgId, filter)
-    .select(db.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
+export function alertCount(
+  db: Db,
+  orgId: string,
+  filter: AlertFilter,
+  atMost?: number,
+): RawBuilder<number> {
+  return countOf(matching(db, orgId, filter).select('firedAt'), atMost);
 }
 
 /** Ends the matching active alerts. A device's clock may run ahead, and none ends before it fired. */

@@ -4,15 +4,13 @@ import { foldCase } from '@domain/fold-case';
 import { inUse } from '../archived';
 import type { Db, Row } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
+import { isOfOrganization } from '../dialects/is-of-organization';
 import { selectPage } from '../paging';
 import { containsText } from '../search';
 import { isPastThreshold } from './coverage';
 
 function assetsOf(db: Db, orgId: string) {
-  return db
-    .selectFrom('assets')
-    .innerJoin('sites', 'sites.id', 'assets.siteId')
-    .where('assets.orgId', '=', orgId);
+  return db.selectFrom('assets').where(isOfOrganization(db, 'assets', orgId));
 }
 
 function matching(db: Db, orgId: string, { q, archived, siteId, teamId, category }: AssetQuery) {
@@ -26,6 +24,7 @@ function matching(db: Db, orgId: string, { q, archived, siteId, teamId, category
 
 function described(assets: ReturnType<typeof assetsOf>) {
   return assets
+    .innerJoin('sites', 'sites.id', 'assets.siteId')
     .leftJoin('teams', 'teams.id', 'assets.teamId')
     .selectAll('assets')
     .select(['sites.name as siteName', 'sites.timeZone', 'teams.name as teamName']);

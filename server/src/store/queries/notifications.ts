@@ -5,7 +5,8 @@ import type {
 } from '@domain/api/notifications';
 import type { Page } from '@domain/api/paging';
 import { compact } from 'es-toolkit';
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, type RawBuilder } from 'kysely';
+import { countOf, selectCounts } from '../counts';
 import type { Db, Row, Tables } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
 import { toFlag } from '../flag';
@@ -18,8 +19,8 @@ function notificationsOf(db: Db, memberId: string, unread?: boolean) {
   return db.selectFrom('notifications').where(eb => eb.and({ memberId, read }));
 }
 
-function counting(db: Db, memberId: string, unread?: boolean) {
-  return notificationsOf(db, memberId, unread).select(db.fn.countAll<number>().as('count'));
+export function notificationCount(db: Db, memberId: string, unread?: boolean): RawBuilder<number> {
+  return countOf(notificationsOf(db, memberId, unread).select('memberId'));
 }
 
 export function selectNotificationPage(
@@ -34,15 +35,11 @@ export function selectNotificationPage(
   );
 }
 
-export async function countUnread(db: Db, memberId: string): Promise<number> {
-  return (await counting(db, memberId, true).executeTakeFirstOrThrow()).count;
-}
-
 export function countNotifications(db: Db, memberId: string): Promise<NotificationCounts> {
-  return db
-    .selectNoFrom([counting(db, memberId).as('total'), counting(db, memberId, true).as('unread')])
-    .$narrowType<NotificationCounts>()
-    .executeTakeFirstOrThrow();
+  return selectCounts(db, {
+    total: notificationCount(db, memberId),
+    unread: notificationCount(db, memberId, true),
+  });
 }
 
 export function selectNotifications(db: Db, ids: string[]): Promise<Row<'notifications'>[]> {

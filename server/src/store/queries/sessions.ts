@@ -1,24 +1,43 @@
+import type { InferResult } from 'kysely';
 import type { Db, Row } from '../db';
 
-export interface SessionPair extends Row<'tokenPairs'> {
-  accountId: string;
-  email: string;
-  confirmedPairId: string | null;
+function sessionPairs(db: Db) {
+  return db
+    .selectFrom('tokenPairs')
+    .innerJoin('sessions', 'sessions.id', 'tokenPairs.sessionId')
+    .select(['tokenPairs.id as pairId', 'sessionId', 'parentId', 'issuedAt', 'confirmedPairId']);
 }
+
+export type SessionPair = InferResult<ReturnType<typeof sessionPairs>>[number];
 
 export function findSessionPair(
   db: Db,
   column: 'accessHash' | 'refreshHash',
   hash: string,
 ): Promise<SessionPair | undefined> {
-  return db
-    .selectFrom('tokenPairs')
-    .innerJoin('sessions', 'sessions.id', 'tokenPairs.sessionId')
-    .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-    .selectAll('tokenPairs')
-    .select(['accountId', 'email', 'confirmedPairId'])
-    .where(column, '=', hash)
-    .executeTakeFirst();
+  return sessionPairs(db).where(column, '=', hash).executeTakeFirst();
+}
+
+interface TokenHolder extends SessionPair {
+  accountId: string;
+  accountEmail: string;
+  memberships: Row<'members'>[];
+}
+
+/** Every request asks this, so it is one statement. */
+export async function findTokenHolder(
+  db: Db,
+  accessHash: string,
+): Promise<TokenHolder | undefined> {
+  const rows = await sessionPairs(db)
+    .innerJoin('accounts', 'accounts.id', 'accountId')
+    .leftJoin('members', 'authUserId', 'accountId')
+    .select(['accountId', 'accounts.email as accountEmail'])
+    .selectAll('members')
+    .where('accessHash', '=', accessHash)
+    .execute();
+  const memberships = rows.filter(row => row.id !== null) as Row<'members'>[];
+  return rows[0] && { ...rows[0], memberships };
 }
 
 /** Also ends the sessions that are left without a pair. */

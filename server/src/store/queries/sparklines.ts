@@ -1,6 +1,6 @@
 import type { Sparkline } from '@domain/api/alerts';
 import { HOUR, MINUTE } from '@domain/durations';
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../db';
 import { bulkRows } from '../dialects/bulk-rows';
@@ -17,21 +17,19 @@ interface SparklineRequest {
   until: number;
 }
 
-// One index look-up a slot, so a sensor that reports every second costs no more than any other.
-const lastValueOfEachSlot = sql.raw(
+const slotOffsets = sql.raw(
   range(SLOTS)
-    .map(slot => {
-      const start = `(since + ${slot * SLOT})`;
-      const end = slot === SLOTS - 1 ? 'until' : `${start} + ${SLOT - 1}`;
-      return `(
-        select value from readings
-        where hour = ${start} / ${HOUR} and "sensorKey" = wanted.sensor
-          and "recordedAt" between ${start} and ${end}
-        order by "recordedAt" desc limit 1
-      ) as "${slot}"`;
-    })
+    .map(slot => `(${slot * SLOT})`)
     .join(),
 );
+
+// One index look-up a slot, so a sensor that reports every second costs no more than any other.
+const lastValueOfSlot = sql.raw(`(
+  select value from readings
+  where hour = start / ${HOUR} and "sensorKey" = sensor and "recordedAt" between start
+    and case when until < start + ${SLOT} then until else start + ${SLOT - 1} end
+  order by "recordedAt" desc limit 1
+)`);
 
 /** A value stands until the sensor would count as offline; only longer silences are gaps. */
 function bridgeSilences(values: Sparkline, sensor: SparklineRequest): Sparkline {
@@ -54,9 +52,14 @@ export async function selectSparklines(db: Db, requests: SparklineRequest[]): Pr
       return [place, sensorKey, since, until];
     }),
   );
-  const { rows } = await sql<Record<number, number | null>>`
-    select ${lastValueOfEachSlot} from (${wanted}) as wanted order by place`.execute(db);
-  return requests.map((request, place) =>
-    bridgeSilences(Object.values(rows[place] ?? {}), request),
+  const { rows } = await sql<{ last: number | null }>`
+    select ${lastValueOfSlot} as last from (
+      select place, sensor, until, since + column1 as start
+      from (${wanted}) as wanted cross join (values ${slotOffsets}) as offsets
+    ) as slots order by place, start`.execute(db);
+  const values = chunk(
+    rows.map(({ last }) => last),
+    SLOTS,
   );
+  return requests.map((request, place) => bridgeSilences(values[place] ?? [], request));
 }

@@ -1,13 +1,13 @@
 import type { Page } from '@domain/api/paging';
 import type { WorkOrderQuery } from '@domain/api/work-orders';
-import { keyBy } from 'es-toolkit';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { countOf, selectCounts } from '../counts';
 import type { Db, Row, Tables } from '../db';
 import { firstOfRanges, isInRanges, type Ranges } from '../dialects/first-of-ranges';
 import { throughIndex } from '../dialects/through-index';
 import { limitToPage, selectPage } from '../paging';
 import type { OrderMatches } from './work-order-matches';
-import { selectOrdersByNumber, type NamedOrder } from './work-orders';
+import { orderNames, type NamedOrder } from './work-orders';
 
 interface Position {
   number: number;
@@ -37,35 +37,46 @@ export function matching(
     .where(eb => eb.and([isInRange, ...matches.conditions]));
 }
 
+/** For a `select` with a limit. The result may exceed it. */
+function firstMatches<Item>(
+  db: Db,
+  matches: OrderMatches,
+  select: (isInRange?: RawBuilder<boolean>) => Expression<Item>,
+) {
+  return matches.shortcut ? sql<Item>`${select()}` : firstOfRanges(db, rangesOf(matches), select);
+}
+
 /** Finds the page in an index alone, and reads only its own orders from the table. */
-export async function selectOrderPage(
+export function selectOrderPage(
   db: Db,
   matches: OrderMatches,
   { sort = 'newest', cursor, limit }: WorkOrderQuery,
 ): Promise<Page<NamedOrder>> {
   const sorting = sortings[sort];
-  const firstOf = (isInRange?: RawBuilder<boolean>) => {
+  const candidates = firstMatches(db, matches, isInRange => {
     const positions = matching(db, matches, sort, isInRange).select(['number', 'dueOrNever']);
     return sql<Position>`${limitToPage(positions, sorting, { cursor, limit })}`;
-  };
-  const candidates = matches.shortcut ? firstOf() : firstOfRanges(db, rangesOf(matches), firstOf);
-  const { items, nextCursor } = await selectPage(
-    db.selectFrom(candidates.as('candidates')).select(['number', 'dueOrNever']),
-    sorting,
-    { limit },
-  );
+  });
+  const positions = db.selectFrom(candidates.as('candidates')).select(['number', 'dueOrNever']);
+  const page = limitToPage(positions, sorting, { limit });
+  const orders = db
+    .selectFrom('workOrders')
+    .selectAll()
+    .select(orderNames)
+    .where('orgId', '=', matches.orgId)
+    .where('number', 'in', db.selectFrom(page.as('page')).select('number'));
+  return selectPage(orders, sorting, { limit });
+}
 
-  const numbers = items.map(byNumber.of);
-  const orders = keyBy(await selectOrdersByNumber(db, matches.orgId, numbers), byNumber.of);
-  return { items: numbers.flatMap(number => orders[number] ?? []), nextCursor };
+export function orderCount(db: Db, matches: OrderMatches, atMost?: number): RawBuilder<number> {
+  if (matches.statuses.length === 0) return sql.lit(0);
+  const orders = (isInRange?: RawBuilder<boolean>) =>
+    matching(db, matches, 'due', isInRange).select('number');
+  if (atMost === undefined) return countOf(orders());
+  const first = firstMatches(db, matches, isInRange => orders(isInRange).limit(atMost));
+  return countOf(first, atMost);
 }
 
 export async function countOrders(db: Db, matches: OrderMatches, atMost?: number): Promise<number> {
-  if (matches.statuses.length === 0) return 0;
-  const orders = matching(db, matches).select('number');
-  const { count } = await db
-    .selectFrom((atMost === undefined ? orders : orders.limit(atMost)).as('counted'))
-    .select(eb => eb.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
+  return (await selectCounts(db, { count: orderCount(db, matches, atMost) })).count;
 }

@@ -5,11 +5,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
 import type { Ranges } from '../dialects/first-of-ranges';
 import { isAnyOf } from '../dialects/is-any-of';
-import { selectNumbersByTitle, titleHolds } from './work-order-search';
+import { findRareMatches, titleHolds } from './work-order-search';
 import { isLiveOrder } from './work-orders';
-
-/** Words in more titles than this are quicker to find by walking the list itself. */
-const MOST_RARE_MATCHES = 3000;
 
 /** The filters that have list indexes of their own, most selective first. */
 const scopes = [
@@ -40,10 +37,10 @@ function narrowed(matches: OrderMatches, condition: RawBuilder<boolean>): OrderM
 
 async function narrowBySearch(db: Db, matches: OrderMatches, q: string): Promise<OrderMatches> {
   const number = Number(/^#?(\d{1,9})$/.exec(q)?.[1] ?? 0);
-  const found = await selectNumbersByTitle(db, matches.orgId, q, MOST_RARE_MATCHES + 1);
-  return found.length > MOST_RARE_MATCHES
-    ? narrowed(matches, sql`(${titleHolds(q)} or number = ${number})`)
-    : narrowed({ ...matches, shortcut: 'orgId_number' }, isAnyOf(db, 'number', [number, ...found]));
+  const found = await findRareMatches(db, matches.orgId, q);
+  return found
+    ? narrowed({ ...matches, shortcut: 'orgId_number' }, isAnyOf(db, 'number', [number, ...found]))
+    : narrowed(matches, sql`(${titleHolds(q)} or number = ${number})`);
 }
 
 export function onlyOverdue(matches: OrderMatches, now: number): OrderMatches {

@@ -5,8 +5,9 @@ import { byDialect } from '../dialects/by-dialect';
 import { containsText } from '../search';
 
 const TRIGRAM = 3;
-/** The trigram index is shared, so a small organisation does better to read its own titles. */
-const FEWEST_ORDERS_FOR_TRIGRAMS = 2000;
+const LAST_CHARACTER = '\u{10FFFF}';
+/** Words that occur more often than this are quicker to find by walking the list itself. */
+const MOST_RARE_MATCHES = 1000;
 
 function hasTrigram(words: string) {
   return Array.from(foldCase(words)).length >= TRIGRAM;
@@ -18,30 +19,28 @@ export function titleHolds(words: string): RawBuilder<boolean> {
   return hasTrigram(words) ? holds : sql`(${holds}) is true`;
 }
 
-async function suitsTrigrams(db: Db, orgId: string, words: string) {
-  if (!hasTrigram(words)) return false;
-  const proof = await db
-    .selectFrom('workOrders')
-    .select('number')
-    .where(eb => eb.and({ orgId, number: FEWEST_ORDERS_FOR_TRIGRAMS }))
-    .executeTakeFirst();
-  return proof !== undefined;
+/** Titles are padded in SQLite's index, so one or two letters always start some trigram. */
+function keysInTitleIndex(words: string) {
+  const folded = foldCase(words);
+  return hasTrigram(words)
+    ? sql`select rowid as hit from "workOrderTitles"(${`"${folded.replaceAll('"', '""')}"`})`
+    : sql`select doc as hit from "workOrderTrigrams"
+        where term between ${folded} and ${folded + LAST_CHARACTER.repeat(2)}`;
 }
 
-/** In no particular order. PostgreSQL turns to its trigram index by itself. */
-export async function selectNumbersByTitle(
+/** The numbers of the orders whose titles hold the words, unless those are common. */
+export async function findRareMatches(
   db: Db,
   orgId: string,
   words: string,
-  limit: number,
-): Promise<number[]> {
-  const phrase = `"${foldCase(words).replaceAll('"', '""')}"`;
-  const isSqlite = byDialect(db, { sqlite: true, postgres: false });
-  const found =
-    isSqlite && (await suitsTrigrams(db, orgId, words))
-      ? sql`"workOrderTitles"(${phrase}) as title cross join "workOrders" where key = title.rowid`
-      : sql`"workOrders" where ${titleHolds(words)}`;
-  const { rows } = await sql<{ number: number }>`
-    select number from ${found} and "orgId" = ${orgId} limit ${limit}`.execute(db);
-  return rows.map(({ number }) => number);
+): Promise<number[] | undefined> {
+  const found = byDialect(db, {
+    // Other organisations' matches count towards the limit, or a large one would slow them all.
+    sqlite: sql`(${keysInTitleIndex(words)}) cross join "workOrders" where key = hit`,
+    postgres: sql`"workOrders" where "orgId" = ${orgId} and ${titleHolds(words)}`,
+  });
+  const { rows } = await sql<{ own: number | null }>`
+    select case "orgId" when ${orgId} then number end as own
+    from ${found} limit ${MOST_RARE_MATCHES + 1}`.execute(db);
+  return rows.length > MOST_RARE_MATCHES ? undefined : rows.flatMap(({ own }) => own ?? []);
 }

@@ -1,19 +1,20 @@
 import type { WorkOrder } from '@domain/api/work-orders';
 import { liveStatuses } from '@domain/vocabulary';
-import { sql, type ExpressionBuilder, type Insertable } from 'kysely';
+import { sql, type AliasedExpression, type ExpressionBuilder, type Insertable } from 'kysely';
 import type { Db, Row, Tables } from '../db';
-import { isAnyOf } from '../dialects/is-any-of';
 
 /** Spelt out, because a partial index can't serve a query that passes these as parameters. */
 export const isLiveOrder = sql<boolean>`"workOrders".status in (${sql.join(
   liveStatuses.map(status => sql.lit(status)),
 )})`;
 
-export type NamedOrder = Row<'workOrders'> &
-  Pick<WorkOrder, 'assetName' | 'siteName' | 'teamName' | 'assigneeName' | 'timeZone'>;
+type Name = 'assetName' | 'siteName' | 'teamName' | 'assigneeName' | 'timeZone';
+type NameColumn = { [Alias in Name]: AliasedExpression<WorkOrder[Alias], Alias> }[Name];
+
+export type NamedOrder = Row<'workOrders'> & Pick<WorkOrder, Name>;
 
 // Subqueries, unlike joins, can also be returned by an insert.
-function names(eb: ExpressionBuilder<Tables, 'workOrders'>) {
+export function orderNames(eb: ExpressionBuilder<Tables, 'workOrders'>): readonly NameColumn[] {
   const asset = eb.selectFrom('assets').whereRef('assets.id', '=', 'workOrders.assetId');
   const site = eb.selectFrom('sites').whereRef('sites.id', '=', 'workOrders.siteId');
   const team = eb.selectFrom('teams').whereRef('teams.id', '=', 'workOrders.teamId');
@@ -22,10 +23,10 @@ function names(eb: ExpressionBuilder<Tables, 'workOrders'>) {
     .selectFrom('organizations')
     .whereRef('organizations.id', '=', 'workOrders.orgId');
   return [
-    asset.select('assets.name').as('assetName'),
-    site.select('sites.name').as('siteName'),
-    team.select('teams.name').as('teamName'),
-    assignee.select('members.displayName').as('assigneeName'),
+    asset.select('assets.name').$asScalar().as('assetName'),
+    site.select('sites.name').$asScalar().as('siteName'),
+    team.select('teams.name').$asScalar().as('teamName'),
+    assignee.select('members.displayName').$asScalar().as('assigneeName'),
     eb.fn
       .coalesce(site.select('sites.timeZone'), organization.select('organizations.timeZone'))
       .$castTo<string>()
@@ -34,22 +35,11 @@ function names(eb: ExpressionBuilder<Tables, 'workOrders'>) {
 }
 
 function namedOrders(db: Db) {
-  return db.selectFrom('workOrders').selectAll().select(names);
+  return db.selectFrom('workOrders').selectAll().select(orderNames);
 }
 
 export function getNamedOrder(db: Db, id: string): Promise<NamedOrder> {
   return namedOrders(db).where('id', '=', id).executeTakeFirstOrThrow();
-}
-
-export function selectOrdersByNumber(
-  db: Db,
-  orgId: string,
-  numbers: number[],
-): Promise<NamedOrder[]> {
-  return namedOrders(db)
-    .where('orgId', '=', orgId)
-    .where(isAnyOf(db, 'number', numbers))
-    .execute();
 }
 
 /** The order as one member stands to it. */
@@ -92,7 +82,7 @@ export function insertOrder(
     .insertInto('workOrders')
     .values({ ...order, number })
     .returningAll()
-    .returning(names)
+    .returning(orderNames)
     .executeTakeFirstOrThrow();
 }
 
@@ -124,7 +114,7 @@ export function unassignLiveOrders(
     .where(eb => eb.and({ assigneeId, teamId }))
     .where(isLiveOrder)
     .returningAll()
-    .returning(names)
+    .returning(orderNames)
     .execute();
 }
 
