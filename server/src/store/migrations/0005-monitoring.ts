@@ -95,6 +95,7 @@ export async function up(db: Db): Promise<void> {
   }).execute();
   await index(db, 'alerts', ['orgId', 'firedAt', 'id']).execute();
   await index(db, 'alerts', ['orgId', 'endedAt', 'firedAt', 'id']).execute();
+  await index(db, 'alerts', ['orgId', 'kind', 'firedAt', 'id']).execute();
   await index(db, 'alerts', ['sensorId', 'firedAt']).execute();
   await index(db, 'alerts', ['workOrderId']).execute();
   await index(db, 'alerts', ['ruleId']).where('waitingTrigger', 'is not', null).execute();
