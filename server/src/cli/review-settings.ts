@@ -1,9 +1,6 @@
 import { compact } from 'es-toolkit';
+import { isLoopback } from '../platform/is-loopback';
 import type { Settings } from '../platform/settings';
-
-function isLoopback(host: string): boolean {
-  return /^(localhost|127\.[\d.]+|\[?::1]?)$/.test(host);
-}
 
 /** Advice on settings that are valid, and yet unlikely to be what the host wants. */
 export function reviewSettings({

@@ -1,5 +1,6 @@
 import { SECOND } from '@domain/durations';
 import { once } from 'es-toolkit';
+import { isLoopback } from './is-loopback';
 
 export interface Mail {
   to: string;
@@ -24,6 +25,8 @@ export function createMailer(smtpUrl: string, from: string): Mailer {
       connectionTimeout: 10 * SECOND,
       greetingTimeout: 10 * SECOND,
       socketTimeout: 30 * SECOND,
+      // A relay on this machine can't have a valid certificate, and no network lies in between.
+      ...(isLoopback(new URL(smtpUrl).hostname) && { tls: { rejectUnauthorized: false } }),
     });
   });
   return {
