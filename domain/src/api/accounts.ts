@@ -43,9 +43,11 @@ const receivedInvitationSchema = z.object({
   role: growingEnum(roles),
   teamIds: z.array(id),
   teamNames: z.array(z.string()),
+  invitedBy: id,
   invitedByName: z.string(),
   status: growingEnum(invitationStatuses),
   expiresAt: instant,
+  sentCount: z.int(),
 });
 export type ReceivedInvitation = z.output<typeof receivedInvitationSchema>;
 

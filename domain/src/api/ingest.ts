@@ -32,7 +32,7 @@ export const ingestResultSchema = z.object({
   rejected: z.array(z.object({ index: z.int(), code: growingEnum(rejectionCodes) })),
 });
 
-export const newIngestKeySchema = z.object({ name: text(1, 80) });
+export const newIngestKeySchema = z.object({ id: id.optional(), name: text(1, 80) });
 export type NewIngestKey = z.output<typeof newIngestKeySchema>;
 
 export const ingestKeySchema = z.object({

@@ -14,6 +14,7 @@ import { answerError } from './answer-errors';
 import { drainOnClose } from './drain-on-close';
 import { featureRoutes } from './features';
 import { guardRoutes } from './guard-routes';
+import { ignoreBlankFilters } from './ignore-blank-filters';
 import { publishOpenApi } from './publish-openapi';
 import { UpgradeOnlyLive } from './upgrade-only-live';
 
@@ -38,6 +39,7 @@ export async function buildApi(services: Services): Promise<Api> {
   api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => Promise.reject(notFound()));
   allowEmptyBodies(api);
+  ignoreBlankFilters(api);
   drainOnClose(api);
   guardRoutes(api, services);
   await publishOpenApi(api);

@@ -44,3 +44,10 @@ test("a member's teams give their place in the round", async ({ org, crew }) => 
     ['zoe', null],
   ]);
 });
+
+test('a blank filter is no filter', async ({ org }) => {
+  const { sensor } = await fireRule(org);
+  for (const path of [`/sensors/${sensor.id}/readings?since=`, '/work-orders?status=&cursor=']) {
+    expect((await org.admin.get(path)).body.items).toHaveLength(1);
+  }
+});

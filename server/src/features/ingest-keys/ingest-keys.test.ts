@@ -14,6 +14,13 @@ test('a key is named, shown once and stored hashed', async ({ server, org, plant
   expect(JSON.stringify(rows)).not.toContain(key);
 });
 
+test('a repeated request makes no second key, and does not show the first', async ({ org }) => {
+  const { id } = await org.addGateway();
+  const { status, body } = await org.admin.post('/ingest-keys', { id, name: 'Gateway 1' });
+  expect([status, body.key]).toEqual([200, undefined]);
+  expect((await org.admin.get('/ingest-keys')).body.items).toEqual([body]);
+});
+
 test('a key goes as a bearer, a Basic password or a parameter, and is never logged', async ({
   server,
   plant,

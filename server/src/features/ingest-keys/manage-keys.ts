@@ -1,6 +1,6 @@
 import type { IngestKey, IssuedIngestKey, NewIngestKey } from '@domain/api/ingest';
 import type { Page, PageQuery } from '@domain/api/paging';
-import { randomUUID } from 'node:crypto';
+import { createOnce, type Created } from '../../platform/create-once';
 import { requireOwned } from '../../platform/ownership';
 import type { MemberChange, View } from '../../platform/scope';
 import { hashSecret, newSecret } from '../../platform/secrets';
@@ -21,22 +21,22 @@ export function listIngestKeys({ db, orgId }: View, query: PageQuery): Promise<P
   return selectIngestKeys(db, orgId, query);
 }
 
+/** Only its hash is kept, so a repeat is answered without the key itself. */
 export async function issueIngestKey(
   change: MemberChange,
-  { name }: NewIngestKey,
-): Promise<IssuedIngestKey> {
+  { id: clientId, name }: NewIngestKey,
+): Promise<Created<IngestKey | IssuedIngestKey>> {
   const { db, orgId, now } = change;
   const key = newSecret('wli');
-  const shown = {
-    id: randomUUID(),
-    name,
-    lastFour: key.slice(-4),
-    createdAt: now,
-    lastUsedAt: null,
-  };
-  await insertRow(db, 'ingestKeys', { ...shown, orgId, keyHash: hashSecret(key) });
-  await report(change, shown, 'created');
-  return { ...shown, key };
+  const { resource, isReplay } = await createOnce(change, 'ingestKeys', clientId, {
+    async create(id) {
+      const shown = { id, name, lastFour: key.slice(-4), createdAt: now, lastUsedAt: null };
+      await insertRow(db, 'ingestKeys', { ...shown, orgId, keyHash: hashSecret(key) });
+      await report(change, shown, 'created');
+    },
+    read: id => requireOwned(change, 'ingestKeys', id),
+  });
+  return { resource: isReplay ? resource : { ...resource, key }, isReplay };
 }
 
 export async function revokeIngestKey(change: MemberChange, id: string): Promise<void> {

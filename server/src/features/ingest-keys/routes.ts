@@ -2,7 +2,7 @@ import { idParams } from '@domain/api/fields';
 import { ingestKeySchema, issuedIngestKeySchema, newIngestKeySchema } from '@domain/api/ingest';
 import { pageOf, pageQuery } from '@domain/api/paging';
 import { z } from 'zod';
-import type { Routes } from '../../platform/routing';
+import { answerCreated, type Routes } from '../../platform/routing';
 import { issueIngestKey, listIngestKeys, revokeIngestKey } from './manage-keys';
 
 export const ingestKeyRoutes: Routes = api => {
@@ -21,10 +21,9 @@ export const ingestKeyRoutes: Routes = api => {
     schema: {
       summary: 'Make an ingest key, which is shown only this once',
       body: newIngestKeySchema,
-      response: { 201: issuedIngestKeySchema },
+      response: { 200: ingestKeySchema, 201: issuedIngestKeySchema },
     },
-    handler: async ({ change, body }, reply) =>
-      reply.code(201).send(await change(issueIngestKey, body)),
+    handler: ({ change, body }, reply) => answerCreated(reply, change(issueIngestKey, body)),
   });
 
   api.delete('/ingest-keys/:id', {
