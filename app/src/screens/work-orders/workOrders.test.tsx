@@ -44,6 +44,25 @@ describe('the detail', () => {
     ]);
   });
 
+  test('the warning on Complete goes once the sensor has recovered', async () => {
+    const cooler = await addCooler(rig.org);
+    await cooler.staysWarm();
+    const [{ id }] = (await rig.org.admin.get('/work-orders')).body.items;
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderDetail', { id }] });
+    await press('Start');
+    await press('Complete');
+    await screen.findByText(/still reads 9/);
+    rig.server.faults.add('fail', { on: /^GET \/work-orders\// });
+
+    await waitFor(async () => {
+      await cooler.reads(8.4);
+      expect(screen.getByText(/still reads 8.4/)).toBeOnTheScreen();
+    });
+    await cooler.reads(4);
+    await screen.findByText(/^Latest 4/, { includeHiddenElements: true });
+    expect(screen.queryByText(/still reads/)).toBeNull();
+  });
+
   test('an Admin starts, pauses, resumes, cancels with a reason and reopens', async () => {
     const order = await rig.org.addOrder();
     await renderApp({ as: rig.org.admin, open: ['WorkOrderDetail', { id: order.id }] });

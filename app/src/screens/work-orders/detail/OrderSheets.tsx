@@ -7,6 +7,7 @@ import { useOrderChanges } from '../../../hooks/useWorkOrders';
 import { formatValue } from '../../../utils';
 import { NoteSheet } from './NoteSheet';
 import { ReassignForm } from './ReassignForm';
+import { useSensorNow } from './useSensorNow';
 
 export type SheetName = 'menu' | 'reassign' | 'complete' | 'cancel' | 'comment';
 
@@ -28,7 +29,8 @@ export function OrderSheets({ order, rights, savedAt, open, onOpen }: Props) {
   const { t } = useTranslation();
   const seen = open?.order ?? order;
   const { changeStatus, addComment } = useOrderChanges(seen);
-  const { trigger, sensor } = order;
+  const sensor = useSensorNow(order);
+  const { trigger } = order;
   const close = () => onOpen(null);
   const sheet = (name: SheetName) => ({
     visible: open?.name === name,

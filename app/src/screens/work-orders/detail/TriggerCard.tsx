@@ -7,6 +7,7 @@ import { Card, IconText, Row, SensorValue, Titles, useTime } from '../../../comp
 import { spacing } from '../../../theme';
 import { formatAge, formatValue, joinFacts } from '../../../utils';
 import { TriggerChart } from './TriggerChart';
+import { useSensorNow } from './useSensorNow';
 
 interface Props {
   order: WorkOrderDetail;
@@ -16,7 +17,8 @@ interface Props {
 export function TriggerCard({ order }: Props) {
   const { t } = useTranslation();
   const time = useTime(order.timeZone);
-  const { trigger, sensor, sensorId, alert } = order;
+  const sensor = useSensorNow(order);
+  const { trigger, sensorId, alert } = order;
   if (!trigger) {
     return null;
   }
