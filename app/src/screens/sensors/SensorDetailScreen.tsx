@@ -73,8 +73,8 @@ function SensorPage({ data, savedAt, refresh }: Loaded<SensorDetail> & { data: S
         <SensorCard sensor={sensor} hours={hours} />
         {canEdit && <SensorAdvice sensor={sensor} />}
         <SensorLogRow sensor={sensor} />
-        {!archivedAt && <SensorRules sensor={sensor} />}
         {canEdit && <ImportReadingsRow sensorId={id} />}
+        {!archivedAt && <SensorRules sensor={sensor} />}
         <SensorFacts sensor={sensor} />
       </ScrollBody>
     </Screen>
