@@ -38,3 +38,7 @@ export function formatAge(at: number, now: number): string {
     ? i18next.t('time.justNow')
     : i18next.t('time.ago', { duration: formatDuration(now - at, { parts: 1 }) });
 }
+
+/** The wait between a device's reports. Seconds matter only in a short one. */
+export const formatInterval = (seconds: number): string =>
+  formatDuration(Math.ceil(seconds) * SECOND, { seconds: seconds < 120 });

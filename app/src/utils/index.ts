@@ -1,3 +1,6 @@
+export * from './describeRange';
+export * from './describeRoleAndTeams';
+export * from './describeSchedule';
 export * from './duration';
 export * from './numbers';
 export * from './text';

@@ -2,8 +2,8 @@ import { can } from '@domain/permissions';
 import { Building2Icon } from '../../components/icons';
 import type { Feature } from '../../navigation/routes';
 import { AssetDetailScreen } from './detail/AssetDetailScreen';
-import { AssetFormScreen } from './forms/AssetFormScreen';
-import { SiteFormScreen } from './forms/SiteFormScreen';
+import { AssetFormScreen } from './form/AssetFormScreen';
+import { SiteFormScreen } from './form/SiteFormScreen';
 import { ArchivedAssetsScreen } from './list/ArchivedAssetsScreen';
 import { AssetsScreen } from './list/AssetsScreen';
 

@@ -1,8 +1,8 @@
 import { can } from '@domain/permissions';
 import { ListChecksIcon } from '../../components/icons';
 import type { Feature } from '../../navigation/routes';
+import { ChecklistFormScreen } from './ChecklistFormScreen';
 import { ChecklistsScreen } from './ChecklistsScreen';
-import { ChecklistFormScreen } from './form/ChecklistFormScreen';
 
 declare module '../../navigation/routes' {
   interface TabParams {

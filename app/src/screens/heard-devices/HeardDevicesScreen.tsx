@@ -3,7 +3,7 @@ import { useHeardDevices } from '../../api/heardDevices';
 import { KeyRoundIcon, RadioIcon } from '../../components/icons';
 import { CardBones, Counts, ListScreen, useListControls } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { HeardCard } from './HeardCard';
+import { HeardCard } from './components/HeardCard';
 
 export function HeardDevicesScreen() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useCreateIngestKey } from '../../api/ingestKeys';
 import { useSensors } from '../../api/sensors';
 import { FormScreen, FormSection, Text, TextField, useZodForm } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
-import { IssuedKey } from './IssuedKey';
+import { IssuedKey } from './components/IssuedKey';
 
 export function IngestKeyFormScreen({ route }: ScreenProps<'IngestKeyForm'>) {
   const { t } = useTranslation();

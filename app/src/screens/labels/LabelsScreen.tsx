@@ -22,7 +22,7 @@ import {
 } from '../../components/ui';
 import { useShareFile } from '../../hooks/useShareFile';
 import type { ScreenProps } from '../../navigation/routes';
-import { SheetSummary } from './SheetSummary';
+import { SheetSummary } from './components/SheetSummary';
 
 interface Choices {
   siteId: string | null;

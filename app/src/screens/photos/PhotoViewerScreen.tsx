@@ -16,6 +16,7 @@ import {
   Screen,
   Unloaded,
 } from '../../components/ui';
+import { useOrderPhotos, type ShownPhoto } from '../../hooks/useOrderPhotos';
 import { useMember } from '../../hooks/useSession';
 import { useWorkOrder } from '../../hooks/useWorkOrders';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,8 +24,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch } from '../../redux/hooks';
 import { orderSubject } from '../../redux/queue/kinds/orderEvent';
 import { removeItem } from '../../redux/queue/thunks';
-import { FullPhoto } from './FullPhoto';
-import { type ShownPhoto, useOrderPhotos } from './useOrderPhotos';
+import { FullPhoto } from './components/FullPhoto';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
   const { t } = useTranslation();

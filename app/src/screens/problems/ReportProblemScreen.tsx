@@ -19,7 +19,7 @@ import { useAppDispatch } from '../../redux/hooks';
 import { problemReport } from '../../redux/queue/kinds/problemReport';
 import { enqueuePhotos } from '../../redux/queue/queuedPhotos';
 import { newId } from '../../services/newId';
-import { DraftPhotos } from '../photos/DraftPhotos';
+import { DraftPhotos } from './components/DraftPhotos';
 
 const schema = problemSchema.extend({ photos: z.array(z.string()) });
 

@@ -6,6 +6,12 @@ import { useEditSensor, useSensor } from '../../api/sensors';
 import { PencilIcon } from '../../components/icons';
 import { ArchivedCard } from '../../components/records';
 import {
+  firstRangeHours,
+  RangeSegments,
+  SensorCard,
+  useLiveSensor,
+} from '../../components/sensors';
+import {
   DetailHeader,
   IconButton,
   OfflineBanner,
@@ -18,14 +24,11 @@ import { useCan } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { joinFacts } from '../../utils';
-import { ImportReadingsRow } from '../imports/components/ImportReadingsRow';
-import { SensorLogRow } from '../exports/SensorLogRow';
-import { firstRangeHours, RangeSegments } from './components/RangeSegments';
+import { ImportReadingsRow } from './components/ImportReadingsRow';
 import { SensorAdvice } from './components/SensorAdvice';
-import { SensorCard } from './components/SensorCard';
 import { SensorFacts } from './components/SensorFacts';
+import { SensorLogRow } from './components/SensorLogRow';
 import { SensorRules } from './components/SensorRules';
-import { useLiveSensor } from './sensorState';
 
 export function SensorDetailScreen({ route }: ScreenProps<'SensorDetail'>) {
   const { t } = useTranslation();

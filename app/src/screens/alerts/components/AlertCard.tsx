@@ -2,7 +2,7 @@ import type { Alert } from '@domain/api/alerts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ClipboardListIcon } from '../../../components/icons';
-import { Acknowledgement, CardFact, CardFooter } from '../../../components/records';
+import { Acknowledgement, alertLook, CardFact, CardFooter } from '../../../components/records';
 import {
   Card,
   IconTile,
@@ -16,7 +16,6 @@ import {
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { spacing } from '../../../theme';
 import { formatDuration, formatValue, joinFacts } from '../../../utils';
-import { alertLook } from '../alertLook';
 
 interface Props {
   alert: Alert;

@@ -16,10 +16,10 @@ import { useCan } from '../../../hooks/useSession';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { joinFacts } from '../../../utils';
-import { AssetProblems } from '../../problems/AssetProblems';
-import { AssetSchedules } from '../../schedules/AssetSchedules';
 import { AssetFacts } from './AssetFacts';
 import { AssetOrders } from './AssetOrders';
+import { AssetProblems } from './AssetProblems';
+import { AssetSchedules } from './AssetSchedules';
 import { AssetSensors } from './AssetSensors';
 
 export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {

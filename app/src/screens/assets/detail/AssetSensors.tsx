@@ -2,10 +2,9 @@ import type { AssetDetail } from '@domain/api/assets';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlusIcon } from '../../../components/icons';
+import { firstRangeHours, RangeSegments, SensorCard } from '../../../components/sensors';
 import { Button } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { firstRangeHours, RangeSegments } from '../../sensors/components/RangeSegments';
-import { SensorCard } from '../../sensors/components/SensorCard';
 
 interface Props {
   asset: AssetDetail;

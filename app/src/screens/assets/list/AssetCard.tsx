@@ -7,7 +7,7 @@ import { Card, IconTile, Row, Titles } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { colors, spacing } from '../../../theme';
 import { joinFacts } from '../../../utils';
-import { SensorGlanceRow } from '../../sensors/components/SensorGlanceRow';
+import { SensorGlanceRow } from './SensorGlanceRow';
 
 interface Props {
   asset: AssetGlance;

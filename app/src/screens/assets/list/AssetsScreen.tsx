@@ -7,6 +7,7 @@ import {
   PlusIcon,
   QrCodeIcon,
 } from '../../../components/icons';
+import { ExportButton } from '../../../components/records';
 import {
   ConnectionPill,
   Counts,
@@ -16,7 +17,6 @@ import {
 } from '../../../components/ui';
 import { useCan } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { ExportButton } from '../../exports/ExportButton';
 import { AdminMenu, type MenuName } from './AdminMenu';
 import { useSiteTree } from './useSiteTree';
 

@@ -10,10 +10,10 @@ import {
   UserRoundIcon,
   WorkflowIcon,
 } from '../../../components/icons';
+import { ChangeLine } from '../../../components/records';
 import { Card, Divider, IconTile, Row, Text, Titles, useTime } from '../../../components/ui';
 import { enumLabel } from '../../../i18n';
 import type { Tone } from '../../../theme';
-import { ChangeLine } from './ChangeLine';
 
 interface Props {
   entry: AuditEntry;

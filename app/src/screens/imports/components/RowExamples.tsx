@@ -1,8 +1,8 @@
 import type { RecordReport } from '@domain/api/imports';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChangeLine } from '../../../components/records';
 import { Card, Divider, Row, SectionHeader, Text, Titles } from '../../../components/ui';
-import { ChangeLine } from '../../audit/components/ChangeLine';
 import { MoreRows } from './MoreRows';
 
 interface Props {

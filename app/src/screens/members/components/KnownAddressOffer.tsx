@@ -2,7 +2,7 @@ import type { Member } from '@domain/api/members';
 import { useTranslation } from 'react-i18next';
 import { RotateCcwIcon, SendIcon } from '../../../components/icons';
 import { Button, Card, Text } from '../../../components/ui';
-import { describeRoleAndTeams } from '../describeRoleAndTeams';
+import { describeRoleAndTeams } from '../../../utils';
 import { useMemberActions } from '../useMemberActions';
 import { MemberSummary } from './MemberSummary';
 

@@ -1,11 +1,10 @@
 import type { Member } from '@domain/api/members';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MemberAvatar } from '../../../components/records';
 import { Card, Row, Titles } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import { joinFacts } from '../../../utils';
-import { describeRoleAndTeams } from '../describeRoleAndTeams';
-import { MemberAvatar } from './MemberAvatar';
+import { describeRoleAndTeams, joinFacts } from '../../../utils';
 import { MemberStatusPill } from './MemberStatusPill';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type { Member } from '@domain/api/members';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MemberAvatar } from '../../../components/records';
 import { Row, Text, useTime } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { joinFacts } from '../../../utils';
-import { MemberAvatar } from './MemberAvatar';
 import { MemberStatusPill } from './MemberStatusPill';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { Alert } from '@domain/api/alerts';
 import { useTranslation } from 'react-i18next';
 import { RowsCard, SectionHeader, TextLink } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { AlertRow } from '../../alerts/components/AlertRow';
+import { AlertRow } from './AlertRow';
 import { QuietRow } from './QuietRow';
 
 interface Props {

@@ -2,8 +2,8 @@ import type { WorkOrder } from '@domain/api/work-orders';
 import { useTranslation } from 'react-i18next';
 import { OrderRow } from '../../../components/records';
 import { Card, EmptyState, RowsCard, SectionHeader, TextLink } from '../../../components/ui';
+import { useNoOrdersState } from '../../../hooks/useNoOrdersState';
 import { useOpenTab } from '../../../navigation/useAppNavigation';
-import { useNoOrdersState } from '../../work-orders/useNoOrdersState';
 import { QuietRow } from './QuietRow';
 
 interface Props {

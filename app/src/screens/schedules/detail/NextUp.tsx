@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ArchiveIcon, GaugeIcon, PauseIcon, RepeatIcon } from '../../../components/icons';
 import { Card, IconTile, Notice, Row, Titles, useTime } from '../../../components/ui';
 import { colors, spacing } from '../../../theme';
-import { joinFacts } from '../../../utils';
+import { describeCount, describeInterval, describeNext, joinFacts } from '../../../utils';
 import { DueTimes } from '../DueTimes';
-import { describeCount, describeInterval, describeNext } from '../wording';
 
 interface Props {
   schedule: Schedule;

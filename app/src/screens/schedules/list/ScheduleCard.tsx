@@ -11,8 +11,7 @@ import {
 import { SwitchCard, usePower } from '../../../components/records';
 import { Divider, IconText, Row, useTime } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { joinFacts } from '../../../utils';
-import { describeInterval, describeNext } from '../wording';
+import { describeInterval, describeNext, joinFacts } from '../../../utils';
 
 interface Props {
   schedule: Schedule;

@@ -3,10 +3,10 @@ import { MINUTE, SECOND } from '@domain/durations';
 import { useTranslation } from 'react-i18next';
 import { useEditSensor } from '../../../api/sensors';
 import { type IconGlyph, KeyRoundIcon, TimerIcon } from '../../../components/icons';
+import { stateOf } from '../../../components/sensors';
 import { attempt, Button, Card, IconTile, Row, Titles } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { formatDuration } from '../../../utils';
-import { stateOf } from '../sensorState';
 
 interface Props {
   sensor: SensorDetail;

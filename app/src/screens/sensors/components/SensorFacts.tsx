@@ -2,8 +2,7 @@ import type { SensorDetail } from '@domain/api/sensors';
 import { MINUTE } from '@domain/durations';
 import { useTranslation } from 'react-i18next';
 import { Fact, FactGrid, SectionHeader, useTime } from '../../../components/ui';
-import { formatDuration, formatValue } from '../../../utils';
-import { formatInterval } from '../formatInterval';
+import { formatDuration, formatInterval, formatValue } from '../../../utils';
 
 interface Props {
   sensor: SensorDetail;

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRemoveTeamMember } from '../../../api/teams';
 import { XIcon } from '../../../components/icons';
+import { MemberAvatar } from '../../../components/records';
 import { attempt, Dialog, IconButton, Row, Titles } from '../../../components/ui';
 import { enumLabel } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { joinFacts } from '../../../utils';
-import { MemberAvatar } from '../../members/components/MemberAvatar';
 
 interface Props {
   team: Team;

@@ -15,7 +15,7 @@ import {
   serverOptions,
   TextLink,
 } from '../../../components/ui';
-import { describeRoleAndTeams } from '../../members/describeRoleAndTeams';
+import { describeRoleAndTeams } from '../../../utils';
 import { TeamMemberRow } from './TeamMemberRow';
 
 interface Props {

@@ -12,12 +12,12 @@ import {
 } from '../../../components/ui';
 import { useMember } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { OrderChecklist } from '../../checklists/order/OrderChecklist';
-import { OrderPhotos } from '../../photos/OrderPhotos';
+import { OrderChecklist } from '../checklist/OrderChecklist';
 import { ConflictNotice } from './ConflictNotice';
 import { Headline } from './Headline';
 import { OrderFacts } from './OrderFacts';
 import { OrderFooter } from './OrderFooter';
+import { OrderPhotos } from './OrderPhotos';
 import { type OpenSheet, OrderSheets, type SheetName } from './OrderSheets';
 import { Timeline } from './Timeline';
 import { TriggerCard } from './TriggerCard';

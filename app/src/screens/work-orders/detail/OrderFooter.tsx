@@ -10,7 +10,7 @@ import { attempt, Button, FooterBar, IconText, showToast } from '../../../compon
 import { useMember } from '../../../hooks/useSession';
 import { useOrderChanges } from '../../../hooks/useWorkOrders';
 import { newId } from '../../../services/newId';
-import { useOrderSteps } from '../../checklists/order/useOrderSteps';
+import { useOrderSteps } from '../checklist/useOrderSteps';
 import { MOVE_ICONS } from './describeEvent';
 
 interface Props {

@@ -4,18 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ordersRequest } from '../../../api/workOrders';
 import { CircleCheckIcon } from '../../../components/icons';
-import { RecordBones } from '../../../components/records';
+import { ExportButton, RecordBones } from '../../../components/records';
 import {
   type Chosen,
   type EmptyStateProps,
   ListScreen,
   useListControls,
 } from '../../../components/ui';
+import { useNoOrdersState } from '../../../hooks/useNoOrdersState';
 import { useMember } from '../../../hooks/useSession';
 import { useOverview, useWorkOrders } from '../../../hooks/useWorkOrders';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { ExportButton } from '../../exports/ExportButton';
-import { useNoOrdersState } from '../useNoOrdersState';
 import { OrderCard } from './OrderCard';
 import { type OrderFilterKey, orderFilters, toOrderFilter } from './orderFilters';
 import { type OrderSort, OrderSummary } from './OrderSummary';

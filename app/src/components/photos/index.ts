@@ -1,0 +1,2 @@
+export * from './AddPhotos';
+export * from './Thumbnail';

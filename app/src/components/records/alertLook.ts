@@ -1,0 +1,20 @@
+import type { Alert } from '@domain/api/alerts';
+import { metricIcon, UnplugIcon } from '../icons';
+import { enumLabel } from '../../i18n';
+import { formatValue } from '../../utils';
+
+/** How an alert is named and drawn. Only one that is still past its threshold is red. */
+export function alertLook({ kind, comparator, threshold, unit, metric, endedAt }: Alert) {
+  const isOffline = kind === 'offline';
+  const isAlarm = !isOffline && endedAt === null;
+  return {
+    isOffline,
+    isAlarm,
+    icon: isOffline ? UnplugIcon : metricIcon(metric),
+    tone: isAlarm ? 'danger' : 'muted',
+    cause:
+      comparator === null || threshold === null
+        ? enumLabel('alertKind', kind)
+        : `${enumLabel('comparator', comparator)} ${formatValue(threshold, unit)}`,
+  } as const;
+}

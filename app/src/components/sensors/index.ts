@@ -1,0 +1,4 @@
+export * from './HistoryChart';
+export * from './RangeSegments';
+export * from './SensorCard';
+export * from './sensorState';

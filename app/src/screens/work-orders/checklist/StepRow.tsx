@@ -1,0 +1,140 @@
+import type { AnswerValue, OrderStep } from '@domain/api/checklists';
+import type { WorkOrder } from '@domain/api/work-orders';
+import { fails } from '@domain/work-orders/steps';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PencilIcon } from '../../../components/icons';
+import { Button, Checkbox, IconButton, Pill, Row, Text, Touchable } from '../../../components/ui';
+import type { Shown } from '../../../hooks/useWorkOrders';
+import { sizes, spacing } from '../../../theme';
+import { describeRange, formatValue } from '../../../utils';
+import { PassFail } from '../../checklists/order/PassFail';
+import { StepOutcome } from './StepOutcome';
+
+interface Props {
+  order: WorkOrder;
+  step: Shown<OrderStep>;
+  number: number;
+  disabled: boolean;
+  onAnswer: (value: AnswerValue) => void;
+  /** Asks for an answer that takes more than a tap. */
+  onOpen: () => void;
+}
+
+export function StepRow({ order, step, number, disabled, onAnswer, onOpen }: Props) {
+  const { t } = useTranslation();
+  const { kind, label, required } = step;
+  const value = step.answer?.value ?? null;
+  const name = required ? t('checklists.order.requiredStep', { label }) : label;
+  const prompt = (
+    <Text variant="value" style={styles.shrink}>
+      {`${number}. ${label}`}
+      {required && (
+        <Text variant="value" color="danger">
+          {' *'}
+        </Text>
+      )}
+    </Text>
+  );
+
+  return (
+    <View role="group" aria-label={label} style={styles.step}>
+      {kind === 'tick' ? (
+        <Touchable
+          role="checkbox"
+          aria-label={name}
+          aria-checked={value === true}
+          disabled={disabled}
+          onPress={() => onAnswer(value ? null : true)}
+          style={styles.tick}
+        >
+          {prompt}
+          <Checkbox checked={value === true} />
+        </Touchable>
+      ) : (
+        prompt
+      )}
+      {kind === 'pass_fail' && (
+        <PassFail
+          label={name}
+          value={value}
+          disabled={disabled}
+          onPass={() => onAnswer(value ? null : true)}
+          onFail={onOpen}
+        />
+      )}
+      {(kind === 'number' || kind === 'text') && (
+        <TypedAnswer step={step} disabled={disabled} onOpen={onOpen} />
+      )}
+      <StepOutcome order={order} step={step} />
+    </View>
+  );
+}
+
+function TypedAnswer({ step, disabled, onOpen }: Pick<Props, 'step' | 'disabled' | 'onOpen'>) {
+  const { t } = useTranslation();
+  const value = step.answer?.value ?? null;
+  const range = describeRange(step);
+  const hasFailed = fails(step, value);
+
+  return (
+    <>
+      {!!range && (
+        <Text variant="caption" color="secondary">
+          {range}
+        </Text>
+      )}
+      {value === null && !disabled ? (
+        <Button
+          size="small"
+          variant="dashed"
+          icon={PencilIcon}
+          label={t(
+            step.kind === 'number' ? 'checklists.order.enterNumber' : 'checklists.order.enterText',
+          )}
+          onPress={onOpen}
+        />
+      ) : (
+        <Row spread>
+          {typeof value === 'number' ? (
+            <Row wrap style={styles.shrink}>
+              <Text variant="greeting" color={hasFailed ? 'danger' : 'ink'}>
+                {formatValue(value, step.unit)}
+              </Text>
+              {hasFailed && <Pill tone="danger" label={t('checklists.order.outOfRange')} />}
+            </Row>
+          ) : (
+            <Text selectable variant="prose" color={value ? 'ink' : 'muted'} style={styles.shrink}>
+              {value ?? t('checklists.order.unanswered')}
+            </Text>
+          )}
+          {!disabled && (
+            <IconButton
+              variant="plain"
+              icon={PencilIcon}
+              color="brand"
+              label={t('checklists.order.change', { label: step.label })}
+              onPress={onOpen}
+            />
+          )}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { gap: spacing.sm - 2, paddingVertical: spacing.lg - 2 },
+  tick: {
+    minHeight: sizes.target,
+    marginVertical: -spacing.md + 2,
+    paddingVertical: spacing.md - 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    // A finished order's answers can't be changed, and must still be easy to read.
+    opacity: 1,
+  },
+  shrink: { flexShrink: 1 },
+});
