@@ -44,6 +44,14 @@ test('alerts are listed latest first, filtered and paged', async ({ org, plant }
   expect(peaks(await list('kind=offline'))).toEqual([]);
 });
 
+test('a long history of alerts is counted only up to a limit', async ({ org, plant }) => {
+  await (await plant.addFridge({ sustainMinutes: 0 })).send(`-1000:9${' 4 9'.repeat(1000)}`);
+  expect((await org.admin.get('/alerts')).body).toMatchObject({ total: 1000, isTotalCapped: true });
+
+  const ended = (await org.admin.get('/alerts?active=false')).body;
+  expect([ended.total, ended.isTotalCapped]).toEqual([1000, undefined]);
+});
+
 test('acknowledging, closing the order and deleting notifications leave an alert active', async ({
   plant,
 }) => {

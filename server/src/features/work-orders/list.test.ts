@@ -126,6 +126,12 @@ test('search ignores case in any script, takes % and _ as text, and finds a numb
   }
 });
 
+test("search finds nothing through another organisation's titles", async ({ server, org }) => {
+  await org.addOrder({ title: 'Pump' });
+  await (await Scene.create(server, 'Birch Lane')).addOrder({ title: 'Valve' });
+  for (const q of ['v', 'valve']) expect((await list(org, { q })).items, q).toEqual([]);
+});
+
 test('in a long history live orders are all counted, and a common word is still found', async ({
   org,
 }) => {
@@ -154,6 +160,8 @@ test('in a long history live orders are all counted, and a common word is still 
     '"5%" øs': 1,
     'v%l': 0,
     ø: 1,
+    st: 1,
+    ld: 0,
     'a OR b': 0,
   })) {
     expect((await list(org, { q })).total, q).toBe(total);
