@@ -7,7 +7,9 @@ export default defineConfig({
     'table-thread': 'server/src/features/imports/table-thread.ts',
   },
   // As hundreds of small modules, these take longer to load and hold more memory.
-  deps: { alwaysBundle: ['es-toolkit', 'kysely'] },
+  deps: {
+    alwaysBundle: ['d3-scale', 'es-toolkit', 'fastify-type-provider-zod', 'kysely', /^zod\b/],
+  },
   fixedExtension: false,
   logLevel: 'warn',
 });

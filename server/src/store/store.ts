@@ -1,9 +1,9 @@
 import type { Logger } from 'pino';
 import type { Db } from './db';
+import type { Connections } from './dialects/connections';
 import { lock } from './dialects/lock';
 import { isOutage } from './dialects/is-outage';
 import type { Peers } from './dialects/peers';
-import { connectPostgres, describePostgres } from './dialects/postgres';
 import { connectSqlite } from './dialects/sqlite';
 import { migrate } from './migrations/migrate';
 
@@ -23,7 +23,9 @@ export interface Store {
 /** Without the password. */
 export function describeLocation(location: DatabaseLocation): string {
   if (location.kind === 'sqlite') return location.file;
-  return describePostgres(location.url);
+  if (!URL.canParse(location.url)) return 'PostgreSQL';
+  const { host, pathname } = new URL(location.url);
+  return `PostgreSQL at ${host}${pathname}`;
 }
 
 export function unusable(location: DatabaseLocation, cause: unknown): Error {
@@ -31,17 +33,21 @@ export function unusable(location: DatabaseLocation, cause: unknown): Error {
   return new Error(`Cannot use ${describeLocation(location)}, from ${setting}.`, { cause });
 }
 
+async function connect(location: DatabaseLocation, log: Logger): Promise<Connections> {
+  if (location.kind === 'sqlite') return connectSqlite(location.file);
+  // A server on SQLite spends no memory on the other driver.
+  const { connectPostgres } = await import('./dialects/postgres');
+  return connectPostgres(location.url, error => {
+    log.warn({ reason: error.message }, 'A database connection was lost');
+  });
+}
+
 export async function openStore(
   location: DatabaseLocation,
   log: Logger,
   prepare: (db: Db) => Promise<void> = migrate,
 ): Promise<Store> {
-  const { readers, writers, peers } =
-    location.kind === 'sqlite'
-      ? connectSqlite(location.file)
-      : connectPostgres(location.url, error => {
-          log.warn({ reason: error.message }, 'A database connection was lost');
-        });
+  const { readers, writers, peers } = await connect(location, log);
 
   const store: Store = {
     read: readers,

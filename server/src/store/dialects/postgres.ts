@@ -33,8 +33,3 @@ export function connectPostgres(url: string, onError: (error: Error) => void): C
     peers: new PostgresPeers(config),
   };
 }
-
-export function describePostgres(url: string): string {
-  const { host, port, database = '' } = new pg.Client(url);
-  return `PostgreSQL at ${host}:${port}/${database}`;
-}
