@@ -1,6 +1,6 @@
 import { HOUR } from '@domain/durations';
 import { breaches } from '@domain/rules/condition';
-import { groupBy, memoize } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { Change } from '../../platform/scope';
 import { endAlerts } from '../../store/queries/alerts';
@@ -9,7 +9,7 @@ import { selectWatches } from '../../store/queries/rule-states';
 import { selectPlacedSensors } from '../../store/queries/sensor-places';
 import { updateSensorStates } from '../../store/queries/sensor-states';
 import { insertRows } from '../../store/rows';
-import { teamManagers } from '../notifications/recipients';
+import { managerFinder } from '../notifications/recipients';
 import { tellOfSilences, type Silence } from './tell-of-silences';
 
 const OFFLINE_NOTIFICATION_INTERVAL = HOUR;
@@ -19,9 +19,7 @@ export async function markOffline(change: Change, keys: number[]): Promise<void>
   const { db, orgId, now } = change;
   const sensors = await selectPlacedSensors(db, { keys });
   const watches = groupBy(await selectWatches(db, keys), ({ sensorKey }) => sensorKey);
-  const managersOf = memoize((teamIds: string[]) => teamManagers(change, teamIds), {
-    getCacheKey: teamIds => teamIds.join(),
-  });
+  const managersOf = managerFinder(change);
   const sensorIds = sensors.map(({ id }) => id);
   const reported = await selectRecentlyReported(db, sensorIds, now - OFFLINE_NOTIFICATION_INTERVAL);
 

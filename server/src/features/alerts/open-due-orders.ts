@@ -1,29 +1,25 @@
 import type { Reading } from '@domain/rules/condition';
 import { cooldownEndsAt, dueAtFor } from '@domain/rules/timing';
 import { fillTitle } from '@domain/rules/title';
-import { keyBy } from 'es-toolkit';
+import { keyBy, uniq } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import type { Change } from '../../platform/scope';
-import type { Row } from '../../store/db';
-import { getPlacedSensor } from '../../store/queries/sensor-places';
+import { selectPlacedSensors } from '../../store/queries/sensor-places';
 import {
   linkAlerts,
   renewLinkedAlerts,
+  saveFirings,
   selectLiveOrdersOfRules,
   selectRulesById,
   selectWaitingAlerts,
   type RuleOrder,
 } from '../../store/queries/threshold-alerts';
-import { updateRow } from '../../store/rows';
-import { chooseAssignee } from '../work-orders/choose-assignee';
-import { openWorkOrder } from '../work-orders/open-work-order';
+import { dealOrders } from '../work-orders/choose-assignee';
+import { openWorkOrders, type Opening } from '../work-orders/open-work-order';
 import type { Incident } from './incident';
-import { alertWording, orderDescription } from './threshold-wording';
+import { alertWording, orderDescription, type Facts } from './threshold-wording';
 
-type Rule = Row<'workflowRules'>;
-
-export interface Outcome {
-  rule: Rule;
-  incident: Incident;
+export interface Outcome extends Facts {
   /** Absent while the rule's cooldown holds it back. */
   order: RuleOrder | undefined;
   isNewOrder: boolean;
@@ -33,20 +29,13 @@ function pairOf({ ruleId, sensorId }: Incident | RuleOrder): string {
   return [ruleId, sensorId].join();
 }
 
-async function fire(change: Change, rule: Rule, incident: Incident): Promise<RuleOrder> {
-  const { db, now } = change;
+function planOrder({ now }: Change, facts: Facts, assigneeId: string | null): Opening & RuleOrder {
+  const { rule, sensor, incident } = facts;
   const { comparator, threshold, priority, teamId, escalateAfterMinutes } = rule;
-  const sensor = await getPlacedSensor(db, incident.sensorId);
-  const { assigneeId, rrCursor } = await chooseAssignee(change, rule);
-
-  const fired = { lastFiredAt: now, rrCursor };
-  Object.assign(rule, fired);
-  await updateRow(db, 'workflowRules', rule.id, fired);
-  change.announce({ type: 'changed', resource: 'rules', id: rule.id });
-
-  return openWorkOrder(change, {
+  return {
+    id: randomUUID(),
     title: fillTitle(rule.titleTemplate, sensor.name, incident.trigger.value),
-    description: orderDescription({ rule, sensor, incident }),
+    description: orderDescription(facts),
     priority,
     dueAt: dueAtFor(priority, now),
     escalateAfterMinutes,
@@ -65,8 +54,8 @@ async function fire(change: Change, rule: Rule, incident: Incident): Promise<Rul
       comparator,
       threshold,
     },
-    alert: alertWording({ rule, sensor, incident }),
-  });
+    alert: alertWording(facts),
+  };
 }
 
 /**
@@ -86,23 +75,41 @@ export async function openDueOrders(
     trigger: JSON.parse(alert.waitingTrigger) as Reading,
   }));
 
+  const incidents = [...waiting, ...stillFiring];
+  const ids = uniq(incidents.map(({ sensorId }) => sensorId));
+  const sensors = keyBy(await selectPlacedSensors(db, { ids }), sensor => sensor.id);
   const liveOrders = keyBy(await selectLiveOrdersOfRules(db, ruleIds), pairOf);
+
+  const chooseAssignee = dealOrders(change);
+  const firedRules = new Set<Facts['rule']>();
+  const openings: Opening[] = [];
+  async function fire(facts: Facts): Promise<RuleOrder> {
+    const { assigneeId, rrCursor } = await chooseAssignee(facts.rule);
+    firedRules.add(Object.assign(facts.rule, { lastFiredAt: now, rrCursor }));
+    change.announce({ type: 'changed', resource: 'rules', id: facts.rule.id });
+    const order = planOrder(change, facts, assigneeId);
+    openings.push(order);
+    return order;
+  }
+
   const outcomes = new Map<string, Outcome>();
   const links = [];
-  for (const incident of [...waiting, ...stillFiring]) {
-    const { id, ruleId } = incident;
-    const rule = rules[ruleId];
-    if (!rule?.enabled) continue;
+  for (const incident of incidents) {
+    const { id, ruleId, sensorId } = incident;
+    const [rule, sensor] = [rules[ruleId], sensors[sensorId]];
+    if (!rule?.enabled || !sensor) continue;
 
     const live = liveOrders[pairOf(incident)];
     const isNewOrder = !live && cooldownEndsAt(rule) <= now;
-    const order = isNewOrder ? await fire(change, rule, incident) : live;
-    outcomes.set(id, { rule, incident, order, isNewOrder });
+    const order = isNewOrder ? await fire({ rule, sensor, incident }) : live;
+    outcomes.set(id, { rule, sensor, incident, order, isNewOrder });
     if (!order) continue;
     liveOrders[pairOf(incident)] = order;
     links.push({ id, workOrderId: order.id });
   }
 
+  await saveFirings(db, [...firedRules]);
+  await openWorkOrders(change, openings);
   const followedUp = stillFiring.map(({ id }) => id).filter(id => outcomes.get(id)?.isNewOrder);
   await renewLinkedAlerts(db, followedUp);
   await linkAlerts(db, links);

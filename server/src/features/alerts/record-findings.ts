@@ -1,15 +1,14 @@
 import { HOUR } from '@domain/durations';
-import { uniq } from 'es-toolkit';
+import { keyBy, uniq } from 'es-toolkit';
 import type { Change } from '../../platform/scope';
 import { toFlag } from '../../store/flag';
 import { rememberLateReadings } from '../../store/queries/late-readings';
 import { saveWatches } from '../../store/queries/rule-states';
-import { getPlacedSensor } from '../../store/queries/sensor-places';
 import { updateAlertProgress } from '../../store/queries/threshold-alerts';
-import { getNamedOrder } from '../../store/queries/work-orders';
+import { selectNamedOrders } from '../../store/queries/work-orders';
 import { insertRows } from '../../store/rows';
-import { notify } from '../notifications/notify';
-import { teamManagers } from '../notifications/recipients';
+import { notifyOfEvents, type Delivery } from '../notifications/notify';
+import { managerFinder } from '../notifications/recipients';
 import type { Findings, NewAlert } from './findings';
 import { incidentOf } from './incident';
 import { openDueOrders, type Outcome } from './open-due-orders';
@@ -38,20 +37,29 @@ function insertAlerts({ db, orgId }: Change, alerts: NewAlert[]): Promise<void> 
 }
 
 /** An alert that opened an order needs no message of its own: the order's tells of both. */
-async function tellOfAlert(change: Change, alert: NewAlert, outcome: Outcome): Promise<void> {
-  const { rule, incident, order, isNewOrder } = outcome;
-  const { watch, isRepeat } = alert;
-  if (isNewOrder) return;
-  if (isRepeat || order) {
-    if (change.now - (watch.repeatNotifiedAt ?? 0) < REPEAT_NOTIFICATION_INTERVAL) return;
-    watch.repeatNotifiedAt = change.now;
+function claimMessage({ now }: Change, { watch, isRepeat }: NewAlert, outcome: Outcome): boolean {
+  if (outcome.isNewOrder) return false;
+  if (isRepeat || outcome.order) {
+    if (now - (watch.repeatNotifiedAt ?? 0) < REPEAT_NOTIFICATION_INTERVAL) return false;
+    watch.repeatNotifiedAt = now;
   }
-  const facts = { rule, incident, sensor: await getPlacedSensor(change.db, watch.sensorId) };
-  const message = order
-    ? alertOnLiveOrder(facts, await getNamedOrder(change.db, order.id))
-    : alertInCooldown(facts);
-  const recipients = [order?.assigneeId ?? null, ...(await teamManagers(change, [rule.teamId]))];
-  await notify(change, recipients, message);
+  return true;
+}
+
+async function tellOfAlerts(change: Change, outcomes: Outcome[]): Promise<void> {
+  if (outcomes.length === 0) return;
+  const orderIds = outcomes.flatMap(({ order }) => order?.id ?? []);
+  const orders = keyBy(await selectNamedOrders(change.db, orderIds), order => order.id);
+  const managersOf = managerFinder(change);
+
+  const events: Delivery[][] = [];
+  for (const outcome of outcomes) {
+    const order = outcome.order && orders[outcome.order.id];
+    const message = order ? alertOnLiveOrder(outcome, order) : alertInCooldown(outcome);
+    const recipients = [order?.assigneeId ?? null, ...(await managersOf([outcome.rule.teamId]))];
+    events.push([[recipients, message]]);
+  }
+  await notifyOfEvents(change, events);
 }
 
 /** Writes what the rules found, with the orders and notifications that follow from it. */
@@ -67,10 +75,11 @@ export async function recordFindings(change: Change, findings: Findings): Promis
     for (const { alertId, watch } of firings) {
       watch.knowsLiveOrder = outcomes.get(alertId)?.order !== undefined;
     }
-    for (const alert of newAlerts) {
+    const untold = newAlerts.flatMap(alert => {
       const outcome = outcomes.get(alert.alertId);
-      if (outcome) await tellOfAlert(change, alert, outcome);
-    }
+      return outcome && claimMessage(change, alert, outcome) ? outcome : [];
+    });
+    await tellOfAlerts(change, untold);
   }
 
   await rememberLateReadings(change.db, lateArrivals);

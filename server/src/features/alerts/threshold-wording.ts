@@ -8,7 +8,7 @@ import { about, orderMail, type AlertWording } from '../work-orders/order-messag
 import type { Incident } from './incident';
 import { pastLimit, quantity } from './phrases';
 
-interface Facts {
+export interface Facts {
   rule: Row<'workflowRules'>;
   sensor: PlacedSensor;
   incident: Incident;

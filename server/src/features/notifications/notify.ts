@@ -1,5 +1,6 @@
 import type { NotificationTarget } from '@domain/api/notifications';
 import type { NotificationKind } from '@domain/vocabulary';
+import { keyBy, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { Caller, Change } from '../../platform/scope';
 import { selectActiveRecipients } from '../../store/queries/recipients';
@@ -61,34 +62,45 @@ function mailMessage(
   });
 }
 
-/**
- * Tells people of one event. Whoever is named more than once gets the first message that names
- * them; the actor and inactive members get none.
- */
-export async function notifyEach(change: AnyChange, deliveries: Delivery[]): Promise<Sent[]> {
-  const { db, orgId, now, caller } = change;
+function messagesByMember({ caller }: AnyChange, deliveries: Delivery[]): Map<string, Message> {
   const messages = new Map<string, Message>();
   for (const [recipients, message] of deliveries) {
     for (const id of recipients) {
       if (id && id !== caller?.id && !messages.has(id)) messages.set(id, message);
     }
   }
-  if (messages.size === 0) return [];
+  return messages;
+}
+
+/**
+ * Tells people of any number of events. Whoever one event names more than once gets the first
+ * message that names them; the actor and inactive members get none.
+ */
+export async function notifyOfEvents(change: AnyChange, events: Delivery[][]): Promise<Sent[]> {
+  const { db, orgId, now } = change;
+  const messages = events.flatMap(deliveries => [...messagesByMember(change, deliveries)]);
+  if (messages.length === 0) return [];
+  const active = await selectActiveRecipients(db, uniq(messages.map(([memberId]) => memberId)));
+  const members = keyBy(active, member => member.id);
 
   const rows = [];
-  for (const member of await selectActiveRecipients(db, [...messages.keys()])) {
-    const message = messages.get(member.id);
-    if (!message) continue;
+  for (const [memberId, message] of messages) {
+    const member = members[memberId];
+    if (!member) continue;
     const { mail, ...content } = message;
     const id = randomUUID();
-    rows.push({ ...content, id, orgId, memberId: member.id, read: 0 as const, createdAt: now });
-    change.announce({ type: 'notified', memberId: member.id, notificationId: id });
+    rows.push({ ...content, id, orgId, memberId, read: 0 as const, createdAt: now });
+    change.announce({ type: 'notified', memberId, notificationId: id });
     if (member.alertMail && (mail || content.kind === 'alert')) {
       await mailMessage(change, member, message);
     }
   }
   await insertRows(db, 'notifications', rows);
   return rows;
+}
+
+export function notifyEach(change: AnyChange, deliveries: Delivery[]): Promise<Sent[]> {
+  return notifyOfEvents(change, [deliveries]);
 }
 
 export function notify(

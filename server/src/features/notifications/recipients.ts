@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import type { View } from '../../platform/scope';
 import { selectLeaders } from '../../store/queries/recipients';
 
@@ -20,6 +20,13 @@ export async function teamManagers(
   const byTeam = teamIds.map(id => managers.filter(({ teamId }) => id && teamId === id));
   const hasOwn = byTeam.length > 0 && byTeam.every(own => own.length > 0);
   return idsOf(hasOwn ? byTeam.flat() : managers);
+}
+
+export type ManagerFinder = (teamIds: readonly (string | null)[]) => Promise<string[]>;
+
+/** `teamManagers` for a loop, which asks once for each set of teams. */
+export function managerFinder(view: View): ManagerFinder {
+  return memoize<ManagerFinder>(teamIds => teamManagers(view, teamIds), { getCacheKey: String });
 }
 
 export async function activeAdmins({ db, orgId }: View): Promise<string[]> {

@@ -2,8 +2,8 @@ import { countBy, range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { bringTo, inboxOf, postEvent, reread, test } from '../../../test/crew';
 import { changeOrganization } from '../../platform/scope';
-import { chooseAssignee } from './choose-assignee';
-import { openWorkOrder } from './open-work-order';
+import { dealOrders } from './choose-assignee';
+import { openWorkOrders } from './open-work-order';
 
 const assign = (person, order, assignee, fields?) =>
   postEvent(person, order, {
@@ -16,15 +16,16 @@ const assign = (person, order, assignee, fields?) =>
 /** Opens orders in one transaction, as a storm of firings does, and names their assignees. */
 const deal = (org, policy, count) =>
   changeOrganization(org.server.services, org.id, async change => {
-    const names = [];
+    const choose = dealOrders(change);
+    const openings = [];
     for (const place of range(count)) {
-      const { assigneeId, rrCursor } = await chooseAssignee(change, { rrCursor: 0, ...policy });
+      const { assigneeId, rrCursor } = await choose({ rrCursor: 0, ...policy });
       policy.rrCursor = rrCursor;
       const opening = { title: `Job ${place}`, priority: 'low', source: 'sensor' };
-      const order = await openWorkOrder(change, { ...opening, teamId: policy.teamId, assigneeId });
-      names.push(order.assigneeName?.split(' ')[0] ?? 'nobody');
+      openings.push({ ...opening, teamId: policy.teamId, assigneeId });
     }
-    return names;
+    const orders = await openWorkOrders(change, openings);
+    return orders.map(order => order.assigneeName?.split(' ')[0] ?? 'nobody');
   });
 
 test('of two who take an order at once, one gets it and the other a conflict', async ({ crew }) => {

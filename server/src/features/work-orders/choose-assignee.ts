@@ -1,10 +1,10 @@
 import type { AssignMode } from '@domain/vocabulary';
+import { memoize, minBy } from 'es-toolkit';
 import { invalid } from '../../platform/refusal';
 import type { Change, View } from '../../platform/scope';
 import {
   findActiveTeamMember,
-  findLeastLoaded,
-  findNextInTurn,
+  selectCandidates,
   type Candidate,
 } from '../../store/queries/assignment';
 import { requireWorkingTeam } from '../teams/require-team';
@@ -33,29 +33,40 @@ export async function checkPolicy(
   }
 }
 
-async function findCandidate(
-  { db }: Change,
-  { teamId, assignMode, fixedMemberId, rrCursor }: AssignmentPolicy,
-): Promise<Candidate | undefined> {
-  switch (assignMode) {
-    case 'fixed':
-      return fixedMemberId ? findActiveTeamMember(db, teamId, fixedMemberId) : undefined;
-    case 'least_open':
-      return findLeastLoaded(db, teamId);
-    case 'round_robin':
-      return findNextInTurn(db, teamId, rrCursor);
-  }
+interface Choice {
+  assigneeId: string | null;
+  /** For whoever owns the policy to store. */
+  rrCursor: number;
 }
 
-/** Picks who gets the next order. Whoever owns the policy stores the cursor that comes back. */
-export async function chooseAssignee(
-  change: Change,
-  policy: AssignmentPolicy,
-): Promise<{ assigneeId: string | null; rrCursor: number }> {
-  const chosen = await findCandidate(change, policy);
-  const tookTurn = chosen && policy.assignMode === 'round_robin';
-  return {
-    assigneeId: chosen?.memberId ?? null,
-    rrCursor: tookTurn ? chosen.roundRobinOrder : policy.rrCursor,
+/** Picks assignees for orders that are opened together afterwards, each counting towards the next. */
+export function dealOrders({ db }: Change): (policy: AssignmentPolicy) => Promise<Choice> {
+  const candidatesOf = memoize((teamId: string) => selectCandidates(db, teamId));
+  const dealt = new Map<string, number>();
+  const dealtTo = ({ memberId }: Candidate): number => dealt.get(memberId) ?? 0;
+
+  function pick(candidates: Candidate[], policy: AssignmentPolicy): Candidate | undefined {
+    switch (policy.assignMode) {
+      case 'fixed':
+        return candidates.find(({ memberId }) => memberId === policy.fixedMemberId);
+      case 'least_open':
+        return minBy(candidates, candidate => candidate.load + dealtTo(candidate));
+      case 'round_robin':
+        return candidates.find(next => next.roundRobinOrder > policy.rrCursor) ?? candidates[0];
+    }
+  }
+
+  return async policy => {
+    const chosen = pick(await candidatesOf(policy.teamId), policy);
+    if (chosen) dealt.set(chosen.memberId, dealtTo(chosen) + 1);
+    const tookTurn = chosen && policy.assignMode === 'round_robin';
+    return {
+      assigneeId: chosen?.memberId ?? null,
+      rrCursor: tookTurn ? chosen.roundRobinOrder : policy.rrCursor,
+    };
   };
+}
+
+export function chooseAssignee(change: Change, policy: AssignmentPolicy): Promise<Choice> {
+  return dealOrders(change)(policy);
 }

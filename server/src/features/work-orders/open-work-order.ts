@@ -3,11 +3,13 @@ import { MINUTE } from '@domain/durations';
 import { foldCase } from '@domain/fold-case';
 import { can } from '@domain/permissions';
 import type { OrderSource, Priority } from '@domain/vocabulary';
+import { omit, zip } from 'es-toolkit';
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { Caller, Change } from '../../platform/scope';
-import { insertOrder, type NamedOrder } from '../../store/queries/work-orders';
-import { notify, notifyEach, type AnyChange } from '../notifications/notify';
-import { teamManagers } from '../notifications/recipients';
+import { insertOrders, type NamedOrder, type NewOrder } from '../../store/queries/work-orders';
+import { notifyOfEvents, type Delivery } from '../notifications/notify';
+import { managerFinder, type ManagerFinder } from '../notifications/recipients';
 import { copyChecklist } from './order-checklist';
 import {
   alertForAssignee,
@@ -32,7 +34,7 @@ type Details = Pick<
   | 'checklistId'
 >;
 
-interface Opening extends Details {
+export interface Opening extends Details {
   title: string;
   priority: Priority;
   source: OrderSource;
@@ -48,36 +50,12 @@ interface Opening extends Details {
   escalateAfterMinutes?: number | null;
 }
 
-async function announceOpening(
-  change: AnyChange,
-  order: NamedOrder,
-  { alert, cause }: Pick<Opening, 'alert' | 'cause'>,
-): Promise<void> {
-  const { caller } = change;
-  if (alert) {
-    await notifyEach(change, [
-      [[order.assigneeId], alertForAssignee(order, alert)],
-      [await teamManagers(change, [order.teamId]), alertForManagers(order, alert)],
-    ]);
-  } else if (order.assigneeId) {
-    await notify(change, [order.assigneeId], nowYours(order, caller?.displayName));
-  } else if (cause || !caller || !can(caller.role, 'manageOrders')) {
-    const managers = await teamManagers(change, [order.teamId]);
-    await notify(change, managers, needsAssignee(order, cause ?? 'It has just been opened.'));
-  }
-}
-
-/** Numbers an order, starts its timeline and tells those concerned. Its ids must be checked. */
-export async function openWorkOrder(
-  change: Change,
-  { creator, deviceAt, cause, trigger, alert, escalateAfterMinutes = null, ...fields }: Opening,
-): Promise<NamedOrder> {
-  const { db, orgId, now } = change;
+function toRow({ now }: Change, opening: Opening): NewOrder {
+  const { creator, trigger, escalateAfterMinutes = null, ...fields } = opening;
   const escalates = fields.priority === 'urgent' && escalateAfterMinutes !== null;
-  const order = await insertOrder(db, {
-    ...fields,
+  return {
+    ...omit(fields, ['deviceAt', 'cause', 'alert']),
     id: fields.id ?? randomUUID(),
-    orgId,
     version: 1,
     status: 'open',
     foldedTitle: foldCase(fields.title),
@@ -86,14 +64,58 @@ export async function openWorkOrder(
     createdBy: creator?.id,
     createdAt: now,
     ...(escalates && { escalateAt: now + escalateAfterMinutes * MINUTE, escalateTo: 'managers' }),
-  });
+  };
+}
 
-  const { id: workOrderId, teamId, assigneeId } = order;
-  await addToTimelines(change, order.createdBy, [
-    { workOrderId, type: 'created', deviceAt },
-    ...(teamId ? [{ workOrderId, type: 'assigned' as const, teamId, assigneeId }] : []),
-  ]);
-  if (order.checklistId) await copyChecklist(change, workOrderId, order.checklistId);
-  await announceOpening({ ...change, caller: creator }, order, { alert, cause });
+async function wordOpening(
+  order: NamedOrder,
+  { alert, cause, creator }: Opening,
+  managersOf: ManagerFinder,
+): Promise<Delivery[]> {
+  if (alert) {
+    return [
+      [[order.assigneeId], alertForAssignee(order, alert)],
+      [await managersOf([order.teamId]), alertForManagers(order, alert)],
+    ];
+  }
+  if (order.assigneeId) return [[[order.assigneeId], nowYours(order, creator?.displayName)]];
+  if (!cause && creator && can(creator.role, 'manageOrders')) return [];
+  const message = needsAssignee(order, cause ?? 'It has just been opened.');
+  return [[await managersOf([order.teamId]), message]];
+}
+
+/**
+ * Numbers orders, starts their timelines and tells those concerned. Their
+ * ids must be checked, and they all have the same creator.
+ */
+export async function openWorkOrders(change: Change, openings: Opening[]): Promise<NamedOrder[]> {
+  const [first] = openings;
+  if (!first) return [];
+  const rows = openings.map(opening => toRow(change, opening));
+  const orders = await insertOrders(change.db, change.orgId, rows);
+  const opened = zip(orders, openings);
+
+  await addToTimelines(
+    change,
+    first.creator?.id ?? null,
+    opened.flatMap(([{ id: workOrderId, teamId, assigneeId }, { deviceAt }]) => [
+      { workOrderId, type: 'created' as const, deviceAt },
+      ...(teamId ? [{ workOrderId, type: 'assigned' as const, teamId, assigneeId }] : []),
+    ]),
+  );
+
+  const managersOf = managerFinder(change);
+  const news = [];
+  for (const [order, opening] of opened) {
+    if (order.checklistId) await copyChecklist(change, order.id, order.checklistId);
+    news.push(await wordOpening(order, opening, managersOf));
+  }
+  await notifyOfEvents({ ...change, caller: first.creator }, news);
+  return orders;
+}
+
+export async function openWorkOrder(change: Change, opening: Opening): Promise<NamedOrder> {
+  const [order] = await openWorkOrders(change, [opening]);
+  assert(order);
   return order;
 }

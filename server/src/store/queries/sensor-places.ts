@@ -29,7 +29,3 @@ export function selectPlacedSensors(
     )
     .execute();
 }
-
-export function getPlacedSensor(db: Db, id: string): Promise<PlacedSensor> {
-  return placedSensors(db).where('sensors.id', '=', id).executeTakeFirstOrThrow();
-}

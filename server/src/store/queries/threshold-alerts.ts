@@ -86,6 +86,14 @@ export function selectLiveOrdersOfRules(db: Db, ruleIds: string[]): Promise<Rule
     .execute();
 }
 
+export function saveFirings(db: Db, rules: Row<'workflowRules'>[]): Promise<void> {
+  return updateBulk(db, {
+    table: 'workflowRules',
+    columns: { id: 'text', lastFiredAt: 'bigint', rrCursor: 'integer' },
+    rows: rules,
+  });
+}
+
 export function selectRulesById(db: Db, ids: string[]): Promise<Row<'workflowRules'>[]> {
   return db
     .selectFrom('workflowRules')

@@ -2,6 +2,8 @@ import type { WorkOrder } from '@domain/api/work-orders';
 import { liveStatuses } from '@domain/vocabulary';
 import { sql, type AliasedExpression, type ExpressionBuilder, type Insertable } from 'kysely';
 import type { Db, Row, Tables } from '../db';
+import { isAnyOf } from '../dialects/is-any-of';
+import { insertRows } from '../rows';
 
 /** Spelt out, because a partial index can't serve a query that passes these as parameters. */
 export const isLiveOrder = sql<boolean>`"workOrders".status in (${sql.join(
@@ -13,7 +15,9 @@ type NameColumn = { [Alias in Name]: AliasedExpression<WorkOrder[Alias], Alias> 
 
 export type NamedOrder = Row<'workOrders'> & Pick<WorkOrder, Name>;
 
-// Subqueries, unlike joins, can also be returned by an insert.
+export type NewOrder = Omit<Insertable<Tables['workOrders']>, 'orgId' | 'number'>;
+
+// Subqueries, unlike joins, can also be returned by an update.
 export function orderNames(eb: ExpressionBuilder<Tables, 'workOrders'>): readonly NameColumn[] {
   const asset = eb.selectFrom('assets').whereRef('assets.id', '=', 'workOrders.assetId');
   const site = eb.selectFrom('sites').whereRef('sites.id', '=', 'workOrders.siteId');
@@ -40,6 +44,14 @@ function namedOrders(db: Db) {
 
 export function getNamedOrder(db: Db, id: string): Promise<NamedOrder> {
   return namedOrders(db).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+/** Oldest first. */
+export function selectNamedOrders(db: Db, ids: string[]): Promise<NamedOrder[]> {
+  return namedOrders(db)
+    .where(isAnyOf(db, 'id', ids))
+    .orderBy('number')
+    .execute();
 }
 
 /** The order as one member stands to it. */
@@ -69,21 +81,23 @@ export function findOrderFor(
     .executeTakeFirst();
 }
 
-/** Gives the order its organisation's next number. */
-export function insertOrder(
+/** Gives the orders their organisation's next numbers, and returns them in that order. */
+export async function insertOrders(
   db: Db,
-  order: Omit<Insertable<Tables['workOrders']>, 'number'>,
-): Promise<NamedOrder> {
-  const number = db
+  orgId: string,
+  orders: NewOrder[],
+): Promise<NamedOrder[]> {
+  const { next } = await db
     .selectFrom('workOrders')
     .select(sql<number>`coalesce(max(number), 0) + 1`.as('next'))
-    .where('orgId', '=', order.orgId);
-  return db
-    .insertInto('workOrders')
-    .values({ ...order, number })
-    .returningAll()
-    .returning(orderNames)
+    .where('orgId', '=', orgId)
     .executeTakeFirstOrThrow();
+  const rows = orders.map((order, place) => ({ ...order, orgId, number: next + place }));
+  await insertRows(db, 'workOrders', rows);
+  return selectNamedOrders(
+    db,
+    orders.map(({ id }) => id),
+  );
 }
 
 /** The newest, since an order may be reopened beside its successor. */
