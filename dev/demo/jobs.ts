@@ -52,6 +52,23 @@ const finished: Job[] = [
     updates: done(3, 'Cleared both bends and the roof cowl.'),
   },
   {
+    asset: 'Air handler 2',
+    ago: 22 * DAY,
+    request: {
+      title: 'Fresh-air damper is stuck',
+      priority: 'medium',
+      within: 5 * DAY,
+      assignee: 'Emil Kovac',
+    },
+    updates: [
+      started,
+      [HOUR, 'comment', 'The actuator has burnt out. A new one is on order.'],
+      [1.1 * HOUR, 'on_hold'],
+      [9 * DAY, 'in_progress'],
+      [9.06 * DAY, 'completed', 'Fitted the new actuator and checked its full travel.'],
+    ],
+  },
+  {
     asset: 'Walk-in cooler',
     ago: 20 * DAY,
     updates: done(2.6, 'The evaporator had iced up. Defrosted it and reset the defrost timer.'),

@@ -14,6 +14,7 @@ const grants = {
   reopenOrders: admins,
   manageTeams: adminsAndManagers,
   manageOrders: adminsAndManagers,
+  readReports: adminsAndManagers,
   manageSchedules: adminsAndManagers,
   printLabels: adminsAndManagers,
   manageChecklists: adminsAndManagers,

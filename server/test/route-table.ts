@@ -71,6 +71,7 @@ export const routesByAccess = {
     'POST /work-orders/{id}/photos',
   ],
   manager: [
+    'GET /reports',
     'POST /checklists',
     'PATCH /checklists/{id}',
     'GET /labels.pdf',

@@ -12,6 +12,7 @@ import { notifications } from '../screens/notifications/routes';
 import { overview } from '../screens/overview/routes';
 import { photos } from '../screens/photos/routes';
 import { problems } from '../screens/problems/routes';
+import { reports } from '../screens/reports/routes';
 import { schedules } from '../screens/schedules/routes';
 import { sensors } from '../screens/sensors/routes';
 import { settings } from '../screens/settings/routes';
@@ -35,6 +36,7 @@ export const features: Feature[] = [
   imports,
   ingestKeys,
   teams,
+  reports,
   members,
   workflows,
   schedules,

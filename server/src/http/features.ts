@@ -24,6 +24,7 @@ import { organizationRoutes } from '../features/organizations/routes';
 import { overviewRoutes } from '../features/overview/routes';
 import { photoRoutes } from '../features/photos/routes';
 import { problemRoutes } from '../features/problems/routes';
+import { reportRoutes } from '../features/reports/routes';
 import { ruleRoutes } from '../features/rules/routes';
 import { scheduleRoutes } from '../features/schedules/routes';
 import { openScheduledOrders } from '../features/schedules/timer';
@@ -59,6 +60,7 @@ export const featureRoutes: Record<string, Routes> = {
   photos: photoRoutes,
   problems: problemRoutes,
   teams: teamRoutes,
+  reports: reportRoutes,
   rules: ruleRoutes,
   schedules: scheduleRoutes,
   senders: senderRoutes,

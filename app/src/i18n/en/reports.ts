@@ -33,7 +33,7 @@ export const reports = {
   },
   compliance: {
     title: 'Schedule compliance',
-    subtitle: 'Scheduled work that fell due',
+    subtitle: 'Done within a day of its scheduled time',
     kept: 'Done as scheduled',
     notKept: 'Late or not done',
     missed: 'Missed, with no order',

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@domain/durations';
+import { DAY, HOUR, MINUTE, SECOND } from '@domain/durations';
 import { memoize } from 'es-toolkit';
 import { FixedOffsetZone, IANAZone } from 'luxon';
 
@@ -9,10 +9,13 @@ interface ZoneClock {
   isoTime: (time: number) => string;
 }
 
-/** Looking up an offset costs more than the rest of a row, so it is done once for each day. */
+const pad = (count: number, length: number): string => String(count).padStart(length, '0');
+
+/** An offset and a date cost more than the rest of a row, so they are worked out once a day. */
 export function zoneClock(timeZone: string): ZoneClock {
   const zone = IANAZone.create(timeZone);
   const offsetOnDay = memoize((day: number) => zone.offset(day * DAY));
+  const dateOfDay = memoize((day: number) => new Date(day * DAY).toISOString().slice(0, 10));
 
   function offsetAt(time: number): number {
     const day = Math.floor(time / DAY);
@@ -20,14 +23,17 @@ export function zoneClock(timeZone: string): ZoneClock {
     return offset === offsetOnDay(day + 1) ? offset : zone.offset(time);
   }
 
-  const shifted = (time: number): string => new Date(time + offsetAt(time) * MINUTE).toISOString();
+  function wallTime(time: number, separator = ' '): string {
+    const wall = time + offsetAt(time) * MINUTE;
+    const digits = (unit: number, of: number): string => pad(Math.floor((wall % of) / unit), 2);
+    const clock = `${digits(HOUR, DAY)}:${digits(MINUTE, HOUR)}:${digits(SECOND, MINUTE)}`;
+    return dateOfDay(Math.floor(wall / DAY)) + separator + clock;
+  }
 
-  return {
-    wallTime: time => shifted(time).slice(0, -'.000Z'.length).replace('T', ' '),
-    isoTime: time =>
-      shifted(time).replace(
-        'Z',
-        FixedOffsetZone.instance(offsetAt(time)).formatOffset(time, 'short'),
-      ),
-  };
+  function isoTime(time: number): string {
+    const offset = FixedOffsetZone.instance(offsetAt(time)).formatOffset(time, 'short');
+    return `${wallTime(time, 'T')}.${pad(time % SECOND, 3)}${offset}`;
+  }
+
+  return { wallTime, isoTime };
 }

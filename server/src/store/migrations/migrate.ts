@@ -10,6 +10,7 @@ import * as notifications from './0006-notifications';
 import * as hosting from './0007-hosting';
 import * as proofOfWork from './0009-proof-of-work';
 import * as schedules from './0010-schedules';
+import * as reports from './0011-reports';
 
 export const migrations: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -21,6 +22,7 @@ export const migrations: Record<string, Migration> = {
   '0007-hosting': hosting,
   '0009-proof-of-work': proofOfWork,
   '0010-schedules': schedules,
+  '0011-reports': reports,
 };
 
 async function selectApplied(db: Db): Promise<string[]> {

@@ -5,6 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
 import type { Ranges } from '../dialects/first-of-ranges';
 import { isAnyOf } from '../dialects/is-any-of';
+import { historyConditions } from './work-order-history';
 import { findRareMatches, titleHolds } from './work-order-search';
 import { isLiveOrder } from './work-orders';
 
@@ -25,7 +26,7 @@ export interface OrderMatches {
   /** The list indexes to look in. */
   scope: (typeof scopes)[number]['name'] | 'organization';
   /** An index that narrows the matches more than those do, but leaves them to be sorted. */
-  shortcut?: 'orgId_number';
+  shortcut?: 'orgId_number' | 'opened' | 'completed';
   statuses: readonly OrderStatus[];
   ranges: Ranges;
   conditions: RawBuilder<boolean>[];
@@ -48,13 +49,26 @@ export function onlyOverdue(matches: OrderMatches, now: number): OrderMatches {
   return narrowed({ ...matches, statuses }, sql`"dueOrNever" < ${now}`);
 }
 
+/** Only finished orders are many, and one asset's never are. */
+function periodIndexFor(filter: WorkOrderFilter): OrderMatches['shortcut'] {
+  if (filter.assetId || filter.status?.every(isLive)) return undefined;
+  if (filter.completedSince !== undefined) return 'completed';
+  return filter.createdSince === undefined ? undefined : 'opened';
+}
+
 export async function matchOrders(
   db: Db,
   orgId: string,
   filter: WorkOrderFilter,
   now: number,
 ): Promise<OrderMatches> {
-  const { status = orderStatuses, priority = priorities, source = orderSources } = filter;
+  const shortcut = periodIndexFor(filter);
+  const unfiltered = shortcut ? {} : { priority: priorities, source: orderSources };
+  const {
+    status = orderStatuses,
+    priority = unfiltered.priority,
+    source = unfiltered.source,
+  } = filter;
   const [scope, ...others] = scopes.flatMap(({ name, field, column }) => {
     const ids = filter[field];
     return ids ? { name, column, ids } : [];
@@ -62,10 +76,20 @@ export async function matchOrders(
   let matches: OrderMatches = {
     orgId,
     scope: scope?.name ?? 'organization',
+    shortcut,
     statuses: status,
-    ranges: { ...(scope && { [scope.column]: scope.ids }), orgId: [orgId], priority, source },
-    conditions: others.map(({ column, ids }) => isAnyOf(db, column, ids)),
+    ranges: {
+      ...(scope && { [scope.column]: scope.ids }),
+      orgId: [orgId],
+      ...(priority && { priority }),
+      ...(source && { source }),
+    },
+    conditions: [
+      ...others.map(({ column, ids }) => isAnyOf(db, column, ids)),
+      ...historyConditions(filter),
+    ],
   };
+  if (filter.ruleId) matches = narrowed(matches, isAnyOf(db, 'ruleId', filter.ruleId));
   if (filter.overdue !== undefined) {
     matches = filter.overdue
       ? onlyOverdue(matches, now)

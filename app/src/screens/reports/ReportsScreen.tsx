@@ -1,0 +1,103 @@
+import type { Report } from '@domain/api/reports';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReport } from '../../api/reports';
+import { ChartColumnIcon } from '../../components/icons';
+import { periodPresets } from '../../components/period';
+import { siteOptions, teamOptions } from '../../components/pickers';
+import {
+  CardBones,
+  EmptyState,
+  ErrorState,
+  FilterChips,
+  OfflineBanner,
+  PageHeader,
+  Screen,
+  ScrollBody,
+  Skeleton,
+  useListControls,
+  useTime,
+} from '../../components/ui';
+import { spacing } from '../../theme';
+import { FlowCard } from './components/FlowCard';
+import { MembersCard } from './components/MembersCard';
+import { PeriodChip } from './components/PeriodChip';
+import { AssetsCard, BacklogCard, RulesCard } from './components/RankingCards';
+import { RateCards } from './components/RateCards';
+import { TimesCard } from './components/TimesCard';
+
+const CARDS = [FlowCard, BacklogCard, RateCards, TimesCard, MembersCard, AssetsCard, RulesCard];
+
+const isBlank = ({ opened, completed, backlog, compliance }: Report) =>
+  compliance.rate === null && [opened, completed, ...backlog].every(({ count }) => count === 0);
+
+export function ReportsScreen() {
+  const { t } = useTranslation();
+  const time = useTime();
+  const [range, setRange] = useState(() => periodPresets(time).month.range);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const controls = useListControls<'siteId' | 'teamId'>();
+  const { data, error, savedAt, refresh } = useReport({
+    ...range,
+    siteId: controls.values('siteId'),
+    teamId: controls.values('teamId'),
+  });
+  useFocusEffect(
+    useCallback(() => {
+      refresh();
+    }, [refresh]),
+  );
+
+  function renderReport() {
+    if (error) {
+      return <ErrorState error={error} onRetry={refresh} />;
+    }
+    if (!data) {
+      return (
+        <Skeleton count={2}>
+          <CardBones height={330} />
+        </Skeleton>
+      );
+    }
+    if (isBlank(data)) {
+      return (
+        <EmptyState
+          icon={ChartColumnIcon}
+          title={t('reports.emptyTitle')}
+          message={t(controls.isNarrowed ? 'reports.noMatchMessage' : 'reports.emptyMessage')}
+          action={
+            controls.isNarrowed
+              ? { label: t('kit.list.showAll'), onPress: controls.clear }
+              : { label: t('reports.otherPeriod'), onPress: () => setIsChoosing(true) }
+          }
+        />
+      );
+    }
+    return CARDS.map((Figures, position) => <Figures key={position} report={data} />);
+  }
+
+  return (
+    <Screen>
+      <PageHeader title={t('reports.title')} />
+      <OfflineBanner savedAt={savedAt} />
+      <View style={styles.filters}>
+        <FilterChips
+          controls={controls}
+          filters={[
+            { key: 'siteId', label: t('reports.site'), options: siteOptions },
+            { key: 'teamId', label: t('reports.team'), options: teamOptions },
+          ]}
+        >
+          <PeriodChip range={range} onChoose={setRange} open={isChoosing} setOpen={setIsChoosing} />
+        </FilterChips>
+      </View>
+      <ScrollBody onRefresh={refresh}>{renderReport()}</ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { marginVertical: spacing.sm, zIndex: 1 },
+});

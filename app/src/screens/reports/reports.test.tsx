@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { press } from '../../../dev/jest/gestures';
+import { renderApp, rig } from '../../../dev/jest/rig';
+
+const openReports = () => renderApp({ as: rig.org.admin, open: ['Reports'] });
+
+async function addCompleted(fields) {
+  const events = `/work-orders/${(await rig.org.addOrder(fields)).id}/events`;
+  for (const [fromStatus, toStatus] of [
+    ['open', 'in_progress'],
+    ['in_progress', 'completed'],
+  ]) {
+    await rig.org.admin.create(events, { type: 'status', fromStatus, toStatus, text: 'Done' });
+  }
+}
+
+test('a figure opens just the orders behind it', async () => {
+  await addCompleted({ title: 'Bleed radiators', dueAt: '2020-01-01T00:00:00Z' });
+  await addCompleted({ title: 'Oil the hinges', dueAt: '2099-01-01T00:00:00Z' });
+  await addCompleted({ title: 'Paint the gate' });
+  await openReports();
+
+  expect(await screen.findByText('50%')).toBeOnTheScreen();
+  await press('Late · 1');
+  expect(await screen.findByText('Bleed radiators')).toBeOnTheScreen();
+  expect(screen.queryByText(/Oil the hinges|Paint the gate/)).toBeNull();
+});
+
+test('a day of the chart, a team or a period narrows the figures', async () => {
+  await rig.org.addTeam({ name: 'Electrical' });
+  await rig.org.addOrder();
+  await openReports();
+
+  await press('Later');
+  expect(screen.getByLabelText('Opened · 0')).toBeOnTheScreen();
+  await press('Earlier');
+  expect(screen.getByLabelText('Opened · 1')).toBeOnTheScreen();
+
+  await press('Team');
+  fireEvent.press(await screen.findByText('Electrical'));
+  expect(await screen.findByText(/No work orders match/)).toBeOnTheScreen();
+  await press('Clear search and filters');
+  await press('Last 30 days');
+  await press('Previous year', 'radio');
+  expect(await screen.findByRole('button', { name: 'Under a day old · 1' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Opened · 0')).toBeOnTheScreen();
+});
+
+test('offers Retry when the report fails to load', async () => {
+  rig.server.faults.add('fail', { on: /^GET \/reports/ });
+  await openReports();
+
+  const retry = await screen.findByRole('button', { name: 'Retry' });
+  rig.server.faults.clear();
+  fireEvent.press(retry);
+  expect(await screen.findByText('Nothing to report')).toBeOnTheScreen();
+});
