@@ -126,6 +126,22 @@ test('a sensor that comes and goes notifies at most once an hour', async ({ serv
   expect(await probe.alerts('offline')).toHaveLength(4);
 });
 
+test('a sensor that drops again and stays silent is reported when its hour is up', async ({
+  server,
+  plant,
+}) => {
+  const probe = await plant.addProbe(usualLimit);
+  for (const line of ['0:4', '1:4']) {
+    await probe.send(line);
+    await server.pass(15 * MINUTE);
+  }
+  for (const wait of [45 * MINUTE - 1, 1, 2 * HOUR]) await server.pass(wait);
+  expect(await plant.toldTo(plant.manager)).toMatchObject([
+    { createdAt: '2027-01-07T09:15:00.000Z' },
+    { createdAt: '2027-01-07T10:15:00.000Z', body: expect.stringContaining('09:15 (UTC)') },
+  ]);
+});
+
 test("silence goes to the asset's team, or else to the teams of the rules", async ({
   server,
   org,

@@ -8,13 +8,14 @@ import type { Change } from '../../platform/scope';
 import type { Services } from '../../platform/services';
 import { changeEachOrganization, type Timer } from '../../platform/timers';
 import { selectSensorsToJudge } from '../../store/queries/late-readings';
+import { selectUntoldSilences } from '../../store/queries/offline-alerts';
 import { selectHoldingSensors, selectWatches } from '../../store/queries/rule-states';
 import { selectSilentSensors, type DueSensor } from '../../store/queries/sensor-states';
 import { selectStandingAlerts } from '../../store/queries/standing-alerts';
 import { selectRulesWithWaitingAlerts } from '../../store/queries/threshold-alerts';
 import { Findings } from './findings';
 import { judgeBackfills } from './late-readings';
-import { markOffline } from './mark-offline';
+import { markOffline, OFFLINE_NOTIFICATION_INTERVAL, reportSilences } from './mark-offline';
 import { openDueOrders } from './open-due-orders';
 import { recordFindings } from './record-findings';
 
@@ -114,9 +115,13 @@ const noticeSilentSensors: Timer = {
   async run(services) {
     const moment = { now: services.clock.now(), listeningSince: listeningSince(services) };
     const due = await selectSilentSensors(services.store.read, moment);
-    await actOnDue(services, due, async (change, own) =>
-      markOffline(change, keysOf(await selectSilentSensors(change.db, moment, keysOf(own)))),
-    );
+    await actOnDue(services, due, async (change, own) => {
+      await markOffline(change, keysOf(await selectSilentSensors(change.db, moment, keysOf(own))));
+      await reportSilences(change);
+    });
+    const since = moment.now - OFFLINE_NOTIFICATION_INTERVAL;
+    const heldBack = await selectUntoldSilences(services.store.read, since);
+    await actOnDue(services, heldBack, reportSilences);
   },
 };
 

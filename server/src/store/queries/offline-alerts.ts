@@ -1,23 +1,39 @@
-import { insertBulk } from '../bulk';
+import { insertBulk, updateBulk } from '../bulk';
 import type { Db, Row } from '../db';
-import { isAnyOf } from '../dialects/is-any-of';
+import { activeAlerts } from './active-alerts';
 
 export type OfflineNotice = Row<'offlineNotices'>;
 
-/** Those of the sensors whose silence people were told of after `since`. */
-export async function selectRecentlyReported(
+/** Active offline alerts that nobody has heard of, of sensors not reported after `since`. */
+export function selectUntoldSilences(
   db: Db,
-  sensorIds: string[],
   since: number,
-): Promise<Set<string>> {
-  const alerts = await db
-    .selectFrom('alerts')
-    .select('sensorId')
-    .where(isAnyOf(db, 'sensorId', sensorIds))
-    .where('firedAt', '>', since)
-    .where('offlineNotifiedAt', '>', since)
+  orgId?: string,
+): Promise<Row<'alerts'>[]> {
+  return activeAlerts(db, orgId)
+    .selectAll()
+    .where('kind', '=', 'offline')
+    .where('offlineNotifiedAt', 'is', null)
+    .where(eb =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('alerts as told')
+            .select('told.id')
+            .whereRef('told.sensorId', '=', 'alerts.sensorId')
+            .where('told.offlineNotifiedAt', '>', since),
+        ),
+      ),
+    )
     .execute();
-  return new Set(alerts.map(({ sensorId }) => sensorId));
+}
+
+export function noteSilencesTold(db: Db, alerts: { id: string }[], now: number): Promise<void> {
+  return updateBulk(db, {
+    table: 'alerts',
+    columns: { id: 'text', offlineNotifiedAt: 'bigint' },
+    rows: alerts.map(({ id }) => ({ id, offlineNotifiedAt: now })),
+  });
 }
 
 /** A notification that its reader has deleted can carry no further news, so it is left out. */

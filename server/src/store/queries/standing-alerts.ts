@@ -1,10 +1,10 @@
 import type { InferResult, NotNull } from 'kysely';
 import type { Db } from '../db';
+import { activeAlerts } from './active-alerts';
 import { isLiveOrder } from './work-orders';
 
-function standingAlerts(db: Db) {
-  return db
-    .selectFrom('alerts')
+function standingAlerts(db: Db, orgId?: string) {
+  return activeAlerts(db, orgId)
     .innerJoin('sensors', 'sensors.id', 'alerts.sensorId')
     .innerJoin('workflowRules', 'workflowRules.id', 'alerts.ruleId')
     .innerJoin('ruleStates', join =>
@@ -13,7 +13,6 @@ function standingAlerts(db: Db) {
     .selectAll('alerts')
     .select(['run', 'lastFiredAt', 'cooldownMinutes'])
     .$narrowType<{ ruleId: NotNull; peak: NotNull; run: NotNull }>()
-    .where('endedAt', 'is', null)
     .where('workOrderId', 'is not', null)
     .where('reportsOnChange', '=', 1)
     .where(eb =>
@@ -35,7 +34,5 @@ export function selectStandingAlerts(
   db: Db,
   orgId?: string,
 ): Promise<InferResult<ReturnType<typeof standingAlerts>>> {
-  // Naming the organisations lets their index skip the alerts that have ended.
-  const orgIds = orgId ? [orgId] : db.selectFrom('organizations').select('id');
-  return standingAlerts(db).where('alerts.orgId', 'in', orgIds).execute();
+  return standingAlerts(db, orgId).execute();
 }
