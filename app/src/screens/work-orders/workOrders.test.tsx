@@ -22,6 +22,16 @@ describe('the list', () => {
 
     expect(await screen.findByText('Bleed radiators')).toBeOnTheScreen();
   });
+
+  test("a team's own list holds no other team's orders", async () => {
+    const { id: teamId } = await rig.org.addTeam();
+    await rig.org.addOrder({ title: 'Swap gasket', teamId });
+    await rig.org.addOrder({ title: 'Bleed radiators' });
+    await renderApp({ as: rig.org.admin, open: ['FilteredOrders', { title: 'Fridges', teamId }] });
+
+    await screen.findByText('Swap gasket');
+    expect(screen.getByText('1 order')).toBeOnTheScreen();
+  });
 });
 
 describe('the detail', () => {

@@ -102,3 +102,13 @@ test('a rule is copied to the assets that its preview names', async () => {
   await press('Copy to 1 asset');
   expect(await screen.findByRole('switch', { name: /^Rule for Bar fridge/ })).toBeChecked();
 });
+
+test('an archived rule is listed apart, with no switch', async () => {
+  const { sensor } = await addCooler();
+  const { id } = await rig.org.addRule({ sensorId: sensor.id });
+  await rig.org.admin.patch(`/workflow-rules/${id}`, { archived: true });
+  await renderApp({ as: rig.org.admin, open: ['ArchivedRules'] });
+
+  await screen.findByText('Walk-in cooler');
+  expect(screen.queryByRole('switch')).toBeNull();
+});
