@@ -4,7 +4,7 @@
  * - `storage`: the phone could not read or write its own storage.
  * - `refused`: our server answered with an error.
  */
-export type FailureKind = 'unreachable' | 'not_wrenchline' | 'storage' | 'refused';
+type FailureKind = 'unreachable' | 'not_wrenchline' | 'storage' | 'refused';
 
 interface FailureDetails {
   status?: number;

@@ -1,7 +1,7 @@
 import { resources } from '@domain/resources';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { z } from 'zod';
-import { callServer, requireConnection } from '../redux/connection/thunks';
+import { callIfOnline } from '../redux/connection/thunks';
 import type { AppDispatch } from '../redux/types';
 import { type ApiError, expectApiError } from './ApiError';
 import type { ApiRequest } from './types';
@@ -14,8 +14,7 @@ interface Exchange {
 const baseQuery: BaseQueryFn<Exchange, unknown, ApiError> = async ({ request, reply }, context) => {
   const dispatch: AppDispatch = context.dispatch;
   try {
-    await dispatch(requireConnection());
-    return { data: await dispatch(callServer({ ...request, signal: context.signal }, reply)) };
+    return { data: await dispatch(callIfOnline({ ...request, signal: context.signal }, reply)) };
   } catch (error) {
     return { error: expectApiError(error) };
   }

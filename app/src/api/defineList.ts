@@ -1,3 +1,4 @@
+import { skipToken, type SkipToken } from '@reduxjs/toolkit/query/react';
 import type { Page } from '@domain/api/paging';
 import type { Draft } from '@reduxjs/toolkit';
 import { useCallback, useEffect, useMemo, useState } from 'react';
@@ -5,7 +6,7 @@ import { patchSavedReplies } from '../redux/cache/thunks';
 import type { AppThunk } from '../redux/types';
 import { api } from './api';
 import { cacheKey, type ReadDefinition, saveWhenAnswered, useLastGood } from './lastGood';
-import type { Paged, QueryOptions } from './results';
+import type { Paged } from './results';
 
 const PAGES_SAVED = 4;
 
@@ -43,9 +44,9 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
   });
   const endpoint = extended.endpoints[name]!;
 
-  function useList(arg: Arg, { skip }: QueryOptions = {}): Paged<Item, Reply> {
-    const query = endpoint.useInfiniteQuery(arg, { skip });
-    const key = skip ? null : keyOf(arg);
+  function useList(arg: Arg | SkipToken): Paged<Item, Reply> {
+    const query = endpoint.useInfiniteQuery(arg);
+    const key = arg === skipToken ? null : keyOf(arg);
     const loaded = useLastGood<Pages<unknown>>(key, query);
     const pages = loaded.data?.pages as Reply[] | undefined;
     const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);

@@ -1,9 +1,10 @@
 import type { Draft } from '@reduxjs/toolkit';
+import { skipToken, type SkipToken } from '@reduxjs/toolkit/query/react';
 import { patchSavedReplies } from '../redux/cache/thunks';
 import type { AppThunk } from '../redux/types';
 import { api } from './api';
 import { cacheKey, type ReadDefinition, saveWhenAnswered, useLastGood } from './lastGood';
-import type { Loaded, QueryOptions } from './results';
+import type { Loaded } from './results';
 
 /** Adds an endpoint that reads one record, and returns its hook. */
 export function defineQuery<Reply, Arg = void>(definition: ReadDefinition<Arg, Reply>) {
@@ -28,8 +29,9 @@ export function defineQuery<Reply, Arg = void>(definition: ReadDefinition<Arg, R
   });
   const endpoint = extended.endpoints[name]!;
 
-  function useQuery(arg: Arg, { skip }: QueryOptions = {}): Loaded<Reply> {
-    return useLastGood(skip ? null : keyOf(arg), endpoint.useQuery(arg, { skip })) as Loaded<Reply>;
+  function useQuery(arg: Arg | SkipToken): Loaded<Reply> {
+    const key = arg === skipToken ? null : keyOf(arg);
+    return useLastGood(key, endpoint.useQuery(arg)) as Loaded<Reply>;
   }
 
   /** Fetches and saves a reply that no screen shows yet. */

@@ -19,7 +19,3 @@ export interface Paged<Item, Reply = Page<unknown>> extends Loaded<Reply> {
   isLoadingMore: boolean;
   loadMore: () => void;
 }
-
-export interface QueryOptions {
-  skip?: boolean;
-}

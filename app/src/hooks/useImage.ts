@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { type ApiError, expectApiError } from '../api/ApiError';
 import { noReply } from '../api/http';
 import { selectIsOnline } from '../redux/connection/slice';
-import { callServer, requireConnection } from '../redux/connection/thunks';
+import { callIfOnline } from '../redux/connection/thunks';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import type { AppThunk } from '../redux/types';
 import { fetchImage, readImage } from '../services/photoFiles';
@@ -17,9 +17,8 @@ const loadImage =
     if (path) {
       return readImage(path);
     }
-    await dispatch(requireConnection());
     return fetchImage(saveTo =>
-      dispatch(callServer({ path: `/photos/${id}`, query: { size }, saveTo }, noReply)),
+      dispatch(callIfOnline({ path: `/photos/${id}`, query: { size }, saveTo }, noReply)),
     );
   };
 

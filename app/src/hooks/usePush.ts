@@ -15,7 +15,7 @@ export function usePush() {
   return {
     state: useAppSelector(selectPushState),
     /** Holds at once, with or without a connection. */
-    setEnabled: async (wantsPush: boolean) => {
+    setEnabled: (wantsPush: boolean) => {
       dispatch(pushChanged({ wantsPush }));
     },
     openSystemSettings: notifier.openSystemSettings,

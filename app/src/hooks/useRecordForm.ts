@@ -1,12 +1,6 @@
 import { isEqual, mapValues, pickBy } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
-import type {
-  DefaultValues,
-  FieldPath,
-  FieldPathValue,
-  FieldValues,
-  UseFormReturn,
-} from 'react-hook-form';
+import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useZodForm } from '../components/ui';
 import { newId } from '../services/newId';
@@ -46,7 +40,7 @@ export function useRecordForm<Input extends FieldValues, Output extends FieldVal
   async function save(values: Output): Promise<Saved> {
     if (record) {
       const opened: FieldValues = defaultValues ?? {};
-      const changes = pickBy(values, (value, name) => value !== opened[String(name)]);
+      const changes = pickBy(values, (value, name) => !isEqual(value, opened[String(name)]));
       return edit({ ...changes, id: record.id });
     }
     attempts.current += 1;
@@ -56,18 +50,4 @@ export function useRecordForm<Input extends FieldValues, Output extends FieldVal
   }
 
   return { form, control: form.control, save };
-}
-
-/** Keeps a field at a suggested value, unless that is `false`, until the user changes the field. */
-export function useSuggested<Values extends FieldValues, Name extends FieldPath<Values>>(
-  { resetField, formState }: UseFormReturn<Values>,
-  name: Name,
-  value: FieldPathValue<Values, Name> | false,
-) {
-  const isChanged = name in formState.dirtyFields;
-  useEffect(() => {
-    if (value !== false && !isChanged) {
-      resetField(name, { defaultValue: value });
-    }
-  }, [isChanged, name, resetField, value]);
 }

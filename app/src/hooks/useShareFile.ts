@@ -4,7 +4,7 @@ import { throwStorageError } from '../api/ApiError';
 import { noReply } from '../api/http';
 import type { ApiRequest } from '../api/types';
 import { showFailure } from '../components/ui/overlay/toast';
-import { callServer, requireConnection } from '../redux/connection/thunks';
+import { callIfOnline } from '../redux/connection/thunks';
 import { useAppDispatch } from '../redux/hooks';
 import { type FileFormat, makeRoomFor, openShareSheet } from '../services/sharedFiles';
 
@@ -24,9 +24,8 @@ export function useShareFile() {
   const [isSharing, setIsSharing] = useState(false);
 
   async function fetchFile({ title, format, ...request }: ServerFile) {
-    await dispatch(requireConnection());
     const saveTo = await makeRoomFor(title, format).catch(throwStorageError);
-    await dispatch(callServer({ ...request, saveTo }, noReply));
+    await dispatch(callIfOnline({ ...request, saveTo }, noReply));
     return saveTo;
   }
 

@@ -1,9 +1,10 @@
+import type { SkipToken } from '@reduxjs/toolkit/query/react';
 import type { WorkOrder, WorkOrderPage } from '@domain/api/work-orders';
 import type { OrderStatus } from '@domain/vocabulary';
 import { pick } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useServerOverview } from '../api/overview';
-import type { Loaded, Paged, QueryOptions } from '../api/results';
+import type { Loaded, Paged } from '../api/results';
 import { type OrdersQuery, useServerOrder, useServerOrders } from '../api/workOrders';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { orderEvent, orderLane } from '../redux/queue/kinds/orderEvent';
@@ -20,7 +21,7 @@ import { changeQueue } from '../redux/queue/thunks';
 import type { QueueItem } from '../services/queueStorage';
 import { useMember } from './useSession';
 
-export type { Shown, ShownOrder, ShownOrderDetail } from '../redux/queue/orderOverlays';
+export type { Shown, ShownOrder } from '../redux/queue/orderOverlays';
 
 const usePending = () => useAppSelector(orderEvent.selectPending);
 
@@ -31,11 +32,8 @@ export function useOverview(): Loaded<ShownOverview> {
   return { ...query, data: shown };
 }
 
-export function useWorkOrders(
-  filter: OrdersQuery,
-  options?: QueryOptions,
-): Paged<ShownOrder, WorkOrderPage> {
-  const { data, items, ...query } = useServerOrders(filter, options);
+export function useWorkOrders(filter: OrdersQuery): Paged<ShownOrder, WorkOrderPage> {
+  const { data, items, ...query } = useServerOrders(filter);
   const { status, overdue } = filter;
   const pending = usePending();
   const shown = useMemo(
@@ -45,8 +43,8 @@ export function useWorkOrders(
   return { ...query, data: shown, items: shown?.items ?? items };
 }
 
-export function useWorkOrder(id: string, options?: QueryOptions): Loaded<ShownOrderDetail> {
-  const { data, ...query } = useServerOrder(id, options);
+export function useWorkOrder(id: string | SkipToken): Loaded<ShownOrderDetail> {
+  const { data, ...query } = useServerOrder(id);
   const member = useMember();
   const pending = usePending();
   const shown = useMemo(

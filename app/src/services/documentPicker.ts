@@ -1,6 +1,6 @@
 import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
 
-export interface PickedDocument {
+interface PickedDocument {
   name: string;
   /** Some cloud drives don't say. */
   size: number | null;

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { NewRule, Rule } from '@domain/api/rules';
 import { assignModes } from '@domain/vocabulary';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -16,7 +17,7 @@ type Policy = Pick<NewRule, 'teamId' | 'assignMode' | 'fixedMemberId'>;
 
 export function useTeamName(teamId: string, record: Props['record']): string | undefined {
   const isSavedTeam = teamId === record?.teamId;
-  const { data: team } = useTeam(teamId, { skip: !teamId || isSavedTeam });
+  const { data: team } = useTeam(teamId && !isSavedTeam ? teamId : skipToken);
   return isSavedTeam ? record.teamName : team?.name;
 }
 

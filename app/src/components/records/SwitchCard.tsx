@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import type { IconGlyph } from '../icons';
-import { attempt, Card, IconTile, Row, Switch, Titles } from '../ui';
+import { Card, IconTile, Row, Switch, Titles } from '../ui';
+import type { usePower } from './usePower';
 
 interface Props {
   icon: IconGlyph;
@@ -13,32 +14,6 @@ interface Props {
   /** False for an archived record, which has no switch. */
   power: ReturnType<typeof usePower> | false;
   children: ReactNode;
-}
-
-/** The switch moves at the tap, and follows the list again once that has a newer record. */
-export function usePower(
-  record: { enabled: boolean },
-  save: (enabled: boolean) => Promise<unknown>,
-) {
-  const [flip, setFlip] = useState<{ of: unknown; enabled: boolean }>();
-  const [isSaving, setIsSaving] = useState(false);
-
-  async function switchTo(enabled: boolean) {
-    setFlip({ of: record, enabled });
-    setIsSaving(true);
-    try {
-      await save(enabled).finally(() => setIsSaving(false));
-    } catch (error) {
-      setFlip(undefined);
-      throw error;
-    }
-  }
-
-  return {
-    value: (flip?.of === record ? flip : record).enabled,
-    disabled: isSaving,
-    onChange: (enabled: boolean) => attempt(() => switchTo(enabled)),
-  };
 }
 
 /** The card of something that acts by itself while it is switched on. */

@@ -16,3 +16,4 @@ export * from './RecordLink';
 export * from './Signature';
 export * from './StatusPill';
 export * from './SwitchCard';
+export * from './usePower';

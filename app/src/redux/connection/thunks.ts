@@ -73,11 +73,14 @@ export const probeServer =
   };
 
 /** Fails without waiting for a time-out when the phone is offline, unless the server is back. */
-export const requireConnection = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  if (!getState().connection.isOnline) {
-    await dispatch(probeServer(QUICK_PROBE_TIMEOUT_MS));
-  }
-  if (!getState().connection.isOnline) {
-    throw new ApiError('unreachable');
-  }
-};
+export const callIfOnline =
+  <Reply>(request: ApiRequest, schema: z.ZodType<Reply>): AppThunk<Promise<Reply>> =>
+  async (dispatch, getState) => {
+    if (!getState().connection.isOnline) {
+      await dispatch(probeServer(QUICK_PROBE_TIMEOUT_MS));
+    }
+    if (!getState().connection.isOnline) {
+      throw new ApiError('unreachable');
+    }
+    return dispatch(callServer(request, schema));
+  };

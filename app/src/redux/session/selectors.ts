@@ -6,7 +6,7 @@ interface State {
   session: SessionState;
 }
 
-export type Gate = 'signed-out' | 'setup' | 'main';
+type Gate = 'signed-out' | 'setup' | 'main';
 
 export const selectAccount = ({ session }: State) => session.account;
 

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type Checklist, newChecklistSchema } from '@domain/api/checklists';
 import { useTranslation } from 'react-i18next';
 import { useChecklist, useCreateChecklist, useEditChecklist } from '../../api/checklists';
@@ -9,8 +10,8 @@ import { StepsField } from './components/StepsField';
 
 export function ChecklistFormScreen({ route }: ScreenProps<'ChecklistForm'>) {
   const { t } = useTranslation();
-  const id = route.params?.id ?? '';
-  const query = useChecklist(id, { skip: !id });
+  const id = route.params?.id;
+  const query = useChecklist(id ?? skipToken);
   return id && !query.data ? (
     <Unloaded title={t('checklists.form.editTitle')} query={query} />
   ) : (

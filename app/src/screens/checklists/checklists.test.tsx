@@ -33,6 +33,20 @@ test('a manager adds a step with a range to a listed checklist, and moves it up'
   });
 });
 
+test('renaming a checklist keeps the steps that someone else changed meanwhile', async () => {
+  const { id } = await addInspection();
+  await renderApp({ as: rig.org.admin, open: ['Checklists'] });
+  await press(/Cooler inspection/);
+  await type('Name', 'Freezer inspection');
+  await rig.org.admin.patch(`/checklists/${id}`, { steps: [{ label: 'Defrost', kind: 'tick' }] });
+  await press('Save');
+
+  await screen.findByText('Freezer inspection');
+  expect((await rig.org.admin.get(`/checklists/${id}`)).body.steps).toMatchObject([
+    { label: 'Defrost' },
+  ]);
+});
+
 test('Complete waits for the required steps, and a reading out of range opens a follow-up', async () => {
   const { tomas, orders } = await addCrew(1, { checklistId: (await addInspection()).id });
   await renderApp({ as: tomas, open: ['WorkOrderDetail', { id: orders[0].id }] });

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type IssuedIngestKey, newIngestKeySchema } from '@domain/api/ingest';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ export function IngestKeyFormScreen({ route }: ScreenProps<'IngestKeyForm'>) {
   const [issued, setIssued] = useState<IssuedIngestKey>();
 
   // A made-up value must not land in the history of a sensor that is at work.
-  const sensors = useSensors({}, { skip: !!route.params });
+  const sensors = useSensors(route.params ? skipToken : {});
   const unused = sensors.items.find(sensor => sensor.lastReadingAt === null && !sensor.readByHand);
 
   if (issued) {

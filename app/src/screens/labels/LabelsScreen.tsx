@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type LabelStock, labelsPerSheet, labelStockNames } from '@domain/api/labels';
 import { sumBy } from 'es-toolkit';
 import { useState } from 'react';
@@ -42,8 +43,8 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
   const [typedStart, setTypedStart] = useState('1');
   const [share, { isSharing }] = useShareFile();
 
-  const one = useAsset(assetId ?? '', { skip: !assetId });
-  const many = useAssetsBySite({ q, limit: 1 }, { skip: !!assetId });
+  const one = useAsset(assetId ?? skipToken);
+  const many = useAssetsBySite(assetId ? skipToken : { q, limit: 1 });
   const { data: loaded, error, refresh } = assetId ? one : many;
   const sites = many.data?.summary?.sites.filter(site => !siteId || site.id === siteId) ?? [];
   const count = assetId ? 1 : sumBy(sites, site => site.assetCount);

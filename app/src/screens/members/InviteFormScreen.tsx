@@ -1,5 +1,5 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { INVITATION_DAYS, type NewInvitation, newInvitationSchema } from '@domain/api/invitations';
-import { memoize } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,9 +18,9 @@ import {
   TextField,
   useZodForm,
 } from '../../components/ui';
+import { useContentId } from '../../hooks/useContentId';
 import { useOrganization } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { newId } from '../../services/newId';
 import { KnownAddressOffer } from './components/KnownAddressOffer';
 import { roleOptions } from './roleOptions';
 import { showInvitationSent } from './showInvitationSent';
@@ -47,13 +47,11 @@ export function InviteFormScreen() {
   const { control } = form;
   const [email, role] = useWatch({ control, name: ['email', 'role'] });
 
-  // The id follows the contents: Retry invites nobody twice, and an edit is not taken for a repeat.
-  const [idFor] = useState(() => memoize((_contents: string) => newId()));
+  const idOf = useContentId();
   const [refusedAddress, setRefusedAddress] = useState<string>();
   const isRefused = refusedAddress === email.trim().toLowerCase();
   const holder = useMembers(
-    { q: refusedAddress, status: ['invited', 'deactivated'] },
-    { skip: !isRefused },
+    isRefused ? { q: refusedAddress, status: ['invited', 'deactivated'] } : skipToken,
   ).items.find(member => member.email === refusedAddress);
 
   // The form is emptied first, so that it closes without asking about its contents.
@@ -72,7 +70,7 @@ export function InviteFormScreen() {
 
   async function send(invitation: NewInvitation) {
     try {
-      showInvitationSent(await invite({ ...invitation, id: idFor(JSON.stringify(invitation)) }));
+      showInvitationSent(await invite({ ...invitation, id: idOf(invitation) }));
     } catch (error) {
       setRefusedAddress(isRefusal(error, 422) ? invitation.email : undefined);
       throw error;

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { Asset } from '@domain/api/assets';
 import {
   DEFAULT_OFFLINE_MINUTES,
@@ -30,9 +31,9 @@ import { SensorOptions } from './components/SensorOptions';
 
 export function SensorFormScreen({ route }: ScreenProps<'SensorForm'>) {
   const { t } = useTranslation();
-  const { id = '', start = {}, wasHeard } = route.params ?? {};
-  const sensor = useSensor(id, { skip: !id });
-  const asset = useAsset(start.assetId ?? '', { skip: !start.assetId });
+  const { id, start = {}, wasHeard } = route.params ?? {};
+  const sensor = useSensor(id ?? skipToken);
+  const asset = useAsset(start.assetId ?? skipToken);
   if (id && !sensor.data) {
     return <Unloaded title={t('sensors.detail.edit')} query={sensor} />;
   }

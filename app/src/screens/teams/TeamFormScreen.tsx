@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import { useTeam } from '../../api/teams';
 import { Unloaded } from '../../components/ui';
@@ -7,7 +8,7 @@ import { TeamForm } from './components/TeamForm';
 export function TeamFormScreen({ route }: ScreenProps<'TeamForm'>) {
   const { t } = useTranslation();
   const id = route.params?.id;
-  const query = useTeam(id ?? '', { skip: !id });
+  const query = useTeam(id ?? skipToken);
   return id && !query.data ? (
     <Unloaded title={t('teams.form.editTitle')} query={query} />
   ) : (

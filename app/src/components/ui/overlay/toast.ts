@@ -2,7 +2,7 @@ import { describeError } from '../../../api/describeError';
 import { ApiError } from '../../../api/ApiError';
 import { i18next } from '../../../i18n';
 
-export interface ToastContent {
+interface ToastContent {
   title: string;
   message?: string;
   tone?: 'success' | 'danger' | 'warning' | 'brand';

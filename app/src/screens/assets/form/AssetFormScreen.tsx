@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { type Asset, newAssetSchema, unknownAssetDetails } from '@domain/api/assets';
 import { useTranslation } from 'react-i18next';
 import { useAsset, useCreateAsset, useEditAsset } from '../../../api/assets';
@@ -6,7 +7,8 @@ import { MapPinIcon, UsersRoundIcon } from '../../../components/icons';
 import { siteOptions, teamOptions } from '../../../components/pickers';
 import { ArchiveButton } from '../../../components/records';
 import { FormScreen, FormSection, PickerField, TextField, Unloaded } from '../../../components/ui';
-import { useRecordForm, useSuggested } from '../../../hooks/useRecordForm';
+import { useRecordForm } from '../../../hooks/useRecordForm';
+import { useSuggested } from '../../../hooks/useSuggested';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { CategoryField } from './CategoryField';
@@ -14,8 +16,8 @@ import { IdentitySection } from './IdentitySection';
 
 export function AssetFormScreen({ route }: ScreenProps<'AssetForm'>) {
   const { t } = useTranslation();
-  const id = route.params?.id ?? '';
-  const asset = useAsset(id, { skip: !id });
+  const id = route.params?.id;
+  const asset = useAsset(id ?? skipToken);
   if (id && !asset.data) {
     return <Unloaded title={t('assets.detail.edit')} query={asset} />;
   }
@@ -37,7 +39,7 @@ function AssetForm({ asset }: { asset?: Asset }) {
     edit,
   });
 
-  const { items: sites } = useSites({ limit: 2 }, { skip: !!asset });
+  const { items: sites } = useSites(asset ? skipToken : { limit: 2 });
   const onlySite = sites.length === 1 ? sites[0] : undefined;
   useSuggested(form, 'siteId', !asset && (onlySite?.id ?? ''));
 

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { newSiteSchema, type Site } from '@domain/api/sites';
 import { useTranslation } from 'react-i18next';
 import { useCreateSite, useEditSite, useSite } from '../../../api/sites';
@@ -10,8 +11,8 @@ import type { ScreenProps } from '../../../navigation/routes';
 
 export function SiteFormScreen({ route }: ScreenProps<'SiteForm'>) {
   const { t } = useTranslation();
-  const id = route.params?.id ?? '';
-  const site = useSite(id, { skip: !id });
+  const id = route.params?.id;
+  const site = useSite(id ?? skipToken);
   return id && !site.data ? (
     <Unloaded title={t('sites.editTitle')} query={site} />
   ) : (

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { recordKinds } from '@domain/api/imports';
 import { useTranslation } from 'react-i18next';
 import { useHeardDevices } from '../../../api/heardDevices';
@@ -29,7 +30,7 @@ type Entry = [icon: IconGlyph, label: string, open: () => void, detail?: string]
 export function AdminMenu({ menu, printLabels, onClose }: Props) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const count = useHeardDevices({}, { skip: menu === null }).data?.total;
+  const count = useHeardDevices(menu ? {} : skipToken).data?.total;
   const heard: Entry = [
     RadioIcon,
     t('heardDevices.title'),

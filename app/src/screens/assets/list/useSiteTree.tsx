@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { AssetGlance } from '@domain/api/assets';
 import { DEFAULT_PAGE_SIZE } from '@domain/api/paging';
 import { groupBy, xorBy } from 'es-toolkit';
@@ -44,7 +45,7 @@ export function useSiteTree({ archived }: { archived?: boolean } = {}) {
     .filter(site => site.assetCount >= DEFAULT_PAGE_SIZE)
     .map(site => site.id);
   const whole = useAssetsBySite({ q: controls.q, archived });
-  const rest = useAssetsBySite({ archived, exceptSiteId }, { skip: exceptSiteId.length === 0 });
+  const rest = useAssetsBySite(exceptSiteId.length > 0 ? { archived, exceptSiteId } : skipToken);
   const list = rest.data ? rest : whole;
 
   const { items, hasMore, data } = list;

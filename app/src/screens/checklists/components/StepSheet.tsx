@@ -39,7 +39,6 @@ export function StepSheet({ step, onDone, onRemove, ...sheet }: Props) {
       {...sheet}
       footer={
         <>
-          {' '}
           {step && (
             <Button
               grow={1}

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { scheduleTimingSchema, timingProblems } from '@domain/api/schedules';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
@@ -26,7 +27,7 @@ export function DuePreview({ control, id }: Props) {
   const isComplete =
     scheduleTimingSchema.safeParse(timing).success &&
     Object.keys(timingProblems(timing)).length === 0;
-  const { data, error } = useDueTimes({ ...timing, id }, { skip: !isComplete });
+  const { data, error } = useDueTimes(isComplete ? { ...timing, id } : skipToken);
   if (!isComplete) {
     return null;
   }

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { Schedule, ScheduleUnit } from '@domain/api/schedules';
 import { priorities } from '@domain/vocabulary';
 import { noop } from 'es-toolkit';
@@ -23,7 +24,8 @@ import {
   TextField,
   Unloaded,
 } from '../../../components/ui';
-import { useRecordForm, useSuggested } from '../../../hooks/useRecordForm';
+import { useRecordForm } from '../../../hooks/useRecordForm';
+import { useSuggested } from '../../../hooks/useSuggested';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { BLANK, scheduleFormSchema } from './scheduleForm';
@@ -34,8 +36,8 @@ const USUAL_LEAD_DAYS: Record<ScheduleUnit, number> = { day: 1, week: 2, month: 
 
 export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>) {
   const { t } = useTranslation();
-  const { id = '', assetId = null } = route.params ?? {};
-  const schedule = useSchedule(id, { skip: !id });
+  const { id, assetId = null } = route.params ?? {};
+  const schedule = useSchedule(id ?? skipToken);
   if (id && !schedule.data) {
     return <Unloaded title={t('schedules.edit')} query={schedule} />;
   }

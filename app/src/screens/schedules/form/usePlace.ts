@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useWatch } from 'react-hook-form';
 import { useAsset } from '../../../api/assets';
 import { useSensor } from '../../../api/sensors';
@@ -13,10 +14,10 @@ export function usePlace(control: ScheduleForm['control']) {
     control,
     name: ['basis', 'sensorId', 'assetId', 'siteId'],
   });
-  const { data: sensor } = useSensor(sensorId ?? '', { skip: !sensorId || basis !== 'counter' });
+  const { data: sensor } = useSensor(sensorId && basis === 'counter' ? sensorId : skipToken);
   const assetId = sensor?.assetId ?? pickedAssetId;
-  const { data: asset } = useAsset(assetId ?? '', { skip: !assetId });
-  const { data: site } = useSite(siteId ?? '', { skip: !siteId || !!assetId });
+  const { data: asset } = useAsset(assetId ?? skipToken);
+  const { data: site } = useSite(siteId && !assetId ? siteId : skipToken);
   return {
     isCounter: basis === 'counter',
     hasAsset: !!assetId,

@@ -1,12 +1,10 @@
 import { type WorkOrder, workOrderSchema } from '@domain/api/work-orders';
-import { memoize } from 'es-toolkit';
-import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../api/ApiError';
 import { useAssignWorkOrder } from '../../../api/workOrders';
 import { Button, showFailure, useSubmit, useZodForm } from '../../../components/ui';
-import { newId } from '../../../services/newId';
+import { useContentId } from '../../../hooks/useContentId';
 import { AssignmentFields } from '../AssignmentFields';
 
 interface Props {
@@ -21,14 +19,13 @@ export function ReassignForm({ order, canChangeTeam, onDone }: Props) {
   const { t } = useTranslation();
   const [assign] = useAssignWorkOrder();
   const form = useZodForm(assignmentSchema, { teamId: order.teamId, assigneeId: order.assigneeId });
-  // Retrying the same choice is a replay; another choice is another event.
-  const [idOf] = useState(() => memoize((_choice: string) => newId()));
+  const idOf = useContentId();
 
   const { submit, isSubmitting } = useSubmit(form, async choice => {
     try {
       await assign({
         ...choice,
-        id: idOf(JSON.stringify(choice)),
+        id: idOf(choice),
         orderId: order.id,
         fromAssigneeId: order.assigneeId,
       });

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import { useAsset } from '../../../api/assets';
 import { Unloaded } from '../../../components/ui';
@@ -7,9 +8,9 @@ import { OrderForm } from './OrderForm';
 
 export function WorkOrderFormScreen({ route }: ScreenProps<'WorkOrderForm'>) {
   const { t } = useTranslation();
-  const { id = '', assetId = '' } = route.params ?? {};
-  const order = useWorkOrder(id, { skip: !id });
-  const asset = useAsset(assetId, { skip: !assetId });
+  const { id, assetId } = route.params ?? {};
+  const order = useWorkOrder(id ?? skipToken);
+  const asset = useAsset(assetId ?? skipToken);
 
   if (id && !order.data) {
     return <Unloaded title={t('workOrders.form.editTitle')} query={order} />;

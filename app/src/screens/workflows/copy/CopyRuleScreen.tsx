@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { copyRequestSchema } from '@domain/api/rule-copies';
 import type { Rule } from '@domain/api/rules';
 import { useWatch } from 'react-hook-form';
@@ -54,7 +55,7 @@ function CopyForm({ rule }: { rule: Rule }) {
   });
   const { control } = form;
   const { category, siteId } = useWatch({ control });
-  const preview = useCopyPreview({ id, category, siteId }, { skip: !category && !siteId });
+  const preview = useCopyPreview(category || siteId ? { id, category, siteId } : skipToken);
   const [copy] = useCopyRule();
 
   return (

@@ -1,10 +1,12 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { DEFAULT_ESCALATION_MINUTES, newRuleSchema, type Rule } from '@domain/api/rules';
 import { useTranslation } from 'react-i18next';
 import { useCreateRule, useEditRule, useRule } from '../../../api/rules';
 import { FlaskConicalIcon } from '../../../components/icons';
 import { ArchivedCard } from '../../../components/records';
 import { Button, FormScreen, FormSection, SwitchField, Unloaded } from '../../../components/ui';
-import { useRecordForm, useSuggested } from '../../../hooks/useRecordForm';
+import { useRecordForm } from '../../../hooks/useRecordForm';
+import { useSuggested } from '../../../hooks/useSuggested';
 import { i18next } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { BacktestCard } from './BacktestCard';
@@ -17,8 +19,8 @@ import { VerdictNote } from './VerdictNote';
 
 export function RuleFormScreen({ route }: ScreenProps<'RuleForm'>) {
   const { t } = useTranslation();
-  const { id = '', sensorId = null } = route.params ?? {};
-  const rule = useRule(id, { skip: !id });
+  const { id, sensorId = null } = route.params ?? {};
+  const rule = useRule(id ?? skipToken);
   if (id && !rule.data) {
     return <Unloaded title={t('workflows.form.editTitle')} query={rule} />;
   }

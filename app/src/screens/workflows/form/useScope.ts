@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { AssetDetail } from '@domain/api/assets';
 import type { NewRule } from '@domain/api/rules';
 import type { Sensor } from '@domain/api/sensors';
@@ -19,9 +20,9 @@ export function useScope(control: Control<NewRule>): Scope {
     control,
     name: ['sensorId', 'assetId', 'metric'],
   });
-  const { data: sensor } = useSensor(sensorId ?? '', { skip: !sensorId });
+  const { data: sensor } = useSensor(sensorId ?? skipToken);
   const assetId = chosenAssetId ?? sensor?.assetId;
-  const { data: asset } = useAsset(assetId ?? '', { skip: !assetId });
+  const { data: asset } = useAsset(assetId ?? skipToken);
   const sensors = metric
     ? asset?.sensors.filter(each => foldCase(each.metric) === foldCase(metric))
     : sensor && [sensor];
