@@ -23,3 +23,6 @@ export const STORAGE_LIMITS = {
   cacheEntries: 800,
   queueBytes: 900_000,
 };
+
+/** A list of up to this many is quicker to read than to search. */
+export const MOST_WITHOUT_SEARCH = 8;

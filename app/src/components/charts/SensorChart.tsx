@@ -1,21 +1,15 @@
 import type { Limit, Reading } from '@domain/rules/condition';
-import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Line } from 'react-native-svg';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatNumber, formatValue } from '../../utils';
 import { useTime } from '../ui';
 import { type Axis, paddedRange, timeTicks, valueAxis } from './axes';
-import { Bands } from './Bands';
-import { ChartLabel, LABEL_HEIGHT } from './ChartLabel';
 import { Legend } from './Legend';
-import { Marker } from './Marker';
-import { type Frame, Plot } from './Plot';
+import { Plot } from './Plot';
 import { Scrubber } from './Scrubber';
-import { findExcursions, isPastAny, type Point, type Span, splitAtGaps } from './series';
-import { ThresholdLine } from './ThresholdLine';
-import { Trace } from './Trace';
+import { SensorMarks } from './SensorMarks';
+import { findExcursions, splitAtGaps, type Point, type Span } from './series';
 
 interface Props extends Span {
   name: string;
@@ -72,8 +66,9 @@ export function SensorChart({
   const tinted = excursions ?? runs.flatMap(run => findExcursions(run, thresholds));
   const marked = highlight ? [...markers, highlight] : markers;
 
-  const limits = uniq(thresholds.map(limit => limit.threshold)).sort((a, b) => b - a);
-  const values = [...points, ...marked].map(point => point.value).concat(limits);
+  const values = [...points, ...marked]
+    .map(point => point.value)
+    .concat(thresholds.map(limit => limit.threshold));
   const yAxis: Axis =
     size === 'bare'
       ? { domain: paddedRange(values, 0.15), ticks: [] }
@@ -90,59 +85,6 @@ export function SensorChart({
       ...timeTicks({ from, to: end }, time),
     ],
   };
-
-  const colorOf = (point: Point) => (isPastAny(thresholds, point.value) ? 'danger' : 'brand');
-  const gapEdges = new Set(gaps.flatMap(gap => [gap.from, gap.to]));
-
-  const renderMarks = (frame: Frame) => (
-    <>
-      <Bands frame={frame} spans={gaps} color="controlEdge" />
-      <Bands frame={frame} spans={tinted} color="danger" />
-      <Trace frame={frame} runs={runs} thresholds={thresholds} stepped={stepped} />
-      {limits.map((limit, index) => {
-        const hasRoom =
-          frame.y(limit) - frame.y(limits[index - 1] ?? limit) > LABEL_HEIGHT || index === 0;
-        return (
-          <ThresholdLine
-            key={limit}
-            frame={frame}
-            value={limit}
-            label={hasRoom ? t('charts.threshold', { value: formatValue(limit, unit) }) : undefined}
-          />
-        );
-      })}
-      {highlight && (
-        <Line
-          x1={frame.x(highlight.at)}
-          x2={frame.x(highlight.at)}
-          y1={frame.y(highlight.value)}
-          y2={frame.bottom}
-          stroke={colors.danger}
-          strokeOpacity={0.5}
-        />
-      )}
-      {points
-        .filter(point => gapEdges.has(point.at))
-        .map(point => (
-          <Marker hollow key={point.at} frame={frame} point={point} color={colorOf(point)} />
-        ))}
-      {latest && marked.length === 0 && !gapEdges.has(latest.at) && (
-        <Marker frame={frame} point={latest} color={colorOf(latest)} />
-      )}
-      {marked.map((point, index) => (
-        <Marker key={index} frame={frame} point={point} color="danger" />
-      ))}
-      {runs.length === 0 && !highlight && (
-        <ChartLabel
-          anchor="middle"
-          x={(frame.left + frame.right) / 2}
-          y={frame.bottom - spacing.md}
-        >
-          {t('charts.noReadings')}
-        </ChartLabel>
-      )}
-    </>
-  );
 
   return (
     <View style={styles.chart}>
@@ -162,7 +104,20 @@ export function SensorChart({
           />
         )}
       >
-        {renderMarks}
+        {frame => (
+          <SensorMarks
+            frame={frame}
+            unit={unit}
+            points={points}
+            runs={runs}
+            thresholds={thresholds}
+            gaps={gaps}
+            tinted={tinted}
+            marked={marked}
+            highlight={highlight}
+            stepped={stepped}
+          />
+        )}
       </Plot>
       {size === 'full' && (
         <Legend

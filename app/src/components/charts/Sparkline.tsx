@@ -10,21 +10,21 @@ interface Props {
   values: readonly (number | null)[];
   threshold?: number | null;
   state?: keyof typeof INKS;
-  width?: number;
 }
 
 const INKS = { normal: colors.brand, alarm: colors.danger, offline: colors.controlEdge };
+const WIDTH = 58;
 const HEIGHT = 28;
 const DOT = 2.6;
 
 /** A sensor's recent course at a glance. An offline one trails off into dots. */
-export function Sparkline({ values, threshold = null, state = 'normal', width = 58 }: Props) {
+export function Sparkline({ values, threshold = null, state = 'normal' }: Props) {
   const isOffline = state === 'offline';
   const known = values.flatMap((value, index) => (value === null ? [] : [{ index, value }]));
   const last = known.at(-1);
   const x = scaleLinear(
     [known[0]?.index ?? 0, last?.index ?? 0],
-    [DOT, isOffline ? width * 0.6 : width - DOT],
+    [DOT, isOffline ? WIDTH * 0.6 : WIDTH - DOT],
   );
   const y = scaleLinear(
     paddedRange(
@@ -39,11 +39,11 @@ export function Sparkline({ values, threshold = null, state = 'normal', width = 
   )
     .defined(value => value !== null)
     .curve(curveMonotoneX)(values);
-  const dotted = { x2: width, stroke: colors.controlEdge, strokeDasharray: '2.5 2.5' };
+  const dotted = { x2: WIDTH, stroke: colors.controlEdge, strokeDasharray: '2.5 2.5' };
 
   return (
     <View aria-hidden>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={WIDTH} height={HEIGHT}>
         {last && (
           <>
             {threshold !== null && <Line x1={0} y1={y(threshold)} y2={y(threshold)} {...dotted} />}

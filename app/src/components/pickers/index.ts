@@ -1,5 +1,6 @@
-export * from './AssignmentFields';
+export * from './AssignPolicyFields';
 export * from './ChecklistField';
+export * from './PriorityField';
 export * from './recordOptions';
 export * from './TimeZoneField';
 export * from './timeZoneOptions';

@@ -45,7 +45,7 @@ export const memberOptions = ({ teamId }: { teamId?: string | null } = {}) =>
       label: member.displayName,
       detail: joinFacts(
         enumLabel('role', member.role),
-        i18next.t('kit.openOrders', { count: member.openOrderCount }),
+        i18next.t('common.openOrders', { count: member.openOrderCount }),
       ),
     }),
   );

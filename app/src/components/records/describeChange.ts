@@ -8,7 +8,7 @@ const enumFields = ['role', 'priority', 'comparator', 'assignMode'] as const;
 /** Numbers are not rounded, or a small change would look like none. */
 function describeValue(field: string, value: FieldChange['to'], t: TFunction): string {
   if (value === null || value === '') {
-    return t('audit.none');
+    return t('common.none');
   }
   if (typeof value === 'boolean') {
     return t(value ? 'audit.on' : 'audit.off');

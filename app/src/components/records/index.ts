@@ -7,6 +7,7 @@ export * from './CardFooter';
 export * from './ChangeLine';
 export * from './ExportButton';
 export * from './MemberAvatar';
+export * from './nothingArchived';
 export * from './OrderReference';
 export * from './OrderRow';
 export * from './PendingMark';

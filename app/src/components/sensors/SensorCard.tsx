@@ -7,8 +7,9 @@ import { type ColorName, sizes, type Tone } from '../../theme';
 import { formatAge, joinFacts } from '../../utils';
 import { ReadingEntry } from './ReadingEntry';
 import { SensorHistory } from './SensorHistory';
-import { stateOf, useLiveSensor, type SensorState } from './sensorState';
+import { stateOf, type SensorState } from './sensorState';
 import { StateNotice } from './StateNotice';
+import { useLiveSensor } from './useLiveSensor';
 
 interface Props {
   sensor: Sensor;

@@ -2,3 +2,4 @@ export * from './HistoryChart';
 export * from './RangeSegments';
 export * from './SensorCard';
 export * from './sensorState';
+export * from './useLiveSensor';

@@ -1,22 +1,20 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { useBottomInset } from './useBottomInset';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface Props {
-  ref?: Ref<ScrollView>;
   onRefresh?: () => unknown;
   children: ReactNode;
 }
 
 /** The scrolling part of a screen that is not a list, with the gutters and gaps set. */
-export function ScrollBody({ ref, onRefresh, children }: Props) {
+export function ScrollBody({ onRefresh, children }: Props) {
   const bottomInset = useBottomInset();
   const pull = usePullToRefresh(onRefresh);
   return (
     <ScrollView
-      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...pull} />}
       contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.xxl }]}

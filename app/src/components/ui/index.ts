@@ -28,6 +28,7 @@ export * from './OfflineBanner';
 export * from './OptionRow';
 export * from './PageHeader';
 export * from './Pill';
+export * from './ProgressBar';
 export * from './Row';
 export * from './RowsCard';
 export * from './Screen';

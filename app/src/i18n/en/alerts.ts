@@ -14,7 +14,6 @@ export const alerts = {
   began: 'Began',
   lastValue: 'Last value',
   peak: 'Peak',
-  order: 'Order #{{number}}',
   acknowledge: 'Acknowledge',
   acknowledgedBy: 'Acknowledged by {{name}}',
   emptyActiveTitle: 'No active alerts',

@@ -32,8 +32,6 @@ export const assets = {
     pastOrders: 'Past orders',
     noPastOrders: 'Completed and cancelled orders will be listed here.',
     newOrder: 'New order',
-    seeAll: 'See all',
-    details: 'Details',
   },
   form: {
     newTitle: 'New asset',

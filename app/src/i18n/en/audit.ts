@@ -6,7 +6,6 @@ export const audit = {
   happened: '{{subject}} {{action}} by {{actor}}',
   happened_joined: 'Accepted the invitation',
   fromTo: '{{field}}: from {{from}} to {{to}}',
-  none: 'None',
   on: 'On',
   off: 'Off',
   minutes: '{{minutes}} min',

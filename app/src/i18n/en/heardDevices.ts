@@ -9,7 +9,6 @@ export const heardDevices = {
   emptyMessage:
     'Point a gateway at this server with an ingest key. Whatever it sends appears here, ready to add as a sensor.',
   lastValue: 'Last value',
-  noValue: 'None',
   lastHeard: 'Last heard',
   every: 'Every {{interval}}',
   once: 'Once so far',

@@ -3,8 +3,6 @@ export const kit = {
   clearSearch: 'Clear search',
   clearNamed: 'Clear {{name}}',
   choose: 'Choose',
-  openOrders_one: '{{count}} open order',
-  openOrders_other: '{{count}} open orders',
   required: 'Fill this in.',
   chooseOne: 'Choose one.',
   notANumber: 'Enter a number, such as 2.5 or 1200.',

@@ -22,5 +22,4 @@ export const labels = {
   sheets_other: 'on {{count}} sheets',
   none: 'There are no assets to label here.',
   advice: 'Print at actual size. A phone’s camera then opens the asset from its label.',
-  share: 'Share PDF',
 } as const;

@@ -28,7 +28,6 @@ export const settings = {
     switch: 'Switch organisation',
     invitation: 'Invitation to {{organization}}',
     invitedBy: '{{role}} · from {{name}}',
-    workflows: 'Workflows',
   },
   server: {
     title: 'Server',

@@ -2,14 +2,11 @@ export const teams = {
   title: 'Teams',
   search: 'Search teams',
   closeSearch: 'Close search',
-  archived: 'Archived',
   create: 'Create team',
   count_one: '{{count}} team',
   count_other: '{{count}} teams',
   members_one: '{{count}} member',
   members_other: '{{count}} members',
-  openOrders_one: '{{count}} open order',
-  openOrders_other: '{{count}} open orders',
   emptyTitle: 'No teams yet',
   emptyMessage: 'Work orders go to a team first, and then to one of its members.',
   trades: {
@@ -43,6 +40,5 @@ export const teams = {
     removeMessage: 'Any open orders that they hold for this team go back to it, unassigned.',
     orders: 'Open orders',
     noOrders: 'This team has no open orders.',
-    allOrders: 'See all',
   },
 } as const;

@@ -5,6 +5,7 @@ export const workOrders = {
   myTitle: 'My Work Orders',
   one: 'Work order',
   number: '#{{number}}',
+  numbered: 'Order #{{number}}',
   new: 'New work order',
   unassigned: 'Unassigned',
   noTeam: 'No team',

@@ -1,20 +1,9 @@
-import type { Checklist } from '@domain/api/checklists';
 import { useTranslation } from 'react-i18next';
 import { useChecklists } from '../../api/checklists';
-import { ChevronRightIcon, Icon, ListChecksIcon } from '../../components/icons';
-import {
-  Card,
-  CardBones,
-  Divider,
-  IconTile,
-  ListScreen,
-  Row,
-  Text,
-  Titles,
-  useListControls,
-} from '../../components/ui';
+import { ListChecksIcon } from '../../components/icons';
+import { CardBones, ListScreen, useListControls } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { joinFacts } from '../../utils';
+import { ChecklistCard } from './components/ChecklistCard';
 
 export function ChecklistsScreen() {
   const { t } = useTranslation();
@@ -27,7 +16,7 @@ export function ChecklistsScreen() {
       title={t('checklists.title')}
       controls={controls}
       searchPlaceholder={t('checklists.search')}
-      filters={[{ key: 'archived', label: t('checklists.archived') }]}
+      filters={[{ key: 'archived', label: t('archive.filter') }]}
       list={list}
       keyOf={checklist => checklist.id}
       renderItem={checklist => <ChecklistCard checklist={checklist} />}
@@ -39,28 +28,5 @@ export function ChecklistsScreen() {
       }}
       add={{ label: t('checklists.add'), onPress: () => navigation.navigate('ChecklistForm') }}
     />
-  );
-}
-
-function ChecklistCard({ checklist: { id, name, steps, archivedAt } }: { checklist: Checklist }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const counts = joinFacts(
-    t('checklists.steps', { count: steps.length }),
-    t('checklists.required', { count: steps.filter(step => step.required).length }),
-  );
-
-  return (
-    <Card onPress={() => navigation.navigate('ChecklistForm', { id })}>
-      <Row gap="md">
-        <IconTile icon={ListChecksIcon} tone={archivedAt ? 'muted' : 'brand'} size={44} />
-        <Titles title={name} subtitle={counts} />
-        <Icon icon={ChevronRightIcon} color="muted" size={18} />
-      </Row>
-      <Divider />
-      <Text variant="meta" color="secondary" numberOfLines={1}>
-        {joinFacts(...steps.map(step => step.label))}
-      </Text>
-    </Card>
   );
 }

@@ -113,7 +113,7 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
         <Button
           grow={1}
           icon={ShareIcon}
-          label={t('labels.share')}
+          label={t('exporting.pdf')}
           loading={isSharing}
           disabled={!isOnSheet || count === 0}
           onPress={shareLabels}

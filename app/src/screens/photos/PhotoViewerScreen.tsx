@@ -2,29 +2,16 @@ import type { WorkOrderDetail } from '@domain/api/work-orders';
 import { canRemovePhoto } from '@domain/work-orders/rights';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRemovePhoto } from '../../api/photos';
-import { ChevronLeftIcon, ChevronRightIcon, ImageIcon, Trash2Icon } from '../../components/icons';
+import { ChevronLeftIcon, ChevronRightIcon, ImageIcon } from '../../components/icons';
 import { Signature } from '../../components/records';
-import {
-  attempt,
-  Button,
-  DetailHeader,
-  Dialog,
-  EmptyState,
-  FooterBar,
-  IconButton,
-  Screen,
-  Unloaded,
-} from '../../components/ui';
+import { Button, DetailHeader, EmptyState, FooterBar, Screen, Unloaded } from '../../components/ui';
 import { useOrderPhotos, type ShownPhoto } from '../../hooks/useOrderPhotos';
 import { useMember } from '../../hooks/useSession';
 import { useWorkOrder } from '../../hooks/useWorkOrders';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useAppDispatch } from '../../redux/hooks';
 import { orderSubject } from '../../redux/queue/kinds/orderEvent';
-import { removeItem } from '../../redux/queue/thunks';
 import { FullPhoto } from './components/FullPhoto';
+import { RemoveButton } from './components/RemoveButton';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
   const { t } = useTranslation();
@@ -94,41 +81,5 @@ function PhotoViewer({ order, firstId }: { order: WorkOrderDetail; firstId: stri
         )}
       </FooterBar>
     </Screen>
-  );
-}
-
-function RemoveButton({ photo }: { photo: ShownPhoto }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const dispatch = useAppDispatch();
-  const [removeSent] = useRemovePhoto();
-  const [isAsking, setAsking] = useState(false);
-
-  async function remove() {
-    setAsking(false);
-    await (photo.path ? dispatch(removeItem(photo.id)) : removeSent(photo.id));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
-  return (
-    <>
-      <IconButton
-        icon={Trash2Icon}
-        color="danger"
-        label={t('photos.remove')}
-        onPress={() => setAsking(true)}
-      />
-      <Dialog
-        destructive
-        visible={isAsking}
-        title={t('photos.removeTitle')}
-        message={t('photos.removeMessage')}
-        confirmLabel={t('common.remove')}
-        onConfirm={() => attempt(remove)}
-        onCancel={() => setAsking(false)}
-      />
-    </>
   );
 }

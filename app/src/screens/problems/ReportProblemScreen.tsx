@@ -1,11 +1,9 @@
 import { problemSchema } from '@domain/api/problems';
-import { priorities } from '@domain/vocabulary';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { PriorityField } from '../../components/pickers';
 import {
-  ChoiceField,
-  enumOptions,
   FormScreen,
   FormSection,
   showToast,
@@ -71,12 +69,7 @@ export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>) {
           label={t('problems.description')}
           placeholder={t('problems.descriptionPlaceholder')}
         />
-        <ChoiceField
-          control={control}
-          name="priority"
-          label={t('workOrders.fields.priority')}
-          options={enumOptions('priority', priorities)}
-        />
+        <PriorityField control={control} name="priority" />
       </FormSection>
       <FormSection title={t('photos.title')}>
         <DraftPhotos paths={picked.value} onChange={picked.onChange} />

@@ -3,7 +3,8 @@ import { CalendarClockIcon } from '../../components/icons';
 import type { Feature } from '../../navigation/routes';
 import { ScheduleDetailScreen } from './detail/ScheduleDetailScreen';
 import { ScheduleFormScreen } from './form/ScheduleFormScreen';
-import { ArchivedSchedulesScreen, SchedulesScreen } from './list/SchedulesScreen';
+import { ArchivedSchedulesScreen } from './list/ArchivedSchedulesScreen';
+import { SchedulesScreen } from './list/SchedulesScreen';
 
 declare module '../../navigation/routes' {
   interface TabParams {

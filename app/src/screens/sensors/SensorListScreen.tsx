@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useSensors } from '../../api/sensors';
 import {
-  ArchiveIcon,
   ChevronRightIcon,
   CircleCheckIcon,
   Icon,
   metricIcon,
   PlusIcon,
 } from '../../components/icons';
+import { nothingArchived } from '../../components/records';
 import { Card, IconTile, ListScreen, Row, Titles, useListControls } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -54,11 +54,7 @@ export function SensorListScreen({ route }: ScreenProps<'SensorList'>) {
               title: t('sensors.allCoveredTitle'),
               message: t('sensors.allCoveredMessage'),
             }
-          : {
-              icon: ArchiveIcon,
-              title: t('archive.emptyTitle'),
-              message: t('archive.emptyMessage'),
-            }
+          : nothingArchived()
       }
     />
   );

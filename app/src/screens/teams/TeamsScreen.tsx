@@ -32,13 +32,13 @@ export function TeamsScreen() {
       }
       controls={isSearching ? controls : undefined}
       searchPlaceholder={t('teams.search')}
-      filters={[{ key: 'archived', label: t('teams.archived') }]}
+      filters={[{ key: 'archived', label: t('archive.filter') }]}
       summary={
         !!counts?.teams && (
           <Counts
             phrases={[
               t('teams.count', { count: counts.teams }),
-              t('teams.openOrders', { count: counts.openOrders }),
+              t('common.openOrders', { count: counts.openOrders }),
             ]}
           />
         )

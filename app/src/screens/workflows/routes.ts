@@ -3,7 +3,8 @@ import { WorkflowIcon } from '../../components/icons';
 import type { Feature } from '../../navigation/routes';
 import { CopyRuleScreen } from './copy/CopyRuleScreen';
 import { RuleFormScreen } from './form/RuleFormScreen';
-import { ArchivedRulesScreen, WorkflowsScreen } from './list/WorkflowsScreen';
+import { ArchivedRulesScreen } from './list/ArchivedRulesScreen';
+import { WorkflowsScreen } from './list/WorkflowsScreen';
 
 declare module '../../navigation/routes' {
   interface TabParams {

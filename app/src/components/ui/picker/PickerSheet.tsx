@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MOST_WITHOUT_SEARCH } from '../../../config/limits';
 import { Button } from '../Button';
 import { OptionRow } from '../OptionRow';
 import { Sheet } from '../overlay/Sheet';
@@ -20,8 +21,6 @@ interface Props<Choice extends Option> {
   onChoose: (chosen: Choice[]) => void;
   onClose: () => void;
 }
-
-const MOST_WITHOUT_SEARCH = 8;
 
 /** A single choice closes at once; a multiple one waits for Apply. */
 export function PickerSheet<Choice extends Option>({

@@ -66,7 +66,7 @@ export function AlertCard({ alert }: Props) {
         {workOrderId !== null && workOrderNumber !== null && (
           <TextLink
             icon={ClipboardListIcon}
-            label={t('alerts.order', { number: workOrderNumber })}
+            label={t('workOrders.numbered', { number: workOrderNumber })}
             onPress={() => navigation.push('WorkOrderDetail', { id: workOrderId })}
           />
         )}

@@ -12,7 +12,7 @@ export function AssetFacts({ asset }: Props) {
   const { t } = useTranslation();
   return (
     <>
-      <SectionHeader title={t('assets.detail.details')} />
+      <SectionHeader title={t('common.details')} />
       <FactGrid>
         <Fact label={t('assets.form.site')}>{asset.siteName}</Fact>
         {FIELDS.map(field => (

@@ -64,9 +64,7 @@ function OrderSection({ asset, status, whenEmpty, ...header }: SectionProps) {
         {orders.items.map(order => (
           <OrderRow key={order.id} order={order} />
         ))}
-        {!!orders.data?.nextCursor && (
-          <TextLink label={t('assets.detail.seeAll')} onPress={seeAll} />
-        )}
+        {!!orders.data?.nextCursor && <TextLink label={t('common.seeAll')} onPress={seeAll} />}
       </ListCard>
     </>
   );

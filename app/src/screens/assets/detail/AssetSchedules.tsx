@@ -34,7 +34,7 @@ export function AssetSchedules({ asset }: Props) {
             onPress={() => navigation.push('ScheduleDetail', { id: schedule.id })}
           />
         ))}
-        {list.hasMore && <TextLink label={t('schedules.showMore')} onPress={list.loadMore} />}
+        {list.hasMore && <TextLink label={t('common.showMore')} onPress={list.loadMore} />}
       </ListCard>
     </>
   );

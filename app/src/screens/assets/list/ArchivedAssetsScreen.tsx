@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ArchiveIcon } from '../../../components/icons';
+import { nothingArchived } from '../../../components/records';
 import { ListScreen } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useSiteTree } from './useSiteTree';
@@ -12,11 +12,7 @@ export function ArchivedAssetsScreen() {
       {...useSiteTree({ archived: true })}
       title={t('assets.archived')}
       onBack={navigation.goBack}
-      empty={{
-        icon: ArchiveIcon,
-        title: t('archive.emptyTitle'),
-        message: t('archive.emptyMessage'),
-      }}
+      empty={nothingArchived()}
     />
   );
 }

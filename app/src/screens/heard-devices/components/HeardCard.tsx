@@ -36,9 +36,7 @@ export function HeardCard({ device }: Props) {
         <CardFact
           basis={70}
           label={t('heardDevices.lastValue')}
-          value={
-            lastValue === null ? t('heardDevices.noValue') : formatValue(lastValue, start.unit)
-          }
+          value={lastValue === null ? t('common.none') : formatValue(lastValue, start.unit)}
         />
         <CardFact
           basis={96}

@@ -1,9 +1,9 @@
 import { round } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { FileSpreadsheetIcon } from '../../../components/icons';
-import { Card, IconTile, Row, TextLink, Titles } from '../../../components/ui';
+import { Card, IconTile, ProgressBar, Row, TextLink, Titles } from '../../../components/ui';
 import { colors } from '../../../theme';
 import type { ChosenFile } from '../chooseFile';
 
@@ -37,23 +37,8 @@ export function FileCard({ file, activity, sentShare, onChange, children }: Prop
           <TextLink label={t('imports.change')} onPress={onChange} />
         )}
       </Row>
-      {progress && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={progress}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.fill, { width: `${percent}%` }]} />
-        </View>
-      )}
+      {progress && <ProgressBar label={progress} share={sentShare} />}
       {children}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: colors.selection },
-  fill: { flex: 1, backgroundColor: colors.brand },
-});

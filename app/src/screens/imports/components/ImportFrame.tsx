@@ -110,7 +110,7 @@ export function ImportFrame<Report extends FileReport, Answers extends object>({
 
   function renderButton() {
     if (isDone) {
-      return <Button grow={1} label={t('imports.done')} onPress={() => navigation.goBack()} />;
+      return <Button grow={1} label={t('common.done')} onPress={() => navigation.goBack()} />;
     }
     if (!file || needsFixing) {
       return (

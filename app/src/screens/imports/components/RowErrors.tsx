@@ -30,7 +30,7 @@ export function RowErrors({ errors, errorCount }: FileReport) {
         <Button
           size="small"
           variant="glass"
-          label={t('imports.showMore')}
+          label={t('common.showMore')}
           onPress={() => setLimit(limit + ROWS_AT_A_TIME)}
         />
       ) : (

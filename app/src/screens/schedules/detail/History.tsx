@@ -37,7 +37,7 @@ export function History({ schedule }: Props) {
             />
           ),
         )}
-        {list.hasMore && <TextLink label={t('schedules.showMore')} onPress={list.loadMore} />}
+        {list.hasMore && <TextLink label={t('common.showMore')} onPress={list.loadMore} />}
       </ListCard>
     </>
   );

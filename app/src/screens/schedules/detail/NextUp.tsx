@@ -1,9 +1,7 @@
 import type { Schedule } from '@domain/api/schedules';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ArchiveIcon, GaugeIcon, PauseIcon, RepeatIcon } from '../../../components/icons';
-import { Card, IconTile, Notice, Row, Titles, useTime } from '../../../components/ui';
-import { colors, spacing } from '../../../theme';
+import { Card, IconTile, Notice, ProgressBar, Row, Titles, useTime } from '../../../components/ui';
 import { describeCount, describeInterval, describeNext, joinFacts } from '../../../utils';
 import { DueTimes } from '../DueTimes';
 
@@ -24,15 +22,11 @@ function Outlook({ schedule }: Props) {
     return <DueTimes times={schedule} />;
   }
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('schedules.detail.progress')}
-      aria-valuetext={describeCount(schedule)}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { width: `${Math.min(1, counted / every) * 100}%` }]} />
-    </View>
+    <ProgressBar
+      label={t('schedules.detail.progress')}
+      share={counted / every}
+      valueText={describeCount(schedule)}
+    />
   );
 }
 
@@ -53,8 +47,3 @@ export function NextUp({ schedule }: Props) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { borderRadius: spacing.xs, backgroundColor: colors.edge },
-  fill: { height: spacing.sm, borderRadius: spacing.xs, backgroundColor: colors.brand },
-});

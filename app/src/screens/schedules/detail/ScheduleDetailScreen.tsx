@@ -51,13 +51,13 @@ export function ScheduleDetailScreen({ route }: ScreenProps<'ScheduleDetail'>) {
           restore={() => edit({ id, archived: false })}
         />
         <NextUp schedule={schedule} />
-        <SectionHeader title={t('schedules.detail.details')} />
+        <SectionHeader title={t('common.details')} />
         <FactGrid>
           <Fact label={t('workflows.form.team')}>{schedule.teamName}</Fact>
           <Fact label={t('workflows.form.assignMode')}>
             {schedule.fixedMemberName ?? enumLabel('assignMode', schedule.assignMode)}
           </Fact>
-          <Fact label={t('schedules.form.priority')}>
+          <Fact label={t('workOrders.fields.priority')}>
             {enumLabel('priority', schedule.priority)}
           </Fact>
           {!schedule.sensorId && (

@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { Schedule, ScheduleUnit } from '@domain/api/schedules';
-import { priorities } from '@domain/vocabulary';
 import { noop } from 'es-toolkit';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +7,13 @@ import { useCreateSchedule, useEditSchedule, useSchedule } from '../../../api/sc
 import { MapPinIcon, WrenchIcon } from '../../../components/icons';
 import {
   assetOptions,
-  AssignmentFields,
+  AssignPolicyFields,
   ChecklistField,
+  PriorityField,
   siteOptions,
 } from '../../../components/pickers';
 import { ArchiveButton } from '../../../components/records';
 import {
-  ChoiceField,
-  enumOptions,
   FormScreen,
   FormSection,
   PickerBox,
@@ -109,14 +107,9 @@ function Form({ schedule, assetId }: { schedule?: Schedule; assetId: string | nu
       </FormSection>
       <TimingSection control={control} place={place} schedule={schedule} />
       <FormSection title={t('workflows.form.order')}>
-        <ChoiceField
-          control={control}
-          name="priority"
-          label={t('schedules.form.priority')}
-          options={enumOptions('priority', priorities)}
-        />
+        <PriorityField control={control} name="priority" />
         <FormProvider {...form}>
-          <AssignmentFields record={schedule} />
+          <AssignPolicyFields record={schedule} />
         </FormProvider>
         <ChecklistField control={control} name="checklistId" record={schedule} />
         <TextField

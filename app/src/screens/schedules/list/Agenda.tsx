@@ -20,7 +20,7 @@ import {
 import { i18next } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { joinFacts, timeFormat } from '../../../utils';
-import { scheduleIcon } from './ScheduleCard';
+import { scheduleIcon } from './scheduleIcon';
 
 type Frame = ComponentProps<typeof ListScreen<never, 'siteId' | 'teamId'>>;
 

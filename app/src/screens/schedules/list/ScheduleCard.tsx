@@ -1,28 +1,17 @@
 import type { Schedule } from '@domain/api/schedules';
 import { useTranslation } from 'react-i18next';
 import { useEditSchedule } from '../../../api/schedules';
-import {
-  assetIcon,
-  CalendarClockIcon,
-  ClockIcon,
-  GaugeIcon,
-  RepeatIcon,
-} from '../../../components/icons';
+import { ClockIcon, GaugeIcon, RepeatIcon } from '../../../components/icons';
 import { SwitchCard, usePower } from '../../../components/records';
 import { Divider, IconText, Row, useTime } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { describeInterval, describeNext, joinFacts } from '../../../utils';
+import { scheduleIcon } from './scheduleIcon';
 
 interface Props {
   schedule: Schedule;
   archived?: boolean;
 }
-
-export const scheduleIcon = ({
-  assetCategory,
-  assetName,
-}: Pick<Schedule, 'assetCategory' | 'assetName'>) =>
-  assetName ? assetIcon(assetCategory ?? '', assetName) : CalendarClockIcon;
 
 export function ScheduleCard({ schedule, archived }: Props) {
   const { t } = useTranslation();

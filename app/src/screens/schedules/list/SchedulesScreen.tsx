@@ -1,4 +1,3 @@
-import type { Schedule } from '@domain/api/schedules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchedules } from '../../../api/schedules';
@@ -12,14 +11,12 @@ import {
   Segments,
   useListControls,
 } from '../../../components/ui';
+import { MOST_WITHOUT_SEARCH } from '../../../config/limits';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Agenda } from './Agenda';
 import { ScheduleCard } from './ScheduleCard';
 
 const VIEWS = ['all', 'agenda'] as const;
-const MOST_WITHOUT_SEARCH = 8;
-
-const rows = { bones: <CardBones height={110} />, keyOf: (schedule: Schedule) => schedule.id };
 
 export function SchedulesScreen() {
   const { t } = useTranslation();
@@ -70,7 +67,8 @@ export function SchedulesScreen() {
   return (
     <ListScreen
       {...frame}
-      {...rows}
+      bones={<CardBones height={110} />}
+      keyOf={schedule => schedule.id}
       list={list}
       renderItem={schedule => <ScheduleCard schedule={schedule} />}
       summary={
@@ -88,28 +86,6 @@ export function SchedulesScreen() {
         title: t('schedules.emptyTitle'),
         message: t('schedules.emptyMessage'),
         action: { ...add, icon: PlusIcon },
-      }}
-    />
-  );
-}
-
-export function ArchivedSchedulesScreen() {
-  const { t } = useTranslation();
-  const { goBack } = useAppNavigation();
-  const controls = useListControls();
-  return (
-    <ListScreen
-      {...rows}
-      title={t('schedules.archived')}
-      onBack={goBack}
-      controls={controls}
-      searchPlaceholder={t('schedules.search')}
-      list={useSchedules({ q: controls.q, archived: true })}
-      renderItem={schedule => <ScheduleCard archived schedule={schedule} />}
-      empty={{
-        icon: ArchiveIcon,
-        title: t('archive.emptyTitle'),
-        message: t('archive.emptyMessage'),
       }}
     />
   );

@@ -16,7 +16,7 @@ export function SensorFacts({ sensor }: Props) {
 
   return (
     <>
-      <SectionHeader title={t('assets.detail.details')} />
+      <SectionHeader title={t('common.details')} />
       <FactGrid>
         <Fact label={t('sensors.form.deviceId')}>{sensor.externalDeviceId}</Fact>
         <Fact label={t('sensors.detail.lastReading')}>

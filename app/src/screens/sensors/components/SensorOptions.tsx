@@ -31,7 +31,7 @@ export function SensorOptions({ control }: Props) {
           control={control}
           name="offlineAfterMinutes"
           label={t('sensors.form.offlineAfter')}
-          suffix={t('sensors.form.minutes')}
+          suffix={t('common.minutes')}
           hint={t('sensors.form.offlineHint')}
         />
       )}

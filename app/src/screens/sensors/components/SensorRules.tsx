@@ -23,9 +23,7 @@ export function SensorRules({ sensor }: Props) {
       <SectionHeader
         title={t('sensors.detail.rules')}
         action={
-          canManage && (
-            <TextLink icon={PlusIcon} label={t('sensors.detail.newRule')} onPress={addRule} />
-          )
+          canManage && <TextLink icon={PlusIcon} label={t('workflows.add')} onPress={addRule} />
         }
       />
       {sensor.thresholds.length === 0 ? (

@@ -48,7 +48,7 @@ export function OrganizationSettings() {
           <MenuRow
             opens
             icon={WorkflowIcon}
-            label={t('settings.organization.workflows')}
+            label={t('workflows.title')}
             onPress={() => openTab('Workflows')}
           />
         )}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAcceptInvitation, useDeclineInvitation } from '../../../api/account';
 import { isRefusal } from '../../../api/ApiError';
-import { Building2Icon, CheckIcon, UserRoundIcon } from '../../../components/icons';
+import { Building2Icon, CheckIcon } from '../../../components/icons';
 import {
   attempt,
   Button,
@@ -16,7 +16,6 @@ import {
   FormSection,
   IconTile,
   Row,
-  TextField,
   Titles,
   useSubmit,
   useZodForm,
@@ -24,6 +23,7 @@ import {
 import { useMemberships } from '../../../hooks/useSession';
 import { useSessionActions } from '../../../hooks/useSessionActions';
 import { enumLabel } from '../../../i18n';
+import { YourNameField } from './YourNameField';
 
 interface Props {
   invitation: ReceivedInvitation;
@@ -79,16 +79,7 @@ export function InvitationForm({ invitation, onDeclined }: Props) {
           </Fact>
         </FactGrid>
         <Divider />
-        <TextField
-          required
-          control={form.control}
-          name="displayName"
-          label={t('onboarding.yourName')}
-          hint={t('onboarding.yourNameHint')}
-          icon={UserRoundIcon}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
+        <YourNameField control={form.control} name="displayName" />
       </FormSection>
       <Row gap="md" align="stretch">
         <Button

@@ -2,11 +2,12 @@ import { displayName, newOrganizationSchema } from '@domain/api/organizations';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateOrganization } from '../../../api/account';
-import { ArrowRightIcon, Building2Icon, UserRoundIcon } from '../../../components/icons';
+import { ArrowRightIcon, Building2Icon } from '../../../components/icons';
 import { phoneTimeZone, TimeZoneField } from '../../../components/pickers';
 import { Button, FormSection, TextField, useSubmit, useZodForm } from '../../../components/ui';
 import { useSessionActions } from '../../../hooks/useSessionActions';
 import { newId } from '../../../services/newId';
+import { YourNameField } from './YourNameField';
 
 const schema = newOrganizationSchema.omit({ id: true }).extend({ displayName });
 
@@ -38,16 +39,7 @@ export function OrganizationForm() {
           label={t('onboarding.create.timeZone')}
           hint={t('onboarding.create.timeZoneHint')}
         />
-        <TextField
-          required
-          control={form.control}
-          name="displayName"
-          label={t('onboarding.yourName')}
-          hint={t('onboarding.yourNameHint')}
-          icon={UserRoundIcon}
-          autoComplete="name"
-          autoCapitalize="words"
-        />
+        <YourNameField control={form.control} name="displayName" />
       </FormSection>
       <Button
         label={t('onboarding.create.submit')}

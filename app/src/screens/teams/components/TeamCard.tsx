@@ -39,7 +39,7 @@ export function TeamCard({ team, onPress }: Props) {
         <Row wrap gap="md" style={styles.counts}>
           <Counts phrases={[t('teams.members', { count: team.memberCount })]} />
           <View style={styles.rule} />
-          <Counts phrases={[t('teams.openOrders', { count: team.openOrderCount })]} />
+          <Counts phrases={[t('common.openOrders', { count: team.openOrderCount })]} />
         </Row>
         {!isCramped && (
           <Row gap="xxs">

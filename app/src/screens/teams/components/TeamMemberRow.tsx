@@ -24,7 +24,7 @@ export function TeamMemberRow({ team, member, canRemove }: Props) {
   const name = member.displayName;
   const standing =
     member.status === 'active'
-      ? t('teams.openOrders', { count: member.openOrderCount })
+      ? t('common.openOrders', { count: member.openOrderCount })
       : enumLabel('memberStatus', member.status);
 
   function remove() {

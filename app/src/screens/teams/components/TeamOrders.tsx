@@ -23,7 +23,7 @@ export function TeamOrders({ team, list }: Props) {
       <SectionHeader
         title={t('teams.detail.orders')}
         count={team.openOrderCount}
-        action={list.hasMore && <TextLink label={t('teams.detail.allOrders')} onPress={seeAll} />}
+        action={list.hasMore && <TextLink label={t('common.seeAll')} onPress={seeAll} />}
       />
       <ListCard list={list} emptyMessage={t('teams.detail.noOrders')}>
         {list.items.map(order => (

@@ -1,15 +1,13 @@
 import type { AnswerValue, OrderStep } from '@domain/api/checklists';
 import type { WorkOrder } from '@domain/api/work-orders';
-import { fails } from '@domain/work-orders/steps';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PencilIcon } from '../../../components/icons';
-import { Button, Checkbox, IconButton, Pill, Row, Text, Touchable } from '../../../components/ui';
+import { Checkbox, Text, Touchable } from '../../../components/ui';
 import type { Shown } from '../../../hooks/useWorkOrders';
 import { sizes, spacing } from '../../../theme';
-import { describeRange, formatValue } from '../../../utils';
 import { PassFail } from '../../checklists/order/PassFail';
 import { StepOutcome } from './StepOutcome';
+import { TypedAnswer } from './TypedAnswer';
 
 interface Props {
   order: WorkOrder;
@@ -68,58 +66,6 @@ export function StepRow({ order, step, number, disabled, onAnswer, onOpen }: Pro
       )}
       <StepOutcome order={order} step={step} />
     </View>
-  );
-}
-
-function TypedAnswer({ step, disabled, onOpen }: Pick<Props, 'step' | 'disabled' | 'onOpen'>) {
-  const { t } = useTranslation();
-  const value = step.answer?.value ?? null;
-  const range = describeRange(step);
-  const hasFailed = fails(step, value);
-
-  return (
-    <>
-      {!!range && (
-        <Text variant="caption" color="secondary">
-          {range}
-        </Text>
-      )}
-      {value === null && !disabled ? (
-        <Button
-          size="small"
-          variant="dashed"
-          icon={PencilIcon}
-          label={t(
-            step.kind === 'number' ? 'checklists.order.enterNumber' : 'checklists.order.enterText',
-          )}
-          onPress={onOpen}
-        />
-      ) : (
-        <Row spread>
-          {typeof value === 'number' ? (
-            <Row wrap style={styles.shrink}>
-              <Text variant="greeting" color={hasFailed ? 'danger' : 'ink'}>
-                {formatValue(value, step.unit)}
-              </Text>
-              {hasFailed && <Pill tone="danger" label={t('checklists.order.outOfRange')} />}
-            </Row>
-          ) : (
-            <Text selectable variant="prose" color={value ? 'ink' : 'muted'} style={styles.shrink}>
-              {value ?? t('checklists.order.unanswered')}
-            </Text>
-          )}
-          {!disabled && (
-            <IconButton
-              variant="plain"
-              icon={PencilIcon}
-              color="brand"
-              label={t('checklists.order.change', { label: step.label })}
-              onPress={onOpen}
-            />
-          )}
-        </Row>
-      )}
-    </>
   );
 }
 

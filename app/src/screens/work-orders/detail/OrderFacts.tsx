@@ -70,7 +70,7 @@ export function OrderFacts({ order }: Props) {
       <Fact label={t('checklists.order.followUpOf')}>
         {followUpOf && (
           <RecordLink
-            label={t('alerts.order', { number: followUpOf.number })}
+            label={t('workOrders.numbered', { number: followUpOf.number })}
             onPress={() => navigation.push('WorkOrderDetail', { id: followUpOf.id })}
           />
         )}

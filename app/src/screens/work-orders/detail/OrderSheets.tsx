@@ -41,7 +41,7 @@ export function OrderSheets({ order, rights, savedAt, open, onOpen }: Props) {
 
   return (
     <>
-      <Sheet {...sheet('menu')} title={t('alerts.order', { number: order.number })}>
+      <Sheet {...sheet('menu')} title={t('workOrders.numbered', { number: order.number })}>
         <Divided>
           <MenuRow
             opens

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PendingMark } from '../../../components/records';
 import { Avatar, IconTile, Row, Strong, Text } from '../../../components/ui';
+import type { Shown } from '../../../hooks/useWorkOrders';
 import { colors, radii, spacing } from '../../../theme';
 import type { TimeFormat } from '../../../utils';
 import { describeEvent } from './describeEvent';
 
 interface Props {
-  event: OrderEvent & { isPending?: boolean };
+  event: Shown<OrderEvent>;
   source: string;
   time: TimeFormat;
   isLast: boolean;

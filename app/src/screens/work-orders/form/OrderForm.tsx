@@ -1,15 +1,18 @@
 import type { Asset } from '@domain/api/assets';
 import { newWorkOrderSchema, type WorkOrderDetail } from '@domain/api/work-orders';
-import { priorities, type Priority } from '@domain/vocabulary';
+import type { Priority } from '@domain/vocabulary';
 import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MapPinIcon, WrenchIcon } from '../../../components/icons';
-import { assetOptions, ChecklistField, siteOptions } from '../../../components/pickers';
 import {
-  ChoiceField,
+  assetOptions,
+  ChecklistField,
+  PriorityField,
+  siteOptions,
+} from '../../../components/pickers';
+import {
   DateTimeField,
-  enumOptions,
   FormScreen,
   FormSection,
   knownOption,
@@ -90,12 +93,7 @@ export function OrderForm({ order, startingAsset }: Props) {
           label={t('workOrders.fields.description')}
           placeholder={t('workOrders.form.descriptionPlaceholder')}
         />
-        <ChoiceField
-          control={control}
-          name="priority"
-          label={t('workOrders.fields.priority')}
-          options={enumOptions('priority', priorities)}
-        />
+        <PriorityField control={control} name="priority" />
         <ChecklistField
           control={control}
           name="checklistId"

@@ -51,7 +51,7 @@ export function ConditionSection({ form, scope }: Props) {
           control={control}
           name="sustainMinutes"
           label={t('workflows.form.sustain')}
-          suffix={t('workflows.form.minutes')}
+          suffix={t('common.minutes')}
         />
       </FieldRow>
     </FormSection>

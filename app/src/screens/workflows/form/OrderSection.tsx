@@ -1,15 +1,13 @@
 import type { NewRule, Rule } from '@domain/api/rules';
-import { priorities } from '@domain/vocabulary';
 import { FormProvider, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AssignmentFields, ChecklistField, useTeamName } from '../../../components/pickers';
 import {
-  ChoiceField,
-  enumOptions,
-  FormSection,
-  NumberField,
-  TextField,
-} from '../../../components/ui';
+  AssignPolicyFields,
+  ChecklistField,
+  PriorityField,
+  useTeamName,
+} from '../../../components/pickers';
+import { FormSection, NumberField, TextField } from '../../../components/ui';
 import { enumLabel } from '../../../i18n';
 import { joinFacts } from '../../../utils';
 
@@ -26,7 +24,7 @@ export function OrderSection({ form, rule }: Props) {
     name: ['priority', 'teamId', 'cooldownMinutes'],
   });
   const teamName = useTeamName(teamId, rule);
-  const minutes = { control, whole: true, suffix: t('workflows.form.minutes') };
+  const minutes = { control, whole: true, suffix: t('common.minutes') };
 
   return (
     <FormSection
@@ -45,15 +43,10 @@ export function OrderSection({ form, rule }: Props) {
         label={t('workflows.form.titleTemplate')}
         hint={t('workflows.form.titleHint')}
       />
-      <ChoiceField
-        control={control}
-        name="priority"
-        label={t('workflows.form.priority')}
-        options={enumOptions('priority', priorities)}
-      />
+      <PriorityField control={control} name="priority" />
       <ChecklistField control={control} name="checklistId" record={rule} />
       <FormProvider {...form}>
-        <AssignmentFields record={rule} />
+        <AssignPolicyFields record={rule} />
       </FormProvider>
       <NumberField
         required

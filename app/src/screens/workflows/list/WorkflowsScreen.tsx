@@ -1,43 +1,8 @@
-import type { Rule } from '@domain/api/rules';
 import { useTranslation } from 'react-i18next';
-import { useRules } from '../../../api/rules';
 import { ArchiveIcon, CircleAlertIcon, PlusIcon, WorkflowIcon } from '../../../components/icons';
-import {
-  Card,
-  CardBones,
-  Counts,
-  IconButton,
-  ListScreen,
-  MenuRow,
-  useListControls,
-} from '../../../components/ui';
+import { Card, Counts, IconButton, ListScreen, MenuRow } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { RuleCard } from './RuleCard';
-
-const MOST_WITHOUT_SEARCH = 8;
-
-function useRuleList(archived?: boolean) {
-  const { t } = useTranslation();
-  const controls = useListControls();
-  const list = useRules({ q: controls.q, archived });
-  const unsearched = useRules({ archived });
-  const hasNamesake = (rule: Rule) =>
-    list.items.some(other => other.assetName === rule.assetName && other.siteId !== rule.siteId);
-  return {
-    list,
-    controls,
-    searchPlaceholder:
-      controls.text || unsearched.items.length > MOST_WITHOUT_SEARCH
-        ? t('workflows.search')
-        : undefined,
-    bones: <CardBones height={120} />,
-    keyOf: (rule: Rule) => rule.id,
-    renderItem: (rule: Rule) => (
-      // The list reuses its rows, and a switch would slide from the state of another rule.
-      <RuleCard key={rule.id} rule={rule} archived={archived} namesSite={hasNamesake(rule)} />
-    ),
-  };
-}
+import { useRuleList } from './useRuleList';
 
 export function WorkflowsScreen() {
   const { t } = useTranslation();
@@ -87,24 +52,6 @@ export function WorkflowsScreen() {
         action: { ...add, icon: PlusIcon },
       }}
       add={total > 0 && add}
-    />
-  );
-}
-
-export function ArchivedRulesScreen() {
-  const { t } = useTranslation();
-  const { goBack } = useAppNavigation();
-  const empty = {
-    icon: ArchiveIcon,
-    title: t('archive.emptyTitle'),
-    message: t('archive.emptyMessage'),
-  };
-  return (
-    <ListScreen
-      {...useRuleList(true)}
-      title={t('workflows.archived')}
-      onBack={goBack}
-      empty={empty}
     />
   );
 }

@@ -22,7 +22,7 @@ export function useTeamName(teamId: string, record: Props['record']): string | u
 }
 
 /** Who gets the orders that a rule or schedule opens. Takes its form from a `FormProvider`. */
-export function AssignmentFields({ record }: Props) {
+export function AssignPolicyFields({ record }: Props) {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<Policy>();
   const [teamId, assignMode] = useWatch({ control, name: ['teamId', 'assignMode'] });

@@ -31,7 +31,7 @@ function LoadingAccount() {
 }
 
 /** The way into a first organisation. The account decides which screen that is. */
-export function Setup() {
+export function SetupScreen() {
   const account = useAccount();
   const [seenIds, setSeenIds] = useState<string[]>([]);
   useInvitationLink(() => setSeenIds([]));
