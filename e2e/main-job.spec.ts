@@ -1,7 +1,6 @@
 import { addCooler } from '../dev/rig/cooler';
 import { expect, test } from './fixtures';
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button } from './phone';
 
 test('a new organisation starts with zero counts, the empty state and its creator as Admin', async ({
   phone,

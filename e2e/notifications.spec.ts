@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { test as base, expect } from './fixtures';
+import { button } from './phone';
 
 /** Tomas is on the Notifications tab, with five unread assignments. */
 const test = base.extend({
@@ -15,7 +16,6 @@ const test = base.extend({
 
 const LONG_PRESS = { delay: 900 };
 const row = (page, number) => page.getByLabel(`#${number} is now yours`);
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const onServer = person => expect.poll(async () => (await person.get('/notifications')).body);
 
 async function swipe(page, number, distance) {

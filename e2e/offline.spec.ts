@@ -1,6 +1,5 @@
 import { expect, test } from './fixtures';
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button } from './phone';
 
 async function assignOrder(org, title) {
   const team = await org.addTeam();

@@ -1,5 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { StandIn } from '../dev/stand-in/stand-in';
+
+export const button = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
 
 /** The steps that every journey through the app shares. */
 export class Phone {
@@ -34,8 +37,7 @@ export class Phone {
       .toContain(`/work-orders/${orderId}`);
   }
 
-  tap = (name: string | RegExp) =>
-    this.page.getByRole('button', { name, exact: true }).last().click();
+  tap = (name: string | RegExp) => button(this.page, name).last().click();
 
   see = (text: string | RegExp) =>
     expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();

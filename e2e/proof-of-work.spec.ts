@@ -1,7 +1,6 @@
 import { inspection } from '../dev/rig/inspection';
 import { expect, test } from './fixtures';
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button } from './phone';
 
 test('a scheduled order is done offline with a failed step and a photo, across a restart', async ({
   server,

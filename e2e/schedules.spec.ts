@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { DAY } from '../domain/src/durations';
 import { expect, test } from './fixtures';
-
-const DAY = 86_400_000;
 
 test('a Manager plans weekly work and prints its label, and a technician gets the order', async ({
   server,

@@ -1,6 +1,5 @@
 import { expect, test } from './fixtures';
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button } from './phone';
 
 /** Opens a field or a chip, and chooses from its sheet. */
 async function pick(page, name, option, role = 'radio') {
