@@ -128,3 +128,12 @@ test("no list shows another organisation's records, even when filtered by them",
     }
   }
 });
+
+test('no phone or proxy may keep a reply', async ({ server, org }) => {
+  const replies = [
+    await org.admin.get('/me'),
+    await server.anonymous.get('/me'),
+    await server.anonymous.send('POST', '/auth/email/start', { email: org.admin.email }),
+  ];
+  for (const { headers } of replies) expect(headers.get('cache-control')).toBe('no-store');
+});

@@ -38,6 +38,11 @@ export async function buildApi(services: Services): Promise<Api> {
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => Promise.reject(notFound()));
+  // A phone would otherwise keep replies on its disk, tokens among them, even after sign-out.
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   allowEmptyBodies(api);
   ignoreBlankFilters(api);
   drainOnClose(api);

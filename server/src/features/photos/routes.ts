@@ -37,7 +37,7 @@ export const photoRoutes: Routes = api => {
     },
     async handler({ view, params, query }, reply) {
       const image = await view(readImage, params.id, query.size);
-      return reply.type('image/jpeg').header('cache-control', 'no-store').send(image);
+      return reply.type('image/jpeg').send(image);
     },
   });
 

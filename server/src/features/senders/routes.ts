@@ -78,9 +78,6 @@ export const senderRoutes: Routes = (api, services) => {
       querystring: z.object({ id: z.string(), recordedAt: optionalText }),
       response,
     },
-    handler({ sender, query }, reply) {
-      reply.header('cache-control', 'no-store');
-      return ingest(services, sender, readQuery(query));
-    },
+    handler: ({ sender, query }) => ingest(services, sender, readQuery(query)),
   });
 };
