@@ -8,6 +8,7 @@ import { useLiveValues } from '../../hooks/useLiveValues';
 import { usePush } from '../../hooks/usePush';
 import { useMember } from '../../hooks/useSession';
 import { useOverview } from '../../hooks/useWorkOrders';
+import { signOut } from '../session/thunks';
 
 jest.mock('../../services/backoff', () => ({ backoffDelay: () => 20 }));
 
@@ -126,4 +127,15 @@ describe('push', () => {
     await hasDevices([{ enabled: 1 }]);
     await until(() => expect(push.current.state).toBe('on'));
   });
+});
+
+test('shown notifications outlast the app’s window, and go at sign-out', async () => {
+  const phone = await TestPhone.of(rig.org.admin);
+  notifee.cancelAllNotifications.mockClear();
+
+  await phone.launch();
+  expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
+
+  await phone.store.dispatch(signOut('keep'));
+  await until(() => expect(notifee.cancelAllNotifications).toHaveBeenCalled());
 });
