@@ -3,8 +3,8 @@ import { alertSchema } from './alerts';
 import { growingEnum, id } from './fields';
 import { workOrderSchema } from './work-orders';
 
-/** From an empty organisation to its first workflow, in order. */
-export const setupSteps = ['team', 'member', 'site', 'asset', 'sensor', 'reading', 'rule'] as const;
+/** From an empty organisation to a working one. The steps that wait on a gateway or a colleague come last. */
+export const setupSteps = ['team', 'site', 'asset', 'sensor', 'rule', 'reading', 'member'] as const;
 export type SetupStep = (typeof setupSteps)[number];
 
 export const overviewSchema = z.object({

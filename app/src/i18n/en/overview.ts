@@ -24,20 +24,20 @@ export const overview = {
     },
     member: {
       title: 'Invite your people',
-      message: 'Each gets an email and joins with the role you choose.',
+      message: 'Orders go to the members of a team. Working alone? Join it under Teams.',
     },
     site: { title: 'Add a site', message: 'A building or campus that you look after.' },
     asset: { title: 'Add an asset', message: 'A cooler, a boiler or anything else that can fail.' },
     sensor: {
       title: 'Add a sensor',
-      message: 'Open an asset and name the device that watches it.',
+      message: 'Name what is measured, and the device that sends it.',
     },
     reading: {
       title: 'Send a first reading',
       message: 'Make an ingest key and give it to your gateway.',
     },
     rule: {
-      title: 'Create a workflow',
+      title: 'Add a workflow rule',
       message: 'Say which readings should open a work order, and for whom.',
     },
   },

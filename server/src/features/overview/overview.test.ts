@@ -19,17 +19,22 @@ test('a new organisation has zero counts, and its Admin is led through the set-u
     expect((await overviewOf(org.admin)).nextSetupStep).toBe(step);
     return action();
   }
-  await take('team', () => org.addTeam());
-  const manager = await take('member', () => org.addMember('manager'));
-  expect((await overviewOf(manager)).nextSetupStep).toBeNull();
+  const team = await take('team', () => org.addTeam());
   await take('site', () => org.addSite());
   await take('asset', () => org.addAsset());
   const { id, externalDeviceId } = await take('sensor', () => org.addSensor());
+  await take('rule', () => org.addRule({ sensorId: id }));
   const gateway = await org.addGateway();
   await take('reading', () => gateway.create('/ingest', { externalDeviceId, value: 4 }));
-  await take('rule', () => org.addRule({ sensorId: id }));
+  await take('member', () =>
+    org.admin.create(`/teams/${team.id}/members`, { memberId: org.admin.id }),
+  );
   await bringTo(org.admin, await org.addOrder(), 'cancelled');
   expect(await overviewOf(org.admin)).toMatchObject({ nextSetupStep: null, hasOrders: true });
+});
+
+test('only an Admin is shown a set-up step', async ({ org }) => {
+  expect((await overviewOf(await org.addMember('manager'))).nextSetupStep).toBeNull();
 });
 
 test('each header count is the length of the list that it opens', async ({ org, crew }) => {

@@ -14,6 +14,8 @@ export function selectSetupProgress(
     .select('id')
     .where('orgId', '=', orgId)
     .where('id', '!=', id);
+  // An Admin who works alone staffs a team by joining it.
+  const ownTeams = db.selectFrom('teamMembers').select('teamId').where('memberId', '=', id);
   const sensors = db
     .selectFrom('sensors')
     .select('key')
@@ -25,7 +27,7 @@ export function selectSetupProgress(
   return db
     .selectNoFrom(eb => [
       eb.exists(any('teams')).as('team'),
-      eb.exists(colleagues).as('member'),
+      eb.or([eb.exists(colleagues), eb.exists(ownTeams)]).as('member'),
       eb.exists(any('sites')).as('site'),
       eb.exists(any('assets')).as('asset'),
       eb.exists(sensors).as('sensor'),

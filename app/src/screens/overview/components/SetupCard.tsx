@@ -21,7 +21,7 @@ interface Props {
   next: Overview['nextSetupStep'];
 }
 
-/** Leads the Admin of a new organisation, one step at a time, to its first workflow. */
+/** Leads the Admin of a new organisation, one step at a time, to its first sensor order. */
 export function SetupCard({ next }: Props) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
@@ -37,7 +37,7 @@ export function SetupCard({ next }: Props) {
     site: [MapPinIcon, () => navigate('SiteForm')],
     asset: [WrenchIcon, () => navigate('AssetForm')],
     sensor: [ThermometerIcon, () => navigate('SensorForm')],
-    reading: [KeyRoundIcon, () => navigate('IngestKeys')],
+    reading: [KeyRoundIcon, () => navigate('IngestKeyForm')],
     rule: [WorkflowIcon, () => navigate('RuleForm')],
   };
   const [icon, open] = ways[step];
