@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 const ordinary = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 2 });
 const tiny = new Intl.NumberFormat('en-GB', { maximumSignificantDigits: 3 });
 
@@ -10,6 +12,12 @@ export function formatNumber(value: number): string {
 /** Such as "9.1 °C", never split across lines. */
 export function formatValue(value: number, unit: string): string {
   return `${formatNumber(value)}\u00A0${unit}`.trimEnd();
+}
+
+/** Rounds a figure worked out from readings, so that it looks no more exact than they do. */
+export function roundLike(value: number, readings: readonly number[]): number {
+  const decimals = readings.map(reading => formatNumber(reading).split('.')[1]?.length ?? 0);
+  return round(value, Math.max(0, ...decimals));
 }
 
 /** Reads a typed number, with a point or a comma for decimals. Null when blank, NaN when it is no number. */

@@ -30,7 +30,7 @@ export const useHistory = (sensorId: string, hours: number) =>
 export function HistoryChart({ sensor, hours, history, latest, ...look }: Props) {
   const now = useNow();
   if (history.error) {
-    return <ErrorState error={history.error} onRetry={history.refresh} />;
+    return <ErrorState compact error={history.error} onRetry={history.refresh} />;
   }
   if (!history.data) {
     return (

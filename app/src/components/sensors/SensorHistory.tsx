@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Row, Text } from '../ui';
-import { formatValue } from '../../utils';
+import { formatValue, roundLike } from '../../utils';
 import { HistoryChart, useHistory } from './HistoryChart';
 import { limitsOf } from './sensorState';
 
@@ -34,11 +34,12 @@ export function SensorHistory({ sensor, hours, latest }: Props) {
 
   // These figures count readings, which says little of a sensor that sends one for each change.
   const summary = sensor.reportsOnChange ? undefined : history.data?.summary;
+  const values = [latest, ...(history.data?.items ?? [])].map(reading => reading.value);
   const figures =
     summary &&
     ([
       ['lowest', Math.min(summary.lowest, latest.value)],
-      ['average', summary.average],
+      ['average', roundLike(summary.average, values)],
       ['highest', Math.max(summary.highest, latest.value)],
     ] as const);
 

@@ -28,7 +28,7 @@ export function DetailHeader({ title, subtitle, leave = 'back', actions }: Props
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <Text role="heading" variant="barTitle" numberOfLines={1}>
+        <Text role="heading" variant="barTitle" numberOfLines={2}>
           {title}
         </Text>
         {!!subtitle && (

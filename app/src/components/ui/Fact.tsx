@@ -32,6 +32,6 @@ export function Fact({ label, wide, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  fact: { width: '49%', gap: spacing.xs },
+  fact: { width: '48.5%', gap: spacing.xs },
   wide: { width: '100%' },
 });

@@ -21,7 +21,7 @@ export function PageHeader({ title, onBack, actions }: Props) {
       {onBack && <IconButton icon={ChevronLeftIcon} label={t('common.back')} onPress={onBack} />}
       <Text
         role="heading"
-        variant={onBack ? 'greeting' : 'pageTitle'}
+        variant={onBack ? 'barTitle' : 'pageTitle'}
         numberOfLines={2}
         style={styles.title}
       >

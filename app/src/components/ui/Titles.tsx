@@ -14,7 +14,7 @@ interface Props {
 export function Titles({ title, subtitle, variant = 'cardTitle', color }: Props) {
   return (
     <View style={styles.titles}>
-      <Text variant={variant} color={color} numberOfLines={2}>
+      <Text variant={variant} color={color} numberOfLines={variant === 'headline' ? undefined : 2}>
         {title}
       </Text>
       {!!subtitle && (

@@ -70,6 +70,8 @@ export function SettingsScreen() {
             label={serverUrl ?? ''}
             detail={version && t('settings.server.version', { version })}
           />
+        </RowsCard>
+        <RowsCard>
           <SignOutRow />
         </RowsCard>
         <Text variant="meta" color="secondary" align="center">

@@ -16,7 +16,11 @@ interface Props {
 /** A card of a list's rows, or of the reason that it has none. */
 export function ListCard({ list, emptyMessage, children }: Props) {
   if (list.error) {
-    return <ErrorState error={list.error} onRetry={list.refresh} />;
+    return (
+      <Card>
+        <ErrorState compact error={list.error} onRetry={list.refresh} />
+      </Card>
+    );
   }
   if (list.isLoading) {
     return (

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useAsset, useEditAsset } from '../../../api/assets';
-import { PencilIcon, QrCodeIcon } from '../../../components/icons';
+import { PencilIcon, QrCodeIcon, TriangleAlertIcon } from '../../../components/icons';
 import { ArchivedCard } from '../../../components/records';
 import {
   Button,
   DetailHeader,
+  FooterBar,
   IconButton,
   OfflineBanner,
   Screen,
@@ -38,6 +39,8 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
 
   const canEdit = canManage && !asset.archivedAt;
   const openForm = () => navigation.navigate('AssetForm', { id });
+  const printLabel = () => navigation.navigate('Labels', { assetId: id });
+  const report = () => navigation.navigate('ReportProblem', { assetId: id, assetName: asset.name });
   const restore = () => edit({ id, archived: false });
   return (
     <Screen>
@@ -45,29 +48,36 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
         title={asset.name}
         subtitle={joinFacts(asset.siteName, asset.location)}
         actions={
-          canEdit && (
-            <IconButton icon={PencilIcon} label={t('assets.detail.edit')} onPress={openForm} />
-          )
+          <>
+            {canPrint && !asset.archivedAt && (
+              <IconButton icon={QrCodeIcon} label={t('labels.printOne')} onPress={printLabel} />
+            )}
+            {canEdit && (
+              <IconButton icon={PencilIcon} label={t('assets.detail.edit')} onPress={openForm} />
+            )}
+          </>
         }
       />
       <OfflineBanner savedAt={query.savedAt} />
       <ScrollBody onRefresh={refresh}>
         <ArchivedCard archivedAt={asset.archivedAt} restore={canManage && restore} />
-        <AssetProblems asset={asset} />
+        <AssetProblems assetId={id} />
         <AssetSensors asset={asset} canAdd={canEdit} />
         <AssetOrders asset={asset} />
         {canPlan && !asset.archivedAt && <AssetSchedules asset={asset} />}
         <AssetFacts asset={asset} />
-        {canPrint && !asset.archivedAt && (
-          <Button
-            size="small"
-            variant="glass"
-            icon={QrCodeIcon}
-            label={t('labels.printOne')}
-            onPress={() => navigation.navigate('Labels', { assetId: id })}
-          />
-        )}
       </ScrollBody>
+      {!asset.archivedAt && (
+        <FooterBar>
+          <Button
+            grow={1}
+            variant="quiet"
+            icon={TriangleAlertIcon}
+            label={t('problems.report')}
+            onPress={report}
+          />
+        </FooterBar>
+      )}
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function AssetSensors({ asset, canAdd }: Props) {
       {canAdd && (
         <Button
           size="small"
-          variant="glass"
+          variant="dashed"
           icon={PlusIcon}
           label={t('assets.add.sensor')}
           onPress={() => navigation.navigate('SensorForm', { start: { assetId: asset.id } })}

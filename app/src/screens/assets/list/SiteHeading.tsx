@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm - 2,
   },
-  name: { flex: 1, paddingVertical: spacing.sm },
+  name: { flex: 1, marginVertical: spacing.sm },
 });
