@@ -1,5 +1,6 @@
 import type { WorkOrder } from '@domain/api/work-orders';
 import { isOverdue } from '@domain/work-orders/moves';
+import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +23,7 @@ interface Props {
   order: WorkOrder & { isPending?: boolean };
 }
 
-export const OrderCard = memo(function OrderRecord({ order }: Props) {
+function OrderRecord({ order }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const time = useTime(order.timeZone);
@@ -70,7 +71,10 @@ export const OrderCard = memo(function OrderRecord({ order }: Props) {
       </Row>
     </Card>
   );
-});
+}
+
+// Compared by value, because a refetch makes new objects of all rows that have moved.
+export const OrderCard = memo(OrderRecord, isEqual);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md - 3 },
