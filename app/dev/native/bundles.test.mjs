@@ -3,16 +3,10 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import { fromApp, reactNative, read, run } from './project.mjs';
+import { compileBundle, hermesCompiler, writeBundle } from './bundle.mjs';
+import { fromApp, read } from './project.mjs';
 
 const HERMES_MAGIC = 0x1f1903c103bc1fc6n;
-
-const compiler = {
-  'darwin-arm64': 'osx-bin/hermesc',
-  'darwin-x64': 'osx-bin/hermesc',
-  'linux-x64': 'linux64-bin/hermesc',
-  'win32-x64': 'win64-bin/hermesc.exe',
-}[`${process.platform}-${process.arch}`];
 
 const shipped = ['src/', 'node_modules/', '../domain/src/', 'index.js', 'app.json', 'package.json'];
 
@@ -23,15 +17,7 @@ for (const platform of ['android', 'ios']) {
     let files;
 
     before(async () => {
-      await reactNative(
-        'bundle',
-        `--platform=${platform}`,
-        '--dev=false',
-        '--minify=false',
-        '--entry-file=index.js',
-        `--bundle-output=${bundle}`,
-        `--sourcemap-output=${bundle}.map`,
-      );
+      await writeBundle(platform, bundle);
       files = JSON.parse(read(`${bundle}.map`))
         .sources.filter(source => path.isAbsolute(source))
         .map(source => path.relative(fromApp(), source).replaceAll(path.sep, '/'));
@@ -55,11 +41,9 @@ for (const platform of ['android', 'ios']) {
       );
     });
 
-    const skip = !compiler && 'npm has no Hermes compiler for this processor';
+    const skip = !hermesCompiler && 'npm has no Hermes compiler for this processor';
     test('compiles to Hermes bytecode', { skip }, async () => {
-      const hermesc = fromApp('node_modules/hermes-compiler/hermesc', compiler);
-      await run(hermesc, ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle]);
-      assert.equal(readFileSync(`${bundle}.hbc`).readBigUInt64LE(), HERMES_MAGIC);
+      assert.equal(readFileSync(await compileBundle(bundle)).readBigUInt64LE(), HERMES_MAGIC);
     });
   });
 }
