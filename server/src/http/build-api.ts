@@ -48,7 +48,7 @@ export async function buildApi(services: Services): Promise<Api> {
   drainOnClose(api);
   guardRoutes(api, services);
   await publishOpenApi(api);
-  publishMetrics(api, services);
+  await publishMetrics(api, services);
 
   for (const [feature, addRoutes] of Object.entries(featureRoutes)) {
     await api.register(async (scope: Api) => {

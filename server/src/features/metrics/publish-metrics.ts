@@ -1,16 +1,16 @@
 import { SECOND } from '@domain/durations';
-import { Histogram } from 'prom-client';
 import { unauthenticated } from '../../platform/refusal';
 import { bearerToken, type Api } from '../../platform/routing';
 import { hashSecret } from '../../platform/secrets';
 import type { Services } from '../../platform/services';
-import { createRegistry } from './registry';
 
 /** Times every route that is added after this call. Without a token it does nothing at all. */
-export function publishMetrics(api: Api, services: Services): void {
+export async function publishMetrics(api: Api, services: Services): Promise<void> {
   const { metricsToken } = services.settings;
   if (!metricsToken) return;
 
+  const { Histogram } = await import('prom-client');
+  const { createRegistry } = await import('./registry');
   const registry = createRegistry(services);
   const durations = new Histogram({
     name: 'wrenchline_request_duration_seconds',
