@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const reactNative = require('@react-native/eslint-config/flat');
 const { createTypeScriptImportResolver } = require('eslint-import-resolver-typescript');
@@ -5,6 +6,9 @@ const i18next = require('eslint-plugin-i18next');
 const { importX } = require('eslint-plugin-import-x');
 
 const tests = ['**/*.test.{ts,tsx}'];
+const features = readdirSync(path.join(__dirname, 'src/screens'));
+const shared = ['api', 'components', 'hooks', 'redux', 'services', 'utils'];
+const shareIt = 'Move what features share to components/, hooks/ or utils/.';
 const colour = String.raw`/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\(.*|white|black)$/i`;
 
 module.exports = [
@@ -41,6 +45,13 @@ module.exports = [
               from: ['dev', '../dev', '../e2e', '../server'],
               message: 'The shipped app imports only its own source and the domain.',
             },
+            { target: shared.map(name => `src/${name}`), from: 'src/screens', message: shareIt },
+            ...features.map(name => ({
+              target: `src/screens/${name}`,
+              from: 'src/screens',
+              except: [name],
+              message: shareIt,
+            })),
           ],
         },
       ],

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ClipboardListIcon, PlusIcon } from '../components/icons';
 import type { EmptyStateProps } from '../components/ui';
-import { useCan } from './useSession';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useCan } from './useSession';
 
 /** "No work orders yet", with Create for those who may. */
 export function useNoOrdersState(assetId?: string): EmptyStateProps {

@@ -1,10 +1,10 @@
 import type { Photo } from '@domain/api/photos';
 import type { WorkOrderDetail } from '@domain/api/work-orders';
 import { unionBy } from 'es-toolkit';
-import { useMember } from './useSession';
 import { useAppSelector } from '../redux/hooks';
 import { orderPhoto } from '../redux/queue/kinds/orderPhoto';
 import { keptPath } from '../services/photoFiles';
+import { useMember } from './useSession';
 
 /** It has a `path` for as long as only this phone holds it. */
 export type ShownPhoto = Photo & { path?: string };

@@ -1,3 +1,4 @@
+export * from './describeLimit';
 export * from './describeRange';
 export * from './describeRoleAndTeams';
 export * from './describeSchedule';

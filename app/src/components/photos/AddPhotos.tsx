@@ -1,9 +1,9 @@
 import { MOST_PHOTOS } from '@domain/api/photos';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { type PhotoSource, pickPhotos } from '../../services/photoPicker';
 import { CameraIcon, ImageIcon } from '../icons';
 import { Button, FieldRow, showToast } from '../ui';
-import { type PhotoSource, pickPhotos } from '../../services/photoPicker';
 
 interface Props {
   /** How many there are already. */

@@ -1,8 +1,8 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { useImage, type ImageSource } from '../../hooks/useImage';
+import { colors, radii, spacing, type Tone } from '../../theme';
 import { CloudOffIcon, Icon, type IconGlyph, ImageIcon } from '../icons';
 import { IconTile, Touchable } from '../ui';
-import { colors, radii, spacing, type Tone } from '../../theme';
 
 interface Props {
   photo: ImageSource;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ShareIcon } from '../icons';
-import { IconButton, TextLink, useTime } from '../ui';
 import { useShareFile } from '../../hooks/useShareFile';
 import { colors, sizes, spacing } from '../../theme';
+import { ShareIcon } from '../icons';
+import { IconButton, TextLink, useTime } from '../ui';
 
 interface Props {
   label: string;

@@ -1,7 +1,7 @@
 import type { Alert } from '@domain/api/alerts';
-import { metricIcon, UnplugIcon } from '../icons';
 import { enumLabel } from '../../i18n';
-import { formatValue } from '../../utils';
+import { describeLimit } from '../../utils';
+import { metricIcon, UnplugIcon } from '../icons';
 
 /** How an alert is named and drawn. Only one that is still past its threshold is red. */
 export function alertLook({ kind, comparator, threshold, unit, metric, endedAt }: Alert) {
@@ -15,6 +15,6 @@ export function alertLook({ kind, comparator, threshold, unit, metric, endedAt }
     cause:
       comparator === null || threshold === null
         ? enumLabel('alertKind', kind)
-        : `${enumLabel('comparator', comparator)} ${formatValue(threshold, unit)}`,
+        : describeLimit(comparator, threshold, unit),
   } as const;
 }

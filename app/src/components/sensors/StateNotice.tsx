@@ -1,8 +1,8 @@
 import { isUpperLimit } from '@domain/rules/condition';
 import { useTranslation } from 'react-i18next';
+import { formatDuration, formatValue, type TimeFormat } from '../../utils';
 import { ClockIcon, UnplugIcon, WifiOffIcon } from '../icons';
 import { Notice } from '../ui';
-import { formatDuration, formatValue, type TimeFormat } from '../../utils';
 import type { SensorState } from './sensorState';
 
 interface Props {

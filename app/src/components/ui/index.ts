@@ -18,6 +18,7 @@ export * from './ErrorState';
 export * from './Fact';
 export * from './FactGrid';
 export * from './FooterBar';
+export * from './Footnote';
 export * from './Gradient';
 export * from './IconButton';
 export * from './IconText';

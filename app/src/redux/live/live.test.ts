@@ -4,7 +4,7 @@ import { createFixedPushChannel, FIXED_PUSH_ID } from '../../../dev/fixedPushCha
 import { addCrew } from '../../../dev/jest/crew';
 import { rig } from '../../../dev/jest/rig';
 import { TestPhone, until } from '../../../dev/jest/TestPhone';
-import { useLiveValues } from '../../hooks/useLiveValues';
+import { useLiveValue } from '../../hooks/useLiveValue';
 import { usePush } from '../../hooks/usePush';
 import { useMember } from '../../hooks/useSession';
 import { useOverview } from '../../hooks/useWorkOrders';
@@ -59,7 +59,7 @@ test('only the sensors on screen bring their values, also after a reconnection',
   const [shown, other] = [await rig.org.addSensor(), await rig.org.addSensor()];
   const gateway = await rig.org.addGateway();
   const phone = await TestPhone.of(rig.org.admin);
-  const values = phone.mount(useLiveValues, [shown.id]).result;
+  const live = phone.mount(useLiveValue, shown.id).result;
   await isLive(phone);
 
   phone.cue();
@@ -69,7 +69,7 @@ test('only the sensors on screen bring their values, also after a reconnection',
       '/ingest',
       [shown, other].map(({ externalDeviceId }) => ({ externalDeviceId, value: 4.5 })),
     );
-    expect(Object.values(values.current)).toMatchObject([{ sensorId: shown.id, value: 4.5 }]);
+    expect(live.current).toMatchObject({ sensorId: shown.id, value: 4.5 });
   });
 });
 

@@ -11,10 +11,10 @@ import { MailIcon, UserRoundIcon, UsersRoundIcon } from '../../components/icons'
 import { teamOptions } from '../../components/pickers';
 import {
   ChoiceField,
+  Footnote,
   FormScreen,
   FormSection,
   PickerField,
-  Text,
   TextField,
   useZodForm,
 } from '../../components/ui';
@@ -85,11 +85,7 @@ export function InviteFormScreen() {
       form={form}
       onSubmit={send}
       submitLabel={t('members.invite.send')}
-      footerNote={
-        <Text variant="meta" color="secondary" align="center">
-          {t('members.invite.lifetime', { count: INVITATION_DAYS })}
-        </Text>
-      }
+      footerNote={<Footnote>{t('members.invite.lifetime', { count: INVITATION_DAYS })}</Footnote>}
     >
       <FormSection>
         <TextField

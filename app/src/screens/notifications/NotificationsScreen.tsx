@@ -69,7 +69,7 @@ export function NotificationsScreen() {
     icon: CheckCheckIcon,
     title: t('notifications.caughtUpTitle'),
     message: t('notifications.caughtUpMessage'),
-    action: { label: t('kit.list.showAll'), onPress: () => filter(false) },
+    action: { label: t('common.seeAll'), onPress: () => filter(false) },
   };
   const nothingYet = {
     icon: BellIcon,

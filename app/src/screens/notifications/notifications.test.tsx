@@ -36,7 +36,8 @@ test('Mark all read empties the Unread list', async () => {
   await press('Unread · 2');
   await press('Mark all read');
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
-  await press('All · 2');
+  await button('All · 2');
+  await press('See all');
   expect(await button(/^#2 is now yours/)).toBeOnTheScreen();
 });
 

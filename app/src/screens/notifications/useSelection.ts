@@ -2,8 +2,8 @@ import type { Notification } from '@domain/api/notifications';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { xor } from 'es-toolkit';
 import { useCallback, useLayoutEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
 import { isSelected, type NotificationSelection } from '../../redux/queue/notificationOverlays';
+import { takeBackButton } from '../../services/backButton';
 
 /** Up to the newest that was seen, so that one arriving meanwhile is left alone. */
 export const allSeen = (items: Notification[]) => ({ upTo: items[0]?.createdAt ?? 0 });
@@ -20,16 +20,7 @@ export function useSelection(items: Notification[], length: number, onlyUnread: 
   }, [isActive, navigation]);
 
   useFocusEffect(
-    useCallback(() => {
-      if (!isActive) {
-        return;
-      }
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        leave();
-        return true;
-      });
-      return () => back.remove();
-    }, [isActive, leave]),
+    useCallback(() => (isActive ? takeBackButton(leave) : undefined), [isActive, leave]),
   );
 
   const has = (item: Notification) => isActive && isSelected(chosen, item);

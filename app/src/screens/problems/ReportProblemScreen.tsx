@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { PriorityField } from '../../components/pickers';
 import {
+  Footnote,
   FormScreen,
   FormSection,
   showToast,
-  Text,
   TextField,
   useZodForm,
 } from '../../components/ui';
@@ -47,11 +47,7 @@ export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>) {
       subtitle={asset.name}
       form={form}
       submitLabel={t('problems.send')}
-      footerNote={
-        <Text variant="meta" color="secondary" align="center">
-          {t('problems.outcome')}
-        </Text>
-      }
+      footerNote={<Footnote>{t('problems.outcome')}</Footnote>}
       onSubmit={send}
     >
       <FormSection>

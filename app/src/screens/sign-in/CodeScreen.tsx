@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ArrowRightIcon } from '../../components/icons';
-import { Button, Card, Row, showToast, Strong, Text, TextLink } from '../../components/ui';
+import { Button, Card, Footnote, Row, showToast, Strong, TextLink } from '../../components/ui';
 import { WelcomeScreen } from '../../components/welcome/WelcomeScreen';
 import { useAppDispatch } from '../../redux/hooks';
 import { sendCode, signIn } from '../../redux/session/thunks';
@@ -64,13 +64,7 @@ export function CodeScreen({ route, navigation }: SignInProps<'Code'>) {
           <Strong color="brand">{identity.email}</Strong>
         </>
       }
-      foot={
-        wasMailed && (
-          <Text variant="meta" color="secondary" align="center">
-            {t('signIn.code.help')}
-          </Text>
-        )
-      }
+      foot={wasMailed && <Footnote>{t('signIn.code.help')}</Footnote>}
     >
       <Card style={styles.card}>
         <CodeInput value={code} invalid={!!problem} onChange={type} onSubmit={verify} />

@@ -6,9 +6,9 @@ import { ArrowRightIcon, InfoIcon, MailIcon, ServerIcon } from '../../components
 import {
   Button,
   Dialog,
+  Footnote,
   FormSection,
   Notice,
-  Text,
   TextField,
   TextLink,
   useSpoken,
@@ -44,11 +44,7 @@ export function SignInScreen({ navigation }: SignInProps<'SignIn'>) {
     <WelcomeScreen
       title={t('signIn.title')}
       subtitle={t('signIn.subtitle')}
-      foot={
-        <Text variant="meta" color="secondary" align="center">
-          {t('signIn.help')}
-        </Text>
-      }
+      foot={<Footnote>{t('signIn.help')}</Footnote>}
     >
       <FormSection>
         {hasExpired && <Notice tone="warning" icon={InfoIcon} message={t('signIn.expired')} />}

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
+import { takeBackButton } from '../../../services/backButton';
 import { CountOverlayContext } from './KitProvider';
 
 /**
@@ -27,14 +28,11 @@ export function useOverlay(visible: boolean, onClose: () => void): () => void {
     if (!visible) {
       return;
     }
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
+    const releaseBack = takeBackButton(close);
     Keyboard.dismiss();
     countOverlay(1);
     return () => {
-      back.remove();
+      releaseBack();
       Keyboard.dismiss();
       countOverlay(-1);
     };

@@ -10,11 +10,11 @@ import {
   EmptyState,
   ErrorState,
   FooterBar,
+  Footnote,
   Notice,
   Screen,
   ScrollBody,
   Skeleton,
-  Text,
 } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { ImportFlow } from '../useImport';
@@ -137,15 +137,7 @@ export function ImportFrame<Report extends FileReport, Answers extends object>({
     <Screen>
       <DetailHeader leave="close" title={t(`imports.${kind}.title`)} subtitle={subtitle} />
       <ScrollBody>{renderBody()}</ScrollBody>
-      <FooterBar
-        note={
-          note && (
-            <Text variant="meta" color="secondary" align="center" aria-live="polite">
-              {note}
-            </Text>
-          )
-        }
-      >
+      <FooterBar note={note && <Footnote aria-live="polite">{note}</Footnote>}>
         {renderButton()}
       </FooterBar>
     </Screen>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../components/ui';
+import { Footnote } from '../../../components/ui';
 import { formatNumber } from '../../../utils';
 
 interface Props {
@@ -8,11 +8,5 @@ interface Props {
 
 export function MoreRows({ count }: Props) {
   const { t } = useTranslation();
-  return (
-    count > 0 && (
-      <Text variant="meta" color="secondary" align="center">
-        {t('imports.moreRows', { amount: formatNumber(count) })}
-      </Text>
-    )
-  );
+  return count > 0 && <Footnote>{t('imports.moreRows', { amount: formatNumber(count) })}</Footnote>;
 }

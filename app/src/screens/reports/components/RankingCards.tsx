@@ -3,8 +3,7 @@ import { MINUTE } from '@domain/durations';
 import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Bar } from '../../../components/charts';
-import { enumLabel } from '../../../i18n';
-import { formatDuration, formatNumber, formatValue, joinFacts } from '../../../utils';
+import { describeLimit, formatDuration, formatNumber, joinFacts } from '../../../utils';
 import { OrdersRow, type OrdersRowProps } from './OrdersRow';
 import { type CardProps, ReportCard } from './ReportCard';
 
@@ -53,7 +52,7 @@ export function AssetsCard({ report }: CardProps) {
 export function RulesCard({ report }: CardProps) {
   const rows = report.rules.map(rule => ({
     label: joinFacts(rule.assetName, rule.subject),
-    detail: `${enumLabel('comparator', rule.comparator)} ${formatValue(rule.threshold, rule.unit)}`,
+    detail: describeLimit(rule.comparator, rule.threshold, rule.unit),
     orders: rule,
   }));
   return <ReportCard topic="rules">{renderBars(rows)}</ReportCard>;

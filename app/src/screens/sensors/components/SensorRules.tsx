@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PlusIcon, WorkflowIcon } from '../../../components/icons';
 import { Card, MenuRow, RowsCard, SectionHeader, Text, TextLink } from '../../../components/ui';
 import { useCan } from '../../../hooks/useSession';
-import { enumLabel } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { formatDuration, formatValue } from '../../../utils';
+import { describeLimit, formatDuration } from '../../../utils';
 
 interface Props {
   sensor: Sensor;
@@ -36,7 +35,7 @@ export function SensorRules({ sensor }: Props) {
             <MenuRow
               key={id}
               icon={WorkflowIcon}
-              label={`${enumLabel('comparator', comparator)} ${formatValue(threshold, sensor.unit)}`}
+              label={describeLimit(comparator, threshold, sensor.unit)}
               value={
                 sustainMinutes > 0
                   ? t('sensors.detail.sustained', {

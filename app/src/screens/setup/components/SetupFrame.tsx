@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, TextLink } from '../../../components/ui';
+import { Footnote, TextLink } from '../../../components/ui';
 import { WelcomeScreen } from '../../../components/welcome/WelcomeScreen';
 import { useSessionActions } from '../../../hooks/useSessionActions';
 import { useAppSelector } from '../../../redux/hooks';
@@ -15,9 +15,7 @@ export function SetupFrame(props: Omit<ComponentProps<typeof WelcomeScreen>, 'fo
       {...props}
       foot={
         <>
-          <Text variant="meta" color="secondary" align="center">
-            {t('onboarding.signedInAs', { email })}
-          </Text>
+          <Footnote>{t('onboarding.signedInAs', { email })}</Footnote>
           <TextLink label={t('onboarding.signOut')} onPress={() => signOut('keep')} />
         </>
       }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox, Text, Touchable } from '../../../components/ui';
 import type { Shown } from '../../../hooks/useWorkOrders';
 import { sizes, spacing } from '../../../theme';
-import { PassFail } from '../../checklists/order/PassFail';
+import { PassFail } from './PassFail';
 import { StepOutcome } from './StepOutcome';
 import { TypedAnswer } from './TypedAnswer';
 
