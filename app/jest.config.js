@@ -34,5 +34,7 @@ module.exports = {
   testEnvironment: '<rootDir>/dev/jest/environment.js',
   setupFiles: ['<rootDir>/dev/jest/hermes.js', 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/jest/nativeModules.ts'],
+  // Jest leaves a core free by default, which on two cores means one file at a time.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

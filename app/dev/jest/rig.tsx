@@ -26,6 +26,10 @@ afterEach(async () => {
   await rig.server.stop();
 });
 
+export async function addOrganization(name: string): Promise<Scene> {
+  return (await globalThis.loadStandIn()).Scene.create(rig.server, name);
+}
+
 /** Leaves the phone's storage as it is after this person has signed in with a mailed code. */
 async function storeSession(email: string, services?: Partial<Platform>) {
   const { server } = rig;

@@ -1,7 +1,17 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 import { z } from 'zod';
-import { Button, Dialog, KitProvider, NumberField, Sheet, Text, useSubmit, useZodForm } from '.';
+import {
+  Badge,
+  Button,
+  Dialog,
+  KitProvider,
+  NumberField,
+  Sheet,
+  Text,
+  useSubmit,
+  useZodForm,
+} from '.';
 import { press, type } from '../../../dev/jest/gestures';
 import { enumLabel } from '../../i18n';
 
@@ -59,4 +69,10 @@ test.each([
 
 test('a value from a newer server is spelled out', () => {
   expect(enumLabel('status', 'waiting_for_parts')).toBe('Waiting for parts');
+});
+
+test('the badge stops counting at 99', () => {
+  render(<Badge count={100} />);
+
+  expect(screen.getByText('99+')).toBeOnTheScreen();
 });

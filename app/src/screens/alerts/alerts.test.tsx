@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addCooler } from '../../../../dev/rig/cooler';
+import { press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 
 test('a failed Acknowledge can be retried, and then names who saw the alert', async () => {
@@ -7,8 +8,8 @@ test('a failed Acknowledge can be retried, and then names who saw the alert', as
   rig.server.faults.add('fail', { on: /acknowledge/, times: 1 });
   await renderApp({ as: rig.org.admin, open: ['Alerts'] });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Acknowledge' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await press('Acknowledge');
+  await press('Retry');
 
   expect(await screen.findByText('Acknowledged by Helen Osei')).toBeOnTheScreen();
 });

@@ -1,12 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addCooler } from '../../../dev/jest/cooler';
-import { press, type } from '../../../dev/jest/gestures';
+import { addUnwatchedCooler } from '../../../../dev/rig/cooler';
+import { gone, press, type } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 
-const gone = text => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
-
 test('a Manager sees values arrive, folds a site and searches by serial number', async () => {
-  const { sensor, send } = await addCooler();
+  const { sensor, send } = await addUnwatchedCooler(rig.org);
   await rig.org.addRule({ sensorId: sensor.id });
   await rig.org.addAsset({ name: 'Sump pump' });
   await renderApp({ as: await rig.org.addMember('manager'), open: ['Assets'] });
@@ -32,7 +30,7 @@ test('a Manager sees values arrive, folds a site and searches by serial number',
 test('folding a large site reaches the next one without paging through it', async () => {
   const { id: siteId } = await rig.org.addSite({ name: 'Airport' });
   await Promise.all(Array.from({ length: 51 }, () => rig.org.addAsset({ siteId })));
-  await addCooler();
+  await addUnwatchedCooler(rig.org);
   rig.server.faults.add('delay', { on: /cursor=/ });
   await renderApp({ as: await rig.org.addMember('manager'), open: ['Assets'] });
 
@@ -41,7 +39,7 @@ test('folding a large site reaches the next one without paging through it', asyn
 });
 
 test("a technician reads an asset's chart, orders and details, and can change nothing", async () => {
-  const { asset, sensor, send } = await addCooler();
+  const { asset, sensor, send } = await addUnwatchedCooler(rig.org);
   await rig.org.addRule({ sensorId: sensor.id });
   await send({ 3000: -2, 40: 3, 20: 9, 1: 12 });
   await renderApp({
@@ -92,7 +90,7 @@ test('a new asset starts at the only site, and a tag in use is refused at its fi
 });
 
 test('an archived asset is found again and restored', async () => {
-  await addCooler();
+  await addUnwatchedCooler(rig.org);
   await renderApp({ as: rig.org.admin, open: ['Assets'] });
   for (const step of [/Walk-in cooler/, 'Edit asset', 'Archive asset', 'Archive'])
     await press(step);

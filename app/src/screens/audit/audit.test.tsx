@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { gone, type } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 
 const openLog = () => renderApp({ as: rig.org.admin, open: ['AuditLog'] });
@@ -31,8 +32,8 @@ test('narrows the log by name', async () => {
   await openLog();
   await screen.findByText('Boiler flow');
 
-  fireEvent.changeText(screen.getByPlaceholderText('Search by name'), 'freezer');
-  await waitFor(() => expect(screen.queryByText('Boiler flow')).toBeNull());
+  await type('Search by name', 'freezer');
+  await gone('Boiler flow');
   expect(await screen.findByText('Freezer air')).toBeOnTheScreen();
 });
 

@@ -1,11 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { offerDocument } from '../../../dev/jest/documentPicker';
+import { press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
-
-async function press(name, role = 'button') {
-  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
-  fireEvent.press(screen.getByRole(role, { name }));
-}
 
 async function choose(text, details?) {
   offerDocument(text, details);

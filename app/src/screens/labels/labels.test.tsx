@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { press, type } from '../../../dev/jest/gestures';
-import { renderApp, rig, tapLink } from '../../../dev/jest/rig';
+import { addOrganization, renderApp, rig, tapLink } from '../../../dev/jest/rig';
 import { sharedFile } from '../../../dev/jest/shareSheet';
 
 const STRANGE_ORG = '5d2f6a52-52a4-4b0c-9d53-0f1f6f3f7a11';
@@ -72,8 +72,7 @@ test("a label's link starts the app on a saved asset with no signal", async () =
 });
 
 test("a link moves to the account's other organisation, and asks first over an open screen", async () => {
-  const { Scene } = await globalThis.loadStandIn();
-  const mill = await Scene.create(rig.server, 'Mill Lane');
+  const mill = await addOrganization('Mill Lane');
   const [here, there] = await Promise.all([
     rig.org.addAsset({ tag: 'HERE' }),
     mill.addAsset({ tag: 'THERE' }),

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { BackHandler } from 'react-native';
+import { press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 import { NotificationsScreen } from './NotificationsScreen';
 
 const alone = { only: <NotificationsScreen /> };
 const button = name => screen.findByRole('button', { name });
-const press = async name => fireEvent.press(await button(name));
 const row = number => screen.findByText(`#${number} is now yours`);
 const isShown = number => screen.queryByText(`#${number} is now yours`) !== null;
 
@@ -19,7 +19,7 @@ async function openInbox(count, where = alone) {
   await button(`All · ${count}`);
   const onServer = async () => (await tomas.get('/notifications')).body;
   const serverReaches = counts =>
-    waitFor(async () => expect(await onServer()).toMatchObject(counts), { timeout: 15_000 });
+    waitFor(async () => expect(await onServer()).toMatchObject(counts));
   return { app, assign, serverReaches };
 }
 

@@ -1,8 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addCooler } from '../../../../dev/rig/cooler';
 import { press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
-import { Badge } from '../../components/ui';
 
 test('shows a skeleton until the server answers, then the first step of setting up', async () => {
   rig.server.faults.add('delay', { on: /^GET \/overview/ });
@@ -43,10 +42,4 @@ test('each count opens a list of that length', async () => {
   }
   await press('Alerts: 1');
   expect(await screen.findByText('1 active alert')).toBeOnTheScreen();
-});
-
-test('the badge stops counting at 99', () => {
-  render(<Badge count={100} />);
-
-  expect(screen.getByText('99+')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchCamera } from 'react-native-image-picker';
 import { addCrew } from '../../../dev/jest/crew';
-import { press } from '../../../dev/jest/gestures';
+import { openFromMore, press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 import { files } from '../../../dev/phoneFiles';
 
@@ -51,8 +51,7 @@ test('discarding unsent changes at sign-out deletes their photos', async () => {
   await press('Take photo');
   await screen.findByRole('button', { name: 'Photo 1, pending' });
   await press('Back');
-  await press('More', 'tab');
-  await press('Settings');
+  await openFromMore('Settings');
   await press('Sign out');
   await press(/^Discard/);
   await filesAre([]);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addCooler } from '../../../dev/jest/cooler';
-import { press, type } from '../../../dev/jest/gestures';
+import { addUnwatchedCooler } from '../../../../dev/rig/cooler';
+import { gone, press, type } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 
 test('an Admin adds a gauge without a device ID, whose rule needs only one reading', async () => {
@@ -19,7 +19,7 @@ test('an Admin adds a gauge without a device ID, whose rule needs only one readi
 });
 
 test("a technician's reading is checked, waits while replies are lost, and is stored once", async () => {
-  const { asset, sensor } = await addCooler({ readByHand: true, validMax: 30 });
+  const { asset, sensor } = await addUnwatchedCooler(rig.org, { readByHand: true, validMax: 30 });
   const technician = await rig.org.addMember('technician');
   rig.server.faults.add('drop-reply', { on: /^POST \/sensors/ });
   await renderApp({ as: technician, open: ['AssetDetail', { id: asset.id }] });
@@ -33,7 +33,7 @@ test("a technician's reading is checked, waits while replies are lost, and is st
   await screen.findByText(/4.5 °C is waiting to be sent/);
 
   rig.server.faults.clear();
-  await waitFor(() => expect(screen.queryByText(/waiting to be sent/)).not.toBeOnTheScreen());
+  await gone(/waiting to be sent/);
   const { items } = (await technician.get(`/sensors/${sensor.id}/readings`)).body;
   expect(items).toMatchObject([{ value: -4.5 }]);
 

@@ -1,11 +1,11 @@
 import { MINUTE } from '@domain/durations';
 import { screen } from '@testing-library/react-native';
-import { addCooler } from '../../../dev/jest/cooler';
+import { addUnwatchedCooler } from '../../../../dev/rig/cooler';
 import { press, type } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 
 test('an hourly sensor that went offline is given a limit that fits, in one tap', async () => {
-  const { sensor, send } = await addCooler();
+  const { sensor, send } = await addUnwatchedCooler(rig.org);
   await send({ 120: 4, 60: 4, 0: 4 });
   for (let minute = 0; minute < 17; minute++) await rig.server.pass(MINUTE);
   await renderApp({ as: rig.org.admin, open: ['SensorDetail', { id: sensor.id }] });
@@ -16,14 +16,14 @@ test('an hourly sensor that went offline is given a limit that fits, in one tap'
 });
 
 test('a probe fault names the value that was refused', async () => {
-  const { sensor, send } = await addCooler({ validMax: 85 });
+  const { sensor, send } = await addUnwatchedCooler(rig.org, { validMax: 85 });
   await send({ 0: 327.67 });
   await renderApp({ as: rig.org.admin, open: ['SensorDetail', { id: sensor.id }] });
   expect(await screen.findByText(/^Probe fault: it sent 327.67/)).toBeOnTheScreen();
 });
 
 test('the form opens filled in, and saves every option', async () => {
-  const { asset } = await addCooler();
+  const { asset } = await addUnwatchedCooler(rig.org);
   const start = { assetId: asset.id, externalDeviceId: 'a84041:temp', offlineAfterMinutes: 50 };
   await renderApp({ as: rig.org.admin, open: ['SensorForm', { start }] });
   await type('Name', 'Coil');
@@ -39,7 +39,7 @@ test('the form opens filled in, and saves every option', async () => {
 });
 
 test("an edit keeps the unit of existing readings, and another Admin's change", async () => {
-  const { sensor, send } = await addCooler();
+  const { sensor, send } = await addUnwatchedCooler(rig.org);
   await send({ 0: 4 });
   await renderApp({ as: rig.org.admin, open: ['SensorDetail', { id: sensor.id }] });
   await press('Edit sensor');

@@ -1,8 +1,8 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { renderApp, rig } from '../../../dev/jest/rig';
-import { press, type } from '../../../dev/jest/gestures';
+import { addOrganization, renderApp, rig } from '../../../dev/jest/rig';
+import { openFromMore, press, type } from '../../../dev/jest/gestures';
 
 const openSettings = as => renderApp({ as, open: ['Settings'] });
 const membership = async person => (await person.get('/me')).body.memberships[0];
@@ -51,8 +51,7 @@ test('the alert mail switch springs back when its save fails, and warns once it 
 });
 
 test('an invitation is accepted from Settings, which can then switch back', async () => {
-  const { Scene } = await globalThis.loadStandIn();
-  const birch = await Scene.create(rig.server, 'Birch Hall');
+  const birch = await addOrganization('Birch Hall');
   await birch.admin.create('/invitations', { email: rig.org.admin.email, role: 'technician' });
   await openSettings(rig.org.admin);
   await press('Invitation to Birch Hall');
@@ -60,8 +59,7 @@ test('an invitation is accepted from Settings, which can then switch back', asyn
   await press('Accept');
   await screen.findByRole('tab', { name: 'My Work' });
 
-  await press('More', 'tab');
-  await press('Settings');
+  await openFromMore('Settings');
   await press('Switch organisation');
   await press('Alder Quay', 'radio');
   expect(await screen.findByRole('tab', { name: 'Teams' })).toBeOnTheScreen();
@@ -77,8 +75,7 @@ test.each([
   server.faults.add('fail', { on: /^POST .*events/ });
   await comment('Gasket ordered');
   await press('Back');
-  await press('More', 'tab');
-  await press('Settings');
+  await openFromMore('Settings');
   await press('Sign out');
   await press(`${choice} changes and sign out`);
   await screen.findByLabelText('Server address');

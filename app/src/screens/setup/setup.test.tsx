@@ -2,7 +2,7 @@ import { DAY } from '@domain/durations';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { press, type } from '../../../dev/jest/gestures';
-import { renderApp, rig } from '../../../dev/jest/rig';
+import { addOrganization, renderApp, rig } from '../../../dev/jest/rig';
 
 const nora = { email: 'nora@harbour.example' };
 const invite = (fields = {}) =>
@@ -94,7 +94,7 @@ test('an account that fails to load after the code is spent offers Retry', async
 
 test('a member follows a link to a second organisation, and accepting switches to it', async () => {
   const tomas = await rig.org.addMember('technician');
-  const harbour = await rig.org.constructor.create(rig.server, 'Harbour Estates');
+  const harbour = await addOrganization('Harbour Estates');
   await harbour.admin.create('/invitations', { email: tomas.email, role: 'admin' });
   jest
     .mocked(Linking.getInitialURL)

@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, rig } from '../../../dev/jest/rig';
-import { press, type } from '../../../dev/jest/gestures';
+import { gone, press, type } from '../../../dev/jest/gestures';
 
 test('the list waits, fails, retries, and is searched', async () => {
   const { org, server } = rig;
@@ -67,7 +67,7 @@ test('a Manager adds one member and removes another, whose order goes back to th
   await press('Remove Tomas Rivera');
   await press('Remove');
   expect(await screen.findByText(/Unassigned/)).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryAllByText('Tomas Rivera').length).toBe(0));
+  await gone('Tomas Rivera');
 });
 
 test('a team is archived and restored', async () => {

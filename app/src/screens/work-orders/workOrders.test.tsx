@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addCooler } from '../../../../dev/rig/cooler';
-import { press, type } from '../../../dev/jest/gestures';
+import { gone, press, type } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 
 const offers = name => screen.queryByRole('button', { name }) !== null;
@@ -18,7 +18,7 @@ describe('the list', () => {
     expect(offers('New work order')).toBe(false);
 
     await press('Assignee: Me');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Any' }));
+    await press('Any', 'radio');
 
     expect(await screen.findByText('Bleed radiators')).toBeOnTheScreen();
   });
@@ -112,7 +112,7 @@ describe('the detail', () => {
     await screen.findByText('Pending');
     rig.server.faults.clear();
 
-    await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
+    await gone('Pending');
     expect(screen.getByText('Fan motor has <b>seized</b>')).toBeOnTheScreen();
   });
 
@@ -139,7 +139,7 @@ describe('the form', () => {
     await screen.findByText('Not saved');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Swap gasket');
     await type('Title', 'Swap both gaskets');
-    await waitFor(() => expect(screen.queryAllByText('Offline').length).toBe(0));
+    await gone('Offline');
     await press('Retry');
 
     await screen.findByRole('heading', { name: 'Swap both gaskets' });
@@ -152,7 +152,7 @@ describe('the form', () => {
     const order = await rig.org.addOrder({ teamId: team.id });
     await renderApp({ as: rig.org.admin, open: ['WorkOrderForm', { id: order.id }] });
     await press('Assignee: Unassigned');
-    fireEvent.press(await screen.findByRole('radio', { name: /Tomas/ }));
+    await press(/Tomas/, 'radio');
     await rig.org.admin.delete(`/teams/${team.id}/members/${tomas.id}`);
 
     await press('Save');

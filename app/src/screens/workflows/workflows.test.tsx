@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { addCooler } from '../../../dev/jest/cooler';
+import { addUnwatchedCooler } from '../../../../dev/rig/cooler';
 import { press, type } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 
 const openWorkflows = () => renderApp({ as: rig.org.admin, open: ['Workflows'] });
 
 test('a rule reads as a sentence, with names exactly as they were typed', async () => {
-  const { sensor } = await addCooler({ name: '<b>Air</b> {{order}}' });
+  const { sensor } = await addUnwatchedCooler(rig.org, { name: '<b>Air</b> {{order}}' });
   const team = await rig.org.addTeam({ name: 'R&amp;D <who/>' });
   await rig.org.addRule({ sensorId: sensor.id, teamId: team.id });
   await openWorkflows();
@@ -18,7 +18,7 @@ test('a rule reads as a sentence, with names exactly as they were typed', async 
 });
 
 test('a switch whose save fails goes back, and Retry moves it', async () => {
-  await rig.org.addRule({ sensorId: (await addCooler()).sensor.id });
+  await rig.org.addRule({ sensorId: (await addUnwatchedCooler(rig.org)).sensor.id });
   await openWorkflows();
   rig.server.faults.add('fail', { on: /^PATCH/, times: 1 });
   await press(/^Rule for Walk-in cooler/, 'switch');
@@ -31,7 +31,7 @@ test('a switch whose save fails goes back, and Retry moves it', async () => {
 });
 
 test('a sensor with no rule leads to the form, whose every field is saved', async () => {
-  const { asset } = await addCooler();
+  const { asset } = await addUnwatchedCooler(rig.org);
   const team = await rig.org.addTeam({ name: 'Cold' });
   const sam = await rig.org.addMember('technician', { name: 'Sam', teamIds: [team.id] });
   await rig.org.admin.patch(`/assets/${asset.id}`, { teamId: team.id });
@@ -70,7 +70,7 @@ test('a sensor with no rule leads to the form, whose every field is saved', asyn
 });
 
 test('the back-test and Test follow the unsaved values', async () => {
-  const { sensor, send } = await addCooler();
+  const { sensor, send } = await addUnwatchedCooler(rig.org);
   const rule = await rig.org.addRule({ sensorId: sensor.id });
   await send({ 5000: 12, 4980: 12, 4970: 4, 30: 9, 0: 9.4 });
   await renderApp({ as: rig.org.admin, open: ['RuleForm', { id: rule.id }] });
@@ -87,7 +87,7 @@ test('the back-test and Test follow the unsaved values', async () => {
 });
 
 test('a rule is copied to the assets that its preview names', async () => {
-  const { site, sensor } = await addCooler();
+  const { site, sensor } = await addUnwatchedCooler(rig.org);
   const rule = await rig.org.addRule({ sensorId: sensor.id });
   for (const [name, unit] of [
     ['Bar fridge', '°C'],
@@ -104,7 +104,7 @@ test('a rule is copied to the assets that its preview names', async () => {
 });
 
 test('an archived rule is listed apart, with no switch', async () => {
-  const { sensor } = await addCooler();
+  const { sensor } = await addUnwatchedCooler(rig.org);
   const { id } = await rig.org.addRule({ sensorId: sensor.id });
   await rig.org.admin.patch(`/workflow-rules/${id}`, { archived: true });
   await renderApp({ as: rig.org.admin, open: ['ArchivedRules'] });
