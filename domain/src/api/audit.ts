@@ -24,6 +24,7 @@ export const auditActions = [
   'deactivated',
   'reactivated',
   'imported',
+  'read',
 ] as const;
 export type AuditAction = (typeof auditActions)[number];
 

@@ -23,6 +23,27 @@ test("a technician's reading of a gauge is judged by its rule, once however ofte
   expect(await gauge.alerts('offline')).toEqual([]);
 });
 
+test('the audit log names who read a gauge, once for each reading', async ({
+  server,
+  org,
+  plant,
+}) => {
+  const gauge = await plant.addProbe({ ...BY_HAND, validMax: 10 });
+  const time = server.clock.now() - HOUR;
+  for (const value of [45, 4.5, 4.5]) await enter(plant.technician, gauge, value, time);
+
+  expect((await org.admin.get('/audit-entries?action=read')).body.items).toMatchObject([
+    {
+      actorId: plant.technician.id,
+      subjectId: gauge.id,
+      changes: [
+        { field: 'reading', to: '4.5 °C' },
+        { field: 'time', to: '7 Jan 2027, 08:00' },
+      ],
+    },
+  ]);
+});
+
 test('a slip, a wrong clock, a device and an archived gauge are each refused', async ({
   server,
   org,

@@ -17,7 +17,7 @@ import { enterReading } from './enter-reading';
 import { listReadings } from './list-readings';
 import { listSensors, readSensor } from './read-sensors';
 
-export const sensorRoutes: Routes = (api, services) => {
+export const sensorRoutes: Routes = api => {
   api.get('/sensors', {
     config: { access: 'member' },
     schema: {
@@ -74,6 +74,6 @@ export const sensorRoutes: Routes = (api, services) => {
       body: manualReadingSchema,
       response: { 200: sensorDetailSchema },
     },
-    handler: ({ view, params, body }) => view(enterReading, services, params.id, body),
+    handler: ({ change, params, body }) => change(enterReading, params.id, body),
   });
 };

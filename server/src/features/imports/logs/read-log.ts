@@ -1,6 +1,7 @@
 import type { ReadingImportQuery, ReadingReport } from '@domain/api/imports';
 import type { Sensor } from '@domain/api/sensors';
 import type { Reading } from '@domain/rules/condition';
+import { isInValidRange } from '@domain/sensors/valid-range';
 import { identity, maxBy, minBy, pick } from 'es-toolkit';
 import type { Findings } from '../findings';
 import { isNumber, settleDecimalMark } from '../table/numbers';
@@ -34,15 +35,9 @@ function summarise(readings: Reading[]): ReadingReport['summary'] {
 }
 
 /** Of two readings for one instant, the first in the file stays. */
-function withReadings(
-  log: Log,
-  all: Reading[],
-  { validMin, validMax }: LogSettings['sensor'],
-): Log {
+function withReadings(log: Log, all: Reading[], sensor: LogSettings['sensor']): Log {
   const given = all.filter(({ value }) => !Number.isNaN(value));
-  const valid = given.filter(
-    ({ value }) => value >= (validMin ?? value) && value <= (validMax ?? value),
-  );
+  const valid = given.filter(({ value }) => isInValidRange(sensor, value));
   const readings = valid
     .sort((a, b) => a.recordedAt - b.recordedAt)
     .filter(({ recordedAt }, at) => recordedAt !== valid[at - 1]?.recordedAt);
