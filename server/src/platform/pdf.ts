@@ -1,5 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { createRequire } from 'node:module';
+import { answerFile } from './routing';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -30,11 +31,8 @@ export async function startPdf(title: string, options: PDFKit.PDFDocumentOptions
     .registerFont('black', lato('black'));
 }
 
-/** Ends the document and answers with it. `fileName` must not hold a user's text. */
-export function sendPdf(reply: FastifyReply, pdf: Pdf, fileName: string): FastifyReply {
+/** Ends the document and answers with it. */
+export function sendPdf(reply: FastifyReply, pdf: Pdf, name: string): FastifyReply {
   pdf.end();
-  return reply
-    .type('application/pdf')
-    .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(pdf);
+  return answerFile(reply, { name, type: 'application/pdf' }, pdf);
 }

@@ -29,3 +29,8 @@ export function invalid(fields: Record<string, string>, code = 'invalid'): Refus
     .join('; ');
   return new Refusal(422, code, message, { fields });
 }
+
+/** A 422 with a code and a whole sentence of its own, which a form also shows at `field`. */
+export function unacceptable(field: string, code: string, message: string): Refusal {
+  return new Refusal(422, code, message, { fields: { [field]: message } });
+}

@@ -49,3 +49,29 @@ export async function answerCreated<Resource>(
   reply.statusCode = isReplay ? 200 : 201;
   return resource;
 }
+
+export async function answerNothing(
+  reply: Pick<FastifyReply, 'statusCode'>,
+  work: Promise<void>,
+): Promise<void> {
+  await work;
+  reply.statusCode = 204;
+}
+
+/** `name` must not hold a user's text. */
+export function answerFile(
+  reply: FastifyReply,
+  { name, type }: { name: string; type: string },
+  content: NodeJS.ReadableStream,
+): FastifyReply {
+  return reply
+    .type(type)
+    .header('content-disposition', `attachment; filename="${name}"`)
+    .send(content);
+}
+
+/** Hands a feature's routes their bodies as bytes, whatever the content type. */
+export function acceptFiles(api: Api): void {
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, file, done) => done(null, file));
+}

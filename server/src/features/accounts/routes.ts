@@ -6,7 +6,7 @@ import {
   verifySignInSchema,
 } from '@domain/api/accounts';
 import { z } from 'zod';
-import type { Routes } from '../../platform/routing';
+import { answerNothing, type Routes } from '../../platform/routing';
 import { describeAccount } from './describe-account';
 import { endSession, refreshSession } from './sessions';
 import { startSignIn } from './start-sign-in';
@@ -53,10 +53,7 @@ export const accountRoutes: Routes = (api, services) => {
       body: refreshTokenSchema,
       response: { 204: z.undefined() },
     },
-    handler: async ({ body }, reply) => {
-      await endSession(services, body.refreshToken);
-      return reply.code(204).send();
-    },
+    handler: ({ body }, reply) => answerNothing(reply, endSession(services, body.refreshToken)),
   });
 
   api.get('/me', {

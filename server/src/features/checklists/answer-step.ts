@@ -1,7 +1,7 @@
 import type { AnswerValue, NewAnswer, StepKind } from '@domain/api/checklists';
 import type { WorkOrderDetail } from '@domain/api/work-orders';
 import { fails } from '@domain/work-orders/steps';
-import { createOnce, type Created } from '../../platform/create-once';
+import { type Created, createOnce } from '../../platform/create-once';
 import { invalid } from '../../platform/refusal';
 import type { MemberChange } from '../../platform/scope';
 import { findRow, insertRow, updateRow } from '../../store/rows';
@@ -27,6 +27,7 @@ export async function answerStep(
   if (step?.workOrderId !== orderId) throw invalid({ stepId: "Not on this order's checklist" });
 
   return createOnce(change, 'stepAnswers', clientId, {
+    parent: { stepId },
     async create(id) {
       requireEditable(caller, order);
       const [fits, problem] = expected[step.kind];
@@ -48,11 +49,6 @@ export async function answerStep(
       }
       change.announce({ type: 'changed', resource: 'workOrders' });
     },
-    async read(id) {
-      // An id that another step's answer has must not pass for a replay: this one would be lost.
-      const stored = await findRow(db, 'stepAnswers', id);
-      if (stored?.stepId !== stepId) throw invalid({ id: 'Already in use' });
-      return describeWorkOrder(change, orderId);
-    },
+    read: () => describeWorkOrder(change, orderId),
   });
 }

@@ -2,6 +2,7 @@ import { guardFormula } from '@domain/tables/formula-guard';
 import type { FastifyReply } from 'fastify';
 import { Readable } from 'node:stream';
 import Papa from 'papaparse';
+import { answerFile } from '../../platform/routing';
 
 type Cell = string | number | null;
 
@@ -29,14 +30,7 @@ async function* write<Item>({ columns, batches }: Table<Item>): AsyncGenerator<s
   }
 }
 
-/** `fileName` must not hold a user's text. */
-export function sendCsv<Item>(
-  reply: FastifyReply,
-  table: Table<Item>,
-  fileName: string,
-): FastifyReply {
-  return reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="${fileName}"`)
-    .send(Readable.from(write(table), { objectMode: false }));
+export function sendCsv<Item>(reply: FastifyReply, table: Table<Item>, name: string): FastifyReply {
+  const text = Readable.from(write(table), { objectMode: false });
+  return answerFile(reply, { name, type: 'text/csv; charset=utf-8' }, text);
 }

@@ -1,6 +1,6 @@
 import { adoptionSchema, heardDeviceQuery, heardDevicesSchema } from '@domain/api/heard-devices';
 import { z } from 'zod';
-import type { Routes } from '../../platform/routing';
+import { answerNothing, type Routes } from '../../platform/routing';
 import { adoptLastReading } from './adopt-reading';
 import { listHeardDevices } from './list-heard';
 
@@ -22,9 +22,7 @@ export const heardDeviceRoutes: Routes = (api, services) => {
       body: adoptionSchema,
       response: { 204: z.undefined() },
     },
-    handler: async ({ view, body }, reply) => {
-      await view(adoptLastReading, services, body.sensorId);
-      return reply.code(204).send();
-    },
+    handler: ({ view, body }, reply) =>
+      answerNothing(reply, view(adoptLastReading, services, body.sensorId)),
   });
 };

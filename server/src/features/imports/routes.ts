@@ -7,7 +7,7 @@ import {
   recordKinds,
   recordReportSchema,
 } from '@domain/api/imports';
-import type { Routes } from '../../platform/routing';
+import { acceptFiles, type Routes } from '../../platform/routing';
 import { importReadings } from './import-readings';
 import { importRecords } from './import-records';
 
@@ -18,8 +18,7 @@ function fileOf({ body }: { body: unknown }): Uint8Array {
 }
 
 export const importRoutes: Routes = api => {
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_, file, done) => done(null, file));
+  acceptFiles(api);
 
   for (const kind of recordKinds) {
     api.post(`/imports/${kind}`, {

@@ -2,7 +2,7 @@ import { idParams } from '@domain/api/fields';
 import { ingestKeySchema, issuedIngestKeySchema, newIngestKeySchema } from '@domain/api/ingest';
 import { pageOf, pageQuery } from '@domain/api/paging';
 import { z } from 'zod';
-import { answerCreated, type Routes } from '../../platform/routing';
+import { answerCreated, answerNothing, type Routes } from '../../platform/routing';
 import { issueIngestKey, listIngestKeys, revokeIngestKey } from './manage-keys';
 
 export const ingestKeyRoutes: Routes = api => {
@@ -29,9 +29,7 @@ export const ingestKeyRoutes: Routes = api => {
   api.delete('/ingest-keys/:id', {
     config: { access: 'manageIngestKeys' },
     schema: { summary: 'Revoke an ingest key', params: idParams, response: { 204: z.undefined() } },
-    handler: async ({ change, params }, reply) => {
-      await change(revokeIngestKey, params.id);
-      return reply.code(204).send();
-    },
+    handler: ({ change, params }, reply) =>
+      answerNothing(reply, change(revokeIngestKey, params.id)),
   });
 };

@@ -1,9 +1,9 @@
 import { MOST_PHOTOS, type NewPhoto, type PhotoSize } from '@domain/api/photos';
 import type { WorkOrderDetail } from '@domain/api/work-orders';
 import { canRemovePhoto } from '@domain/work-orders/rights';
-import { createOnce, type Created } from '../../platform/create-once';
+import { type Created, createOnce } from '../../platform/create-once';
 import { requireOwned } from '../../platform/ownership';
-import { forbidden, invalid, notFound, Refusal } from '../../platform/refusal';
+import { forbidden, notFound, Refusal } from '../../platform/refusal';
 import type { MemberChange, View } from '../../platform/scope';
 import { findImage, selectPhotos } from '../../store/queries/photos';
 import { deleteRow, insertRow } from '../../store/rows';
@@ -20,6 +20,7 @@ export async function addPhoto(
   const { db, orgId, caller, now } = change;
   await requireOrder(change, workOrderId);
   return createOnce(change, 'photos', photo.id, {
+    parent: { workOrderId },
     async create(id) {
       if ((await selectPhotos(db, workOrderId)).length >= MOST_PHOTOS) {
         throw new Refusal(422, 'too_many_photos', `An order holds ${MOST_PHOTOS} photos at most.`);
@@ -35,11 +36,7 @@ export async function addPhoto(
       await insertRow(db, 'photoImages', { ...images, id });
       change.announce({ type: 'changed', resource: 'workOrders' });
     },
-    async read(id) {
-      const order = await describeWorkOrder(change, workOrderId);
-      if (!order.photos.some(stored => stored.id === id)) throw invalid({ id: 'Already in use' });
-      return order;
-    },
+    read: () => describeWorkOrder(change, workOrderId),
   });
 }
 

@@ -1,6 +1,6 @@
 import { PHOTO_SIDE, type PhotoSize } from '@domain/api/photos';
 import { Mutex, once } from 'es-toolkit';
-import { Refusal } from '../../platform/refusal';
+import { unacceptable } from '../../platform/refusal';
 
 export type Images = Record<PhotoSize, Uint8Array>;
 
@@ -17,12 +17,12 @@ const loadSharp = once(async () => {
   return sharp;
 });
 
-function refuse(code: string, message: string): never {
-  throw new Refusal(422, code, message, { fields: { photo: message } });
-}
-
 function refuseContent(): never {
-  refuse('not_an_image', 'This file is not a JPEG, PNG or WebP image, or it is damaged.');
+  throw unacceptable(
+    'photo',
+    'not_an_image',
+    'This file is not a JPEG, PNG or WebP image, or it is damaged.',
+  );
 }
 
 /** Draws the upload afresh, upright. Only pixels carry over, so its location data is left behind. */
@@ -31,7 +31,11 @@ async function redraw(upload: Buffer): Promise<Images> {
 
   const header = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseContent);
   if (header.width * header.height > MOST_MEGAPIXELS * 1e6) {
-    refuse('too_many_pixels', `This photo is over the limit of ${MOST_MEGAPIXELS} megapixels.`);
+    throw unacceptable(
+      'photo',
+      'too_many_pixels',
+      `This photo is over the limit of ${MOST_MEGAPIXELS} megapixels.`,
+    );
   }
 
   // Some cameras write JPEGs that decode with a warning, which sharp would refuse by default.

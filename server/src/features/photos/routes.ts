@@ -2,14 +2,19 @@ import { idParams } from '@domain/api/fields';
 import { MAX_PHOTO_BYTES, newPhotoQuery, photoQuery } from '@domain/api/photos';
 import { workOrderDetailSchema } from '@domain/api/work-orders';
 import { z } from 'zod';
-import { answerCreated, createdResponses, type Routes } from '../../platform/routing';
+import {
+  acceptFiles,
+  answerCreated,
+  answerNothing,
+  createdResponses,
+  type Routes,
+} from '../../platform/routing';
 import { requireOrder } from '../work-orders/describe-work-order';
 import { addPhoto, readImage, removePhoto } from './manage-photos';
 import { prepareImages } from './prepare-images';
 
 export const photoRoutes: Routes = api => {
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  acceptFiles(api);
 
   api.post('/work-orders/:id/photos', {
     config: { access: 'member' },
@@ -44,9 +49,6 @@ export const photoRoutes: Routes = api => {
   api.delete('/photos/:id', {
     config: { access: 'member' },
     schema: { summary: 'Remove a photo', params: idParams, response: { 204: z.undefined() } },
-    async handler({ change, params }, reply) {
-      await change(removePhoto, params.id);
-      reply.code(204);
-    },
+    handler: ({ change, params }, reply) => answerNothing(reply, change(removePhoto, params.id)),
   });
 };

@@ -8,7 +8,12 @@ import {
   teamSchema,
 } from '@domain/api/teams';
 import { z } from 'zod';
-import { answerCreated, createdResponses, type Routes } from '../../platform/routing';
+import {
+  answerCreated,
+  answerNothing,
+  createdResponses,
+  type Routes,
+} from '../../platform/routing';
 import { listTeams, readTeam } from './read-teams';
 import { createTeam, editTeam } from './save-team';
 import { addTeamMember, removeTeamMember } from './team-membership';
@@ -69,9 +74,7 @@ export const teamRoutes: Routes = api => {
       params: idParams.extend({ memberId: id }),
       response: { 204: z.undefined() },
     },
-    handler: async ({ change, params }, reply) => {
-      await change(removeTeamMember, params.id, params.memberId);
-      return reply.code(204).send();
-    },
+    handler: ({ change, params }, reply) =>
+      answerNothing(reply, change(removeTeamMember, params.id, params.memberId)),
   });
 };

@@ -3,7 +3,7 @@ import { stepsToAnswer } from '@domain/work-orders/steps';
 import { randomUUID } from 'node:crypto';
 import { requireInUse } from '../../platform/archiving';
 import { requireOwned } from '../../platform/ownership';
-import { forbidden, invalid, Refusal } from '../../platform/refusal';
+import { forbidden, invalid, unacceptable } from '../../platform/refusal';
 import type { Change, MemberChange, View } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import { toFlag } from '../../store/flag';
@@ -67,5 +67,5 @@ export async function requireStepsAnswered({ db }: View, order: Row<'workOrders'
   if (!first) return;
   const rest = others.length > 0 ? ` and ${others.length} more` : '';
   const message = `Answer the required steps first: “${first.label}”${rest}.`;
-  throw new Refusal(422, 'checklist_incomplete', message, { fields: { steps: message } });
+  throw unacceptable('steps', 'checklist_incomplete', message);
 }

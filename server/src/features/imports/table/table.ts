@@ -1,5 +1,5 @@
 import { MAX_IMPORT_ROWS } from '@domain/api/imports';
-import { Refusal } from '../../../platform/refusal';
+import { Refusal, unacceptable } from '../../../platform/refusal';
 
 /** Empty rows are kept, so that row 1 of the spreadsheet is at index 0. */
 export type Rows = string[][];
@@ -20,7 +20,7 @@ export const OPENING_ROWS = 5000;
 export const MOST_ROWS = MAX_IMPORT_ROWS + 1;
 
 export function unreadable(message: string): Refusal {
-  return new Refusal(422, 'unreadable_file', message, { fields: { file: message } });
+  return unacceptable('file', 'unreadable_file', message);
 }
 
 export function tooLarge(message: string): Refusal {
