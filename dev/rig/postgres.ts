@@ -14,7 +14,7 @@ const NOBODY = { uid: 65_534, gid: 65_534 };
 /** For programs that refuse to run as root, as PostgreSQL does. */
 export const unprivileged = process.getuid?.() === 0 ? NOBODY : undefined;
 
-export interface PostgresCluster {
+interface PostgresCluster {
   url: string;
   /** Runs `pg_ctl` on this cluster. */
   control: (...command: string[]) => Promise<unknown>;

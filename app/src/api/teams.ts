@@ -1,10 +1,5 @@
-import {
-  type NewTeam,
-  type TeamEdit,
-  teamPageSchema,
-  type TeamQuery,
-  teamSchema,
-} from '@domain/api/teams';
+import type { ArchivableQuery } from '@domain/api/archiving';
+import { type NewTeam, type TeamEdit, teamPageSchema, teamSchema } from '@domain/api/teams';
 import { defineList } from './defineList';
 import { defineMutation } from './defineMutation';
 import { defineQuery } from './defineQuery';
@@ -16,7 +11,7 @@ interface Place {
 
 export const useTeams = defineList({
   name: 'teams',
-  request: (query: TeamQuery) => ({ path: '/teams', query }),
+  request: (query: ArchivableQuery) => ({ path: '/teams', query }),
   reply: teamPageSchema,
   shows: ['teams', 'workOrders'],
 });

@@ -6,4 +6,3 @@ export const errorSchema = z.looseObject({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
 });
-export type ErrorBody = z.output<typeof errorSchema>;

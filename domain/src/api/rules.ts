@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { titlePlaceholders, unknownPlaceholders } from '../rules/title';
-import { assignModes, comparators, priorities } from '../vocabulary';
+import { comparators } from '../vocabulary';
 import { archivableQuery, archiving } from './archiving';
 import { commaList, growingEnum, id, instant, text } from './fields';
+import { newOrderPolicy, orderPolicy } from './order-policy';
 import { pageOf } from './paging';
 import { metric } from './sensors';
 
@@ -31,11 +32,7 @@ export const newRuleSchema = ruleConditionSchema.extend({
     template => unknownPlaceholders(template).length === 0,
     `Only ${titlePlaceholders.join(' and ')} can be filled in`,
   ),
-  priority: z.enum(priorities),
-  teamId: id,
-  assignMode: z.enum(assignModes),
-  fixedMemberId: id.nullish(),
-  checklistId: id.nullish(),
+  ...newOrderPolicy,
   cooldownMinutes: z.int().min(0).max(LONGEST_COOLDOWN_MINUTES),
   /** Null switches escalation off. */
   escalateAfterMinutes: z.int().min(1).max(MINUTES_IN_A_DAY).nullish(),
@@ -68,14 +65,7 @@ export const ruleSchema = z.object({
   threshold: z.number(),
   sustainMinutes: z.int(),
   titleTemplate: z.string(),
-  priority: growingEnum(priorities),
-  teamId: id,
-  teamName: z.string(),
-  assignMode: growingEnum(assignModes),
-  fixedMemberId: id.nullable(),
-  fixedMemberName: z.string().nullable(),
-  checklistId: id.nullable(),
-  checklistName: z.string().nullable(),
+  ...orderPolicy,
   cooldownMinutes: z.int(),
   escalateAfterMinutes: z.int().nullable(),
   enabled: z.boolean(),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { assignModes, orderStatuses, priorities } from '../vocabulary';
+import { orderStatuses } from '../vocabulary';
 import { archivableQuery, archiving } from './archiving';
 import { commaList, growingEnum, id, instant, queryNumber } from './fields';
+import { newOrderPolicy, orderPolicy } from './order-policy';
 import { pageOf } from './paging';
 import { newWorkOrderSchema } from './work-orders';
 
@@ -47,11 +48,8 @@ export function timingProblems({
 }
 
 export const newScheduleSchema = scheduleTimingSchema.extend({
-  ...newWorkOrderSchema.pick({ id: true, title: true, description: true, priority: true }).shape,
-  teamId: id,
-  assignMode: z.enum(assignModes),
-  fixedMemberId: id.nullish(),
-  checklistId: id.nullish(),
+  ...newWorkOrderSchema.pick({ id: true, title: true, description: true }).shape,
+  ...newOrderPolicy,
   leadDays: z.int().min(0).max(365).optional(),
   /** How far a counter has run since the work was last due. */
   counted: z.number().min(0).max(1e9).optional(),
@@ -94,14 +92,7 @@ export const scheduleSchema = dueTimesSchema.extend({
   assetCategory: z.string().nullable(),
   siteId: id.nullable(),
   siteName: z.string().nullable(),
-  priority: growingEnum(priorities),
-  teamId: id,
-  teamName: z.string(),
-  assignMode: growingEnum(assignModes),
-  fixedMemberId: id.nullable(),
-  fixedMemberName: z.string().nullable(),
-  checklistId: id.nullable(),
-  checklistName: z.string().nullable(),
+  ...orderPolicy,
   enabled: z.boolean(),
   /** The due time of its last order, while that is overdue. */
   overdueSince: instant.nullable(),

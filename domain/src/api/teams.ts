@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { archiving } from './archiving';
 import { growingEnum, id, instant, text } from './fields';
-import { pageOf, pageQuery } from './paging';
+import { pageOf } from './paging';
 
 /** The kind of work, which picks the team's icon. */
 export const trades = [
@@ -21,17 +22,8 @@ export const newTeamSchema = z.object({
 });
 export type NewTeam = z.output<typeof newTeamSchema>;
 
-export const teamEditSchema = newTeamSchema
-  .omit({ id: true })
-  .extend({ archived: z.boolean() })
-  .partial();
+export const teamEditSchema = newTeamSchema.omit({ id: true }).partial().extend(archiving);
 export type TeamEdit = z.output<typeof teamEditSchema>;
-
-export const teamQuery = pageQuery.extend({
-  q: text(0, 200).optional(),
-  archived: z.stringbool().optional(),
-});
-export type TeamQuery = z.output<typeof teamQuery>;
 
 export const newTeamMemberSchema = z.object({ memberId: id });
 

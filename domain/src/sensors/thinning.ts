@@ -1,6 +1,6 @@
 import type { Reading } from '../rules/condition';
 
-interface Span {
+export interface Span {
   from: number;
   to: number;
 }

@@ -3,10 +3,10 @@ import {
   decimalMarks,
   MAX_IMPORT_BYTES,
   readingImportQuery,
-  recordImportQuery,
-  recordKinds,
   type ReadingReport,
+  recordImportQuery,
   type RecordKind,
+  recordKinds,
 } from '@domain/api/imports';
 import { foldCase } from '@domain/fold-case';
 import { Command, Option } from 'commander';
@@ -19,7 +19,8 @@ import { invalid } from '../platform/refusal';
 import { actAs, type Actor } from '../platform/scope';
 import type { Services } from '../platform/services';
 import { readSettings } from '../platform/settings';
-import { selectActiveAdmins, selectAll } from '../store/queries/imports';
+import { selectAll } from '../store/queries/imports';
+import { selectActiveAdmins } from '../store/queries/installation';
 import { findSensorByDevice } from '../store/queries/sensors';
 import {
   describeReadings,

@@ -46,7 +46,7 @@ export interface Actor {
   change: Runner<MemberChange>;
 }
 
-export function viewOrganization({ store, clock, settings }: Services, orgId: string): View {
+function viewOrganization({ store, clock, settings }: Services, orgId: string): View {
   return { db: store.read, orgId, now: clock.now(), settings };
 }
 

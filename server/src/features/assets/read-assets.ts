@@ -2,7 +2,12 @@ import type { Asset, AssetDetail, AssetQuery, Category } from '@domain/api/asset
 import type { Page } from '@domain/api/paging';
 import { notFound } from '../../platform/refusal';
 import type { View } from '../../platform/scope';
-import { findAsset, selectAssetPage, selectCategoryPage } from '../../store/queries/assets';
+import {
+  findAsset,
+  selectAssetPage,
+  selectAssetPageBySite,
+  selectCategoryPage,
+} from '../../store/queries/assets';
 import { selectSensorsOfAssets } from '../../store/queries/sensors';
 import { selectWorkloads } from '../../store/queries/workloads';
 import { describeSensors } from '../sensors/read-sensors';
@@ -27,4 +32,18 @@ export async function readAsset(view: View, id: string): Promise<AssetDetail> {
     openOrderCount: openOrders.get(id) ?? 0,
     sensors: await describeSensors(view, sensors),
   };
+}
+
+/** Every match, site by site. A batch is fetched only once the one before it has been taken. */
+export async function* readAssetBatches(
+  { db, orgId }: View,
+  filter: AssetQuery,
+  limit: number,
+): AsyncGenerator<Asset[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await selectAssetPageBySite(db, orgId, { ...filter, cursor, limit });
+    yield page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
 }

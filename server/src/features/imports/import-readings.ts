@@ -4,7 +4,7 @@ import { pick } from 'es-toolkit';
 import { setTimeout } from 'node:timers/promises';
 import { requireInUse } from '../../platform/archiving';
 import type { Actor, View } from '../../platform/scope';
-import { countStoredTimes } from '../../store/queries/imports';
+import { countStoredTimes } from '../../store/queries/reading-history';
 import { storeHistory } from '../ingest/store-history';
 import { localTime } from '../notifications/local-time';
 import { requireSensor } from '../sensors/read-sensors';
@@ -15,7 +15,7 @@ import { readOffThread } from './read-off-thread';
 
 const READINGS_IN_A_COMMIT = 4000;
 
-export interface Overseer {
+interface Overseer {
   /** Sees the report before anything is stored, and may throw. */
   approve?: (report: ReadingReport) => void;
   onProgress?: (done: number, total: number) => void;

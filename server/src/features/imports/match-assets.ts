@@ -60,7 +60,7 @@ function grouped<Item extends Described>(items: Item[], key: Key): Map<string, I
   return groups;
 }
 
-export interface Matches {
+interface Matches {
   assetOf: Map<AssetRow, PlacedAsset>;
   /** Rows that may describe an existing asset, with nothing to say which. */
   unsure: Set<AssetRow>;

@@ -1,14 +1,14 @@
 import type { Asset } from '@domain/api/assets';
-import { labelsPerSheet, labelStocks, MAX_LABELS, type LabelQuery } from '@domain/api/labels';
+import { type LabelQuery, labelsPerSheet, labelStocks, MAX_LABELS } from '@domain/api/labels';
 import { sumBy } from 'es-toolkit';
 import { setImmediate } from 'node:timers/promises';
 import { requireReferenced } from '../../platform/ownership';
-import { startPdf, type Pdf } from '../../platform/pdf';
+import { type Pdf, startPdf } from '../../platform/pdf';
 import { invalid, Refusal } from '../../platform/refusal';
 import type { View } from '../../platform/scope';
-import { countAssetsBySite, selectAssetPageBySite } from '../../store/queries/assets';
+import { countAssetsBySite } from '../../store/queries/assets';
 import { directLink } from '../app-links/app-link';
-import { readAsset } from '../assets/read-assets';
+import { readAsset, readAssetBatches } from '../assets/read-assets';
 import { drawLabel } from './draw-label';
 
 const POINTS_PER_MM = 72 / 25.4;
@@ -30,12 +30,7 @@ async function* assetsToLabel(
     const message = `One file holds at most ${MAX_LABELS} labels. Print one site or search at a time.`;
     throw new Refusal(422, 'too_many_labels', message);
   }
-  let cursor: string | undefined;
-  do {
-    const page = await selectAssetPageBySite(db, orgId, { ...filter, cursor, limit: 200 });
-    yield* page.items;
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  for await (const assets of readAssetBatches(view, filter, 200)) yield* assets;
 }
 
 export async function printLabels(view: View, query: LabelQuery): Promise<Pdf> {

@@ -1,5 +1,5 @@
 /** `refused` and `deferred` concern one mail, for good or for now. An `outage` concerns all. */
-export type SmtpFailure = 'refused' | 'deferred' | 'outage';
+type SmtpFailure = 'refused' | 'deferred' | 'outage';
 
 // Any command can get these two replies, and neither is about the mail in hand.
 const SERVICE_CLOSING = 421;

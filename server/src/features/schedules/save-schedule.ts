@@ -1,19 +1,17 @@
-import type { AuditAction } from '@domain/api/audit';
 import type { NewSchedule, Schedule, SchedulePatch } from '@domain/api/schedules';
-import { changedFields, type FieldChange } from '@domain/field-changes';
 import { foldCase } from '@domain/fold-case';
 import { pick } from 'es-toolkit';
 import { archivedColumn, archiveMove } from '../../platform/archiving';
-import { createOnce, type Created } from '../../platform/create-once';
+import { type Created, createOnce } from '../../platform/create-once';
 import type { MemberChange } from '../../platform/scope';
 import { toFlag } from '../../store/flag';
 import type { NamedSchedule } from '../../store/queries/schedules';
 import { insertRow, updateRow } from '../../store/rows';
-import { recordAudit } from '../audit/record-audit';
 import { checkPolicy, NOBODY_YET, policyFields } from '../work-orders/choose-assignee';
 import { checkChecklist } from '../work-orders/order-checklist';
 import { advanceSchedule } from './advance-schedule';
 import { checkTiming, placeFields, requirePlace } from './check-timing';
+import { noteScheduleChange } from './note-change';
 import { countedSoFar, freshStart, isRunning, replan, resumingTurn, startingTurn } from './plan';
 import { describeSchedule, readSchedule, requireSchedule } from './read-schedules';
 
@@ -29,38 +27,6 @@ function columnsOf(fields: NewSchedule): Columns {
     fixedMemberId: assignMode === 'fixed' ? fixedMemberId : null,
     enabled: toFlag(enabled),
   };
-}
-
-/** With names in place of ids, which would tell a reader of the log nothing. */
-function auditedFields(schedule: Schedule): Record<string, FieldChange['to']> {
-  const work = pick(schedule, ['title', 'description', 'priority', 'assignMode', 'enabled']);
-  const timing = pick(schedule, ['basis', 'every', 'unit', 'leadDays', 'counted']);
-  return {
-    ...work,
-    ...timing,
-    firstDueAt: schedule.firstDueAt && new Date(schedule.firstDueAt).toISOString(),
-    sensor: schedule.sensorName,
-    asset: schedule.assetName,
-    site: schedule.siteName,
-    team: schedule.teamName,
-    fixedMember: schedule.fixedMemberName,
-    checklist: schedule.checklistName,
-  };
-}
-
-async function audit(
-  change: MemberChange,
-  action: AuditAction,
-  after: Schedule,
-  before = after,
-): Promise<void> {
-  await recordAudit(change, {
-    subject: 'schedule',
-    subjectId: after.id,
-    subjectName: after.title,
-    action,
-    changes: changedFields(auditedFields(before), auditedFields(after)),
-  });
 }
 
 /** Counts on from here. A count that is already past the interval owes one order, and no more. */
@@ -86,7 +52,7 @@ export function createSchedule(
       const counted = columns.sensorId ? (fields.counted ?? 0) : 0;
       const schedule = countingFrom(await requireSchedule(change, id), counted);
       await advanceSchedule(change, { ...schedule, turn: startingTurn(schedule, now) });
-      await audit(change, 'created', describeSchedule(schedule, now));
+      await noteScheduleChange(change, 'created', describeSchedule(schedule, now));
     },
     read: id => readSchedule(change, id),
   });
@@ -132,6 +98,6 @@ export async function editSchedule(
   await advanceSchedule(change, { ...edited, turn });
 
   const after = await readSchedule(change, id);
-  await audit(change, move ?? 'changed', after, shown);
+  await noteScheduleChange(change, move ?? 'changed', after, shown);
   return after;
 }

@@ -4,7 +4,7 @@ import { parseReading } from '../ingest/parse-reading';
 import { fieldsOf, readFields, type Translated } from './fields';
 import { readBareValue } from './query';
 
-export interface MqttMessage {
+interface MqttMessage {
   topic: string;
   payload: Buffer | string;
   /** The broker's stored copy, replayed for a new subscription. */

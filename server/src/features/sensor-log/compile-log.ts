@@ -1,7 +1,8 @@
 import type { DayRangeQuery } from '@domain/api/day-range';
 import type { Condition } from '@domain/rules/condition';
+import type { Span } from '@domain/sensors/thinning';
 import { sortBy } from 'es-toolkit';
-import { requireDays, type Days } from '../../platform/days';
+import { type Days, requireDays } from '../../platform/days';
 import { requireOwned } from '../../platform/ownership';
 import type { MemberView } from '../../platform/scope';
 import type { Row } from '../../store/db';
@@ -11,8 +12,7 @@ import type { SensorWithState } from '../../store/queries/sensors';
 import { requireSensor } from '../sensors/read-sensors';
 import { requireListable } from './entry-limit';
 import { findExcursions, type LoggedExcursion } from './excursions';
-import type { Span } from './gaps';
-import { surveyReadings, type Survey } from './survey-readings';
+import { type Survey, surveyReadings } from './survey-readings';
 
 export interface SensorLog extends Survey {
   organizationName: string;

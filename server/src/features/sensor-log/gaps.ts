@@ -1,10 +1,6 @@
 import { MINUTE } from '@domain/durations';
 import { fittingOfflineMinutes, observedInterval } from '@domain/sensors/cadence';
-
-export interface Span {
-  from: number;
-  to: number;
-}
+import type { Span } from '@domain/sensors/thinning';
 
 /** This many long waits in a row are a slower pace, such as that of an imported logger. */
 const WAITS_THAT_SET_A_PACE = 12;

@@ -1,12 +1,12 @@
 import type { Reading } from '@domain/rules/condition';
-import { thinReadings } from '@domain/sensors/thinning';
+import { type Span, thinReadings } from '@domain/sensors/thinning';
 import { setImmediate } from 'node:timers/promises';
-import { splitDays, type Days } from '../../platform/days';
+import { type Days, splitDays } from '../../platform/days';
 import type { View } from '../../platform/scope';
 import { readHistory, selectLatestReadings } from '../../store/queries/reading-history';
 import type { SensorWithState } from '../../store/queries/sensors';
 import { longestUsualSilence } from '../sensors/list-readings';
-import { gapsAmong, type Span } from './gaps';
+import { gapsAmong } from './gaps';
 
 export interface LoggedDay extends Days {
   count: number;

@@ -1,4 +1,5 @@
-import type { Team, TeamPage, TeamQuery } from '@domain/api/teams';
+import type { ArchivableQuery } from '@domain/api/archiving';
+import type { Team, TeamPage } from '@domain/api/teams';
 import { groupBy, sum } from 'es-toolkit';
 import { requireOwned } from '../../platform/ownership';
 import type { View } from '../../platform/scope';
@@ -32,7 +33,7 @@ export async function readTeam(view: View, id: string): Promise<Team> {
   return describe(team);
 }
 
-export async function listTeams({ db, orgId }: View, query: TeamQuery): Promise<TeamPage> {
+export async function listTeams({ db, orgId }: View, query: ArchivableQuery): Promise<TeamPage> {
   const { items, nextCursor } = await selectTeamPage(db, orgId, query);
   const matchingIds = await selectTeamIds(db, orgId, query);
   const workloads = await selectWorkloads(db, 'teamId', matchingIds);

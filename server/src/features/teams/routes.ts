@@ -1,10 +1,10 @@
+import { archivableQuery } from '@domain/api/archiving';
 import { id, idParams } from '@domain/api/fields';
 import {
   newTeamMemberSchema,
   newTeamSchema,
   teamEditSchema,
   teamPageSchema,
-  teamQuery,
   teamSchema,
 } from '@domain/api/teams';
 import { z } from 'zod';
@@ -23,7 +23,7 @@ export const teamRoutes: Routes = api => {
     config: { access: 'member' },
     schema: {
       summary: 'List teams by name',
-      querystring: teamQuery,
+      querystring: archivableQuery,
       response: { 200: teamPageSchema },
     },
     handler: ({ view, query }) => view(listTeams, query),

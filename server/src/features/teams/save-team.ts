@@ -1,6 +1,7 @@
 import type { NewTeam, Team, TeamEdit } from '@domain/api/teams';
 import { foldCase } from '@domain/fold-case';
-import { createOnce, type Created } from '../../platform/create-once';
+import { archivedColumn, archiveMove } from '../../platform/archiving';
+import { type Created, createOnce } from '../../platform/create-once';
 import { invalid, Refusal } from '../../platform/refusal';
 import type { Change, View } from '../../platform/scope';
 import type { Row } from '../../store/db';
@@ -68,7 +69,8 @@ export async function editTeam(
   { name, archived, ...details }: TeamEdit,
 ): Promise<Team> {
   const team = await readTeam(change, id);
-  if (archived && !team.archivedAt) {
+  const move = archiveMove(team, archived);
+  if (move === 'archived') {
     await requireIdle(change, team);
     // Only archived assets are left, and they must not come back naming this team.
     await releaseAssetsOfTeam(change.db, id);
@@ -76,9 +78,7 @@ export async function editTeam(
   await updateRow(change.db, 'teams', id, {
     ...details,
     ...(name && (await uniqueName(change, id, name))),
-    ...(archived !== undefined && {
-      archivedAt: archived ? (team.archivedAt ?? change.now) : null,
-    }),
+    ...(move && archivedColumn(change, move)),
   });
   change.announce({ type: 'changed', resource: 'teams', id });
   change.announce({ type: 'changed', resource: 'members' });

@@ -8,7 +8,7 @@ import type { Row } from '../../store/db';
 import { findActiveTeamMember } from '../../store/queries/assignment';
 import { requireWorkingTeam } from '../teams/require-team';
 
-export type Place = Pick<Row<'workOrders'>, 'assetId' | 'siteId'>;
+type Place = Pick<Row<'workOrders'>, 'assetId' | 'siteId'>;
 export type Assignment = Pick<Row<'workOrders'>, 'teamId' | 'assigneeId'>;
 
 export function requireInCharge(caller: Caller, order: Row<'workOrders'>): void {

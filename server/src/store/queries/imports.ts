@@ -1,11 +1,8 @@
-import { HOUR } from '@domain/durations';
-import type { Reading } from '@domain/rules/condition';
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 import { insertBulk } from '../bulk';
 import type { Db, Row } from '../db';
-import { bulkRows } from '../dialects/bulk-rows';
 
 export type PlacedAsset = Row<'assets'> & { siteName: string; teamName: string | null };
 export type SavedSensor = Omit<Row<'sensors'>, 'key' | 'archivedAt'>;
@@ -71,39 +68,4 @@ export async function saveSensors(db: Db, sensors: SavedSensor[]): Promise<void>
   for (const rows of chunk(sensors, ROWS_IN_A_STATEMENT)) {
     await insertBulk(db, { table: 'sensors', columns, rows, replacing: ['id'] });
   }
-}
-
-/** At how many of these readings' instants the sensor has one already. */
-export async function countStoredTimes(
-  db: Db,
-  sensorKey: number,
-  readings: Reading[],
-): Promise<number> {
-  const times = bulkRows(
-    db,
-    { time: 'bigint' },
-    readings.map(({ recordedAt }) => [recordedAt]),
-  );
-  const { rows } = await sql<{ count: number }>`
-    select count((
-      select 1 from readings
-      where hour = given.time / ${sql.lit(HOUR)}
-        and "sensorKey" = ${sensorKey} and "recordedAt" = given.time
-    )) as count
-    from (${times}) as given`.execute(db);
-  return rows[0]?.count ?? 0;
-}
-
-/** Of every organisation, for a command that the host runs. */
-export function selectActiveAdmins(
-  db: Db,
-): Promise<(Row<'members'> & { organizationName: string })[]> {
-  return db
-    .selectFrom('members')
-    .innerJoin('organizations', 'organizations.id', 'members.orgId')
-    .selectAll('members')
-    .select('organizations.name as organizationName')
-    .where(is => is.and({ role: 'admin', status: 'active' }))
-    .orderBy('members.email')
-    .execute();
 }

@@ -1,4 +1,4 @@
-import type { Db } from '../db';
+import type { Db, Row } from '../db';
 
 export async function selectOrganizationIds(db: Db): Promise<string[]> {
   const organizations = await db.selectFrom('organizations').select('id').execute();
@@ -31,4 +31,18 @@ export async function countActiveAlertsEverywhere(db: Db): Promise<number> {
 export async function findOldestMailTime(db: Db): Promise<number | undefined> {
   const oldest = db.selectFrom('outbox').select('queuedAt').orderBy('sequence').limit(1);
   return (await oldest.executeTakeFirst())?.queuedAt;
+}
+
+/** Of every organisation, for a command that the host runs. */
+export function selectActiveAdmins(
+  db: Db,
+): Promise<(Row<'members'> & { organizationName: string })[]> {
+  return db
+    .selectFrom('members')
+    .innerJoin('organizations', 'organizations.id', 'members.orgId')
+    .selectAll('members')
+    .select('organizations.name as organizationName')
+    .where(is => is.and({ role: 'admin', status: 'active' }))
+    .orderBy('members.email')
+    .execute();
 }

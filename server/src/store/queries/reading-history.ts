@@ -1,6 +1,8 @@
 import { DAY, HOUR } from '@domain/durations';
 import type { Reading } from '@domain/rules/condition';
+import { sql } from 'kysely';
 import type { Db } from '../db';
+import { bulkRows } from '../dialects/bulk-rows';
 import { selectReadings } from './readings';
 
 interface History {
@@ -47,4 +49,25 @@ export async function selectLatestReadings(
     until = since - 1;
   }
   return found;
+}
+
+/** At how many of these readings' instants the sensor has one already. */
+export async function countStoredTimes(
+  db: Db,
+  sensorKey: number,
+  readings: Reading[],
+): Promise<number> {
+  const times = bulkRows(
+    db,
+    { time: 'bigint' },
+    readings.map(({ recordedAt }) => [recordedAt]),
+  );
+  const { rows } = await sql<{ count: number }>`
+    select count((
+      select 1 from readings
+      where hour = given.time / ${sql.lit(HOUR)}
+        and "sensorKey" = ${sensorKey} and "recordedAt" = given.time
+    )) as count
+    from (${times}) as given`.execute(db);
+  return rows[0]?.count ?? 0;
 }

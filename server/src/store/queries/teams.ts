@@ -1,5 +1,5 @@
+import type { ArchivableQuery } from '@domain/api/archiving';
 import type { Page } from '@domain/api/paging';
-import type { TeamQuery } from '@domain/api/teams';
 import type { Db, Row } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
 import { selectPage } from '../paging';
@@ -7,7 +7,7 @@ import { containsText } from '../search';
 
 type Place = Pick<Row<'teamMembers'>, 'teamId' | 'memberId'>;
 
-function matchingTeams(db: Db, orgId: string, { q, archived }: TeamQuery) {
+function matchingTeams(db: Db, orgId: string, { q, archived }: ArchivableQuery) {
   const teams = db
     .selectFrom('teams')
     .where('orgId', '=', orgId)
@@ -18,7 +18,7 @@ function matchingTeams(db: Db, orgId: string, { q, archived }: TeamQuery) {
 export function selectTeamPage(
   db: Db,
   orgId: string,
-  query: TeamQuery,
+  query: ArchivableQuery,
 ): Promise<Page<Row<'teams'>>> {
   return selectPage(
     matchingTeams(db, orgId, query).selectAll(),
@@ -27,7 +27,11 @@ export function selectTeamPage(
   );
 }
 
-export async function selectTeamIds(db: Db, orgId: string, query: TeamQuery): Promise<string[]> {
+export async function selectTeamIds(
+  db: Db,
+  orgId: string,
+  query: ArchivableQuery,
+): Promise<string[]> {
   const teams = await matchingTeams(db, orgId, query).select('id').execute();
   return teams.map(team => team.id);
 }

@@ -1,6 +1,6 @@
 import type { Db, Row } from '../db';
 
-export type NamedEvent = Row<'workOrderEvents'> &
+type NamedEvent = Row<'workOrderEvents'> &
   Record<'actorName' | 'assigneeName' | 'teamName', string | null>;
 
 export function selectTimeline(db: Db, workOrderId: string): Promise<NamedEvent[]> {

@@ -4,7 +4,7 @@ import type { Entry } from './find-entries';
 import { isValue, type Layout } from './find-layout';
 import { unitInHeading, usualSpelling } from './units';
 
-export interface ValueColumn {
+interface ValueColumn {
   index: number;
   heading: string;
   example: string;

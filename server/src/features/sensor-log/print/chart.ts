@@ -1,5 +1,6 @@
 import type { Reading } from '@domain/rules/condition';
 import { formatValue } from '@domain/rules/title';
+import type { Span } from '@domain/sensors/thinning';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { uniq } from 'es-toolkit';
 import { DateTime } from 'luxon';
@@ -7,7 +8,6 @@ import { splitDays } from '../../../platform/days';
 import type { Pdf } from '../../../platform/pdf';
 import { quantity } from '../../alerts/phrases';
 import type { SensorLog } from '../compile-log';
-import type { Span } from '../gaps';
 import { colors, CONTENT_WIDTH, drawRule, makeRoom, MARGIN, styled } from './page';
 
 interface Frame {

@@ -1,10 +1,11 @@
-import { maxBy, minBy, sumBy, upperFirst } from 'es-toolkit';
 import type { Reading } from '@domain/rules/condition';
+import type { Span } from '@domain/sensors/thinning';
+import { maxBy, minBy, sumBy, upperFirst } from 'es-toolkit';
 import type { Pdf } from '../../../platform/pdf';
 import { quantity } from '../../alerts/phrases';
 import { localTime } from '../../notifications/local-time';
 import type { SensorLog } from '../compile-log';
-import { timeCovered, type Span } from '../gaps';
+import { timeCovered } from '../gaps';
 import { colors, CONTENT_WIDTH, drawRule, makeRoom, MARGIN, styled, writeLine } from './page';
 import { describeCondition, describePeriod, formatCount, formatLength, joinFacts } from './wording';
 
