@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@domain/durations';
 import { memoize } from 'es-toolkit';
-import { FixedOffsetZone, IANAZone } from 'luxon';
+import { FixedOffsetZone } from 'luxon';
+import { zoneNamed } from '../../platform/time-zones';
 
 interface ZoneClock {
   /** Such as "2027-07-01 09:12:00", which a spreadsheet takes as a date. */
@@ -11,27 +12,20 @@ interface ZoneClock {
 
 const pad = (count: number, length: number): string => String(count).padStart(length, '0');
 
-/** An offset and a date cost more than the rest of a row, so they are worked out once a day. */
 export function zoneClock(timeZone: string): ZoneClock {
-  const zone = IANAZone.create(timeZone);
-  const offsetOnDay = memoize((day: number) => zone.offset(day * DAY));
+  const { offsetAt } = zoneNamed(timeZone);
+  // A date costs more than the rest of a row.
   const dateOfDay = memoize((day: number) => new Date(day * DAY).toISOString().slice(0, 10));
 
-  function offsetAt(time: number): number {
-    const day = Math.floor(time / DAY);
-    const offset = offsetOnDay(day);
-    return offset === offsetOnDay(day + 1) ? offset : zone.offset(time);
-  }
-
   function wallTime(time: number, separator = ' '): string {
-    const wall = time + offsetAt(time) * MINUTE;
+    const wall = time + offsetAt(time);
     const digits = (unit: number, of: number): string => pad(Math.floor((wall % of) / unit), 2);
     const clock = `${digits(HOUR, DAY)}:${digits(MINUTE, HOUR)}:${digits(SECOND, MINUTE)}`;
     return dateOfDay(Math.floor(wall / DAY)) + separator + clock;
   }
 
   function isoTime(time: number): string {
-    const offset = FixedOffsetZone.instance(offsetAt(time)).formatOffset(time, 'short');
+    const offset = FixedOffsetZone.instance(offsetAt(time) / MINUTE).formatOffset(time, 'short');
     return `${wallTime(time, 'T')}.${pad(time % SECOND, 3)}${offset}`;
   }
 

@@ -1,7 +1,7 @@
 import type { ScheduleUnit } from '@domain/api/schedules';
-import { DAY, MINUTE } from '@domain/durations';
-import { LRUCache } from 'lru-cache';
-import { DateTime, IANAZone } from 'luxon';
+import { DAY } from '@domain/durations';
+import { DateTime } from 'luxon';
+import { type Zone, zoneNamed } from '../../platform/time-zones';
 
 interface Rhythm {
   every: number;
@@ -11,21 +11,16 @@ interface Rhythm {
   timeZone: string;
 }
 
-// Each offset costs a call to Intl, and a page of schedules asks for the same ones many times.
-const offsets = new LRUCache<string, number, { timeZone: string; at: number }>({
-  max: 10_000,
-  memoMethod: (_key, _stale, { context }) =>
-    IANAZone.create(context.timeZone).offset(context.at) * MINUTE,
-});
-
 /**
  * The due times of a schedule, numbered by turn. Each is counted from the start, on the site's
  * wall clock, so neither a short month nor a clock change carries over into the next.
  */
 export class Series {
+  readonly #zone: Zone;
   readonly #start: DateTime;
 
   constructor(private readonly rhythm: Rhythm) {
+    this.#zone = zoneNamed(rhythm.timeZone);
     const first = this.#toWall(rhythm.firstDueAt);
     const { year, month, day } = this.#toWall(rhythm.restartedAt ?? rhythm.firstDueAt);
     this.#start = first.set({ year, month, day });
@@ -58,21 +53,13 @@ export class Series {
     return this.firstTurnAfter(this.#fromWall(this.#toWall(time).endOf('day')));
   }
 
-  #offsetAt(at: number): number {
-    const { timeZone } = this.rhythm;
-    return offsets.memo(`${timeZone} ${at}`, { context: { timeZone, at } });
-  }
-
   #toWall(at: number): DateTime {
-    return DateTime.fromMillis(at + this.#offsetAt(at), { zone: 'utc' });
+    return DateTime.fromMillis(at + this.#zone.offsetAt(at), { zone: 'utc' });
   }
 
   /** A repeated hour gives its first pass, and a skipped one moves forward. */
   #fromWall(wall: DateTime): number {
     const reading = wall.toMillis();
-    const before = reading - this.#offsetAt(reading - DAY);
-    const after = reading - this.#offsetAt(reading + DAY);
-    if (before === after) return before;
-    return [before, after].find(at => at + this.#offsetAt(at) === reading) ?? before;
+    return this.#zone.instantsAt(reading)[0] ?? reading - this.#zone.offsetAt(reading - DAY);
   }
 }
