@@ -3,11 +3,12 @@ import { defineConfig } from 'vitest/config';
 import { findPostgres } from './dev/rig/postgres.ts';
 
 const faults = 'dev/faults/*.test.ts';
-const include = ['server/**/*.test.ts', faults];
+const withoutDatabase = 'server/**/*.unit.test.ts';
+const withDatabase = { include: ['server/**/*.test.ts', faults], exclude: [withoutDatabase] };
 
 const onPostgres = {
   extends: true as const,
-  test: { name: 'postgres', include, globalSetup: 'server/test/start-postgres.ts' },
+  test: { name: 'postgres', ...withDatabase, globalSetup: 'server/test/start-postgres.ts' },
 };
 
 // Worker threads run outside Vitest and can't load TypeScript, so they get the built files.
@@ -33,7 +34,8 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
       { extends: true, test: { name: 'dev', include: ['dev/**/*.test.ts'], exclude: [faults] } },
-      { extends: true, test: { name: 'sqlite', include } },
+      { extends: true, test: { name: 'unit', include: [withoutDatabase] } },
+      { extends: true, test: { name: 'sqlite', ...withDatabase } },
       ...(findPostgres() ? [onPostgres] : []),
     ],
   },

@@ -86,7 +86,8 @@ export async function startPostgres(
 
 export async function createDatabase(
   clusterUrl: string,
-): Promise<{ url: string; drop: () => Promise<void> }> {
+  template = 'template1',
+): Promise<{ name: string; url: string; drop: () => Promise<void> }> {
   async function administer(statement: string): Promise<void> {
     const client = new pg.Client(clusterUrl);
     await client.connect();
@@ -94,8 +95,9 @@ export async function createDatabase(
   }
 
   const name = `wrenchline_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} template ${template}`);
   return {
+    name,
     url: new URL(name, clusterUrl).href,
     drop: () => administer(`drop database ${name} with (force)`),
   };

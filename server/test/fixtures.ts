@@ -1,6 +1,6 @@
-import { test as base, inject } from 'vitest';
+import { inject, test as base } from 'vitest';
 import { createInstallation, type Installation } from '../../dev/rig/installation';
-import { startLocalServer, type LocalServer } from '../../dev/rig/local-server';
+import { type LocalServer, startLocalServer } from '../../dev/rig/local-server';
 import { MovableClock } from '../../dev/rig/movable-clock';
 import { createDatabase } from '../../dev/rig/postgres';
 import { Scene } from '../../dev/rig/scene';
@@ -8,10 +8,12 @@ import { createLog } from '../src/platform/log';
 
 const START = Date.parse('2027-01-07T09:00:00Z');
 
-export const isOnPostgres = Boolean(inject('postgresUrl'));
+const postgres = inject('postgres');
+
+export const isOnPostgres = Boolean(postgres);
 
 interface Fixtures {
-  /** An empty PostgreSQL database, or nothing in the run on SQLite. */
+  /** A PostgreSQL database with empty tables, or nothing in the run on SQLite. */
   databaseUrl: string | undefined;
   logLines: string[];
   server: LocalServer;
@@ -23,8 +25,7 @@ interface Fixtures {
 /** Each test gets its own server and database, and a clock that stands still until it is moved. */
 export const test = base.extend<Fixtures>({
   databaseUrl: async ({}, use) => {
-    const clusterUrl = inject('postgresUrl');
-    const database = clusterUrl && (await createDatabase(clusterUrl));
+    const database = postgres && (await createDatabase(postgres.url, postgres.migrated));
     await use(database?.url);
     await database?.drop();
   },
