@@ -4,8 +4,10 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
+import sharp from 'sharp';
 import { expect } from 'vitest';
 import { isOnPostgres, test } from '../../server/test/fixtures';
+import { swollenWorkbook } from '../../server/test/imports';
 import { startMailCatcher } from '../rig/mail-catcher';
 import { setUpColdStore } from './cold-store';
 import { isFullForm, patiently, report, sized } from './form';
@@ -70,6 +72,40 @@ async function tryTexts({ org }) {
   }
 }
 
+async function tryImports({ org }) {
+  const sensor = await org.addSensor();
+
+  for (const path of [
+    '/imports/assets',
+    '/imports/sensors',
+    `/sensors/${sensor.id}/readings/import`,
+  ]) {
+    expect(await sendUnending(org.admin, path, 20 * MB + 1)).toMatchObject(refusal(413, '20 MB'));
+    expect(await org.admin.post(path, swollenWorkbook())).toMatchObject(refusal(413, '200 MB'));
+  }
+  const importAssets = file => org.admin.post('/imports/assets', file);
+  expect(await importAssets(`Site,Name${'\nA,B'.repeat(500_001)}`)).toMatchObject(
+    refusal(413, '500,000 rows'),
+  );
+  expect((await importAssets('Site,Name\nMill,Pump'.padEnd(20 * MB))).body).toMatchObject({
+    created: 1,
+  });
+}
+
+async function tryPhotos({ org }) {
+  const photos = `/work-orders/${(await org.addOrder()).id}/photos`;
+  const picture = (width, height) =>
+    sharp({ create: { width, height, channels: 3, background: 'teal' } })
+      .jpeg({ optimiseCoding: false })
+      .toBuffer();
+  const largest = Buffer.concat([await picture(8000, 8000)], 10 * MB);
+  const small = await picture(40, 30);
+
+  expect(await sendUnending(org.admin, photos, 10 * MB + 1)).toMatchObject(refusal(413, '10 MB'));
+  expect(await tally(4, () => org.admin.post(photos, largest))).toEqual({ 201: 4 });
+  expect(await tally(47, () => org.admin.post(photos, small))).toEqual({ 201: 46, 422: 1 });
+}
+
 /** Setting the scene has already used one sign-in call and one organisation. */
 async function tryQuotas({ org: { admin, server } }) {
   const email = number => `person-${number}@plant.example`;
@@ -96,7 +132,13 @@ test.runIf(isFullForm || !isOnPostgres)(
     });
     const coldStore = await setUpColdStore(installation, { sensors: 1 });
 
-    for (const tryLimits of [tryBodies, tryTexts, ...sized([], [tryQuotas])]) {
+    for (const tryLimits of [
+      tryBodies,
+      tryTexts,
+      tryImports,
+      tryPhotos,
+      ...sized([], [tryQuotas]),
+    ]) {
       await withTimeout(() => tryLimits(coldStore), caps.timePerStep);
       const megabytes = await residentMegabytes(installation.url);
       report({ after: tryLimits.name, megabytes });

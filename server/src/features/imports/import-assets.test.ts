@@ -1,12 +1,10 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@domain/api/imports';
 import { guardFormula } from '@domain/tables/formula-guard';
 import { range } from 'es-toolkit';
-import { zipSync } from 'fflate';
-import { randomBytes } from 'node:crypto';
 import { expect } from 'vitest';
 import { Scene } from '../../../../dev/rig/scene';
 import { test } from '../../../test/fixtures';
-import { lines, upload, workbook } from '../../../test/imports';
+import { lines, swollenWorkbook, upload, workbook } from '../../../test/imports';
 import { outsideFile } from '../../../test/real-series';
 import { listed, refusedFields } from '../../../test/replies';
 
@@ -226,14 +224,10 @@ test('the content type plays no part', async ({ org }) => {
 });
 
 test('a file past a limit is refused with that limit', async ({ org }) => {
-  // The archive's index states each part's unpacked size, 24 bytes into its entry.
-  const swollen = Buffer.from(zipSync({ 'sheet1.xml': randomBytes(300_000) }));
-  swollen.writeUInt32LE(201 * 2 ** 20, swollen.lastIndexOf('PK\x01\x02') + 24);
-
   for (const [file, limit] of [
     [`Site,Name${'\nA,B'.repeat(MAX_IMPORT_ROWS + 1)}`, '500,000 rows'],
     [`Name${',x'.repeat(1000)}\nPump`, '1000 columns'],
-    [swollen, '200 MB'],
+    [swollenWorkbook(), '200 MB'],
     [Buffer.alloc(MAX_IMPORT_BYTES + 1, 'a'), '20 MB'],
   ]) {
     expect(await send(org, file)).toMatchObject({
