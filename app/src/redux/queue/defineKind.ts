@@ -22,6 +22,8 @@ export interface QueueKind<Payload = unknown, Reply = unknown> {
   /** Stored with each item, so it can never change. */
   name: string;
   lane(payload: Payload): string;
+  /** Sending it can take minutes on a weak signal, so the other kinds go past it. */
+  isUpload?: boolean;
   request(item: QueueItem<Payload>): ApiRequest | Promise<ApiRequest>;
   /** Only a reply that passes this is an acknowledgement. */
   reply: z.ZodType<Reply>;

@@ -1,9 +1,11 @@
 import { liveStatuses } from '@domain/vocabulary';
+import { launchCamera } from 'react-native-image-picker';
 import { addCrew, workOn } from '../../../dev/jest/crew';
 import { rig } from '../../../dev/jest/rig';
 import { TestPhone, until } from '../../../dev/jest/TestPhone';
 import { useServerOverview } from '../../api/overview';
 import { useOverview, useWorkOrder, useWorkOrders } from '../../hooks/useWorkOrders';
+import { enqueuePhotos } from './queuedPhotos';
 
 jest.mock('../../services/backoff', () => ({ backoffDelay: () => 20 }));
 
@@ -102,6 +104,22 @@ describe('sending', () => {
       ['in_progress', undefined],
       ['comment', 'Stuck'],
     ]);
+  });
+
+  test('a photo whose upload has stalled holds back no other change', async () => {
+    const { phone, orders, faults, tomas } = await startShift(1);
+    const [order] = orders;
+    faults.add('delay', { on: /^POST .*photos/ });
+    const [{ uri }] = (await launchCamera({ mediaType: 'photo' })).assets;
+    await phone.store.dispatch(enqueuePhotos({ orderId: order.id, subject: '' }, [uri, uri]));
+
+    await phone.change(order, 'comment', 'Past the photos');
+
+    await until(() => expect(phone.waiting).toHaveLength(2));
+    expect(await workOn(order, tomas)).toEqual([['comment', 'Past the photos']]);
+    faults.clear();
+    await phone.hasSentAll();
+    expect((await tomas.get(`/work-orders/${order.id}`)).body.photos).toHaveLength(2);
   });
 
   test('the timeline has the server’s time, and keeps the phone’s beside it', async () => {

@@ -1,21 +1,29 @@
-import { uniqBy } from 'es-toolkit';
+import { identity, uniqBy } from 'es-toolkit';
 import { expectApiError, isRefusal } from '../../api/ApiError';
 import { backoffDelay } from '../../services/backoff';
 import type { QueueItem } from '../../services/queueStorage';
 import { selectIsOnline } from '../connection/slice';
 import type { AppThunk, Job } from '../types';
 import { stopAll, watch } from '../watch';
+import { kindOf } from './kinds';
 import { selectWaiting } from './selectors';
 import { sendItem } from './sendItem';
 import { changeQueue } from './thunks';
 
 const EVERY_LANE = '*';
 
-/** Sends waiting items one at a time, oldest first. A lane that fails waits while others go on. */
+type Sender = 'uploads' | 'changes';
+
+const senderOf = (item: QueueItem): Sender => (kindOf(item).isUpload ? 'uploads' : 'changes');
+
+/**
+ * Each of the two senders takes its waiting items one at a time, oldest first.
+ * A lane that fails waits while others go on.
+ */
 export const sendQueue: Job = store => {
   const holds = new Map<string, { failures: number; until: number }>();
+  const busy = new Set<Sender>();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let isBusy = false;
   let isStopped = false;
 
   const heldUntil = (lane: string) => holds.get(lane)?.until ?? 0;
@@ -27,8 +35,8 @@ export const sendQueue: Job = store => {
     holds.set(lane, { failures: failures + 1, until: Date.now() + backoffDelay(failures) });
   }
 
-  async function attempt(lane: string, step: AppThunk<Promise<void>>) {
-    isBusy = true;
+  async function attempt(sender: Sender, lane: string, step: AppThunk<Promise<void>>) {
+    busy.add(sender);
     try {
       await store.dispatch(step);
       holds.delete(lane);
@@ -37,29 +45,35 @@ export const sendQueue: Job = store => {
       hold(isRefusal(error, 401, 429) ? EVERY_LANE : lane);
       expectApiError(error);
     } finally {
-      isBusy = false;
+      busy.delete(sender);
       next();
     }
   }
 
+  const readAgain = () => attempt('changes', EVERY_LANE, changeQueue(identity));
+
   function next() {
     clearTimeout(timer);
     const state = store.getState();
-    if (isBusy || isStopped) {
+    if (isStopped) {
       return;
     }
     if (!state.queue.isRead) {
-      const readAgain = changeQueue(items => items);
-      timer = setTimeout(() => attempt(EVERY_LANE, readAgain), heldUntil(EVERY_LANE) - Date.now());
+      if (!busy.has('changes')) {
+        timer = setTimeout(readAgain, heldUntil(EVERY_LANE) - Date.now());
+      }
       return;
     }
-    const heads = uniqBy(selectWaiting(state), item => item.lane);
+    const heads = uniqBy(selectWaiting(state), item => item.lane).filter(
+      item => !busy.has(senderOf(item)),
+    );
     if (!selectIsOnline(state) || heads.length === 0) {
       return;
     }
     const due = heads.find(item => dueAt(item) <= Date.now());
     if (due) {
-      attempt(due.lane, sendItem(due));
+      attempt(senderOf(due), due.lane, sendItem(due));
+      next();
     } else {
       timer = setTimeout(next, Math.min(...heads.map(dueAt)) - Date.now());
     }

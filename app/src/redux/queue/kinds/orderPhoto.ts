@@ -18,6 +18,7 @@ export const photoLane = ({ orderId }: Pick<OrderPhoto, 'orderId'>): string => `
 export const orderPhoto = defineKind<OrderPhoto, WorkOrderDetail>({
   name: 'orderPhoto',
   lane: photoLane,
+  isUpload: true,
   request: async ({ id, createdAt, payload: { orderId, file } }) => ({
     method: 'POST',
     path: `/work-orders/${orderId}/photos`,
