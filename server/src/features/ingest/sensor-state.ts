@@ -1,12 +1,12 @@
 import type { Reading } from '@domain/rules/condition';
-import { lostByReset } from '@domain/sensors/counter';
+import { noteCount } from '@domain/sensors/counter';
 import type { SensorState } from '../../store/queries/sensor-states';
 
 /** Whatever the order of arrival, the last value is the one that was recorded last. */
 export function noteReading(state: SensorState, { value, recordedAt }: Reading): void {
   if (recordedAt < (state.firstReadingAt ?? Infinity)) state.firstReadingAt = recordedAt;
   if (recordedAt > (state.lastReadingAt ?? -Infinity)) {
-    state.lostByResets += lostByReset(state.lastValue, value);
+    noteCount(state, value);
     state.lastValue = value;
     state.lastReadingAt = recordedAt;
   }

@@ -69,6 +69,27 @@ test('a small dip or a fault value is not taken for a reset', async ({ org, mete
   expect(await scheduledOrders(org)).toEqual([]);
 });
 
+test('a 0 that a counter sends while it starts up is not taken for a reset', async ({
+  server,
+  org,
+  meter,
+}) => {
+  await meter.reads(9000);
+  const schedule = await meter.every500();
+  await meter.reads(9010, 0, 0);
+  await server.restart();
+  await meter.reads(9012, 0, 9015);
+  expect((await schedule.read()).counted).toBe(15);
+  expect(await scheduledOrders(org)).toEqual([]);
+});
+
+test('a reset that follows a fault value loses no hours', async ({ meter }) => {
+  await meter.reads(9000);
+  const schedule = await meter.every500();
+  await meter.reads(9200, -1, 3.4e38, 0, 30);
+  expect((await schedule.read()).counted).toBe(230);
+});
+
 test('intervals that pass at once, or behind a live order, are missed', async ({ meter }) => {
   const schedule = await meter.every500();
   await meter.reads(0, 1600);

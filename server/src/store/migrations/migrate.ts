@@ -11,6 +11,7 @@ import * as hosting from './0007-hosting';
 import * as proofOfWork from './0009-proof-of-work';
 import * as schedules from './0010-schedules';
 import * as reports from './0011-reports';
+import * as counters from './0012-counters';
 
 export const migrations: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -23,6 +24,7 @@ export const migrations: Record<string, Migration> = {
   '0009-proof-of-work': proofOfWork,
   '0010-schedules': schedules,
   '0011-reports': reports,
+  '0012-counters': counters,
 };
 
 async function selectApplied(db: Db): Promise<string[]> {

@@ -12,7 +12,7 @@ import { isLiveOrder } from './work-orders';
 
 /** All that a sensor has counted, through its resets. */
 const sensorTotal = sql<number | null>`case
-  when "lastValue" between 0 and ${sql.lit(COUNTER_LIMIT)} then "lostByResets" + "lastValue" end`;
+  when "lastValue" between 0 and ${sql.lit(COUNTER_LIMIT)} then "lostByResets" + "lastCount" end`;
 
 const placeArchivedAt = sql<number | null>`
   coalesce(sensors."archivedAt", assets."archivedAt", sites."archivedAt")`;

@@ -29,6 +29,7 @@ function reportingSensors(db: Db) {
       'validMax',
     ])
     .select(['firstReadingAt', 'lastValue', 'lastReadingAt', 'lastReceivedAt'])
+    .select(sql<number>`coalesce("lastCount", 0)`.as('lastCount'))
     .select(sql<number>`coalesce("lostByResets", 0)`.as('lostByResets'))
     .select(['probeFaultValue', 'probeFaultAt', sql<0 | 1>`coalesce(online, 0)`.as('online')]);
 }
@@ -56,6 +57,7 @@ export function saveSensorStates(db: Db, rows: SensorState[]): Promise<void> {
       sensorKey: 'integer',
       firstReadingAt: 'bigint',
       lastValue: 'float8',
+      lastCount: 'float8',
       lostByResets: 'float8',
       lastReadingAt: 'bigint',
       lastReceivedAt: 'bigint',

@@ -25,7 +25,8 @@ export interface MonitoringTables {
     sensorKey: number;
     firstReadingAt: number | null;
     lastValue: number | null;
-    /** With `lastValue`, all that a counting sensor has counted. Of other sensors it says nothing. */
+    /** With `lostByResets`, all that a counting sensor has counted. Of others it says nothing. */
+    lastCount: Generated<number>;
     lostByResets: Generated<number>;
     lastReadingAt: number | null;
     /** Null while the sensor is waiting for its first reading. Imported history does not count. */
