@@ -6,6 +6,7 @@ import { readFile } from 'node:fs/promises';
  */
 export const routesByAccess = {
   anyone: [
+    'GET /',
     'GET /health',
     'GET /openapi.json',
     'GET /open/alerts/{id}',

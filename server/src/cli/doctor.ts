@@ -54,7 +54,9 @@ const checkMail: Check = async ({ smtpUrl, mailFrom, publicUrl }, sendTo) => {
   const { host } = new URL(smtpUrl);
   const mailer = createMailer(smtpUrl, mailFrom);
   await mailer.verify().catch((cause: unknown) => {
-    throw new Error(`${host}, from SMTP_URL, did not accept the connection.`, { cause });
+    const isLogin = (cause as NodeJS.ErrnoException).code === 'EAUTH';
+    const refused = isLogin ? 'user name and password' : 'connection';
+    throw new Error(`${host}, from SMTP_URL, did not accept the ${refused}.`, { cause });
   });
   if (!sendTo) return [['ok', `${host} answers. Add --send-to EMAIL to try a message.`]];
 

@@ -34,3 +34,8 @@ test('assets, sensors and readings are imported beside a running server', async 
   expect(await run(...log, '--convert', '--as', org.admin.email)).toContain('1 accepted');
   expect(await listed(org.admin, '/sensors', 'lastValue')).toEqual([5]);
 });
+
+test('a missing file is named in plain words', async ({ installation }) => {
+  const { stderr } = await installation.run(['import', 'assets', 'missing.csv']);
+  expect(stderr).toMatch(/^There is no file or folder at .+missing\.csv/);
+});

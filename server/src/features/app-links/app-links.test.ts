@@ -24,6 +24,10 @@ test("the joining page gives the app the server's public address", async ({ serv
   );
 });
 
+test("the server's bare address shows the joining page", async ({ server }) => {
+  expect((await server.anonymous.get('/')).body).toContain('href="wrenchline://join?server=');
+});
+
 test('only an id is put into a link', async ({ server }) => {
   expect((await server.anonymous.get('/open/assets/%22%3E%3Cb%3E')).status).toBe(422);
 });

@@ -39,14 +39,17 @@ export const appLinkRoutes: Routes = (api, { settings }) => {
     });
   }
 
-  api.get('/open/join', {
-    config: { access: 'public' },
-    schema: { summary: "A page that gives the app this server's address" },
-    handler: (_request, reply) =>
-      handOver(
-        reply,
-        'Join your team',
-        `wrenchline://join?server=${encodeURIComponent(settings.publicUrl)}`,
-      ),
-  });
+  // The bare address is in every invitation, and is the first thing that a host tries in a browser.
+  for (const path of ['/', '/open/join']) {
+    api.get(path, {
+      config: { access: 'public' },
+      schema: { summary: "A page that gives the app this server's address" },
+      handler: (_request, reply) =>
+        handOver(
+          reply,
+          'Join your team',
+          `wrenchline://join?server=${encodeURIComponent(settings.publicUrl)}`,
+        ),
+    });
+  }
 };

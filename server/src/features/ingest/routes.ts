@@ -7,7 +7,10 @@ import { ingest } from './ingest';
 import { serveDevices } from './serve-devices';
 
 const explanations: Record<RejectionCode, Record<string, string>> = {
-  unknown_device: { externalDeviceId: 'No sensor of this organisation has this device id' },
+  unknown_device: {
+    externalDeviceId:
+      'No sensor has this device ID. Add it in the app, under Heard, not registered',
+  },
   future_timestamp: { recordedAt: 'More than 5 minutes in the future' },
   invalid_timestamp: {
     recordedAt: 'Use ISO 8601 with an offset, or Unix seconds or milliseconds, from 2000 on',
