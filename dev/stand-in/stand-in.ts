@@ -15,7 +15,7 @@ export type Pages = (request: IncomingMessage, response: ServerResponse, next: (
 
 const noPages: Pages = (_request, _response, next) => next();
 
-/** The real server on in-memory SQLite, behind a fault switch. */
+/** A local server that the app reaches through a proxy, which can be told to misbehave. */
 export interface StandIn extends LocalServer, Pick<FaultyProxy, 'faults' | 'requests'> {
   /** The address to give the app. Faults apply here, and never at `url`. */
   address: string;

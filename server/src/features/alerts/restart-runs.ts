@@ -6,7 +6,7 @@ import { selectPlacedSensors } from '../../store/queries/sensor-places';
 import { updateSensorStates } from '../../store/queries/sensor-states';
 
 /**
- * Ends a rule's alerts, and has its runs start afresh at the next reading. For a rule that is
+ * Ends a rule's alerts, and forgets the runs that it was timing. For a rule that is
  * switched off or archived, or whose condition or scope changes.
  */
 export async function restartRule(
