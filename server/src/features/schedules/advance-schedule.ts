@@ -2,7 +2,7 @@ import { HOUR } from '@domain/durations';
 import { dueAtFor } from '@domain/rules/timing';
 import { pick, range } from 'es-toolkit';
 import type { Change } from '../../platform/scope';
-import { selectReadings } from '../../store/queries/readings';
+import { selectLatestReadings } from '../../store/queries/reading-history';
 import type { NamedSchedule } from '../../store/queries/schedules';
 import { updateRow } from '../../store/rows';
 import { openOccurrence, recordMissed, type Progress } from './occurrences';
@@ -56,14 +56,18 @@ async function followSeries(
   return { ...missed, ...opened, turn, nextDueAt, wakeAt };
 }
 
-/** For a sensor that had not reported when its schedule was saved. */
+/**
+ * For a sensor that had not reported when its schedule was saved. What an import or a backlog then
+ * brings from before that time is no part of the count.
+ */
 async function firstCount(
   { db }: Change,
-  { sensorKey, firstReadingAt }: NamedSchedule,
+  { sensorKey, firstReadingAt, createdAt }: NamedSchedule,
 ): Promise<number> {
-  const at = firstReadingAt ?? 0;
-  const [first] = await selectReadings(db, sensorKey ?? 0, { since: at, until: at });
-  return first?.value ?? Infinity;
+  const lastReadingAt = Math.max(firstReadingAt ?? 0, createdAt);
+  const history = { key: sensorKey ?? 0, firstReadingAt, lastReadingAt };
+  const [start] = await selectLatestReadings(db, history, { count: 1 });
+  return start?.value ?? Infinity;
 }
 
 async function followCounter(change: Change, schedule: NamedSchedule): Promise<Progress> {

@@ -1,6 +1,7 @@
 import { HOUR } from '@domain/durations';
 import { expect } from 'vitest';
 import { test as base } from '../../../test/fixtures';
+import { lines, upload } from '../../../test/imports';
 import { plan, scheduledOrders } from '../../../test/planning';
 
 const test = base.extend({
@@ -88,6 +89,20 @@ test('a reset that follows a fault value loses no hours', async ({ meter }) => {
   const schedule = await meter.every500();
   await meter.reads(9200, -1, 3.4e38, 0, 30);
   expect((await schedule.read()).counted).toBe(230);
+});
+
+test('history imported into a new counter opens no order and misses none', async ({
+  server,
+  org,
+  meter,
+}) => {
+  const schedule = await meter.every500();
+  const file = lines('Time,Value', '2026-01-15 10:00,1000', '2026-12-15 10:00,7000');
+  await upload(org.admin, `/sensors/${meter.sensor.id}/readings/import`, file);
+  await server.pass();
+  await meter.reads(7040);
+  expect((await schedule.read()).counted).toBe(40);
+  expect([await schedule.opened(), await schedule.missed()]).toEqual([[], []]);
 });
 
 test('intervals that pass at once, or behind a live order, are missed', async ({ meter }) => {
