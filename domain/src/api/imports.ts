@@ -41,7 +41,12 @@ export const readingImportQuery = fileQuery.extend({
     .describe("For times that the file gives no zone. By default the site's"),
   dateOrder: z.enum(dateOrders).optional(),
   decimalMark: z.enum(decimalMarks).optional(),
-  convert: z.stringbool().optional().describe("Turns °F into the sensor's °C, or the reverse"),
+  convert: z
+    .stringbool()
+    .optional()
+    .describe(
+      "For a file in another unit than the sensor's: true converts between °F and °C, and false keeps the numbers",
+    ),
 });
 export type ReadingImportQuery = z.output<typeof readingImportQuery>;
 

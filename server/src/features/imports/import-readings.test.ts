@@ -112,6 +112,30 @@ test('a preview counts as the import will, across its commits', async ({ org }) 
   expect(await stored('value')).toEqual(range(5000));
 });
 
+test('a file in another unit is stored only once the caller has said how', async ({ org }) => {
+  const { send, stored } = await logger(org, { unit: 'deg C' });
+  const file = (heading, day) => lines(`Time,${heading}`, `2026-05-0${day} 10:00,41`);
+  expect(await send(file('Temp (°F)', 1), { dryRun: true })).toMatchObject({
+    accepted: 1,
+    unitMismatch: { file: '°F', canConvert: true },
+  });
+  expect((await send(file('Temp (°F)', 1))).fields.convert).toContain('The file is in °F');
+  expect((await send(file('Humidity (%)', 1), { convert: true })).code).toBe('needs_answer');
+  expect(await stored('value')).toEqual([]);
+
+  await send(file('Temp (°F)', 1), { convert: true });
+  await send(file('Temp (°F)', 2), { convert: false });
+  expect(await stored('value')).toEqual([5, 41]);
+});
+
+test.for(['C', 'degC', '℃', 'Cel', 'Grad'])(
+  'a sensor in "%s" takes a file in °C with no question',
+  async (unit, { org }) => {
+    const { send } = await logger(org, { unit });
+    expect((await send(lines('Time,Temp (°C)', '2026-05-01 10:00,4'))).accepted).toBe(1);
+  },
+);
+
 test('a bad row, or an archived sensor, stores nothing', async ({ org }) => {
   const { id, send, stored } = await logger(org);
   const good = lines('Time,Value', '2026-05-01 10:00,4');

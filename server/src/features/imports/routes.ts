@@ -10,6 +10,7 @@ import {
 import { acceptFiles, type Routes } from '../../platform/routing';
 import { importReadings } from './import-readings';
 import { importRecords } from './import-records';
+import { requireUnitSettled } from './require-unit-settled';
 
 const description = 'The body is the file itself, CSV or XLSX, under any content type.';
 
@@ -44,6 +45,9 @@ export const importRoutes: Routes = api => {
       querystring: readingImportQuery,
       response: { 200: readingReportSchema },
     },
-    handler: request => importReadings(request, request.params.id, fileOf(request), request.query),
+    handler: request =>
+      importReadings(request, request.params.id, fileOf(request), request.query, {
+        approve: report => requireUnitSettled(report, request.query),
+      }),
   });
 };

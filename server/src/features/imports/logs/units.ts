@@ -2,10 +2,12 @@ import { foldCase } from '@domain/fold-case';
 import { round } from 'es-toolkit';
 
 const spellings: Record<string, RegExp> = {
-  '°C': /(°|\bo|\bdeg(rees?)?) ?c\b|celsius|centigrade|^c$|[([]c[)\]]|\btemp\w* c$/,
+  '°C': /(°|\bo|\bdeg(rees?)?) ?c\b|celsius|centigrade|^c(el)?$|[([]c[)\]]|\btemp\w* c$/,
   '°F': /(°|\bdeg(rees?)?) ?f\b|fahrenheit|^o?f$|[([]o?f[)\]]|\btemp\w* o?f$/,
   '%': /%|\brh\b|percent/,
   hPa: /\b(hpa|mbar)\b/,
+  kPa: /\bkpa\b/,
+  psi: /\bpsi\b/,
   ppm: /\bppm\b/,
 };
 
@@ -31,6 +33,11 @@ export function unitInHeading(heading: string): string | undefined {
 
 export function isSameUnit(one: string, other: string): boolean {
   return foldCase(usualSpelling(one)) === foldCase(usualSpelling(other));
+}
+
+/** A spelling that is not known here may be another name for the same unit. */
+export function surelyDiffer(one: string, other: string): boolean {
+  return [one, other].every(knownUnitIn) && !isSameUnit(one, other);
 }
 
 export function conversion(from: string, to: string): ((value: number) => number) | undefined {
