@@ -18,7 +18,7 @@ test('a Manager plans weekly work and prints its label, and a technician gets th
   await phone.openFromMore('Schedules');
   await button('New schedule').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Sanitise the bin');
-  await button('Asset: No particular asset').click();
+  await button('Asset: No asset').click();
   await page.getByRole('radio', { name: 'Ice machine' }).click();
   await button('Period').click();
   await page.getByRole('radio', { name: 'Weeks' }).click();

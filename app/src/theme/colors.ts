@@ -42,6 +42,7 @@ export const colors = {
   quiet: '#F1F3F5',
   divider: '#EEF0F2',
   edge: '#E2E6EB',
+  pillEdge: 'rgba(24,27,31,0.1)',
   handle: '#D0D5DD',
   bone: '#E9ECEF',
   scrim: 'rgba(0,0,0,0.4)',

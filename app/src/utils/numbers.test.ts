@@ -1,4 +1,4 @@
-import { formatNumber, parseNumber } from './numbers';
+import { formatNumber, parseNumber, roundLike } from './numbers';
 
 test.each([
   [8.300000001, '8.3'],
@@ -23,4 +23,12 @@ test.each([
   ['1,200', NaN],
 ])('typing "%s" gives %s', (text, value) => {
   expect(parseNumber(text)).toBe(value);
+});
+
+test.each([
+  [4.2381, [4, 3.4, 8.300000001], 4.2],
+  [78.22, [60, 95], 78],
+  [0.004567, [0.0042, 0.005], 0.0046],
+])('an average of %d over %j is rounded to %d', (average, readings, rounded) => {
+  expect(roundLike(average, readings)).toBe(rounded);
 });

@@ -12,9 +12,6 @@ export interface PillProps {
   dot?: boolean;
 }
 
-// Large pills sit on the page itself, where a grey fill alone would not show.
-const GREYS: Tone[] = ['neutral', 'muted'];
-
 export function Pill({ label, tone = 'neutral', size = 'small', icon, dot }: PillProps) {
   return (
     <View
@@ -22,7 +19,6 @@ export function Pill({ label, tone = 'neutral', size = 'small', icon, dot }: Pil
         styles.pill,
         styles[size],
         { backgroundColor: tones[tone].fill },
-        size === 'large' && GREYS.includes(tone) && styles.outlined,
         tone === 'selected' && styles.edged,
       ]}
     >
@@ -48,7 +44,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   small: { minHeight: 22, paddingHorizontal: spacing.md - 2 },
-  large: { minHeight: 26, paddingHorizontal: spacing.md - 1 },
-  outlined: { borderWidth: 1, borderColor: colors.handle },
+  // Large pills sit on the page itself, where a pale fill alone would not show.
+  large: {
+    minHeight: 26,
+    paddingHorizontal: spacing.md - 1,
+    borderWidth: 1,
+    borderColor: colors.pillEdge,
+  },
   edged: { borderWidth: 1, borderColor: colors.selectionEdge },
 });

@@ -3,7 +3,7 @@ export const checklists = {
   one: 'Checklist',
   none: 'No checklist',
   add: 'New checklist',
-  search: 'Find a checklist',
+  search: 'Search by name',
   steps_one: '{{count}} step',
   steps_other: '{{count}} steps',
   required: '{{count}} required',

@@ -3,7 +3,7 @@ export const heardDevices = {
   purpose: 'Add a sensor from what a gateway sends',
   waiting_one: '{{count}} device ID has no sensor yet',
   waiting_other: '{{count}} device IDs have no sensor yet',
-  search: 'Search device ID',
+  search: 'Search by device ID',
   advice: 'tap to add',
   emptyTitle: 'No unknown devices',
   emptyMessage:

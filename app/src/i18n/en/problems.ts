@@ -1,5 +1,6 @@
 export const problems = {
   report: 'Report a problem',
+  whichAsset: 'Report a problem with…',
   one: 'Problem report',
   title: 'What is wrong?',
   titlePlaceholder: 'Door doesn’t shut',

@@ -50,11 +50,9 @@ export const schedules = {
     placeArchived: 'No orders open while its asset, site or sensor is archived.',
   },
   form: {
-    work: 'Work',
     title: 'Title',
     description: 'Instructions',
     asset: 'Asset',
-    noAsset: 'No particular asset',
     site: 'Site',
     timing: 'Timing',
     basis: 'Count from',

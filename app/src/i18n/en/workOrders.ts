@@ -34,7 +34,7 @@ export const workOrders = {
     cancelReason: 'Reason for cancelling',
   },
   list: {
-    search: 'Find an order by title or number',
+    search: 'Search by title or number',
     count_one: '{{total}} order',
     count_other: '{{total}} orders',
     overdue: '{{count}} overdue',
@@ -45,7 +45,7 @@ export const workOrders = {
     emptyTitle: 'No work orders yet',
     emptyForManagers:
       'Create one by hand, or let a workflow open one when a sensor goes out of range.',
-    emptyForTechnicians: 'Orders show up here as soon as a manager or a sensor opens one.',
+    emptyForTechnicians: 'Orders show up here as soon as a Manager or a sensor opens one.',
     doneTitle: 'Nothing waiting',
     doneMessage: 'No order here needs work right now.',
     showAll: 'Show all orders',

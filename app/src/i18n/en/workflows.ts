@@ -1,6 +1,6 @@
 export const workflows = {
   title: 'Workflows',
-  search: 'Search asset or sensor',
+  search: 'Search by asset or sensor',
   count_one: '{{count, number}} rule',
   count_other: '{{count, number}} rules',
   switchedOn: '{{count, number}} switched on',

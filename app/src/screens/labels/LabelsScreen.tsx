@@ -70,7 +70,7 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>) {
       <OfflineBanner />
       <ScrollBody>
         {loaded && <SheetSummary stock={stock} count={count} used={isOnSheet ? startAt - 1 : 0} />}
-        {error && <ErrorState error={error} onRetry={refresh} />}
+        {error && <ErrorState compact error={error} onRetry={refresh} />}
         {!loaded && !error && (
           <Skeleton count={1}>
             <CardBones height={160} />

@@ -8,7 +8,7 @@ import {
 } from '@domain/api/sensors';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAsset } from '../../api/assets';
+import { useAsset, useAssets } from '../../api/assets';
 import { useAdoptHeardReading } from '../../api/heardDevices';
 import { useCreateSensor, useEditSensor, useSensor } from '../../api/sensors';
 import { WrenchIcon } from '../../components/icons';
@@ -18,12 +18,15 @@ import {
   attempt,
   FormScreen,
   FormSection,
+  knownOption,
   PickerField,
   SwitchField,
   TextField,
   Unloaded,
 } from '../../components/ui';
+import { useOnly } from '../../hooks/useOnly';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { useSuggested } from '../../hooks/useSuggested';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MetricFields } from './components/MetricFields';
@@ -74,6 +77,8 @@ function SensorForm({ sensor, start, asset, wasHeard }: Props) {
     edit,
   });
   const readByHand = useWatch({ control, name: 'readByHand' });
+  const onlyAsset = useOnly(useAssets, !sensor && !start.assetId);
+  useSuggested(form, 'assetId', onlyAsset?.id ?? false);
 
   function showCreated({ id }: Sensor) {
     if (wasHeard) {
@@ -100,8 +105,9 @@ function SensorForm({ sensor, start, asset, wasHeard }: Props) {
           icon={WrenchIcon}
           options={assetOptions}
           known={[
-            sensor && { value: sensor.assetId, label: sensor.assetName },
-            asset && { value: asset.id, label: asset.name },
+            knownOption(sensor?.assetId, sensor?.assetName),
+            knownOption(asset?.id, asset?.name),
+            knownOption(onlyAsset?.id, onlyAsset?.name),
           ]}
         />
         <TextField required control={control} name="name" label={t('sensors.form.name')} />

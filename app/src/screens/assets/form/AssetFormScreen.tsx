@@ -6,7 +6,15 @@ import { useSites } from '../../../api/sites';
 import { MapPinIcon, UsersRoundIcon } from '../../../components/icons';
 import { siteOptions, teamOptions } from '../../../components/pickers';
 import { ArchiveButton } from '../../../components/records';
-import { FormScreen, FormSection, PickerField, TextField, Unloaded } from '../../../components/ui';
+import {
+  FormScreen,
+  FormSection,
+  knownOption,
+  PickerField,
+  TextField,
+  Unloaded,
+} from '../../../components/ui';
+import { useOnly } from '../../../hooks/useOnly';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSuggested } from '../../../hooks/useSuggested';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -39,8 +47,7 @@ function AssetForm({ asset }: { asset?: Asset }) {
     edit,
   });
 
-  const { items: sites } = useSites(asset ? skipToken : { limit: 2 });
-  const onlySite = sites.length === 1 ? sites[0] : undefined;
+  const onlySite = useOnly(useSites, !asset);
   useSuggested(form, 'siteId', !asset && (onlySite?.id ?? ''));
 
   return (
@@ -61,11 +68,10 @@ function AssetForm({ asset }: { asset?: Asset }) {
           label={t('assets.form.site')}
           icon={MapPinIcon}
           options={siteOptions}
-          known={
-            asset
-              ? [{ value: asset.siteId, label: asset.siteName }]
-              : sites.map(site => ({ value: site.id, label: site.name }))
-          }
+          known={[
+            knownOption(asset?.siteId, asset?.siteName),
+            knownOption(onlySite?.id, onlySite?.name),
+          ]}
         />
         <TextField
           control={control}

@@ -74,7 +74,7 @@ function Form({ schedule, assetId }: { schedule?: Schedule; assetId: string | nu
       onSubmit={save}
       onSaved={schedule ? undefined : ({ id }) => navigation.replace('ScheduleDetail', { id })}
     >
-      <FormSection title={t('schedules.form.work')}>
+      <FormSection title={t('workOrders.form.job')}>
         <TextField required control={control} name="title" label={t('schedules.form.title')} />
         {place.isCounter ? (
           <PickerBox
@@ -89,7 +89,7 @@ function Form({ schedule, assetId }: { schedule?: Schedule; assetId: string | nu
             {...assetBox}
             control={control}
             name="assetId"
-            placeholder={t('schedules.form.noAsset')}
+            placeholder={t('workOrders.form.noAsset')}
             options={assetOptions}
             known={place.known}
           />
@@ -98,6 +98,7 @@ function Form({ schedule, assetId }: { schedule?: Schedule; assetId: string | nu
           <PickerField
             control={control}
             name="siteId"
+            placeholder={t('workOrders.form.noSite')}
             label={t('schedules.form.site')}
             icon={MapPinIcon}
             options={siteOptions}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ArrowDownUpIcon,
   Building2Icon,
+  KeyRoundIcon,
   MailOpenIcon,
   UserRoundIcon,
   WorkflowIcon,
@@ -58,6 +59,14 @@ export function OrganizationSettings() {
             icon={UserRoundIcon}
             label={t('members.title')}
             onPress={() => openTab('Members')}
+          />
+        )}
+        {can(role, 'manageIngestKeys') && (
+          <MenuRow
+            opens
+            icon={KeyRoundIcon}
+            label={t('ingestKeys.title')}
+            onPress={() => navigation.navigate('IngestKeys')}
           />
         )}
         {memberships.length > 1 && (

@@ -18,6 +18,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { OrderCard } from './OrderCard';
 import { type OrderFilterKey, orderFilters, toOrderFilter } from './orderFilters';
 import { type OrderSort, OrderSummary } from './OrderSummary';
+import { ProblemAssetSheet } from './ProblemAssetSheet';
 
 interface Props {
   initial: Chosen<OrderFilterKey>;
@@ -31,6 +32,7 @@ export function OrderList({ initial, scope }: Props) {
   const member = useMember();
   const controls = useListControls(initial);
   const [chosenSort, setSort] = useState<OrderSort>();
+  const [isReporting, setReporting] = useState(false);
 
   // Among finished orders, the soonest due would be the oldest on record.
   const statuses = controls.values('status');
@@ -57,33 +59,36 @@ export function OrderList({ initial, scope }: Props) {
   const offered = orderFilters(member.id).filter(({ key }) => !(key === 'teamId' && scope?.teamId));
   const isMine = controls.values('assigneeId').includes(member.id);
   const title = scope?.title ?? t(isMine ? 'workOrders.myTitle' : 'workOrders.title');
+  const add = noOrders.action
+    ? { label: t('workOrders.new'), onPress: noOrders.action.onPress }
+    : !scope && { label: t('problems.report'), onPress: () => setReporting(true) };
 
   return (
-    <ListScreen
-      title={title}
-      actions={
-        <ExportButton
-          label={t('exporting.orders')}
-          title={title}
-          {...ordersRequest('/exports/work-orders.csv', filter)}
-        />
-      }
-      onBack={scope && navigation.goBack}
-      controls={controls}
-      searchPlaceholder={t('workOrders.list.search')}
-      // The filters that the list opens with come first, so none acts from out of sight.
-      filters={scope?.within ? undefined : partition(offered, ({ key }) => key in initial).flat()}
-      summary={<OrderSummary page={orders.data} sort={sort} onSort={setSort} />}
-      view={sort}
-      list={orders}
-      keyOf={order => order.id}
-      renderItem={order => <OrderCard order={order} />}
-      bones={<RecordBones />}
-      empty={hasOrders && isAllLive ? allDone : noOrders}
-      add={
-        !scope?.within &&
-        noOrders.action && { label: t('workOrders.new'), onPress: noOrders.action.onPress }
-      }
-    />
+    <>
+      <ListScreen
+        title={title}
+        actions={
+          <ExportButton
+            label={t('exporting.orders')}
+            title={title}
+            {...ordersRequest('/exports/work-orders.csv', filter)}
+          />
+        }
+        onBack={scope && navigation.goBack}
+        controls={controls}
+        searchPlaceholder={t('workOrders.list.search')}
+        // The filters that the list opens with come first, so none acts from out of sight.
+        filters={scope?.within ? undefined : partition(offered, ({ key }) => key in initial).flat()}
+        summary={<OrderSummary page={orders.data} sort={sort} onSort={setSort} />}
+        view={sort}
+        list={orders}
+        keyOf={order => order.id}
+        renderItem={order => <OrderCard order={order} />}
+        bones={<RecordBones />}
+        empty={hasOrders && isAllLive ? allDone : noOrders}
+        add={!scope?.within && add}
+      />
+      <ProblemAssetSheet visible={isReporting} onClose={() => setReporting(false)} />
+    </>
   );
 }

@@ -2,9 +2,12 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { DEFAULT_ESCALATION_MINUTES, newRuleSchema, type Rule } from '@domain/api/rules';
 import { useTranslation } from 'react-i18next';
 import { useCreateRule, useEditRule, useRule } from '../../../api/rules';
+import { useSensors } from '../../../api/sensors';
+import { useTeams } from '../../../api/teams';
 import { FlaskConicalIcon } from '../../../components/icons';
 import { ArchivedCard } from '../../../components/records';
 import { Button, FormScreen, FormSection, SwitchField, Unloaded } from '../../../components/ui';
+import { useOnly } from '../../../hooks/useOnly';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useSuggested } from '../../../hooks/useSuggested';
 import { i18next } from '../../../i18n';
@@ -60,9 +63,12 @@ function RuleForm({ rule, sensorId }: { rule?: Rule; sensorId: string | null }) 
   const [sensor] = scope.sensors;
   const { test, isTesting, verdict } = useRuleTest(form, rule?.id);
 
+  const onlySensor = useOnly(useSensors, !rule && !sensorId);
+  const onlyTeam = useOnly(useTeams, !rule);
+  useSuggested(form, 'sensorId', onlySensor?.id ?? false);
   const title = t('workflows.form.defaultTitle', { unit: sensor?.unit ?? '' }).trim();
   useSuggested(form, 'titleTemplate', !rule && title);
-  useSuggested(form, 'teamId', !rule && (scope.asset?.teamId ?? ''));
+  useSuggested(form, 'teamId', !rule && (scope.asset?.teamId ?? onlyTeam?.id ?? ''));
   // A gauge's next reading may be days away, so one has to be enough.
   useSuggested(form, 'sustainMinutes', !rule && (sensor?.readByHand ? 0 : BLANK.sustainMinutes));
 
