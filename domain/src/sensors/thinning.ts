@@ -36,7 +36,7 @@ export async function thinReadings(
   const opening: Reading[] = [];
   const edges: Reading[] = [];
   const gaps: Span[] = [];
-  let [start, width, count, average] = [0, 1, 0, 0];
+  let [start, width, count, covered, average] = [0, 1, 0, 0, 0];
   let last: Reading | undefined;
 
   for await (const batch of batches) {
@@ -49,7 +49,15 @@ export async function thinReadings(
         }
         // A wait this long leaves a slot empty, whose two points pay for its edges.
         if (wait > 2 * width) edges.push(last, reading);
+
+        // Weighed by time, since many devices report faster while out of range.
+        const weight = Math.min(wait, silence);
+        covered += weight;
+        const share = weight / (covered || 1);
+        // A sum of huge values would overflow.
+        average += (last.value / 2 + value / 2) * share - average * share;
       } else {
+        average = value;
         start = recordedAt;
         width = (until - start + 1) / slotCount;
         edges.push(reading);
@@ -63,8 +71,6 @@ export async function thinReadings(
       if (value > slot.high.value) slot.high = reading;
 
       count += 1;
-      // A sum of huge values would overflow.
-      average += value / count - average / count;
       if (count <= points) opening.push(reading);
       last = reading;
     }
