@@ -38,6 +38,7 @@ test('a Manager plans weekly work and prints its label, and a technician gets th
   await expect(button(/Sanitise the bin #1 .* Open/)).toBeVisible();
 
   await phone.openTab('Assets');
+  await button('More actions').click();
   await button('Print labels').click();
   const download = page.waitForEvent('download');
   await button('Share PDF').click();

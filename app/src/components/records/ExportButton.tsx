@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useShareFile } from '../../hooks/useShareFile';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, sizes } from '../../theme';
 import { ShareIcon } from '../icons';
-import { IconButton, TextLink, useTime } from '../ui';
+import { IconButton, MenuRow, useTime } from '../ui';
 
 interface Props {
   label: string;
@@ -11,38 +11,35 @@ interface Props {
   title: string;
   path: string;
   query: object;
-  /** A link for a list's count line, in place of a button for its header. */
-  inline?: boolean;
+  /** A row for a menu, in place of a button for a header. */
+  inMenu?: boolean;
 }
 
 /** Shares a list as CSV. */
-export function ExportButton({ label, title, inline, ...request }: Props) {
+export function ExportButton({ label, title, inMenu, ...request }: Props) {
   const { t } = useTranslation();
   const time = useTime();
   const [share, { isSharing }] = useShareFile();
   const dated = `${title} ${time.pattern(time.now, 'YYYY-MM-DD')}`;
-  const Control = inline ? TextLink : IconButton;
-
-  return (
-    <View style={inline && styles.inline}>
-      {isSharing ? (
-        <ActivityIndicator
-          aria-label={t('exporting.preparing')}
-          color={colors.brand}
-          style={styles.busy}
-        />
-      ) : (
-        <Control
-          icon={ShareIcon}
-          label={label}
-          onPress={() => share({ ...request, title: dated, format: 'csv' })}
-        />
-      )}
-    </View>
+  const control = {
+    icon: ShareIcon,
+    label,
+    onPress: () => share({ ...request, title: dated, format: 'csv' }),
+  };
+  const spinner = isSharing && (
+    <ActivityIndicator
+      aria-label={t('exporting.preparing')}
+      color={colors.brand}
+      style={styles.busy}
+    />
   );
+
+  if (inMenu) {
+    return <MenuRow {...control} disabled={isSharing} trailing={spinner} />;
+  }
+  return spinner || <IconButton {...control} />;
 }
 
 const styles = StyleSheet.create({
-  inline: { marginVertical: -spacing.md - 1, marginLeft: 'auto' },
   busy: { width: sizes.target, height: sizes.target },
 });

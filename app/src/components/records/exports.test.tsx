@@ -23,7 +23,8 @@ test("shares the orders that the list's filters leave", async () => {
 test('shares the assets', async () => {
   await rig.org.addAsset({ name: 'Boiler 1' });
   await renderApp({ as: rig.org.admin, open: ['Assets'] });
-  await press('Export');
+  await press('More actions');
+  await press('Export assets as CSV');
   expect((await sharedFile()).text).toContain('Boiler 1');
 });
 

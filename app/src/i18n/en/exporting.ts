@@ -1,6 +1,6 @@
 export const exporting = {
   orders: 'Export these orders as CSV',
-  assets: 'Export',
+  assets: 'Export assets as CSV',
   assetsFile: 'Assets',
   preparing: 'Preparing the file',
   log: 'Sensor log',

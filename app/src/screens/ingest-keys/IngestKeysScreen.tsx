@@ -2,7 +2,7 @@ import type { IngestKey } from '@domain/api/ingest';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIngestKeys, useRevokeIngestKey } from '../../api/ingestKeys';
-import { KeyRoundIcon, PlusIcon, Trash2Icon } from '../../components/icons';
+import { KeyRoundIcon, Trash2Icon } from '../../components/icons';
 import {
   attempt,
   Card,
@@ -67,9 +67,8 @@ export function IngestKeysScreen() {
           icon: KeyRoundIcon,
           title: t('ingestKeys.emptyTitle'),
           message: t('ingestKeys.purpose'),
-          action: { ...add, icon: PlusIcon },
         }}
-        add={list.items.length > 0 && add}
+        add={add}
       />
       <Dialog
         destructive

@@ -28,3 +28,19 @@ test('a problem reported offline with a photo outlasts a restart and a lost repl
   expect(items).toMatchObject([{ title: 'Water under the door', assetId: id, assigneeId: null }]);
   expect((await org.admin.get(`/work-orders/${items[0].id}`)).body.photos).toHaveLength(1);
 });
+
+test('a technician reports a problem from My Work, by choosing its asset', async () => {
+  const { org } = rig;
+  const { id } = await org.addAsset({ name: 'Boiler 1' });
+  await renderApp({ as: await org.addMember('technician'), open: ['WorkOrders'] });
+  await screen.findByText('No work orders yet');
+
+  await press('Report a problem');
+  await press(/^Boiler 1/, 'radio');
+  await type('What is wrong?', 'It knocks');
+  await press('Send report');
+
+  await waitFor(async () =>
+    expect((await org.admin.get('/work-orders')).body.items).toMatchObject([{ assetId: id }]),
+  );
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../../theme';
-import { SearchXIcon } from '../../icons';
+import { PlusIcon, SearchXIcon } from '../../icons';
 import { AddButton } from '../AddButton';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
@@ -62,6 +62,13 @@ export function ListScreen<Item, Key extends string = never>({
   const bottomInset = useBottomInset();
   const bottomSpace =
     (footer ? 0 : bottomInset) + (add ? sizes.addButton + spacing.xxl : spacing.sm);
+  // A list with nothing in it yet offers to add in words, in place of the floating button.
+  const addsInPlace = !(
+    list.items.length > 0 ||
+    list.error ||
+    controls?.isNarrowed ||
+    empty.action
+  );
 
   function renderPlaceholder() {
     if (list.error) {
@@ -80,7 +87,12 @@ export function ListScreen<Item, Key extends string = never>({
         />
       );
     }
-    return <EmptyState {...empty} />;
+    return (
+      <EmptyState
+        {...empty}
+        action={add && addsInPlace ? { ...add, icon: PlusIcon } : empty.action}
+      />
+    );
   }
 
   return (
@@ -121,7 +133,7 @@ export function ListScreen<Item, Key extends string = never>({
         placeholder={renderPlaceholder()}
         bottomSpace={bottomSpace}
       />
-      {add && <AddButton {...add} />}
+      {add && !addsInPlace && <AddButton {...add} />}
       {footer}
     </Screen>
   );

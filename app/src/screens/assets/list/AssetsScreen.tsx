@@ -1,13 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Building2Icon,
-  EllipsisIcon,
-  FileUpIcon,
-  PlusIcon,
-  QrCodeIcon,
-} from '../../../components/icons';
-import { ExportButton } from '../../../components/records';
+import { Building2Icon, EllipsisIcon, FileUpIcon, PlusIcon } from '../../../components/icons';
 import {
   ConnectionPill,
   Counts,
@@ -17,7 +10,7 @@ import {
 } from '../../../components/ui';
 import { useCan } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { AdminMenu, type MenuName } from './AdminMenu';
+import { AssetsMenu, type MenuName } from './AssetsMenu';
 import { useSiteTree } from './useSiteTree';
 
 export function AssetsScreen() {
@@ -32,7 +25,6 @@ export function AssetsScreen() {
     label: t('imports.assets.title'),
     onPress: () => navigation.navigate('RecordImport', { kind: 'assets' }),
   };
-  const printLabels = () => navigation.navigate('Labels', { q: tree.controls.q });
   const addSite = {
     icon: PlusIcon,
     label: t('assets.add.site'),
@@ -47,39 +39,25 @@ export function AssetsScreen() {
         actions={
           <>
             {!isCramped && <ConnectionPill />}
-            {!canManage && (
-              <IconButton icon={QrCodeIcon} label={t('labels.title')} onPress={printLabels} />
-            )}
-            {canManage && (
-              <IconButton
-                icon={EllipsisIcon}
-                label={t('common.moreActions')}
-                onPress={() => setMenu('more')}
-              />
-            )}
+            <IconButton
+              icon={EllipsisIcon}
+              label={t('common.moreActions')}
+              onPress={() => setMenu('more')}
+            />
           </>
         }
         summary={
           tree.list.items.length > 0 &&
           counts && (
-            <>
-              <Counts
-                phrases={[
-                  counts.sensors > 0 && t('assets.sensorCount', { count: counts.sensors }),
-                  counts.pastThreshold > 0 && {
-                    alarm: t('assets.pastThreshold', { count: counts.pastThreshold }),
-                  },
-                  counts.offline > 0 && t('assets.offline', { count: counts.offline }),
-                ]}
-              />
-              <ExportButton
-                inline
-                label={t('exporting.assets')}
-                title={t('exporting.assetsFile')}
-                path="/exports/assets.csv"
-                query={{ q: tree.controls.q }}
-              />
-            </>
+            <Counts
+              phrases={[
+                counts.sensors > 0 && t('assets.sensorCount', { count: counts.sensors }),
+                counts.pastThreshold > 0 && {
+                  alarm: t('assets.pastThreshold', { count: counts.pastThreshold }),
+                },
+                counts.offline > 0 && t('assets.offline', { count: counts.offline }),
+              ]}
+            />
           )
         }
         empty={{
@@ -90,7 +68,7 @@ export function AssetsScreen() {
         }}
         add={canManage && { label: t('assets.add.title'), onPress: () => setMenu('add') }}
       />
-      <AdminMenu menu={menu} printLabels={printLabels} onClose={() => setMenu(null)} />
+      <AssetsMenu menu={menu} q={tree.controls.q} onClose={() => setMenu(null)} />
     </>
   );
 }

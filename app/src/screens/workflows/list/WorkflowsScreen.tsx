@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ArchiveIcon, CircleAlertIcon, PlusIcon, WorkflowIcon } from '../../../components/icons';
+import { ArchiveIcon, CircleAlertIcon, WorkflowIcon } from '../../../components/icons';
 import { Card, Counts, IconButton, ListScreen, MenuRow } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useRuleList } from './useRuleList';
@@ -49,9 +49,8 @@ export function WorkflowsScreen() {
         icon: WorkflowIcon,
         title: t('workflows.emptyTitle'),
         message: t('workflows.emptyMessage'),
-        action: { ...add, icon: PlusIcon },
       }}
-      add={total > 0 && add}
+      add={add}
     />
   );
 }

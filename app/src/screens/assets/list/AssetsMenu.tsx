@@ -14,23 +14,27 @@ import {
   WorkflowIcon,
   WrenchIcon,
 } from '../../../components/icons';
+import { ExportButton } from '../../../components/records';
 import { Divided, MenuRow, Sheet } from '../../../components/ui';
+import { useCan } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
 export type MenuName = 'add' | 'more';
 
 interface Props {
   menu: MenuName | null;
-  printLabels: () => void;
+  /** The list's search, which narrows the labels and the export. */
+  q?: string;
   onClose: () => void;
 }
 
 type Entry = [icon: IconGlyph, label: string, open: () => void, detail?: string];
 
-export function AdminMenu({ menu, printLabels, onClose }: Props) {
+export function AssetsMenu({ menu, q, onClose }: Props) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const count = useHeardDevices(menu ? {} : skipToken).data?.total;
+  const canManage = useCan('manageAssets');
+  const count = useHeardDevices(menu && canManage ? {} : skipToken).data?.total;
   const heard: Entry = [
     RadioIcon,
     t('heardDevices.title'),
@@ -58,13 +62,15 @@ export function AdminMenu({ menu, printLabels, onClose }: Props) {
     ],
     more: [
       heard,
-      [QrCodeIcon, t('labels.title'), printLabels],
       [KeyRoundIcon, t('ingestKeys.title'), () => navigate('IngestKeys')],
       [WorkflowIcon, t('sensors.uncovered'), () => navigate('SensorList', { which: 'uncovered' })],
       [ArchiveIcon, t('assets.archived'), () => navigate('ArchivedAssets')],
       [ArchiveIcon, t('sensors.archived'), () => navigate('SensorList', { which: 'archived' })],
     ],
   };
+
+  const shown = canManage ? entries[menu ?? 'add'] : [];
+  const labels: Entry = [QrCodeIcon, t('labels.title'), () => navigate('Labels', { q })];
 
   return (
     <Sheet
@@ -73,7 +79,16 @@ export function AdminMenu({ menu, printLabels, onClose }: Props) {
       onClose={onClose}
     >
       <Divided>
-        {entries[menu ?? 'add'].map(([icon, label, open, detail]) => (
+        {menu === 'more' && (
+          <ExportButton
+            inMenu
+            label={t('exporting.assets')}
+            title={t('exporting.assetsFile')}
+            path="/exports/assets.csv"
+            query={{ q }}
+          />
+        )}
+        {(menu === 'more' ? [labels, ...shown] : shown).map(([icon, label, open, detail]) => (
           <MenuRow
             opens
             key={label}
