@@ -37,6 +37,7 @@ test('the main screens fit a narrow phone, and can be read and tapped', async ({
   await check('Lighting, panels and standby power');
 
   for (const [screen, shown] of [
+    ['Reports', 'Backlog by age'],
     ['Workflows', 'Last fired'],
     ['Members', 'Bea Navarro'],
     ['Notifications', 'Work completed'],
