@@ -8,6 +8,7 @@ import { ChevronRightIcon, Icon, ServerIcon } from '../../components/icons';
 import {
   Avatar,
   Card,
+  Footnote,
   MenuRow,
   OfflineBanner,
   PageHeader,
@@ -16,7 +17,6 @@ import {
   Screen,
   ScrollBody,
   SectionHeader,
-  Text,
   Titles,
 } from '../../components/ui';
 import { useMember, useServerUrl } from '../../hooks/useSession';
@@ -74,9 +74,7 @@ export function SettingsScreen() {
         <RowsCard>
           <SignOutRow />
         </RowsCard>
-        <Text variant="meta" color="secondary" align="center">
-          {t('settings.appVersion', { version: appVersion })}
-        </Text>
+        <Footnote>{t('settings.appVersion', { version: appVersion })}</Footnote>
       </ScrollBody>
     </Screen>
   );

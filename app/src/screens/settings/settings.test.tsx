@@ -1,5 +1,5 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { addOrganization, renderApp, rig } from '../../../dev/jest/rig';
 import { openFromMore, press, type } from '../../../dev/jest/gestures';
@@ -93,12 +93,12 @@ test.each([
 test('push is switched off, and a denied permission leads to the system settings', async () => {
   await openSettings(rig.org.admin);
   await press('Push notifications', 'switch');
-  await screen.findByRole('switch', { name: 'Push notifications', checked: false });
+  const push = await screen.findByRole('switch', { name: 'Push notifications', checked: false });
 
-  notifee.getNotificationSettings.mockResolvedValueOnce({
+  notifee.getNotificationSettings.mockResolvedValue({
     authorizationStatus: AuthorizationStatus.DENIED,
   });
-  await press('Push notifications', 'switch');
+  fireEvent.press(push);
   await screen.findByText('Notifications off');
   await press('Open system settings');
   expect(Linking.openSettings).toHaveBeenCalled();
