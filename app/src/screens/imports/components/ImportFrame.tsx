@@ -5,21 +5,18 @@ import { isRefusal } from '../../../api/ApiError';
 import { describeError } from '../../../api/describeError';
 import { CircleCheckIcon, FileUpIcon } from '../../../components/icons';
 import {
-  Button,
   DetailHeader,
   EmptyState,
   ErrorState,
-  FooterBar,
-  Footnote,
   Notice,
   Screen,
   ScrollBody,
   Skeleton,
 } from '../../../components/ui';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { ImportFlow } from '../useImport';
 import { AnswerBox } from './AnswerBox';
 import { FileCard } from './FileCard';
+import { ImportFooter } from './ImportFooter';
 import { RowErrors } from './RowErrors';
 
 interface Props<Report extends FileReport, Answers extends object> {
@@ -47,7 +44,6 @@ export function ImportFrame<Report extends FileReport, Answers extends object>({
   children,
 }: Props<Report, Answers>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { file, report, failure, isDone, isChecking, isSaving } = flow;
   const needsAnswer = isAsking || Object.keys(flow.questions).length > 0;
   const needsFixing = !needsAnswer && isRefusal(failure, 413, 422);
@@ -108,38 +104,16 @@ export function ImportFrame<Report extends FileReport, Answers extends object>({
     );
   }
 
-  function renderButton() {
-    if (isDone) {
-      return <Button grow={1} label={t('common.done')} onPress={() => navigation.goBack()} />;
-    }
-    if (!file || needsFixing) {
-      return (
-        <Button grow={1} icon={FileUpIcon} label={t('imports.choose')} onPress={flow.choose} />
-      );
-    }
-    return (
-      <Button
-        grow={1}
-        label={t('imports.commit')}
-        loading={isSaving}
-        disabled={isChecking || needsAnswer || !!failure || !hasNews}
-        onPress={flow.commit}
-      />
-    );
-  }
-
-  const note =
-    (needsAnswer && t('imports.needsAnswer')) ||
-    (needsFixing && t('imports.needsFixing')) ||
-    (!!report && !hasNews && t('imports.nothingNew'));
-
   return (
     <Screen>
       <DetailHeader leave="close" title={t(`imports.${kind}.title`)} subtitle={subtitle} />
       <ScrollBody>{renderBody()}</ScrollBody>
-      <FooterBar note={note && <Footnote aria-live="polite">{note}</Footnote>}>
-        {renderButton()}
-      </FooterBar>
+      <ImportFooter
+        flow={flow}
+        hasNews={hasNews}
+        needsAnswer={needsAnswer}
+        needsFixing={needsFixing}
+      />
     </Screen>
   );
 }

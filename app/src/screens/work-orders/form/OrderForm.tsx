@@ -2,28 +2,21 @@ import type { Asset } from '@domain/api/assets';
 import { newWorkOrderSchema, type WorkOrderDetail } from '@domain/api/work-orders';
 import type { Priority } from '@domain/vocabulary';
 import { useState } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MapPinIcon, WrenchIcon } from '../../../components/icons';
+import { ChecklistField, PriorityField } from '../../../components/pickers';
 import {
-  assetOptions,
-  ChecklistField,
-  PriorityField,
-  siteOptions,
-} from '../../../components/pickers';
-import {
-  DateTimeField,
   FormScreen,
   FormSection,
   knownOption,
   Notice,
-  PickerField,
   TextField,
   useZodForm,
 } from '../../../components/ui';
 import { useCan } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { AssignmentFields } from '../AssignmentFields';
+import { PlaceSection } from './PlaceSection';
 import { useSaveOrder } from './useSaveOrder';
 
 interface Props {
@@ -38,7 +31,6 @@ export function OrderForm({ order, startingAsset }: Props) {
   const { save, wasOvertaken } = useSaveOrder(order);
   const start = order ?? startingAsset;
   const [asset, setAsset] = useState(startingAsset);
-  const [timeZone, setTimeZone] = useState(start?.timeZone);
 
   const form = useZodForm(newWorkOrderSchema, {
     title: order?.title ?? '',
@@ -52,17 +44,11 @@ export function OrderForm({ order, startingAsset }: Props) {
     checklistId: order?.checklistId ?? null,
   });
   const { control, setValue } = form;
-  const assetId = useWatch({ control, name: 'assetId' });
 
-  function followAsset(chosen: Asset) {
+  function suggestTeamOf(chosen: Asset) {
+    const { teamId, assigneeId } = form.getValues();
     setAsset(chosen);
-    setTimeZone(chosen.timeZone);
-    setValue('siteId', chosen.siteId);
-    if (
-      !order &&
-      [null, asset?.teamId].includes(form.getValues('teamId')) &&
-      !form.getValues('assigneeId')
-    ) {
+    if (!order && !assigneeId && [null, asset?.teamId].includes(teamId)) {
       setValue('teamId', chosen.teamId);
     }
   }
@@ -102,52 +88,16 @@ export function OrderForm({ order, startingAsset }: Props) {
         />
       </FormSection>
 
-      <FormSection title={t('workOrders.form.whereAndWhen')}>
-        <PickerField
-          control={control}
-          name="assetId"
-          label={t('workOrders.fields.asset')}
-          icon={WrenchIcon}
-          placeholder={t('workOrders.form.noAsset')}
-          options={assetOptions}
-          known={[
-            knownOption(order?.assetId, order?.assetName),
-            knownOption(asset?.id, asset?.name),
-          ]}
-          onChosen={([chosen]) => chosen && followAsset(chosen.asset)}
-        />
-        <PickerField
-          control={control}
-          name="siteId"
-          label={t('workOrders.fields.site')}
-          icon={MapPinIcon}
-          placeholder={t('workOrders.form.noSite')}
-          options={siteOptions}
-          known={[
-            knownOption(order?.siteId, order?.siteName),
-            knownOption(asset?.siteId, asset?.siteName),
-          ]}
-          disabled={!!assetId}
-          onChosen={([chosen]) => setTimeZone(chosen?.site.timeZone)}
-        />
-        <DateTimeField
-          control={control}
-          name="dueAt"
-          label={t('workOrders.fields.dueAt')}
-          placeholder={t('workOrders.noDue')}
-          timeZone={timeZone}
-        />
-      </FormSection>
-
-      <FormSection title={t('workOrders.form.who')}>
-        <FormProvider {...form}>
+      <FormProvider {...form}>
+        <PlaceSection order={order} asset={asset} onAssetChosen={suggestTeamOf} />
+        <FormSection title={t('workOrders.form.who')}>
           <AssignmentFields
             order={order}
             suggestedTeam={knownOption(asset?.teamId, asset?.teamName)}
             canChangeTeam={canManage}
           />
-        </FormProvider>
-      </FormSection>
+        </FormSection>
+      </FormProvider>
     </FormScreen>
   );
 }
