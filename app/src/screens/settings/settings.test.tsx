@@ -1,6 +1,7 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { HOUR } from '@domain/durations';
 import { addOrganization, renderApp, rig } from '../../../dev/jest/rig';
 import { openFromMore, press, type } from '../../../dev/jest/gestures';
 
@@ -80,6 +81,8 @@ test.each([
   await press(`${choice} changes and sign out`);
   await screen.findByLabelText('Server address');
   app.unmount();
+  // A retry may still be on its way, so its token has to run out before the fault ends.
+  await server.pass(HOUR);
 
   server.faults.clear();
   await renderApp({ as: org.admin, open: ['WorkOrderDetail', { id }] });
