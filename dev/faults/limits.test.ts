@@ -1,5 +1,7 @@
 import { MINUTE } from '@domain/durations';
 import { countBy, limitAsync, range, withTimeout } from 'es-toolkit';
+import { zipSync } from 'fflate';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
@@ -7,7 +9,6 @@ import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { isOnPostgres, test } from '../../server/test/fixtures';
-import { swollenWorkbook } from '../../server/test/imports';
 import { startMailCatcher } from '../rig/mail-catcher';
 import { setUpColdStore } from './cold-store';
 import { isFullForm, patiently, report, sized } from './form';
@@ -72,6 +73,13 @@ async function tryTexts({ org }) {
   }
 }
 
+/** Its index, which states each part's size 24 bytes into its entry, is just over the limit. */
+function swollenWorkbook() {
+  const file = Buffer.from(zipSync({ 'sheet1.xml': randomBytes(300_000) }));
+  file.writeUInt32LE(200 * 2 ** 20 + 1, file.lastIndexOf('PK\x01\x02') + 24);
+  return file;
+}
+
 async function tryImports({ org }) {
   const sensor = await org.addSensor();
 
@@ -86,6 +94,9 @@ async function tryImports({ org }) {
   const importAssets = file => org.admin.post('/imports/assets', file);
   expect(await importAssets(`Site,Name${'\nA,B'.repeat(500_001)}`)).toMatchObject(
     refusal(413, '500,000 rows'),
+  );
+  expect(await importAssets(`Name${',x'.repeat(1000)}\nPump`)).toMatchObject(
+    refusal(413, '1000 columns'),
   );
   expect((await importAssets('Site,Name\nMill,Pump'.padEnd(20 * MB))).body).toMatchObject({
     created: 1,

@@ -1,5 +1,3 @@
-import { zipSync } from 'fflate';
-import { randomBytes } from 'node:crypto';
 import writeXlsx from 'write-excel-file/node';
 
 export function upload(client, path: string, file, query = {}) {
@@ -19,11 +17,4 @@ export function workbook(sheets) {
       data: rows.map(cells => cells.map(toCell)),
     })),
   ).toBuffer();
-}
-
-/** Its index, which states each part's size 24 bytes into its entry, is just over the limit. */
-export function swollenWorkbook() {
-  const file = Buffer.from(zipSync({ 'sheet1.xml': randomBytes(300_000) }));
-  file.writeUInt32LE(200 * 2 ** 20 + 1, file.lastIndexOf('PK\x01\x02') + 24);
-  return file;
 }

@@ -19,3 +19,5 @@ export async function refusedFields(request) {
   expect(status).toBe(422);
   return Object.keys(body.fields);
 }
+
+export const read = async (client, path) => (await client.get(path)).body;

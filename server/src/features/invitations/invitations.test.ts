@@ -5,10 +5,11 @@ import { expect } from 'vitest';
 import { Scene } from '../../../../dev/rig/scene';
 import { clientOf } from '../../../../dev/rig/sign-in';
 import { test as base } from '../../../test/fixtures';
+import { read } from '../../../test/replies';
 
 const email = 'bea@quay.example';
 const offer = { email, role: 'technician' };
-const read = async (client, path) => (await client.get(path)).body;
+
 const refusal = (status, code) => ({ status, body: { code } });
 
 /** Bea has been invited to one team, under an address typed in capitals. */

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { Scene } from '../../../../dev/rig/scene';
 import { test } from '../../../test/fixtures';
+import { read } from '../../../test/replies';
 
-const read = async (client, path) => (await client.get(path)).body;
 const names = page => page.items.map(team => team.name);
 
 test('a name is unique after trimming and case-folding, on a rename too', async ({
