@@ -1,7 +1,7 @@
 import type { NewOrderEvent } from '@domain/api/work-orders';
 import { findMove, outcomeOfMove } from '@domain/work-orders/moves';
 import { orderRights } from '@domain/work-orders/rights';
-import { timeWorked } from '@domain/work-orders/time-worked';
+import { believedTime, timeWorked } from '@domain/work-orders/time-worked';
 import { omit } from 'es-toolkit';
 import { requireOwned } from '../../platform/ownership';
 import { forbidden, invalid } from '../../platform/refusal';
@@ -60,10 +60,13 @@ export async function changeStatus(
   }
   if (move.name === 'complete') await requireStepsAnswered(change, order);
 
+  // Work finished without signal is not late for having been sent late.
+  const times = { at: now, deviceAt: event.deviceAt ?? null };
+  const doneAt = believedTime(times, order.startedAt ?? order.createdAt);
   await reviseOrder(
     change,
     order,
-    { ...outcomeOfMove(move.to, text, now), escalateAt: null, escalateTo: null },
+    { ...outcomeOfMove(move.to, text, doneAt), escalateAt: null, escalateTo: null },
     { ...omit(event, ['fromAssigneeId']), text },
   );
   await recordTimeWorked(change, order);
