@@ -2,13 +2,41 @@ import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { readdirSync } from 'node:fs';
 import tseslint from 'typescript-eslint';
 
 const tests = ['**/*.test.ts', 'server/test/**', 'e2e/**'];
 
 // Each layer of the server imports only those after it.
 const layers = ['cli', 'http', 'features', 'platform', 'store'].map(name => `server/src/${name}`);
+
+// Each of these features may call only those after it. The others may call any, and have no callers.
+const calledFeatures = [
+  'rules',
+  'assets',
+  'sensors',
+  'senders',
+  'ingest',
+  'alerts',
+  'accounts',
+  'members',
+  'organizations',
+  'work-orders',
+  'notifications',
+  'app-links',
+  'mail',
+  'audit',
+];
+const features = 'server/src/features';
+const featureOrder = readdirSync(`${import.meta.dirname}/${features}`).map(name => ({
+  target: `${features}/${name}`,
+  from: features,
+  except: [name, ...calledFeatures.slice(calledFeatures.indexOf(name) + 1)],
+  message: 'Features call each other only in the order of calledFeatures in eslint.config.js.',
+}));
+
 const boundaries = [
+  ...featureOrder,
   ...layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1) })),
   { target: 'server/src', from: ['app', 'dev', 'e2e', 'server/test'] },
   { target: 'domain', from: ['app', 'dev', 'e2e', 'server'] },

@@ -32,3 +32,14 @@ export function archiveMove(
 export function archivedColumn({ now }: View, move: ArchiveMove): { archivedAt: number | null } {
   return { archivedAt: move === 'archived' ? now : null };
 }
+
+/** The team that a field of the body names, if it can still be given people or work. */
+export async function requireWorkingTeam(
+  view: View,
+  id: string,
+  field = 'teamId',
+): Promise<Row<'teams'>> {
+  const team = await requireReferenced(view, 'teams', id, field);
+  if (team.archivedAt) throw invalid({ [field]: 'This team is archived' });
+  return team;
+}

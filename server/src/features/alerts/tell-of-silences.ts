@@ -1,16 +1,16 @@
 import { MINUTE } from '@domain/durations';
 import type { Limit } from '@domain/rules/condition';
 import { groupBy, partition } from 'es-toolkit';
+import { zonedTime } from '../../platform/local-time';
 import type { Change } from '../../platform/scope';
 import {
+  type OfflineNotice,
   saveOfflineNotices,
   selectOfflineNotices,
-  type OfflineNotice,
 } from '../../store/queries/offline-alerts';
 import type { PlacedSensor } from '../../store/queries/sensor-places';
 import { updateRow } from '../../store/rows';
-import { zonedTime } from '../notifications/local-time';
-import { notify, type Message } from '../notifications/notify';
+import { type Message, notify } from '../notifications/notify';
 import { pastLimit, quantity } from './phrases';
 
 /** A lost gateway takes a site's sensors with it, and each runs out of time at its own moment. */

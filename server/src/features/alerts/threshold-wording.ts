@@ -1,10 +1,10 @@
 import { cooldownEndsAt } from '@domain/rules/timing';
+import { localTime, zonedTime } from '../../platform/local-time';
 import type { Row } from '../../store/db';
 import type { PlacedSensor } from '../../store/queries/sensor-places';
 import type { NamedOrder } from '../../store/queries/work-orders';
-import { localTime, zonedTime } from '../notifications/local-time';
 import type { Message } from '../notifications/notify';
-import { about, orderMail, type AlertWording } from '../work-orders/order-messages';
+import { about, type AlertWording, orderMail } from '../work-orders/order-messages';
 import type { Incident } from './incident';
 import { pastLimit, quantity } from './phrases';
 

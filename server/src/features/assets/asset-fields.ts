@@ -1,10 +1,9 @@
 import { foldCase } from '@domain/fold-case';
-import { requireInUse } from '../../platform/archiving';
+import { requireInUse, requireWorkingTeam } from '../../platform/archiving';
 import { invalid } from '../../platform/refusal';
 import type { View } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import { findAssetByTag } from '../../store/queries/assets';
-import { requireWorkingTeam } from '../teams/require-team';
 
 type FoldedColumns = Pick<
   Row<'assets'>,

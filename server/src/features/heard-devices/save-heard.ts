@@ -3,11 +3,11 @@ import { union } from 'es-toolkit';
 import type { Services } from '../../platform/services';
 import type { Timer } from '../../platform/timers';
 import {
+  type HeardRow,
   saveHeardRows,
   selectHeardDevices,
-  type HeardRow,
 } from '../../store/queries/heard-devices';
-import { strangersByOrganization, TIMES_KEPT, type Sighting } from './strangers';
+import { type Sighting, strangersByOrganization, TIMES_KEPT } from '../ingest/strangers';
 
 export function recentTimesOf(row: HeardRow | undefined): number[] {
   return row ? (JSON.parse(row.recentTimes) as number[]) : [];

@@ -3,11 +3,11 @@ import { memoize } from 'es-toolkit';
 import { perServer } from '../../platform/per-server';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { noteStrangers } from '../heard-devices/strangers';
 import { CommitQueue } from './commit-queue';
 import type { IngestResult, Sender } from './delivery';
 import { refuseKey } from './identify-sender';
 import { parseReading } from './parse-reading';
+import { noteStrangers } from './strangers';
 
 /** In readings. One organisation's flood leaves room for the others. */
 const MOST_WAITING = { inOrganization: 100_000, inServer: 300_000 };

@@ -3,7 +3,8 @@ import type { Member } from '@domain/api/members';
 import { changedFields } from '@domain/field-changes';
 import { uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import { createOnce, type Created } from '../../platform/create-once';
+import { requireWorkingTeam } from '../../platform/archiving';
+import { type Created, createOnce } from '../../platform/create-once';
 import { invalid } from '../../platform/refusal';
 import type { MemberChange, View } from '../../platform/scope';
 import { supersedeInvitations } from '../../store/queries/invitations';
@@ -12,7 +13,6 @@ import { insertRow } from '../../store/rows';
 import { readMember } from '../members/read-members';
 import { recordMemberChange } from '../members/record-member-change';
 import { memberName } from '../organizations/member-name';
-import { requireWorkingTeam } from '../teams/require-team';
 import { readInvitation } from './read-invitations';
 import { sendInvitation } from './send-invitation';
 

@@ -1,8 +1,8 @@
 import { SECOND } from '@domain/durations';
 import { invalid } from '../../platform/refusal';
-import type { SelfDescription } from '../heard-devices/strangers';
 import { refuseTooMany } from '../ingest/ingest';
-import { fieldsOf, nameOf, type Fields, type Translated } from './fields';
+import type { SelfDescription } from '../ingest/strangers';
+import { type Fields, fieldsOf, nameOf, type Translated } from './fields';
 
 interface SenmlReading extends Translated, SelfDescription {
   /** Its record's position in the pack. */

@@ -4,6 +4,7 @@ import type { Reading } from '@domain/rules/condition';
 import { isInValidRange } from '@domain/sensors/valid-range';
 import { omit } from 'es-toolkit';
 import assert from 'node:assert';
+import { localTime } from '../../platform/local-time';
 import { invalid, Refusal } from '../../platform/refusal';
 import type { MemberChange } from '../../platform/scope';
 import { quantity } from '../alerts/phrases';
@@ -11,7 +12,6 @@ import type { IngestResult } from '../ingest/delivery';
 import { parseReading } from '../ingest/parse-reading';
 import { Roster } from '../ingest/roster';
 import { takeDeliveries } from '../ingest/take-deliveries';
-import { localTime } from '../notifications/local-time';
 import { noteSensorChange } from './note-change';
 import { readSensor, requireSensor } from './read-sensors';
 

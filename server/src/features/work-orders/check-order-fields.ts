@@ -1,12 +1,12 @@
 import type { NewWorkOrder } from '@domain/api/work-orders';
 import { isLive } from '@domain/work-orders/moves';
 import { isInChargeOf } from '@domain/work-orders/rights';
+import { requireWorkingTeam } from '../../platform/archiving';
 import { requireReferenced } from '../../platform/ownership';
 import { forbidden, invalid } from '../../platform/refusal';
 import type { Caller, View } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import { findActiveTeamMember } from '../../store/queries/assignment';
-import { requireWorkingTeam } from '../teams/require-team';
 
 type Place = Pick<Row<'workOrders'>, 'assetId' | 'siteId'>;
 export type Assignment = Pick<Row<'workOrders'>, 'teamId' | 'assigneeId'>;

@@ -1,13 +1,13 @@
 import type { AssignMode } from '@domain/vocabulary';
 import { memoize, minBy } from 'es-toolkit';
+import { requireWorkingTeam } from '../../platform/archiving';
 import { invalid } from '../../platform/refusal';
 import type { Change, View } from '../../platform/scope';
 import {
+  type Candidate,
   findActiveTeamMember,
   selectCandidates,
-  type Candidate,
 } from '../../store/queries/assignment';
-import { requireWorkingTeam } from '../teams/require-team';
 
 interface AssignmentPolicy {
   teamId: string;

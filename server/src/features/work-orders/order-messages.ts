@@ -1,7 +1,7 @@
 import type { MoveName, StatusMove } from '@domain/work-orders/moves';
 import { capitalize, compact } from 'es-toolkit';
+import { zonedTime } from '../../platform/local-time';
 import type { NamedOrder } from '../../store/queries/work-orders';
-import { zonedTime } from '../notifications/local-time';
 import type { Message } from '../notifications/notify';
 
 const LONGEST_QUOTE = 200;

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { setImmediate } from 'node:timers/promises';
-import { startPdf, type Pdf } from '../../../platform/pdf';
-import { localTime } from '../../notifications/local-time';
+import { localTime } from '../../../platform/local-time';
+import { type Pdf, startPdf } from '../../../platform/pdf';
 import type { SensorLog } from '../compile-log';
 import { drawChart } from './chart';
 import { colors, CONTENT_WIDTH, makeRoom, MARGIN, styled, writeLine } from './page';

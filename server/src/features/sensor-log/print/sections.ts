@@ -1,15 +1,15 @@
 import { DAY, HOUR } from '@domain/durations';
 import { breaches } from '@domain/rules/condition';
 import { compact, lowerCase, upperFirst } from 'es-toolkit';
+import { localTime } from '../../../platform/local-time';
 import type { Pdf } from '../../../platform/pdf';
 import type { AlertWithOrder } from '../../../store/queries/sensor-log';
 import { pastLimit, quantity } from '../../alerts/phrases';
-import { localTime } from '../../notifications/local-time';
 import type { SensorLog } from '../compile-log';
 import { timeCovered } from '../gaps';
 import type { LoggedDay } from '../survey-readings';
 import { startSection } from './page';
-import { drawTable, type Column, type Paragraph } from './table';
+import { type Column, drawTable, type Paragraph } from './table';
 import { formatCount, formatDay, formatLength, joinFacts } from './wording';
 
 function describeResponse(alert: AlertWithOrder | undefined, timeZone: string): Paragraph[] {

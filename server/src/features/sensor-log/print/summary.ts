@@ -1,9 +1,9 @@
 import type { Reading } from '@domain/rules/condition';
 import type { Span } from '@domain/sensors/thinning';
 import { maxBy, minBy, sumBy, upperFirst } from 'es-toolkit';
+import { localTime } from '../../../platform/local-time';
 import type { Pdf } from '../../../platform/pdf';
 import { quantity } from '../../alerts/phrases';
-import { localTime } from '../../notifications/local-time';
 import type { SensorLog } from '../compile-log';
 import { timeCovered } from '../gaps';
 import { colors, CONTENT_WIDTH, drawRule, makeRoom, MARGIN, styled, writeLine } from './page';

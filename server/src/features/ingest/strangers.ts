@@ -3,10 +3,10 @@ import { foldCase } from '@domain/fold-case';
 import { LRUCache } from 'lru-cache';
 import { perServer } from '../../platform/per-server';
 import type { Services } from '../../platform/services';
-import { MOST_HEARD_DEVICES, type HeardRow } from '../../store/queries/heard-devices';
-import type { IngestResult, Sender } from '../ingest/delivery';
-import type { ParsedReading } from '../ingest/parse-reading';
-import { faultOf } from '../ingest/sort-readings';
+import { type HeardRow, MOST_HEARD_DEVICES } from '../../store/queries/heard-devices';
+import type { IngestResult, Sender } from './delivery';
+import type { ParsedReading } from './parse-reading';
+import { faultOf } from './sort-readings';
 
 /** What a reading may say of its device, as it was sent. */
 export interface SelfDescription {
