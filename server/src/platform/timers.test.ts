@@ -24,7 +24,7 @@ test("one organisation's failure does not cost the next its turn", async ({ serv
   const other = await Scene.create(server, 'Birch Hall');
   const work = changeEachOrganization(
     server.services,
-    [org.id, other.id],
+    [{ orgId: org.id }, { orgId: other.id }],
     async ({ db, orgId }) => {
       await updateRow(db, 'organizations', orgId, { name: 'Visited' });
       if (orgId === org.id) throw new Error('bad row');
@@ -37,4 +37,12 @@ test("one organisation's failure does not cost the next its turn", async ({ serv
     { name: 'Alder Quay' },
     { name: 'Visited' },
   ]);
+});
+
+test('a batch that fails does not hold up the batches behind it', async ({ server, org }) => {
+  const due = [1, 2, 3].map(number => ({ orgId: org.id, number }));
+  const work = vi.fn().mockRejectedValueOnce(new Error('bad row'));
+
+  await expect(changeEachOrganization(server.services, due, work, 2)).rejects.toThrow(org.id);
+  expect(work.mock.calls.map(([, batch]) => batch)).toEqual([due.slice(0, 2), due.slice(2)]);
 });

@@ -1,7 +1,7 @@
 import { MINUTE } from '@domain/durations';
-import { noop } from 'es-toolkit';
+import { chunk, groupBy, noop } from 'es-toolkit';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { changeOrganization, type Change } from './scope';
+import { type Change, changeOrganization } from './scope';
 import type { Services } from './services';
 
 const PATIENCE = 5 * MINUTE;
@@ -66,17 +66,25 @@ export function startTimers(services: Services, timers: Timer[], patience = PATI
   };
 }
 
-/** A timer's work on each organisation. A failure is raised only after all have had their turn. */
-export async function changeEachOrganization(
+/**
+ * Hands each organisation what is due in it, `mostAtOnce` to a transaction. A failure is raised
+ * only after all the rest has had its turn.
+ */
+export async function changeEachOrganization<Due extends { orgId: string }>(
   services: Services,
-  orgIds: Iterable<string>,
-  work: (change: Change) => Promise<unknown>,
+  due: Due[],
+  work: (change: Change, own: Due[]) => Promise<unknown>,
+  mostAtOnce = due.length,
 ): Promise<void> {
   const failures: Error[] = [];
-  for (const orgId of new Set(orgIds)) {
-    await changeOrganization(services, orgId, work).catch((cause: unknown) => {
-      failures.push(new Error(`The work due in organisation ${orgId} failed.`, { cause }));
-    });
+  for (const [orgId, own] of Object.entries(groupBy(due, item => item.orgId))) {
+    for (const batch of chunk(own, mostAtOnce)) {
+      await changeOrganization(services, orgId, change => work(change, batch)).catch(
+        (cause: unknown) => {
+          failures.push(new Error(`The work due in organisation ${orgId} failed.`, { cause }));
+        },
+      );
+    }
   }
   if (failures[0]) throw failures[0];
 }

@@ -2,15 +2,14 @@ import { SECOND } from '@domain/durations';
 import type { Run } from '@domain/rules/evaluate';
 import { BACKFILL_QUIET } from '@domain/rules/late';
 import { cooldownEndsAt } from '@domain/rules/timing';
-import { chunk, groupBy, pick, uniq } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 import { perServer } from '../../platform/per-server';
-import type { Change } from '../../platform/scope';
 import type { Services } from '../../platform/services';
 import { changeEachOrganization, type Timer } from '../../platform/timers';
 import { selectSensorsToJudge } from '../../store/queries/late-readings';
 import { selectUntoldSilences } from '../../store/queries/offline-alerts';
 import { selectHoldingSensors, selectWatches } from '../../store/queries/rule-states';
-import { selectSilentSensors, type DueSensor } from '../../store/queries/sensor-states';
+import { type DueSensor, selectSilentSensors } from '../../store/queries/sensor-states';
 import { selectStandingAlerts } from '../../store/queries/standing-alerts';
 import { selectRulesWithWaitingAlerts } from '../../store/queries/threshold-alerts';
 import { Findings } from './findings';
@@ -18,17 +17,6 @@ import { judgeBackfills } from './late-readings';
 import { markOffline, OFFLINE_NOTIFICATION_INTERVAL, reportSilences } from './mark-offline';
 import { openDueOrders } from './open-due-orders';
 import { recordFindings } from './record-findings';
-
-function actOnDue<Due extends { orgId: string }>(
-  services: Services,
-  due: Due[],
-  act: (change: Change, own: Due[]) => Promise<unknown>,
-): Promise<void> {
-  const byOrganization = groupBy(due, ({ orgId }) => orgId);
-  return changeEachOrganization(services, Object.keys(byOrganization), change =>
-    act(change, byOrganization[change.orgId] ?? []),
-  );
-}
 
 function keysOf(sensors: DueSensor[]): number[] {
   return sensors.map(({ sensorKey }) => sensorKey);
@@ -42,9 +30,12 @@ const judgeLateReadings: Timer = {
   every: SECOND,
   async run(services) {
     const due = await selectSensorsToJudge(services.store.read, services.clock.now());
-    for (const some of chunk(due, SENSORS_JUDGED_AT_ONCE)) {
-      await actOnDue(services, some, (change, own) => judgeBackfills(change, keysOf(own)));
-    }
+    await changeEachOrganization(
+      services,
+      due,
+      (change, own) => judgeBackfills(change, keysOf(own)),
+      SENSORS_JUDGED_AT_ONCE,
+    );
   },
 };
 
@@ -56,7 +47,7 @@ const holdLastValues: Timer = {
     // A gateway that has just sent an old "wet" may be about to send the "dry" that followed it.
     const moment = { now, quietSince: now - BACKFILL_QUIET };
     const due = await selectHoldingSensors(services.store.read, moment);
-    await actOnDue(services, due, async (change, own) => {
+    await changeEachOrganization(services, due, async (change, own) => {
       const stillDue = await selectHoldingSensors(change.db, moment, keysOf(own));
       const findings = new Findings();
       for (const watch of await selectWatches(change.db, keysOf(stillDue))) {
@@ -73,7 +64,7 @@ const endCooldowns: Timer = {
   async run(services) {
     const rules = await selectRulesWithWaitingAlerts(services.store.read);
     const due = rules.filter(rule => cooldownEndsAt(rule) <= services.clock.now());
-    await actOnDue(services, due, (change, own) => {
+    await changeEachOrganization(services, due, (change, own) => {
       const ruleIds = own.map(({ id }) => id);
       return openDueOrders(change, ruleIds);
     });
@@ -87,7 +78,7 @@ const followClosedOrders: Timer = {
   async run(services) {
     const standing = await selectStandingAlerts(services.store.read);
     const due = standing.filter(alert => cooldownEndsAt(alert) <= services.clock.now());
-    await actOnDue(services, due, async change => {
+    await changeEachOrganization(services, due, async change => {
       const incidents = (await selectStandingAlerts(change.db, change.orgId)).map(alert => ({
         ...alert,
         trigger: pick((JSON.parse(alert.run) as Run).latest, ['value', 'recordedAt']),
@@ -115,13 +106,13 @@ const noticeSilentSensors: Timer = {
   async run(services) {
     const moment = { now: services.clock.now(), listeningSince: listeningSince(services) };
     const due = await selectSilentSensors(services.store.read, moment);
-    await actOnDue(services, due, async (change, own) => {
+    await changeEachOrganization(services, due, async (change, own) => {
       await markOffline(change, keysOf(await selectSilentSensors(change.db, moment, keysOf(own))));
       await reportSilences(change);
     });
     const since = moment.now - OFFLINE_NOTIFICATION_INTERVAL;
     const heldBack = await selectUntoldSilences(services.store.read, since);
-    await actOnDue(services, heldBack, reportSilences);
+    await changeEachOrganization(services, heldBack, reportSilences);
   },
 };
 

@@ -1,10 +1,10 @@
 import { MINUTE, SECOND } from '@domain/durations';
 import type { Change } from '../../platform/scope';
 import { changeEachOrganization, type Timer } from '../../platform/timers';
-import { dropAnsweredEscalations, selectEscalatingOrgIds } from '../../store/queries/escalations';
-import { selectOrdersToEscalate, type NamedOrder } from '../../store/queries/work-orders';
+import { dropAnsweredEscalations, selectDueEscalations } from '../../store/queries/escalations';
+import { type NamedOrder, selectOrdersToEscalate } from '../../store/queries/work-orders';
 import { updateRow } from '../../store/rows';
-import { notify, type Message } from '../notifications/notify';
+import { type Message, notify } from '../notifications/notify';
 import { activeAdmins, teamManagers } from '../notifications/recipients';
 import { about, orderMail } from '../work-orders/order-messages';
 
@@ -48,7 +48,7 @@ export const escalateOrders: Timer = {
   name: 'escalate orders',
   every: 10 * SECOND,
   async run(services) {
-    const orgIds = await selectEscalatingOrgIds(services.store.read, services.clock.now());
-    await changeEachOrganization(services, orgIds, escalateDueOrders);
+    const due = await selectDueEscalations(services.store.read, services.clock.now());
+    await changeEachOrganization(services, due, escalateDueOrders);
   },
 };

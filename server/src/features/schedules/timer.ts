@@ -1,5 +1,4 @@
 import { SECOND } from '@domain/durations';
-import { chunk } from 'es-toolkit';
 import type { Change } from '../../platform/scope';
 import { changeEachOrganization, type Timer } from '../../platform/timers';
 import { findSchedule, selectDueSchedules } from '../../store/queries/schedules';
@@ -21,13 +20,6 @@ export const openScheduledOrders: Timer = {
   every: 5 * SECOND,
   async run(services) {
     const due = await selectDueSchedules(services.store.read, services.clock.now());
-    const failures: unknown[] = [];
-    for (const batch of chunk(due, PER_TRANSACTION)) {
-      const orgIds = batch.map(({ orgId }) => orgId);
-      await changeEachOrganization(services, orgIds, change => advanceEach(change, batch)).catch(
-        (failure: unknown) => failures.push(failure),
-      );
-    }
-    if (failures.length > 0) throw failures[0];
+    await changeEachOrganization(services, due, advanceEach, PER_TRANSACTION);
   },
 };

@@ -1,12 +1,7 @@
 import type { Db } from '../db';
 
-export async function selectEscalatingOrgIds(db: Db, now: number): Promise<string[]> {
-  const due = await db
-    .selectFrom('workOrders')
-    .select('orgId')
-    .where('escalateAt', '<=', now)
-    .execute();
-  return [...new Set(due.map(({ orgId }) => orgId))];
+export function selectDueEscalations(db: Db, now: number): Promise<{ orgId: string }[]> {
+  return db.selectFrom('workOrders').select('orgId').where('escalateAt', '<=', now).execute();
 }
 
 /** Calls off the due escalations of orders that were acknowledged or are no longer urgent. */
