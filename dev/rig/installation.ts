@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import { execa, type Result } from 'execa';
+import { execa, type Result, type ResultPromise } from 'execa';
 import getPort from 'get-port';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -49,8 +49,7 @@ export async function createInstallation({
   const urlOf = (port = PORT): string => `http://127.0.0.1:${port}`;
   const running = new Set<ServerProcess>();
 
-  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type
-  const start = (commandLine: string[], env?: Environment) =>
+  const start = (commandLine: string[], env?: Environment): ResultPromise<{ reject: false }> =>
     execa(program, [...programArguments, ...commandLine], {
       cwd: folder,
       // The developer's own DATABASE_URL or SMTP_URL must never reach a test.

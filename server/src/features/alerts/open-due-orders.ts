@@ -8,16 +8,16 @@ import { selectPlacedSensors } from '../../store/queries/sensor-places';
 import {
   linkAlerts,
   renewLinkedAlerts,
+  type RuleOrder,
   saveFirings,
   selectLiveOrdersOfRules,
   selectRulesById,
   selectWaitingAlerts,
-  type RuleOrder,
 } from '../../store/queries/threshold-alerts';
 import { dealOrders } from '../work-orders/choose-assignee';
-import { openWorkOrders, type Opening } from '../work-orders/open-work-order';
+import { type Opening, openWorkOrders } from '../work-orders/open-work-order';
 import type { Incident } from './incident';
-import { alertWording, orderDescription, type Facts } from './threshold-wording';
+import { alertWording, type Facts, orderDescription } from './threshold-wording';
 
 export interface Outcome extends Facts {
   /** Absent while the rule's cooldown holds it back. */
@@ -78,7 +78,10 @@ export async function openDueOrders(
   const incidents = [...waiting, ...stillFiring];
   const ids = uniq(incidents.map(({ sensorId }) => sensorId));
   const sensors = keyBy(await selectPlacedSensors(db, { ids }), sensor => sensor.id);
-  const liveOrders = keyBy(await selectLiveOrdersOfRules(db, ruleIds), pairOf);
+  const liveOrders: Record<string, RuleOrder> = keyBy(
+    await selectLiveOrdersOfRules(db, ruleIds),
+    pairOf,
+  );
 
   const chooseAssignee = dealOrders(change);
   const firedRules = new Set<Facts['rule']>();

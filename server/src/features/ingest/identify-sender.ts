@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { perServer } from '../../platform/per-server';
-import { unauthenticated, type Refusal } from '../../platform/refusal';
+import { type Refusal, unauthenticated } from '../../platform/refusal';
 import { hashSecret } from '../../platform/secrets';
 import type { Services } from '../../platform/services';
 import { findValidIngestKey } from '../../store/queries/ingest-keys';
@@ -12,6 +12,11 @@ export function refuseKey(): Refusal {
   return unauthenticated('This needs a valid ingest key. An Admin can make one in the app.');
 }
 
+export async function findSender({ store }: Services, key: string): Promise<Sender | undefined> {
+  const row = await findValidIngestKey(store.read, hashSecret(key));
+  return row && { orgId: row.orgId, keyId: row.id };
+}
+
 /**
  * Whose key this is. That never changes and so is remembered; whether the key has been revoked
  * since is checked by the commit that would store its readings.
@@ -20,9 +25,8 @@ export async function identifySender(services: Services, key: string): Promise<S
   const known = knownSenders(services);
   let sender = known.get(key);
   if (!sender) {
-    const row = await findValidIngestKey(services.store.read, hashSecret(key));
-    if (!row) throw refuseKey();
-    sender = { orgId: row.orgId, keyId: row.id };
+    sender = await findSender(services, key);
+    if (!sender) throw refuseKey();
     known.set(key, sender);
   }
   return sender;

@@ -1,4 +1,5 @@
 import type { RejectionCode } from '@domain/api/ingest';
+import { isInValidRange } from '@domain/sensors/valid-range';
 import type { Change } from '../../platform/scope';
 import { selectReadings, type SensorReading } from '../../store/queries/readings';
 import type { IngestResult } from './delivery';
@@ -55,10 +56,10 @@ export class Sorter {
     if (fault) return fault;
 
     const { value, recordedAt } = reading;
-    const { sensorKey, validMin, validMax } = sensor;
+    const { sensorKey } = sensor;
     const arrival = { sensorKey, value, recordedAt: recordedAt ?? this.now, result };
     const { timed, untimed } = this.#intakeOf(sensor);
-    if (value < (validMin ?? value) || value > (validMax ?? value)) {
+    if (!isInValidRange(sensor, value)) {
       noteProbeFault(sensor, arrival);
       return 'invalid_value';
     }

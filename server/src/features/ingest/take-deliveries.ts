@@ -9,7 +9,7 @@ import { recordFindings } from '../alerts/record-findings';
 import type { Delivery, IngestResult } from './delivery';
 import type { Roster, WatchedSensor } from './roster';
 import { noteReading } from './sensor-state';
-import { dateUntimed, inTimeOrder, Sorter, type Arrival, type Intake } from './sort-readings';
+import { type Arrival, dateUntimed, type Intake, inTimeOrder, Sorter } from './sort-readings';
 
 /** One sensor's newly stored readings, each list oldest first. */
 interface News {
@@ -31,14 +31,14 @@ async function findRevokedKeys(
   return revoked;
 }
 
-function findStrangers(roster: Roster, deliveries: Delivery[]): string[] {
-  const strangers = new Set<string>();
+function findIdsToLookUp(roster: Roster, deliveries: Delivery[]): string[] {
+  const ids = new Set<string>();
   for (const { readings } of deliveries) {
     for (const { externalDeviceId: id } of readings) {
-      if (!strangers.has(id) && !roster.hasLookedUp(id)) strangers.add(id);
+      if (!ids.has(id) && !roster.hasLookedUp(id)) ids.add(id);
     }
   }
-  return [...strangers];
+  return [...ids];
 }
 
 async function storeReadings(change: Change, intakes: Iterable<Intake>): Promise<News[]> {
@@ -119,7 +119,7 @@ export async function takeDeliveries(
   deliveries: Delivery[],
 ): Promise<(IngestResult | null)[]> {
   const revoked = await findRevokedKeys(change, roster, deliveries);
-  await roster.load(change, findStrangers(roster, deliveries));
+  await roster.load(change, findIdsToLookUp(roster, deliveries));
 
   const sorter = new Sorter(roster, change.now);
   const results = deliveries.map(({ keyId, readings }) =>

@@ -1,17 +1,16 @@
 import { SECOND } from '@domain/durations';
-import { hashSecret } from '../../platform/secrets';
 import type { Services } from '../../platform/services';
 import type { MqttSettings } from '../../platform/settings';
 import { repeat, type Stop } from '../../platform/timers';
-import { findValidIngestKey } from '../../store/queries/ingest-keys';
 import type { Sender } from '../ingest/delivery';
+import { findSender } from '../ingest/identify-sender';
 import { createClient, hangUp, lossOf, subscribe } from './broker';
 import { Inbox } from './inbox';
 
-export async function requireMqttSender({ store }: Services, key: string): Promise<Sender> {
-  const row = await findValidIngestKey(store.read, hashSecret(key));
-  if (!row) throw new Error('MQTT_INGEST_KEY is not a key of this server, or has been revoked.');
-  return { orgId: row.orgId, keyId: row.id };
+export async function requireMqttSender(services: Services, key: string): Promise<Sender> {
+  const sender = await findSender(services, key);
+  if (!sender) throw new Error('MQTT_INGEST_KEY is not a key of this server, or has been revoked.');
+  return sender;
 }
 
 /** The same for every process and every start, and within the 23 characters that all brokers take. */

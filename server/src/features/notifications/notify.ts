@@ -10,7 +10,7 @@ import type { Letter } from '../mail/letter';
 import { queueMail } from '../mail/queue-mail';
 
 /** A member's change, or with no caller one that the server makes by itself. */
-export type AnyChange = Change & { caller?: Caller };
+type AnyChange = Change & { caller?: Caller };
 
 export interface Message {
   kind: NotificationKind;

@@ -6,9 +6,10 @@ import { cooldownEndsAt } from '@domain/rules/timing';
 import { sortBy } from 'es-toolkit';
 import { requireOwned } from '../../platform/ownership';
 import type { View } from '../../platform/scope';
+import type { Row } from '../../store/db';
 import { selectWatches } from '../../store/queries/rule-states';
 import type { SensorWithState } from '../../store/queries/sensors';
-import { findLiveRuleOrder } from '../../store/queries/work-orders';
+import { selectLiveOrdersOfRules } from '../../store/queries/threshold-alerts';
 import { fieldsOf, isSameCondition, patched } from './rule-fields';
 import { requireScope } from './rule-scope';
 
@@ -18,6 +19,7 @@ interface History {
   cooldownUntil: number;
   /** False when the test is of a changed condition, whose runs would start afresh. */
   keepsRuns: boolean;
+  liveOrders: Pick<Row<'workOrders'>, 'id' | 'number' | 'sensorId'>[];
 }
 
 export async function testSavedRule(
@@ -34,6 +36,7 @@ export async function testSavedRule(
       ruleId: id,
       cooldownUntil: cooldownEndsAt({ ...rule, lastFiredAt: row.lastFiredAt }),
       keepsRuns: isSameCondition(row, rule),
+      liveOrders: await selectLiveOrdersOfRules(view.db, [id]),
     },
   );
 }
@@ -67,7 +70,8 @@ async function findHolds(
   history?: History,
 ): Promise<Holds> {
   const elapsedMinutes = history?.keepsRuns ? await minutesOfRun(view, history.ruleId, sensor) : 0;
-  const liveOrder = history && (await findLiveRuleOrder(view.db, history.ruleId, sensor.id));
+  // The newest, since an order may be reopened beside its successor.
+  const liveOrder = history?.liveOrders.findLast(order => order.sensorId === sensor.id);
   return {
     ...(enabled === false && { switchedOff: true }),
     ...(elapsedMinutes < sustainMinutes && { sustain: { elapsedMinutes, sustainMinutes } }),

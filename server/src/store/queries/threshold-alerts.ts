@@ -76,10 +76,13 @@ export function selectRulesWithWaitingAlerts(db: Db): Promise<Row<'workflowRules
 export type RuleOrder = Pick<Row<'workOrders'>, 'id' | 'ruleId' | 'sensorId' | 'assigneeId'>;
 
 /** Oldest first. */
-export function selectLiveOrdersOfRules(db: Db, ruleIds: string[]): Promise<RuleOrder[]> {
+export function selectLiveOrdersOfRules(
+  db: Db,
+  ruleIds: string[],
+): Promise<(RuleOrder & { number: number })[]> {
   return db
     .selectFrom('workOrders')
-    .select(['id', 'ruleId', 'sensorId', 'assigneeId'])
+    .select(['id', 'number', 'ruleId', 'sensorId', 'assigneeId'])
     .where(isAnyOf(db, 'ruleId', ruleIds))
     .where(isLiveOrder)
     .orderBy('number')

@@ -1,6 +1,6 @@
 import type { WorkOrder } from '@domain/api/work-orders';
 import { liveStatuses } from '@domain/vocabulary';
-import { sql, type AliasedExpression, type ExpressionBuilder, type Insertable } from 'kysely';
+import { type AliasedExpression, type ExpressionBuilder, type Insertable, sql } from 'kysely';
 import type { Db, Row, Tables } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
 import { insertRows } from '../rows';
@@ -98,23 +98,6 @@ export async function insertOrders(
     db,
     orders.map(({ id }) => id),
   );
-}
-
-/** The newest, since an order may be reopened beside its successor. */
-export function findLiveRuleOrder(
-  db: Db,
-  ruleId: string,
-  sensorId: string,
-): Promise<Row<'workOrders'> | undefined> {
-  return db
-    .selectFrom('workOrders')
-    .selectAll()
-    .where('ruleId', '=', ruleId)
-    .where('sensorId', '=', sensorId)
-    .where(isLiveOrder)
-    .orderBy('number', 'desc')
-    .limit(1)
-    .executeTakeFirst();
 }
 
 export function unassignLiveOrders(
