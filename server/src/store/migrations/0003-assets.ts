@@ -84,6 +84,9 @@ export async function up(db: Db): Promise<void> {
     .addPrimaryKeyConstraint('heardDevices_key', ['orgId', 'foldedDeviceId'])
     .execute();
 
+  await table(db, 'checklists', { ...owned, ...named, steps: text, ...archivable }).execute();
+  await index(db, 'checklists', ['orgId', 'foldedName', 'id']).execute();
+
   await table(db, 'workflowRules', {
     ...owned,
     sensorId: nullable(reference('sensors')),
@@ -98,6 +101,7 @@ export async function up(db: Db): Promise<void> {
     teamId: reference('teams'),
     assignMode: text,
     fixedMemberId: nullable(reference('members')),
+    checklistId: nullable(reference('checklists')),
     cooldownMinutes: integer,
     escalateAfterMinutes: nullable(integer),
     enabled: flag,

@@ -26,6 +26,7 @@ const listIndexes = {
 
 const listSorts = { newest: ['number', 'dueOrNever'], due: ['dueOrNever', 'number'] };
 
+// Padded, so that a title's last two letters each start a trigram too.
 const addTitle = sql`insert into "workOrderTitles" (rowid, title)
   values (new.key, new."foldedTitle" || '  ')`;
 
@@ -64,6 +65,25 @@ async function indexOrders(db: Db): Promise<void> {
   }
 }
 
+const listed = ['status', 'priority', 'source', 'number', 'dueOrNever'];
+
+/** Each index holds all that a report reads, so that a year of orders is summed without the table. */
+async function indexForReports(db: Db): Promise<void> {
+  await db.schema
+    .createIndex('workOrders_opened')
+    .on('workOrders')
+    .columns(['orgId', 'createdAt', ...listed, 'startedAt'])
+    .columns(['assetId', 'ruleId', 'siteId', 'teamId'])
+    .execute();
+  await db.schema
+    .createIndex('workOrders_completed')
+    .on('workOrders')
+    .columns(['orgId', 'completedAt', ...listed, 'createdAt', 'dueAt', 'timeWorked'])
+    .columns(['assigneeOrNone', 'siteId', 'teamId'])
+    .where('completedAt', 'is not', null)
+    .execute();
+}
+
 export async function up(db: Db): Promise<void> {
   await table(db, 'workOrders', {
     key: serialKey(db),
@@ -89,12 +109,17 @@ export async function up(db: Db): Promise<void> {
     createdBy: nullable(reference('members')),
     createdAt: instant,
     completedAt: nullable(instant),
+    startedAt: nullable(instant),
+    timeWorked: 'bigint not null default 0',
+    checklistId: nullable(reference('checklists')),
+    checklistName: nullable(text),
     escalateAt: nullable(instant),
     escalateTo: nullable(text),
     assigneeOrNone: `text generated always as (coalesce("assigneeId", 'none')) stored`,
     dueOrNever: `bigint generated always as (coalesce("dueAt", ${Number.MAX_SAFE_INTEGER})) stored`,
   }).execute();
   await indexOrders(db);
+  await indexForReports(db);
   for (const statement of byDialect(db, titleTrigrams)) await statement.execute(db);
 
   await table(db, 'workOrderEvents', {

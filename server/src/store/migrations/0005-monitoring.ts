@@ -44,6 +44,7 @@ export async function up(db: Db): Promise<void> {
     sensorKey: 'integer primary key',
     firstReadingAt: nullable(instant),
     lastValue: nullable(float),
+    lastCount: `${float} default 0`,
     lostByResets: `${float} default 0`,
     lastReadingAt: nullable(instant),
     lastReceivedAt: nullable(instant),

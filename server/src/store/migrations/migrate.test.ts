@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect } from 'vitest';
 import { isOnPostgres, test } from '../../../test/fixtures';
@@ -9,6 +9,12 @@ import { migrate, migrations } from './migrate';
 
 const upgradeWith = up => db => migrate(db, { ...migrations, '9999-next': { up } });
 const addTable = db => sql`create table extra (id integer)`.execute(db);
+
+test('every migration file is registered, and the numbers have no gap or twin', async () => {
+  const files = (await readdir(import.meta.dirname)).filter(name => /^\d/.test(name)).sort();
+  expect(Object.keys(migrations).map(name => `${name}.ts`)).toEqual(files);
+  expect(files.map(name => parseInt(name))).toEqual(files.map((_, place) => place + 1));
+});
 
 test('a migration that fails halfway leaves the data as it was', async ({ server, org }) => {
   const { settings, log, store } = server.services;

@@ -1,5 +1,5 @@
 import { difference } from 'es-toolkit';
-import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
+import { DEFAULT_MIGRATION_TABLE, type Migration, Migrator, sql } from 'kysely';
 import type { Db } from '../db';
 import * as accounts from './0001-accounts';
 import * as people from './0002-people';
@@ -8,10 +8,8 @@ import * as workOrders from './0004-work-orders';
 import * as monitoring from './0005-monitoring';
 import * as notifications from './0006-notifications';
 import * as hosting from './0007-hosting';
-import * as proofOfWork from './0009-proof-of-work';
-import * as schedules from './0010-schedules';
-import * as reports from './0011-reports';
-import * as counters from './0012-counters';
+import * as proofOfWork from './0008-proof-of-work';
+import * as schedules from './0009-schedules';
 
 export const migrations: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -21,10 +19,8 @@ export const migrations: Record<string, Migration> = {
   '0005-monitoring': monitoring,
   '0006-notifications': notifications,
   '0007-hosting': hosting,
-  '0009-proof-of-work': proofOfWork,
-  '0010-schedules': schedules,
-  '0011-reports': reports,
-  '0012-counters': counters,
+  '0008-proof-of-work': proofOfWork,
+  '0009-schedules': schedules,
 };
 
 async function selectApplied(db: Db): Promise<string[]> {

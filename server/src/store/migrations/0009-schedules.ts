@@ -66,4 +66,5 @@ export async function up(db: Db): Promise<void> {
   }).execute();
   await index(db, 'scheduleOccurrences', ['scheduleId', 'sequence']).execute();
   await index(db, 'scheduleOccurrences', ['orgId', 'dueAt']).execute();
+  await index(db, 'scheduleOccurrences', ['workOrderId', 'dueAt']).execute();
 }

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Db } from '../db';
 import { byDialect } from '../dialects/by-dialect';
 import {
@@ -16,32 +15,7 @@ import {
 
 const signed = { memberId: reference('members'), at: instant, deviceAt: nullable(instant) };
 
-async function addColumns(db: Db, name: string, columns: Record<string, string>): Promise<void> {
-  for (const [column, definition] of Object.entries(columns)) {
-    await db.schema.alterTable(name).addColumn(column, sql.raw(definition)).execute();
-  }
-}
-
 export async function up(db: Db): Promise<void> {
-  await table(db, 'checklists', {
-    ...owned,
-    name: text,
-    foldedName: text,
-    steps: text,
-    archivedAt: nullable(instant),
-    createdAt: instant,
-  }).execute();
-  await index(db, 'checklists', ['orgId', 'foldedName', 'id']).execute();
-
-  const checklistId = nullable(reference('checklists'));
-  await addColumns(db, 'workflowRules', { checklistId });
-  await addColumns(db, 'workOrders', {
-    checklistId,
-    checklistName: nullable(text),
-    startedAt: nullable(instant),
-    timeWorked: 'bigint not null default 0',
-  });
-
   await table(db, 'orderSteps', {
     ...owned,
     workOrderId: reference('workOrders'),
