@@ -4,6 +4,7 @@ import {
   index,
   instant,
   integer,
+  member,
   nullable,
   owned,
   reference,
@@ -84,7 +85,7 @@ export async function up(db: Db): Promise<void> {
   await table(db, 'auditEntries', {
     sequence: serialKey(db),
     orgId: owned.orgId,
-    actorId: reference('members'),
+    actorId: member,
     subject: text,
     subjectId: text,
     subjectName: text,

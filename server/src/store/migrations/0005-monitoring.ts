@@ -7,6 +7,7 @@ import {
   index,
   instant,
   integer,
+  member,
   nullable,
   owned,
   reference,
@@ -91,7 +92,7 @@ export async function up(db: Db): Promise<void> {
     waitingTrigger: nullable(text),
     workOrderId: nullable(reference('workOrders')),
     offlineNotifiedAt: nullable(instant),
-    acknowledgedBy: nullable(reference('members')),
+    acknowledgedBy: nullable(member),
     acknowledgedAt: nullable(instant),
   }).execute();
   await index(db, 'alerts', ['orgId', 'firedAt', 'id']).execute();
@@ -104,7 +105,7 @@ export async function up(db: Db): Promise<void> {
   await clusteredTable(
     db,
     'offlineNotices',
-    { siteId: reference('sites'), memberId: reference('members') },
+    { siteId: reference('sites'), memberId: member },
     { notificationId: text, sensorCount: integer, sentAt: instant },
   ).execute();
 }

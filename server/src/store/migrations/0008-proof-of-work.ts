@@ -6,6 +6,7 @@ import {
   index,
   instant,
   integer,
+  member,
   nullable,
   owned,
   reference,
@@ -13,7 +14,7 @@ import {
   text,
 } from './ddl';
 
-const signed = { memberId: reference('members'), at: instant, deviceAt: nullable(instant) };
+const signed = { memberId: member, at: instant, deviceAt: nullable(instant) };
 
 export async function up(db: Db): Promise<void> {
   await table(db, 'orderSteps', {

@@ -18,6 +18,12 @@ export function reference(target: string): string {
   return `text not null references "${target}" (id)`;
 }
 
+/**
+ * A member's id in a table that grows with history. Only invitees, who have none, are ever deleted,
+ * and a foreign key would make that read the whole table.
+ */
+export const member = text;
+
 export const owned = { id: textKey, orgId: reference('organizations') };
 
 /** For tables whose primary key is a `serialKey`. */
