@@ -28,6 +28,8 @@ export default defineConfig({
     globalSetup: 'server/test/build-server.ts',
     // Each test has its own server, so files can share the modules that they load.
     isolate: false,
+    // By default a core is left free, which on two means one file at a time.
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },

@@ -34,6 +34,8 @@ export const enums = {
     joined: 'Joined',
     deactivated: 'Deactivated',
     reactivated: 'Reactivated',
+    imported: 'Imported',
+    read: 'Read',
   },
   heardReason: {
     archived: 'Its sensor is archived. Restore that one, or add a new one.',
