@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { test } from '../../test/fixtures';
+import { isOnPostgres, test } from '../../test/fixtures';
 import { byDialect } from './dialects/by-dialect';
 import { InvalidCursorError, selectPage } from './paging';
 import { findRow, insertRow } from './rows';
@@ -108,3 +108,14 @@ test('search takes wildcards as text', async ({ server }) => {
     expect(await query.where(containsText('email', words)).execute()).toMatchObject([{ id }]);
   }
 });
+
+test.skipIf(isOnPostgres)(
+  'removing an invitee reads no table that grows with history',
+  async ({ server }) => {
+    const { rows } = await server.services.store.write('test', db =>
+      sql`explain query plan delete from members where id = ''`.execute(db),
+    );
+    const scanned = rows.flatMap(({ detail }) => /^SCAN (\w+)/.exec(detail)?.[1] ?? []);
+    expect(scanned.sort()).toEqual(['invitations', 'outbox', 'schedules', 'workflowRules']);
+  },
+);
