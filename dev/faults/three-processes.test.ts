@@ -1,10 +1,10 @@
 import { countBy, limitAsync, range } from 'es-toolkit';
-import getPort from 'get-port';
 import { expect } from 'vitest';
 import { isOnPostgres, test } from '../../server/test/fixtures';
 import { withBearer } from '../rig/api-client';
 import { setUpColdStore } from './cold-store';
 import { patiently, report, sized } from './form';
+import { freePort } from '../rig/free-port';
 
 const sensors = sized(100, 1000);
 
@@ -20,8 +20,8 @@ test.runIf(isOnPostgres)(
     // Started together, so that they also race to set up the empty database.
     const servers = await Promise.all([
       installation.serve(),
-      installation.serve({ PORT: String(await getPort()) }),
-      installation.serve({ PORT: String(await getPort()) }),
+      installation.serve({ PORT: String(await freePort()) }),
+      installation.serve({ PORT: String(await freePort()) }),
     ]);
     const doomed = servers[2];
     const { org, gateway, deviceIds } = await setUpColdStore(installation, {

@@ -1,12 +1,12 @@
 import { noop } from 'es-toolkit';
 import { execa, type Result, type ResultPromise } from 'execa';
-import getPort from 'get-port';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { systemClock } from '../../server/src/platform/clock';
 import { ApiClient } from './api-client';
 import type { Host } from './sign-in';
+import { freePort } from './free-port';
 
 type Environment = Record<string, string | undefined>;
 type Outcome = Result<{ reject: false }>;
@@ -45,7 +45,7 @@ export async function createInstallation({
   command: [program = '', ...programArguments] = BUILT_COMMAND,
 }: InstallationOptions = {}): Promise<Installation> {
   const folder = await mkdtemp(join(tmpdir(), 'wrenchline-'));
-  const PORT = String(await getPort({ host: '127.0.0.1' }));
+  const PORT = String(await freePort());
   const urlOf = (port = PORT): string => `http://127.0.0.1:${port}`;
   const running = new Set<ServerProcess>();
 

@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -13,6 +12,7 @@ import { ApiClient } from './api-client';
 import { startMailCatcher, type MailCatcher } from './mail-catcher';
 import { MovableClock } from './movable-clock';
 import type { Host } from './sign-in';
+import { freePort } from './free-port';
 
 /** The real server in this process, with its mail caught. Its timers run only when asked. */
 export interface LocalServer extends Host {
@@ -40,7 +40,7 @@ export async function startLocalServer({
 }: LocalServerOptions = {}): Promise<LocalServer> {
   const mail = await startMailCatcher();
   const scratch = await mkdtemp(join(tmpdir(), 'wrenchline-'));
-  const port = overrides?.port ?? (await getPort({ host: '127.0.0.1' }));
+  const port = overrides?.port ?? (await freePort());
   const url = `http://127.0.0.1:${port}`;
   let settings = {
     ...readSettings({ DATA_DIR: scratch, SMTP_URL: mail.url, PUBLIC_URL: url }),

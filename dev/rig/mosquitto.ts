@@ -1,9 +1,9 @@
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { findProgram } from './find-program';
+import { freePort } from './free-port';
 
 export interface Broker {
   url: string;
@@ -24,7 +24,7 @@ export function findMosquitto(): string | undefined {
 
 /** Starts a throw-away broker on loopback. */
 export async function startMosquitto(program: string): Promise<Broker> {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await freePort();
   const folder = await mkdtemp(join(tmpdir(), 'wrenchline-mosquitto-'));
   const settings = join(folder, 'mosquitto.conf');
   await writeFile(

@@ -1,5 +1,4 @@
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { randomUUID } from 'node:crypto';
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
@@ -7,6 +6,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import pg from 'pg';
 import { findProgram } from './find-program.ts';
+import { freePort } from './free-port';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 const NOBODY = { uid: 65_534, gid: 65_534 };
@@ -39,7 +39,7 @@ export async function startPostgres(
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL is not installed.');
   const folder = join(tmpdir(), `wrenchline-postgres-${randomUUID()}`);
-  const port = await getPort();
+  const port = await freePort();
   const options = Object.entries({
     port,
     listen_addresses: '127.0.0.1',

@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
@@ -8,6 +7,7 @@ import { startTimers } from '../../server/src/platform/timers';
 import { startLocalServer, type LocalServer } from '../rig/local-server';
 import { latestSignInCode } from '../rig/mail-catcher';
 import { createFaultyProxy, type FaultyProxy } from './faulty-proxy';
+import { freePort } from '../rig/free-port';
 
 const host = '127.0.0.1';
 
@@ -28,7 +28,7 @@ export interface StandIn extends LocalServer, Pick<FaultyProxy, 'faults' | 'requ
 
 /** `wantedPort` is taken if it is free. */
 export async function startStandIn(wantedPort?: number): Promise<StandIn> {
-  const port = await getPort({ host, port: wantedPort });
+  const port = await freePort(wantedPort);
   const address = `http://${host}:${port}`;
   const front = createServer().listen(port, host);
   await once(front, 'listening');

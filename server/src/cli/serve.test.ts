@@ -1,4 +1,3 @@
-import getPort from 'get-port';
 import { once } from 'node:events';
 import { readdir, stat } from 'node:fs/promises';
 import { request } from 'node:http';
@@ -6,6 +5,7 @@ import { join } from 'node:path';
 import { describe, expect } from 'vitest';
 import { Scene } from '../../../dev/rig/scene';
 import { isOnPostgres, test } from '../../test/fixtures';
+import { freePort } from '../../../dev/rig/free-port';
 
 test('a first start says what to do, and a code from the host lets the first Admin in', async ({
   installation,
@@ -65,7 +65,7 @@ describe.skipIf(isOnPostgres)('on SQLite', () => {
   });
 
   test('an unreachable database is named without its password', async ({ installation }) => {
-    const address = `127.0.0.1:${await getPort()}/plant`;
+    const address = `127.0.0.1:${await freePort()}/plant`;
     const { exitCode, stderr } = await installation.run(['serve'], {
       DATABASE_URL: `postgres://wrenchline:hunter2@${address}`,
     });

@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { parseEnv } from 'node:util';
 import { describe, expect, vi } from 'vitest';
 import { findMosquitto, startMosquitto } from '../../../../dev/rig/mosquitto';
@@ -9,6 +8,7 @@ import { setUpRecipe } from '../../../test/recipes';
 import { openServices } from '../../platform/services';
 import { readSettings } from '../../platform/settings';
 import { startMqtt } from './listen';
+import { freePort } from '../../../../dev/rig/free-port';
 
 const mosquitto = findMosquitto();
 
@@ -154,7 +154,7 @@ describe.runIf(mosquitto)('with a broker', () => {
     installation,
   }) => {
     const env = { ...site.env, DATA_DIR: server.services.settings.dataDir };
-    const absent = { MQTT_URL: `mqtt://me:hunter2@127.0.0.1:${await getPort()}` };
+    const absent = { MQTT_URL: `mqtt://me:hunter2@127.0.0.1:${await freePort()}` };
     const doctor = async changed =>
       (await installation.run(['doctor'], { ...env, ...changed })).stdout;
 
