@@ -1,9 +1,9 @@
 import type { Limit, Reading } from '@domain/rules/condition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTime } from '../../hooks/useTime';
 import { spacing } from '../../theme';
 import { formatNumber, formatValue } from '../../utils';
-import { useTime } from '../ui';
 import { type Axis, paddedRange, timeTicks, valueAxis } from './axes';
 import { Legend } from './Legend';
 import { Plot } from './Plot';

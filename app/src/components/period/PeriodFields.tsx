@@ -2,7 +2,8 @@ import type { DayRange } from '@domain/api/day-range';
 import { isEqual } from 'es-toolkit';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, DateTimeField, FieldRow, useTime } from '../ui';
+import { useTime } from '../../hooks/useTime';
+import { ChoiceField, DateTimeField, FieldRow } from '../ui';
 import { periodPresets } from './presets';
 
 interface Props {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useTime } from '../../hooks/useTime';
 import { ArchiveIcon } from '../icons';
-import { attempt, Card, IconTile, Row, TextLink, Titles, useTime } from '../ui';
+import { attempt, Card, IconTile, Row, TextLink, Titles } from '../ui';
 
 interface Props {
   archivedAt: number | null | undefined;

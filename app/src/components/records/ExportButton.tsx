@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useShareFile } from '../../hooks/useShareFile';
+import { useTime } from '../../hooks/useTime';
 import { colors, sizes } from '../../theme';
 import { ShareIcon } from '../icons';
-import { IconButton, MenuRow, useTime } from '../ui';
+import { IconButton, MenuRow } from '../ui';
 
 interface Props {
   label: string;

@@ -1,7 +1,8 @@
 import type { WorkOrder } from '@domain/api/work-orders';
 import { believedTime } from '@domain/work-orders/time-worked';
+import { useTime } from '../../hooks/useTime';
 import { joinFacts } from '../../utils';
-import { Row, Text, useTime } from '../ui';
+import { Row, Text } from '../ui';
 import { PendingMark } from './PendingMark';
 
 interface Props {

@@ -5,8 +5,9 @@ import { compact } from 'es-toolkit';
 import type { ComponentProps } from 'react';
 import type { Loaded } from '../../api/results';
 import { useReadings } from '../../api/sensors';
+import { useNow } from '../../hooks/useTime';
 import { CHART_HEIGHTS, SensorChart } from '../charts';
-import { Bone, ErrorState, Skeleton, useNow } from '../ui';
+import { Bone, ErrorState, Skeleton } from '../ui';
 
 type Look = Pick<
   ComponentProps<typeof SensorChart>,

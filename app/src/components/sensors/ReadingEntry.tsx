@@ -3,11 +3,12 @@ import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useTime } from '../../hooks/useTime';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { manualReading } from '../../redux/queue/kinds/manualReading';
 import { formatAge, formatValue } from '../../utils';
 import { CheckIcon, CloudUploadIcon, PencilIcon } from '../icons';
-import { Button, Notice, NumberField, Sheet, useSubmit, useTime, useZodForm } from '../ui';
+import { Button, Notice, NumberField, Sheet, useSubmit, useZodForm } from '../ui';
 
 interface Props {
   sensor: Sensor;

@@ -1,10 +1,11 @@
 import type { Sensor } from '@domain/api/sensors';
 import { upperFirst } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
+import { useTime } from '../../hooks/useTime';
 import { type ColorName, sizes, type Tone } from '../../theme';
 import { formatAge, joinFacts } from '../../utils';
 import { ChevronRightIcon, HandIcon, Icon } from '../icons';
-import { Card, Dot, Row, SensorValue, Text, Touchable, useTime } from '../ui';
+import { Card, Dot, Row, SensorValue, Text, Touchable } from '../ui';
 import { ReadingEntry } from './ReadingEntry';
 import { SensorHistory } from './SensorHistory';
 import { stateOf, type SensorState } from './sensorState';

@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useConnection } from '../../hooks/useConnection';
+import { useNow } from '../../hooks/useTime';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatAge } from '../../utils';
 import { ChevronRightIcon, CloudOffIcon, Icon, WifiOffIcon } from '../icons';
@@ -9,7 +10,6 @@ import { Row } from './Row';
 import { Strong } from './Strong';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useNow } from './useTime';
 
 interface Props {
   /** When the copy on screen came from the server. */

@@ -12,9 +12,9 @@ import {
   ListScreen,
   Row,
   Titles,
-  useNow,
 } from '../../components/ui';
 import { useHeld } from '../../hooks/useHeld';
+import { useNow } from '../../hooks/useTime';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatAge, joinFacts } from '../../utils';
 

@@ -18,8 +18,8 @@ import {
   ScrollBody,
   Skeleton,
   useListControls,
-  useTime,
 } from '../../components/ui';
+import { useTime } from '../../hooks/useTime';
 import { spacing } from '../../theme';
 import { FlowCard } from './components/FlowCard';
 import { MembersCard } from './components/MembersCard';

@@ -1,6 +1,7 @@
 import type { DueTimes as Times } from '@domain/api/schedules';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Row, Text, useTime } from '../../components/ui';
+import { Row, Text } from '../../components/ui';
+import { useTime } from '../../hooks/useTime';
 import { colors, radii, spacing } from '../../theme';
 
 interface Props {

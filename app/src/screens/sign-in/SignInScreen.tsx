@@ -11,10 +11,10 @@ import {
   Notice,
   TextField,
   TextLink,
-  useSpoken,
 } from '../../components/ui';
 import { WelcomeScreen } from '../../components/welcome/WelcomeScreen';
 import { useJoinLink } from '../../hooks/useJoinLink';
+import { useSpoken } from '../../hooks/useSpoken';
 import { useAppSelector } from '../../redux/hooks';
 import { spacing } from '../../theme';
 import type { SignInProps } from './routes';

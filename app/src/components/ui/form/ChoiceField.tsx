@@ -1,12 +1,12 @@
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { colors, spacing } from '../../../theme';
 import { Icon } from '../../icons';
 import type { Option } from '../picker/options';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useIsCramped } from '../useIsCramped';
 import { Field } from './Field';
 import { fieldBox } from './fieldBox';
 import { type FieldProps, useField } from './useField';

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
+import { useTime } from '../../../hooks/useTime';
 import { colors } from '../../../theme';
 import { fromWallClock, toWallClock, zoneOnPhone } from '../../../utils';
 import { CalendarIcon } from '../../icons';
 import { Button } from '../Button';
 import { Sheet } from '../overlay/Sheet';
-import { useTime } from '../useTime';
 import { PickerBox } from './PickerBox';
 import { type FieldProps, useField } from './useField';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSpoken } from '../../../hooks/useSpoken';
 import { spacing } from '../../../theme';
 import { Text } from '../Text';
-import { useSpoken } from '../useSpoken';
 
 interface Props {
   label?: string;

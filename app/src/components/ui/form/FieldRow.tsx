@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { spacing } from '../../../theme';
-import { useIsCramped } from '../useIsCramped';
 
 interface Props {
   children: ReactNode;

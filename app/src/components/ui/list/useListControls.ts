@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { useDebounced } from '../../../hooks/useDebounced';
 import type { Option, Options } from '../picker/options';
-import { useDebounced } from '../useDebounced';
 
 /** One chip above a list. Without `options` it switches on and off, and its value is "true". */
 export interface Filter<Key extends string = string> {

@@ -2,13 +2,13 @@ import { Portal } from '@gorhom/portal';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSpoken } from '../../../hooks/useSpoken';
 import { colors, layers, radii, shadows, spacing } from '../../../theme';
 import { type IconGlyph, InfoIcon, TriangleAlertIcon } from '../../icons';
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { useSpoken } from '../useSpoken';
 import { DIALOG_HOST } from './KitProvider';
 import { useOverlay } from './useOverlay';
 

@@ -2,13 +2,13 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useDebounced } from '../../../hooks/useDebounced';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { Bone } from '../Bone';
 import { ErrorState } from '../ErrorState';
 import { SearchBar } from '../SearchBar';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
-import { useDebounced } from '../useDebounced';
 import type { Option, OptionSearch } from './options';
 
 interface Props<Choice extends Option> {

@@ -3,16 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ClipboardListIcon } from '../../../components/icons';
 import { Acknowledgement, alertLook, CardFact, CardFooter } from '../../../components/records';
-import {
-  Card,
-  IconTile,
-  Pill,
-  Row,
-  TextLink,
-  Titles,
-  Touchable,
-  useTime,
-} from '../../../components/ui';
+import { Card, IconTile, Pill, Row, TextLink, Titles, Touchable } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { spacing } from '../../../theme';
 import { formatDuration, formatValue, joinFacts } from '../../../utils';

@@ -2,7 +2,8 @@ import type { Asset } from '@domain/api/assets';
 import { useTranslation } from 'react-i18next';
 import { useSchedules } from '../../../api/schedules';
 import { CalendarClockIcon, PlusIcon } from '../../../components/icons';
-import { ListCard, MenuRow, SectionHeader, TextLink, useTime } from '../../../components/ui';
+import { ListCard, MenuRow, SectionHeader, TextLink } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { describeNext } from '../../../utils';
 

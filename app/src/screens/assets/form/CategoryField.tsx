@@ -2,7 +2,8 @@ import type { NewAsset } from '@domain/api/assets';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCategories } from '../../../api/assets';
-import { Suggestions, TextField, useDebounced } from '../../../components/ui';
+import { Suggestions, TextField } from '../../../components/ui';
+import { useDebounced } from '../../../hooks/useDebounced';
 
 interface Props {
   control: Control<NewAsset>;

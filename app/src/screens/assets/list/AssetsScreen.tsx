@@ -1,13 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Building2Icon, EllipsisIcon, FileUpIcon, PlusIcon } from '../../../components/icons';
-import {
-  ConnectionPill,
-  Counts,
-  IconButton,
-  ListScreen,
-  useIsCramped,
-} from '../../../components/ui';
+import { ConnectionPill, Counts, IconButton, ListScreen } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { useCan } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { AssetsMenu, type MenuName } from './AssetsMenu';

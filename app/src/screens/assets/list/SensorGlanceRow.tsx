@@ -5,15 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Sparkline } from '../../../components/charts';
 import { TriangleAlertIcon } from '../../../components/icons';
 import { stateOf, useLiveSensor } from '../../../components/sensors';
-import {
-  IconText,
-  Pill,
-  Row,
-  SensorValue,
-  Text,
-  useIsCramped,
-  useTime,
-} from '../../../components/ui';
+import { IconText, Pill, Row, SensorValue, Text } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
+import { useTime } from '../../../hooks/useTime';
 import { spacing } from '../../../theme';
 
 interface Props {

@@ -11,7 +11,8 @@ import {
   WorkflowIcon,
 } from '../../../components/icons';
 import { ChangeLine } from '../../../components/records';
-import { Card, Divider, IconTile, Row, Text, Titles, useTime } from '../../../components/ui';
+import { Card, Divider, IconTile, Row, Text, Titles } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { enumLabel } from '../../../i18n';
 import type { Tone } from '../../../theme';
 

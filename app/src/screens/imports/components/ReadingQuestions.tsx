@@ -7,7 +7,8 @@ import {
 import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { timeZoneOptions } from '../../../components/pickers';
-import { Card, useTime } from '../../../components/ui';
+import { Card } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import type { ImportFlow } from '../useImport';
 import { AnswerBox } from './AnswerBox';
 import { Question } from './Question';

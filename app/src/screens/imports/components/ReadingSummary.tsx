@@ -1,7 +1,8 @@
 import type { ReadingReport } from '@domain/api/imports';
 import type { Sensor } from '@domain/api/sensors';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Fact, FactGrid, Notice, useTime } from '../../../components/ui';
+import { Card, Divider, Fact, FactGrid, Notice } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { formatValue } from '../../../utils';
 import { Tally } from './Tally';
 

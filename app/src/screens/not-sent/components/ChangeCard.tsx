@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CloudOffIcon, CloudUploadIcon, UsersRoundIcon } from '../../../components/icons';
-import { Card, IconTile, Notice, Row, Text, Titles, useTime } from '../../../components/ui';
+import { Card, IconTile, Notice, Row, Text, Titles } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { kindOf } from '../../../redux/queue/kinds';
 import type { QueueItem } from '../../../services/queueStorage';
 import { joinFacts } from '../../../utils';

@@ -2,15 +2,8 @@ import type { Notification } from '@domain/api/notifications';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Checkbox,
-  Dot,
-  IconTile,
-  Row,
-  Text,
-  Touchable,
-  useIsCramped,
-} from '../../../components/ui';
+import { Checkbox, Dot, IconTile, Row, Text, Touchable } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { colors, radii, shadows, spacing } from '../../../theme';
 import { joinFacts } from '../../../utils';
 import type { Action } from '../actionIcons';

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListChecksIcon, XIcon } from '../../../components/icons';
-import { Button, IconButton, Row, Text, useIsCramped } from '../../../components/ui';
+import { Button, IconButton, Row, Text } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { spacing } from '../../../theme';
 import type { Selection } from '../useSelection';
 

@@ -3,15 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sparkline } from '../../../components/charts';
 import { alertLook } from '../../../components/records';
-import {
-  IconTile,
-  Pill,
-  SensorValue,
-  Titles,
-  Touchable,
-  useIsCramped,
-  useTime,
-} from '../../../components/ui';
+import { IconTile, Pill, SensorValue, Titles, Touchable } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
+import { useTime } from '../../../hooks/useTime';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { spacing } from '../../../theme';
 import { joinFacts } from '../../../utils';

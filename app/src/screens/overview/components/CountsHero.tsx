@@ -9,7 +9,8 @@ import {
   RadioIcon,
   UserRoundIcon,
 } from '../../../components/icons';
-import { Gradient, Row, Text, Touchable, useIsCramped } from '../../../components/ui';
+import { Gradient, Row, Text, Touchable } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { useAppNavigation, useOpenTab } from '../../../navigation/useAppNavigation';
 import { colors, radii, shadows, spacing } from '../../../theme';
 import { formatNumber } from '../../../utils';

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ConnectionPill, Row, Text, useNow } from '../../../components/ui';
+import { ConnectionPill, Row, Text } from '../../../components/ui';
 import { useMember } from '../../../hooks/useSession';
+import { useNow } from '../../../hooks/useTime';
 
 function partOfDay(hour: number) {
   if (hour < 4 || hour >= 18) {

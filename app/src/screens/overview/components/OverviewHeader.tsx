@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BellIcon } from '../../../components/icons';
-import { Avatar, IconButton, Row, Titles, Touchable, useTime } from '../../../components/ui';
+import { Avatar, IconButton, Row, Titles, Touchable } from '../../../components/ui';
 import { useUnreadCount } from '../../../hooks/useNotifications';
 import { useMember } from '../../../hooks/useSession';
+import { useTime } from '../../../hooks/useTime';
 import { enumLabel } from '../../../i18n';
 import { useOpenTab } from '../../../navigation/useAppNavigation';
 import { spacing } from '../../../theme';

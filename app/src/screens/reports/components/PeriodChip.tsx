@@ -2,7 +2,8 @@ import { type DayRange, dayRangeSchema } from '@domain/api/day-range';
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { formatRange, PeriodFields, periodPresets } from '../../../components/period';
-import { Button, Chip, Sheet, useSubmit, useTime, useZodForm } from '../../../components/ui';
+import { Button, Chip, Sheet, useSubmit, useZodForm } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 
 interface Props {
   range: DayRange;

@@ -2,7 +2,8 @@ import type { Schedule } from '@domain/api/schedules';
 import { useTranslation } from 'react-i18next';
 import { useOccurrences } from '../../../api/schedules';
 import { StatusPill } from '../../../components/records';
-import { ListCard, MenuRow, Pill, SectionHeader, TextLink, useTime } from '../../../components/ui';
+import { ListCard, MenuRow, Pill, SectionHeader, TextLink } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
 interface Props {

@@ -1,7 +1,8 @@
 import type { Schedule } from '@domain/api/schedules';
 import { useTranslation } from 'react-i18next';
 import { ArchiveIcon, GaugeIcon, PauseIcon, RepeatIcon } from '../../../components/icons';
-import { Card, IconTile, Notice, ProgressBar, Row, Titles, useTime } from '../../../components/ui';
+import { Card, IconTile, Notice, ProgressBar, Row, Titles } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { describeCount, describeInterval, describeNext, joinFacts } from '../../../utils';
 import { DueTimes } from '../DueTimes';
 

@@ -5,7 +5,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../api/describeError';
 import { useDueTimes } from '../../../api/schedules';
-import { Bone, Field, Notice, useDebounced, useNow } from '../../../components/ui';
+import { Bone, Field, Notice } from '../../../components/ui';
+import { useDebounced } from '../../../hooks/useDebounced';
+import { useNow } from '../../../hooks/useTime';
 import { DueTimes } from '../DueTimes';
 import type { ScheduleForm } from './scheduleForm';
 

@@ -14,9 +14,8 @@ import {
   SectionHeader,
   Text,
   Titles,
-  useNow,
-  useTime,
 } from '../../../components/ui';
+import { useNow, useTime } from '../../../hooks/useTime';
 import { i18next } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { joinFacts, timeFormat } from '../../../utils';

@@ -1,7 +1,8 @@
 import type { SensorDetail } from '@domain/api/sensors';
 import { MINUTE } from '@domain/durations';
 import { useTranslation } from 'react-i18next';
-import { Fact, FactGrid, SectionHeader, useTime } from '../../../components/ui';
+import { Fact, FactGrid, SectionHeader } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { formatDuration, formatInterval, formatValue } from '../../../utils';
 
 interface Props {

@@ -4,17 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileTextIcon, ShareIcon } from '../../../components/icons';
 import { PeriodFields, periodPresets } from '../../../components/period';
-import {
-  Button,
-  Card,
-  MenuRow,
-  Sheet,
-  Text,
-  useSubmit,
-  useTime,
-  useZodForm,
-} from '../../../components/ui';
+import { Button, Card, MenuRow, Sheet, Text, useSubmit, useZodForm } from '../../../components/ui';
 import { useShareFile } from '../../../hooks/useShareFile';
+import { useTime } from '../../../hooks/useTime';
 import type { FileFormat } from '../../../services/sharedFiles';
 import { joinFacts } from '../../../utils';
 

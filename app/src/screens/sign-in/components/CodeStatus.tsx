@@ -4,7 +4,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, TimerIcon } from '../../../components/icons';
-import { Row, Strong, Text, useSpoken } from '../../../components/ui';
+import { Row, Strong, Text } from '../../../components/ui';
+import { useSpoken } from '../../../hooks/useSpoken';
 import { formatDuration } from '../../../utils';
 
 interface Props {

@@ -2,16 +2,8 @@ import type { Team } from '@domain/api/teams';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChevronRightIcon, Icon } from '../../../components/icons';
-import {
-  Avatar,
-  Card,
-  Counts,
-  Divider,
-  IconTile,
-  Row,
-  Titles,
-  useIsCramped,
-} from '../../../components/ui';
+import { Avatar, Card, Counts, Divider, IconTile, Row, Titles } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 import { colors, spacing } from '../../../theme';
 import { tradeIcon } from '../tradeIcon';
 

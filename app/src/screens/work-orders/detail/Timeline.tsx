@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MessageCircleIcon } from '../../../components/icons';
-import { Button, SectionHeader, TextLink, useTime } from '../../../components/ui';
+import { Button, SectionHeader, TextLink } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { spacing } from '../../../theme';
 import { TimelineEntry } from './TimelineEntry';
 

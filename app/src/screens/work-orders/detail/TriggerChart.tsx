@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useReadings } from '../../../api/sensors';
 import { CHART_HEIGHTS, SensorChart } from '../../../components/charts';
 import { CloudOffIcon } from '../../../components/icons';
-import { Bone, IconText, Row, Skeleton, TextLink, useNow } from '../../../components/ui';
+import { Bone, IconText, Row, Skeleton, TextLink } from '../../../components/ui';
+import { useNow } from '../../../hooks/useTime';
 
 interface Props extends Pick<WorkOrderDetail, 'sensor' | 'timeZone'> {
   sensorId: string;

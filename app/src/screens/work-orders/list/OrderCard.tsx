@@ -6,16 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ClockAlertIcon, CloudUploadIcon, Icon } from '../../../components/icons';
 import { CardFact, OrderReference, PriorityPill, StatusPill } from '../../../components/records';
-import {
-  Avatar,
-  Card,
-  Divider,
-  IconText,
-  Row,
-  Text,
-  useIsCramped,
-  useTime,
-} from '../../../components/ui';
+import { Avatar, Card, Divider, IconText, Row, Text } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
+import { useTime } from '../../../hooks/useTime';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { spacing } from '../../../theme';
 

@@ -2,7 +2,8 @@ import type { Verdict } from '@domain/api/rule-trials';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CircleCheckIcon, Icon, ZapIcon } from '../../../components/icons';
-import { Row, Strong, Text, useTime } from '../../../components/ui';
+import { Row, Strong, Text } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { formatValue, joinFacts } from '../../../utils';
 
 interface Props {

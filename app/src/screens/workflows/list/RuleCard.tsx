@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useEditRule } from '../../../api/rules';
 import { assetIcon } from '../../../components/icons';
 import { SwitchCard, usePower } from '../../../components/records';
-import { useTime } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { joinFacts } from '../../../utils';
 import { conditionWords, RuleSentence } from '../RuleSentence';

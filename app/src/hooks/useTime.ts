@@ -1,7 +1,7 @@
 import { SECOND } from '@domain/durations';
 import { useMemo, useSyncExternalStore } from 'react';
-import { useTimeZone } from '../../hooks/useSession';
-import { type TimeFormat, timeFormat } from '../../utils';
+import { useTimeZone } from './useSession';
+import { type TimeFormat, timeFormat } from '../utils';
 
 const TICK = 10 * SECOND;
 

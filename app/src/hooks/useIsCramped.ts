@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { sizes } from '../../theme';
+import { sizes } from '../theme';
 
 /** True on a small phone, and on any phone once large text leaves as little room. */
 export function useIsCramped(): boolean {
