@@ -19,21 +19,22 @@ const axeRules = [
 function layoutFaults() {
   const target = 44;
   const faults = [];
-  const nameOf = element => (element.ariaLabel ?? element.textContent).slice(0, 60);
-  const scrollsSideways = element =>
-    element &&
-    (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  const sideScrollers = [...document.querySelectorAll('div')].filter(
+    element => getComputedStyle(element).overflowX === 'auto',
+  );
 
   for (const element of document.querySelectorAll('[dir], [tabindex="0"], input, textarea')) {
     const { left, right, width, height } = element.getBoundingClientRect();
     if (!width || element.closest('[aria-hidden="true"]')) continue;
-    if ((left < -1 || right > innerWidth + 1) && !scrollsSideways(element)) {
-      faults.push(`off the screen: ${nameOf(element)}`);
+    const name = (element.ariaLabel ?? element.textContent).slice(0, 60);
+    const scrollsSideways = sideScrollers.some(scroller => scroller.contains(element));
+    if ((left < -1 || right > innerWidth + 1) && !scrollsSideways) {
+      faults.push(`off the screen: ${name}`);
     }
     if (element.tabIndex !== 0) continue;
-    if (!element.matches('[role], input, textarea')) faults.push(`no role: ${nameOf(element)}`);
+    if (!element.matches('[role], input, textarea')) faults.push(`no role: ${name}`);
     if (Math.round(Math.min(width, height)) < target) {
-      faults.push(`${Math.round(width)}×${Math.round(height)} target: ${nameOf(element)}`);
+      faults.push(`${Math.round(width)}×${Math.round(height)} target: ${name}`);
     }
   }
   return faults;

@@ -8,11 +8,18 @@ export function withDemoPhone(visit) {
   const executablePath = process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium');
   return runDemo({ port: 0, untilTheCoolerFires: 0 }, async server => {
     const browser = await chromium.launch({ executablePath });
-    const page = await browser.newPage({
-      viewport: { width: 390, height: 844 },
-      deviceScaleFactor: 1.5,
-      locale: 'en-GB',
-    });
-    await visit({ server, page, phone: new Phone(page, server) }).finally(() => browser.close());
+
+    async function newPhone(options = {}) {
+      const page = await browser.newPage({
+        viewport: { width: 390, height: 844 },
+        deviceScaleFactor: 1.5,
+        locale: 'en-GB',
+        ...options,
+      });
+      return new Phone(page, server);
+    }
+
+    const phone = await newPhone();
+    await visit({ server, page: phone.page, phone, newPhone }).finally(() => browser.close());
   });
 }
