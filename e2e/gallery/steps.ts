@@ -12,17 +12,17 @@ export interface Visit {
 /** Text taps the first control whose name starts with it, in the sheet or dialog if one is open. */
 export type Step = string | RegExp | ((visit: Visit) => unknown);
 
-const controlRoles = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'] as const;
+const tappable = ['button', 'tab', 'link', 'radio', 'checkbox', 'switch'];
 
 async function topLayer(page: Page) {
   const dialogs = page.getByRole('dialog');
   return (await dialogs.count()) > 0 ? dialogs.last() : page;
 }
 
-async function control(page: Page, text: string | RegExp) {
+async function control(page: Page, text: string | RegExp, roles = tappable) {
   const name = typeof text === 'string' ? new RegExp(`^${escapeRegExp(text)}`) : text;
   const layer = await topLayer(page);
-  return controlRoles
+  return roles
     .map(role => layer.getByRole(role, { name }))
     .reduce((any, next) => any.or(next))
     .first();
@@ -49,7 +49,7 @@ export async function follow(visit: Visit, steps: Step[]) {
 export const type =
   (name: string | RegExp, text: string): Step =>
   async ({ page }) =>
-    (await topLayer(page)).getByRole('textbox', { name }).first().fill(text);
+    (await control(page, name, ['textbox', 'searchbox'])).fill(text);
 
 export const hold =
   (name: string | RegExp): Step =>
