@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { isOnPostgres, test } from '../../test/fixtures';
 import { byDialect } from './dialects/by-dialect';
+import { planOnce } from './dialects/plan-once';
 import { InvalidCursorError, selectPage } from './paging';
 import { findRow, insertRow } from './rows';
 import { containsText } from './search';
@@ -52,12 +53,32 @@ test('a write that the database refuses takes its transaction with it, even if c
   expect(await store.read.selectFrom('accounts').select('id').execute()).toEqual([{ id: 'c' }]);
 });
 
+test('a last write that the database refuses fails the commit with its own error', async ({
+  server,
+}) => {
+  const { store } = server.services;
+  const writing = store.write('test', async db => {
+    for (const id of ['a', 'a', 'b']) await insertRow(db, 'accounts', account(id));
+  });
+  await expect(writing).rejects.toThrow(/unique/i);
+  expect(await store.read.selectFrom('accounts').select('id').execute()).toEqual([]);
+});
+
+test.runIf(isOnPostgres)('only a marked statement keeps its plan', async ({ server }) => {
+  await server.services.store.write('test', async db => {
+    const byId = db.selectFrom('accounts').select('email as wanted').where('id', '=', 'a');
+    for (const query of [byId, byId.modifyEnd(planOnce), byId.modifyEnd(planOnce)])
+      await query.execute();
+    const { rows } = await sql`select generic_plans + custom_plans as runs
+      from pg_prepared_statements where statement like '%wanted%'`.execute(db);
+    expect(rows).toEqual([{ runs: 2 }]);
+  });
+});
+
 test('a write that outlives its failed transaction does not travel with the next', async ({
   server,
-  skip,
 }) => {
-  const { store, settings } = server.services;
-  skip(settings.database.kind !== 'sqlite');
+  const { store } = server.services;
   let escaped;
   const failing = store.write('test', async db => {
     escaped = db;
