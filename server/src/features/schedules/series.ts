@@ -1,6 +1,5 @@
 import type { ScheduleUnit } from '@domain/api/schedules';
 import { DAY } from '@domain/durations';
-import { DateTime } from 'luxon';
 import { type Zone, zoneNamed } from '../../platform/time-zones';
 
 interface Rhythm {
@@ -11,19 +10,37 @@ interface Rhythm {
   timeZone: string;
 }
 
+const startOfDay = (wall: number): number => Math.floor(wall / DAY) * DAY;
+
+/** Stops at a short month's last day. A page needs 600 of these, for which Luxon takes 4 ms. */
+function addMonths(wall: number, count: number): number {
+  const date = new Date(wall);
+  const day = date.getUTCDate();
+  date.setUTCMonth(date.getUTCMonth() + count);
+  return date.getUTCDate() === day ? date.getTime() : date.setUTCDate(0);
+}
+
+const lengths: Record<ScheduleUnit, { days: number; months: number }> = {
+  day: { days: 1, months: 0 },
+  week: { days: 7, months: 0 },
+  month: { days: 0, months: 1 },
+  year: { days: 0, months: 12 },
+};
+const MEAN_DAYS_A_MONTH = 365.2425 / 12;
+
 /**
  * The due times of a schedule, numbered by turn. Each is counted from the start, on the site's
  * wall clock, so neither a short month nor a clock change carries over into the next.
  */
 export class Series {
   readonly #zone: Zone;
-  readonly #start: DateTime;
+  readonly #start: number;
 
   constructor(private readonly rhythm: Rhythm) {
     this.#zone = zoneNamed(rhythm.timeZone);
     const first = this.#toWall(rhythm.firstDueAt);
-    const { year, month, day } = this.#toWall(rhythm.restartedAt ?? rhythm.firstDueAt);
-    this.#start = first.set({ year, month, day });
+    const restart = this.#toWall(rhythm.restartedAt ?? rhythm.firstDueAt);
+    this.#start = startOfDay(restart) + first - startOfDay(first);
   }
 
   /** The completion that restarts a series is its turn 0, and is not itself due. */
@@ -33,33 +50,36 @@ export class Series {
 
   dueAt(turn: number): number {
     const { every, unit, firstDueAt } = this.rhythm;
-    return turn === 0 ? firstDueAt : this.#fromWall(this.#start.plus({ [unit]: turn * every }));
+    if (turn === 0) return firstDueAt;
+    const { days, months } = lengths[unit];
+    const count = turn * every;
+    return this.#fromWall(addMonths(this.#start, count * months) + count * days * DAY);
   }
 
   opensAt(turn: number, leadDays: number): number {
     const dueAt = this.dueAt(turn);
-    return leadDays === 0 ? dueAt : this.#fromWall(this.#toWall(dueAt).minus({ days: leadDays }));
+    return leadDays === 0 ? dueAt : this.#fromWall(this.#toWall(dueAt) - leadDays * DAY);
   }
 
   firstTurnAfter(time: number): number {
     const { every, unit } = this.rhythm;
-    const elapsed = this.#toWall(time).diff(this.#start, unit).get(unit);
-    let turn = Math.max(this.firstTurn, Math.floor(elapsed / every));
+    const { days, months } = lengths[unit];
+    const interval = every * (days + months * MEAN_DAYS_A_MONTH) * DAY;
+    let turn = Math.max(this.firstTurn, Math.floor((this.#toWall(time) - this.#start) / interval));
     while (this.dueAt(turn) <= time) turn += 1;
     return turn;
   }
 
   firstTurnAfterDayOf(time: number): number {
-    return this.firstTurnAfter(this.#fromWall(this.#toWall(time).endOf('day')));
+    return this.firstTurnAfter(this.#fromWall(startOfDay(this.#toWall(time)) + DAY - 1));
   }
 
-  #toWall(at: number): DateTime {
-    return DateTime.fromMillis(at + this.#zone.offsetAt(at), { zone: 'utc' });
+  #toWall(at: number): number {
+    return at + this.#zone.offsetAt(at);
   }
 
   /** A repeated hour gives its first pass, and a skipped one moves forward. */
-  #fromWall(wall: DateTime): number {
-    const reading = wall.toMillis();
-    return this.#zone.instantsAt(reading)[0] ?? reading - this.#zone.offsetAt(reading - DAY);
+  #fromWall(wall: number): number {
+    return this.#zone.instantsAt(wall)[0] ?? wall - this.#zone.offsetAt(wall - DAY);
   }
 }
