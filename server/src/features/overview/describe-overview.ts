@@ -2,13 +2,14 @@ import { setupSteps, type Overview } from '@domain/api/overview';
 import { can } from '@domain/permissions';
 import { liveStatuses } from '@domain/vocabulary';
 import type { MemberView, View } from '../../platform/scope';
+import { shareReads } from '../../platform/share-reads';
 import { selectCounts } from '../../store/counts';
 import { alertCount } from '../../store/queries/alerts';
-import { notificationCount } from '../../store/queries/notifications';
+import { selectMemberStanding, selectNextDue } from '../../store/queries/member-standing';
 import { selectSetupProgress } from '../../store/queries/setup-progress';
-import { selectLatestPhoneMoveIds } from '../../store/queries/work-order-detail';
-import { orderCount, selectOrderPage } from '../../store/queries/work-order-list';
+import { orderCount } from '../../store/queries/work-order-list';
 import { matchOrders, onlyOverdue } from '../../store/queries/work-order-matches';
+import { lastOrderNumber } from '../../store/queries/work-orders';
 import { readAlertPage } from '../alerts/list-alerts';
 
 const ALERTS_SHOWN = 3;
@@ -24,31 +25,41 @@ async function latestAlerts(view: View): Promise<Overview['alerts']> {
   return [...items, ...ended];
 }
 
-export async function describeOverview(view: MemberView): Promise<Overview> {
-  const { db, orgId, now, caller } = view;
-  const status = [...liveStatuses];
-  const live = await matchOrders(db, orgId, { status }, now);
-  const mine = await matchOrders(db, orgId, { status, assigneeId: [caller.id] }, now);
-  const [counts, countedEventIds, nextDue, alerts, has] = await Promise.all([
+/** The same for every member, and after a change all their phones ask for it at once. */
+const describeOrganization = shareReads(async view => {
+  const { db, orgId, now } = view;
+  const live = await matchOrders(db, orgId, { status: [...liveStatuses] }, now);
+  const [{ lastNumber, ...counts }, alerts] = await Promise.all([
     selectCounts(db, {
       open: orderCount(db, live),
       overdue: orderCount(db, onlyOverdue(live, now)),
-      assignedToMe: orderCount(db, mine),
       activeAlerts: alertCount(db, orgId, { active: true }),
-      unread: notificationCount(db, caller.id, true),
+      lastNumber: lastOrderNumber(orgId),
     }),
-    selectLatestPhoneMoveIds(db, caller.id, MOVES_NAMED),
-    selectOrderPage(db, mine, { sort: 'due', limit: ORDERS_SHOWN }),
     latestAlerts(view),
-    selectSetupProgress(db, caller),
   ]);
-  const stepsLeft = can(caller.role, 'manageRules') ? setupSteps.filter(step => !has[step]) : [];
+  return { counts, alerts, hasOrders: lastNumber > 0 };
+});
+
+async function findNextSetupStep({ db, caller }: MemberView): Promise<Overview['nextSetupStep']> {
+  if (!can(caller.role, 'manageRules')) return null;
+  const has = await selectSetupProgress(db, caller);
+  return setupSteps.find(step => !has[step]) ?? null;
+}
+
+export async function describeOverview(view: MemberView): Promise<Overview> {
+  const { db, caller } = view;
+  const [shared, { moveIds, ...ownCounts }, nextDue, nextSetupStep] = await Promise.all([
+    describeOrganization(view),
+    selectMemberStanding(db, caller.id, MOVES_NAMED),
+    selectNextDue(db, caller.id, ORDERS_SHOWN),
+    findNextSetupStep(view),
+  ]);
   return {
-    counts,
-    countedEventIds,
-    alerts,
-    nextDue: nextDue.items,
-    hasOrders: Boolean(has.order),
-    nextSetupStep: stepsLeft[0] ?? null,
+    ...shared,
+    counts: { ...shared.counts, ...ownCounts },
+    countedEventIds: moveIds,
+    nextDue,
+    nextSetupStep,
   };
 }

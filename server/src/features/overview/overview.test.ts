@@ -1,5 +1,6 @@
 import { MINUTE } from '@domain/durations';
 import { expect } from 'vitest';
+import { Scene } from '../../../../dev/rig/scene';
 import { bringTo, fireRule, test } from '../../../test/crew';
 
 const overviewOf = async person => (await person.get('/overview')).body;
@@ -65,6 +66,20 @@ test('each header count is the length of the list that it opens', async ({ org, 
   })) {
     expect((await tomas.get(path)).body.items, count).toHaveLength(counts[count]);
   }
+});
+
+test('phones that ask at once each get their own counts', async ({ server, org, crew }) => {
+  const { tomas, aiko, orderFor } = crew;
+  const neighbour = await Scene.create(server, 'Birch Lane');
+  await Promise.all([tomas, tomas, aiko].map(person => orderFor(person)));
+  expect(
+    await Promise.all([tomas, aiko, org.admin, neighbour.admin].map(overviewOf)),
+  ).toMatchObject([
+    { counts: { open: 3, assignedToMe: 2, unread: 2 } },
+    { counts: { open: 3, assignedToMe: 1, unread: 1 } },
+    { counts: { open: 3, assignedToMe: 0 } },
+    { counts: { open: 0, assignedToMe: 0, unread: 0 } },
+  ]);
 });
 
 test('an active alert stays above a newer one that has ended', async ({ server, org }) => {

@@ -9,7 +9,6 @@ import type { MemberChange } from '../../platform/scope';
 import { findActiveTeamMember } from '../../store/queries/assignment';
 import { wakeScheduleOfOrder } from '../../store/queries/schedules';
 import { selectTimeline } from '../../store/queries/work-order-detail';
-import { updateRow } from '../../store/rows';
 import { notify } from '../notifications/notify';
 import { teamManagers } from '../notifications/recipients';
 import { requireInCharge } from './check-order-fields';
@@ -35,12 +34,6 @@ async function releaseIfOrphaned(change: MemberChange, id: string): Promise<void
   }
 }
 
-async function recordTimeWorked({ db }: MemberChange, order: CallersOrder): Promise<void> {
-  const events = await selectTimeline(db, order.id);
-  const { startedAt, worked } = timeWorked({ ...order, events });
-  await updateRow(db, 'workOrders', order.id, { startedAt, timeWorked: worked });
-}
-
 export async function changeStatus(
   change: MemberChange,
   order: CallersOrder,
@@ -63,13 +56,21 @@ export async function changeStatus(
   // Work finished without signal is not late for having been sent late.
   const times = { at: now, deviceAt: event.deviceAt ?? null };
   const doneAt = believedTime(times, order.startedAt ?? order.createdAt);
+  const earlier = await selectTimeline(change.db, order.id);
+  const events = [...earlier, { ...times, toStatus: move.to, actorId: caller.id }];
+  const { startedAt, worked } = timeWorked({ ...order, events });
   await reviseOrder(
     change,
     order,
-    { ...outcomeOfMove(move.to, text, doneAt), escalateAt: null, escalateTo: null },
+    {
+      ...outcomeOfMove(move.to, text, doneAt),
+      startedAt,
+      timeWorked: worked,
+      escalateAt: null,
+      escalateTo: null,
+    },
     { ...omit(event, ['fromAssigneeId']), text },
   );
-  await recordTimeWorked(change, order);
   await notifyFollowers(change, order, moved(order, caller.displayName, move, text));
   if (order.source === 'schedule') await wakeScheduleOfOrder(change.db, order.id, now);
   if (move.name === 'reopen') await releaseIfOrphaned(change, order.id);

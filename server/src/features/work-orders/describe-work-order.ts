@@ -53,13 +53,19 @@ async function describeEvidence(
 
 export async function describeWorkOrder(view: MemberView, id: string): Promise<WorkOrderDetail> {
   const order = await requireOrder(view, id);
-  const events = await selectTimeline(view.db, id);
+  const [events, evidence, steps, followUpOf = null, photos] = await Promise.all([
+    selectTimeline(view.db, id),
+    describeEvidence(view, order),
+    selectOrderSteps(view.db, order),
+    findFollowedOrder(view.db, id),
+    selectPhotos(view.db, id),
+  ]);
   return {
     ...withReadingId(order),
-    ...(await describeEvidence(view, order)),
-    steps: await selectOrderSteps(view.db, order),
-    followUpOf: (await findFollowedOrder(view.db, id)) ?? null,
-    photos: await selectPhotos(view.db, id),
+    ...evidence,
+    steps,
+    followUpOf,
+    photos,
     minutesWorked: Math.floor(order.timeWorked / MINUTE),
     events: events.map(event => ({
       ...event,

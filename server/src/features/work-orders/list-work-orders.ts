@@ -1,5 +1,6 @@
+import { DEFAULT_PAGE_SIZE, type Page } from '@domain/api/paging';
 import type { WholeOrderPage, WorkOrderQuery } from '@domain/api/work-orders';
-import { isLive } from '@domain/work-orders/moves';
+import { isLive, isOverdue } from '@domain/work-orders/moves';
 import { partition } from 'es-toolkit';
 import type { View } from '../../platform/scope';
 import { selectCounts } from '../../store/counts';
@@ -7,16 +8,23 @@ import { countOrders, orderCount, selectOrderPage } from '../../store/queries/wo
 import {
   matchOrders,
   onlyOverdue,
+  searchNewest,
   type OrderMatches,
 } from '../../store/queries/work-order-matches';
+import type { NamedOrder } from '../../store/queries/work-orders';
 import { withReadingId } from './describe-work-order';
 
 /** Finished orders pile up for years, and counting them all would slow every list. */
 const MOST_FINISHED_COUNTED = 1000;
 /** No index counts the matches of a search: each has to be read. */
 const MOST_FOUND_COUNTED = 100;
+/** Enough to fill the page and the count with a word that one title in a hundred holds. */
+const NEWEST_SEARCHED_FIRST = 15_000;
 
 type Counts = Pick<WholeOrderPage, 'total' | 'isTotalCapped' | 'overdue'>;
+type CountedPage = Page<NamedOrder> & Counts;
+
+const manyFound: Counts = { total: MOST_FOUND_COUNTED, isTotalCapped: true };
 
 async function countMatches({ db, now }: View, matches: OrderMatches): Promise<Counts> {
   const cap = MOST_FINISHED_COUNTED;
@@ -29,18 +37,47 @@ async function countMatches({ db, now }: View, matches: OrderMatches): Promise<C
   return { total: live + Math.min(finished, cap), isTotalCapped: finished > cap, overdue };
 }
 
-async function countFound({ db, now }: View, matches: OrderMatches): Promise<Counts> {
+async function countFound(
+  { db, now }: View,
+  matches: OrderMatches,
+  { items, nextCursor }: Page<NamedOrder>,
+): Promise<Counts> {
+  if (!nextCursor) {
+    const overdue = items.filter(order => isOverdue(order, now)).length;
+    return { total: items.length, isTotalCapped: false, overdue };
+  }
   const total = await countOrders(db, matches, MOST_FOUND_COUNTED + 1);
-  if (total > MOST_FOUND_COUNTED) return { total: MOST_FOUND_COUNTED, isTotalCapped: true };
+  if (total > MOST_FOUND_COUNTED) return manyFound;
   return { total, isTotalCapped: false, overdue: await countOrders(db, onlyOverdue(matches, now)) };
 }
 
-export async function listWorkOrders(view: View, query: WorkOrderQuery): Promise<WholeOrderPage> {
-  const matches = await matchOrders(view.db, view.orgId, query, view.now);
-  const count = query.q ? countFound : countMatches;
+/** A common word fills the first page and its count long before the old titles are reached. */
+async function findAmongNewest(
+  { db, orgId, now }: View,
+  { q, ...query }: WorkOrderQuery,
+): Promise<CountedPage | undefined> {
+  if (!q || query.cursor || query.sort === 'due') return undefined;
+  const matches = await matchOrders(db, orgId, query, now);
+  // No other index holds the titles.
+  if (matches.scope !== 'organization' || matches.shortcut) return undefined;
+  const found = searchNewest(matches, q, NEWEST_SEARCHED_FIRST);
+  const enough = Math.max(MOST_FOUND_COUNTED, query.limit ?? DEFAULT_PAGE_SIZE) + 1;
+  if ((await countOrders(db, found, enough)) < enough) return undefined;
+  return { ...(await selectOrderPage(db, found, query)), ...manyFound };
+}
+
+async function findAmongAll(view: View, query: WorkOrderQuery): Promise<CountedPage> {
+  const { db, orgId, now } = view;
+  const matches = await matchOrders(db, orgId, query, now);
   const [page, counts] = await Promise.all([
-    selectOrderPage(view.db, matches, query),
-    query.cursor ? undefined : count(view, matches),
+    selectOrderPage(db, matches, query),
+    query.cursor || query.q ? undefined : countMatches(view, matches),
   ]);
-  return { ...page, items: page.items.map(withReadingId), ...counts };
+  if (query.cursor) return page;
+  return { ...page, ...(counts ?? (await countFound(view, matches, page))) };
+}
+
+export async function listWorkOrders(view: View, query: WorkOrderQuery): Promise<WholeOrderPage> {
+  const page = (await findAmongNewest(view, query)) ?? (await findAmongAll(view, query));
+  return { ...page, items: page.items.map(withReadingId) };
 }

@@ -65,7 +65,9 @@ test('any mix of filters gives what a plain scan gives, over every page', async 
       sort: fc.constant('due'),
     })
     .chain(query => fc.subarray(Object.entries(query), { maxLength: 5 }).map(Object.fromEntries));
-  for (const query of fc.sample(anyQuery, { seed: 2, numRuns: 60 })) {
+  const teamAtSites = { teamId: [crew.teamId], siteId: choices.siteId };
+  const drawn = fc.sample(anyQuery, { seed: 2, numRuns: 60 });
+  for (const query of [teamAtSites, { ...teamAtSites, sort: 'due' }, ...drawn]) {
     const { overdue, q = '', sort, ...lists } = query;
     const expected = sortBy(
       orders.filter(
@@ -166,6 +168,22 @@ test('in a long history live orders are all counted, and a common word is still 
   })) {
     expect((await list(org, { q })).total, q).toBe(total);
   }
+});
+
+test('the pages of a common word follow on from the first', async ({ org }) => {
+  await seed(
+    org,
+    range(130).map(() => ({ title: 'pump', status: 'open' })),
+  );
+  const first = await list(org, { q: 'pump', limit: 120 });
+  const second = await list(org, { q: 'pump', limit: 120, cursor: first.nextCursor });
+  expect(first).toMatchObject({ total: 100, isTotalCapped: true });
+  expect(numbersOf([...first.items, ...second.items])).toEqual(range(130, 0, -1));
+  expect(await list(org, { q: 'pump', limit: 130 })).toMatchObject({
+    total: 130,
+    isTotalCapped: false,
+    nextCursor: null,
+  });
 });
 
 test('a bad filter or cursor is refused by name', async ({ org }) => {

@@ -10,6 +10,7 @@ import * as notifications from './0006-notifications';
 import * as hosting from './0007-hosting';
 import * as proofOfWork from './0008-proof-of-work';
 import * as schedules from './0009-schedules';
+import * as listIndexes from './0010-list-indexes';
 
 export const migrations: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -21,6 +22,7 @@ export const migrations: Record<string, Migration> = {
   '0007-hosting': hosting,
   '0008-proof-of-work': proofOfWork,
   '0009-schedules': schedules,
+  '0010-list-indexes': listIndexes,
 };
 
 async function selectApplied(db: Db): Promise<string[]> {

@@ -5,6 +5,7 @@ import { countOf } from '../counts';
 import type { Db } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
 import { isOfOrganization } from '../dialects/is-of-organization';
+import { lookUp } from '../look-up';
 import { selectPage } from '../paging';
 
 type AlertFilter = Pick<AlertQuery, 'active' | 'sensorId' | 'kind'> & {
@@ -12,15 +13,20 @@ type AlertFilter = Pick<AlertQuery, 'active' | 'sensorId' | 'kind'> & {
   ruleId?: string;
 };
 
+/** Only a single value lets the column's index give the alerts in order. */
+function isOneOf(db: Db, column: string, values: string[]) {
+  return values.length === 1
+    ? sql<boolean>`${sql.ref(column)} = ${values[0]}`
+    : isAnyOf(db, column, values);
+}
+
 function matching(db: Db, orgId: string, { id, ruleId, active, sensorId, kind }: AlertFilter) {
   let alerts = db.selectFrom('alerts').where(isOfOrganization(db, 'alerts', orgId));
   if (id) alerts = alerts.where('alerts.id', '=', id);
   if (ruleId) alerts = alerts.where('alerts.ruleId', '=', ruleId);
   if (active !== undefined) alerts = alerts.where('endedAt', active ? 'is' : 'is not', null);
-  if (sensorId) alerts = alerts.where(isAnyOf(db, 'alerts.sensorId', sensorId));
-  // Only a single value lets the kind's index give the alerts in order.
-  if (kind?.length === 1) alerts = alerts.where('alerts.kind', 'in', kind);
-  else if (kind) alerts = alerts.where(isAnyOf(db, 'alerts.kind', kind));
+  if (sensorId) alerts = alerts.where(isOneOf(db, 'alerts.sensorId', sensorId));
+  if (kind) alerts = alerts.where(isOneOf(db, 'alerts.kind', kind));
   return alerts;
 }
 
@@ -28,16 +34,17 @@ function described(alerts: ReturnType<typeof matching>) {
   return alerts
     .innerJoin('sensors', 'sensors.id', 'alerts.sensorId')
     .innerJoin('assets', 'assets.id', 'sensors.assetId')
-    .innerJoin('sites', 'sites.id', 'assets.siteId')
     .leftJoin('sensorStates', 'sensorStates.sensorKey', 'sensors.key')
-    .leftJoin('workOrders', 'workOrders.id', 'alerts.workOrderId')
-    .leftJoin('members', 'members.id', 'alerts.acknowledgedBy')
     .selectAll('alerts')
     .select(['sensors.key as sensorKey', 'sensors.name as sensorName', 'metric', 'sensors.unit'])
     .select(['offlineAfterMinutes', 'reportsOnChange', 'lastValue', 'lastReadingAt'])
-    .select(['sensors.assetId', 'assets.name as assetName'])
-    .select(['assets.siteId', 'sites.name as siteName', 'sites.timeZone'])
-    .select(['workOrders.number as workOrderNumber', 'members.displayName as acknowledgedByName']);
+    .select(['sensors.assetId', 'assets.name as assetName', 'assets.siteId'])
+    .select([
+      lookUp('sites.name', 'assets.siteId').as('siteName'),
+      lookUp('sites.timeZone', 'assets.siteId').as('timeZone'),
+      lookUp('workOrders.number', 'alerts.workOrderId').as('workOrderNumber'),
+      lookUp('members.displayName', 'alerts.acknowledgedBy').as('acknowledgedByName'),
+    ]);
 }
 
 type DescribedAlert = InferResult<ReturnType<typeof described>>[number];

@@ -5,6 +5,7 @@ import { inUse } from '../archived';
 import type { Db, Row } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
 import { isOfOrganization } from '../dialects/is-of-organization';
+import { planOnce } from '../dialects/plan-once';
 import { selectPage } from '../paging';
 import { containsText } from '../search';
 import { isPastThreshold } from './coverage';
@@ -31,7 +32,10 @@ function described(assets: ReturnType<typeof assetsOf>) {
 }
 
 export function findAsset(db: Db, orgId: string, id: string): Promise<Asset | undefined> {
-  return described(assetsOf(db, orgId)).where('assets.id', '=', id).executeTakeFirst();
+  return described(assetsOf(db, orgId))
+    .where('assets.id', '=', id)
+    .modifyEnd(planOnce)
+    .executeTakeFirst();
 }
 
 const byName = [

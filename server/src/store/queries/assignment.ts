@@ -1,4 +1,5 @@
 import type { Db } from '../db';
+import { planOnce } from '../dialects/plan-once';
 import { isLiveOrder } from './work-orders';
 
 interface TeamMember {
@@ -25,7 +26,10 @@ export function findActiveTeamMember(
   teamId: string,
   memberId: string,
 ): Promise<TeamMember | undefined> {
-  return activeMembers(db, teamId).where('memberId', '=', memberId).executeTakeFirst();
+  return activeMembers(db, teamId)
+    .where('memberId', '=', memberId)
+    .modifyEnd(planOnce)
+    .executeTakeFirst();
 }
 
 /** In the order of the round. */

@@ -4,6 +4,7 @@ import type { Page } from '@domain/api/paging';
 import { keyBy } from 'es-toolkit';
 import { inUse } from '../archived';
 import type { Db, Row } from '../db';
+import { planOnce } from '../dialects/plan-once';
 import { selectPage } from '../paging';
 import { containsText } from '../search';
 
@@ -41,6 +42,7 @@ async function selectLatestAnswers(db: Db, workOrderId: string) {
     .selectAll('stepAnswers')
     .select('displayName as memberName')
     .where('workOrderId', '=', workOrderId)
+    .modifyEnd(planOnce)
     .execute();
   return answers.map(answer => ({ ...answer, value: JSON.parse(answer.value) as AnswerValue }));
 }
@@ -58,6 +60,7 @@ export async function selectOrderSteps(
     .select('number')
     .where('workOrderId', '=', order.id)
     .orderBy('position')
+    .modifyEnd(planOnce)
     .execute();
   return steps.map(({ followUpId, number, ...step }) => ({
     ...step,
@@ -81,5 +84,6 @@ export function findFollowedOrder(
     .innerJoin('workOrders', 'workOrders.id', 'workOrderId')
     .select(['workOrders.id', 'number'])
     .where('followUpId', '=', followUpId)
+    .modifyEnd(planOnce)
     .executeTakeFirst();
 }

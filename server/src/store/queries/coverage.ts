@@ -1,22 +1,22 @@
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 import { inUse } from '../archived';
 import type { Tables } from '../db';
-import { coversSensor } from './rule-states';
+import { coversSensor, ruleScopes } from './rule-states';
 
 const eb = expressionBuilder<Tables, 'workflowRules' | 'sensors' | 'sensorStates'>();
 
-function watchingRules() {
+function watchingRules(scope = coversSensor) {
   return eb
     .selectFrom('workflowRules')
     .select('workflowRules.id')
-    .where(coversSensor)
+    .where(scope)
     .where(inUse('workflowRules'))
     .where('workflowRules.enabled', '=', 1);
 }
 
-/** For a query on `sensors`. */
+/** For a query on `sensors`. Scope by scope, PostgreSQL can test all of them in one pass. */
 export function isUncovered(): Expression<SqlBool> {
-  return eb.not(eb.exists(watchingRules()));
+  return eb.and(ruleScopes.map(scope => eb.not(eb.exists(watchingRules(scope)))));
 }
 
 const operators = [

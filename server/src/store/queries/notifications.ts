@@ -76,7 +76,7 @@ export async function markNotifications(
     .updateTable('notifications')
     .set({ read: toFlag(read) })
     .where(isSelected(db, memberId, selection))
-    .where('read', '!=', toFlag(read))
+    .where('read', '=', toFlag(!read))
     .execute();
 }
 

@@ -1,5 +1,6 @@
 import type { Photo, PhotoSize } from '@domain/api/photos';
 import type { Db } from '../db';
+import { planOnce } from '../dialects/plan-once';
 
 export function selectPhotos(db: Db, workOrderId: string): Promise<Photo[]> {
   return db
@@ -10,6 +11,7 @@ export function selectPhotos(db: Db, workOrderId: string): Promise<Photo[]> {
     .where('workOrderId', '=', workOrderId)
     .orderBy('at')
     .orderBy('photos.id')
+    .modifyEnd(planOnce)
     .execute();
 }
 

@@ -16,13 +16,14 @@ export interface Watch extends Omit<Row<'ruleStates'>, 'run' | 'sustainedAt'> {
   knowsLiveOrder: boolean;
 }
 
-/** Joins `workflowRules` and `sensors` by a rule's scope. */
-export const coversSensor = sql<boolean>`(
-  "workflowRules"."sensorId" = sensors.id or (
-    "workflowRules"."assetId" = sensors."assetId"
-    and "workflowRules"."foldedMetric" = sensors."foldedMetric"
-  )
-)`;
+/** The two ways in which a row of `workflowRules` takes in one of `sensors`. */
+export const ruleScopes = [
+  sql<boolean>`"workflowRules"."sensorId" = sensors.id`,
+  sql<boolean>`("workflowRules"."assetId" = sensors."assetId"
+    and "workflowRules"."foldedMetric" = sensors."foldedMetric")`,
+];
+
+export const coversSensor = sql<boolean>`(${sql.join(ruleScopes, sql` or `)})`;
 
 const isInForce = sql<SqlBool>`(
   enabled = 1 and "workflowRules"."archivedAt" is null and sensors."archivedAt" is null

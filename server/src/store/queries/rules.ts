@@ -4,7 +4,9 @@ import type { Limit } from '@domain/rules/condition';
 import { inUse } from '../archived';
 import type { Db } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
+import { planOnce } from '../dialects/plan-once';
 import type { Flag } from '../flag';
+import { lookUp } from '../look-up';
 import { selectPage } from '../paging';
 import { containsText } from '../search';
 import { coversSensor } from './rule-states';
@@ -37,10 +39,6 @@ function matching(db: Db, orgId: string, { q, archived, assetId }: RuleQuery) {
 
 function named(rules: ReturnType<typeof rulesOf>) {
   return rules
-    .innerJoin('sites', 'sites.id', 'assets.siteId')
-    .innerJoin('teams', 'teams.id', 'workflowRules.teamId')
-    .leftJoin('members', 'members.id', 'workflowRules.fixedMemberId')
-    .leftJoin('checklists', 'checklists.id', 'workflowRules.checklistId')
     .selectAll('workflowRules')
     .select(eb => [
       'sensor.name as sensorName',
@@ -48,11 +46,11 @@ function named(rules: ReturnType<typeof rulesOf>) {
       'assets.foldedName as foldedAssetName',
       'assets.category as assetCategory',
       'assets.siteId',
-      'sites.name as siteName',
-      'sites.timeZone',
-      'teams.name as teamName',
-      'members.displayName as fixedMemberName',
-      'checklists.name as checklistName',
+      lookUp('sites.name', 'assets.siteId').as('siteName'),
+      lookUp('sites.timeZone', 'assets.siteId').as('timeZone'),
+      lookUp('teams.name', 'workflowRules.teamId').as('teamName'),
+      lookUp('members.displayName', 'workflowRules.fixedMemberId').as('fixedMemberName'),
+      lookUp('checklists.name', 'workflowRules.checklistId').as('checklistName'),
       eb
         .selectFrom('sensors')
         .select('sensors.unit')
@@ -64,7 +62,10 @@ function named(rules: ReturnType<typeof rulesOf>) {
 }
 
 export function findRule(db: Db, orgId: string, id: string): Promise<NamedRule | undefined> {
-  return named(rulesOf(db, orgId)).where('workflowRules.id', '=', id).executeTakeFirst();
+  return named(rulesOf(db, orgId))
+    .where('workflowRules.id', '=', id)
+    .modifyEnd(planOnce)
+    .executeTakeFirst();
 }
 
 export function selectRulePage(db: Db, orgId: string, query: RuleQuery): Promise<Page<NamedRule>> {

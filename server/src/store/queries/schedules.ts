@@ -5,6 +5,8 @@ import { sql, type InferResult } from 'kysely';
 import { inUse } from '../archived';
 import type { Db } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
+import { planOnce } from '../dialects/plan-once';
+import { lookUp } from '../look-up';
 import { selectPage } from '../paging';
 import type { Owned } from '../schema/owned';
 import { containsText } from '../search';
@@ -31,11 +33,10 @@ function schedulesOf(db: Db, orgId: string) {
 }
 
 function matching(db: Db, orgId: string, { q, archived, assetId, siteId, teamId }: ScheduleQuery) {
-  let schedules = schedulesOf(db, orgId).where(
-    eb => eb.fn.coalesce('schedules.archivedAt', placeArchivedAt),
-    archived ? 'is not' : 'is',
-    null,
-  );
+  let schedules = schedulesOf(db, orgId).where(eb => {
+    const isInUse = eb.and([inUse('schedules'), inUse('sensors'), inUse('assets'), inUse('sites')]);
+    return archived ? eb.not(isInUse) : isInUse;
+  });
   if (assetId) schedules = schedules.where(isAnyOf(db, 'assets.id', assetId));
   if (siteId) schedules = schedules.where(isAnyOf(db, 'sites.id', siteId));
   if (teamId) schedules = schedules.where(isAnyOf(db, 'schedules.teamId', teamId));
@@ -48,10 +49,6 @@ function matching(db: Db, orgId: string, { q, archived, assetId, siteId, teamId 
 
 function named(schedules: ReturnType<typeof schedulesOf>) {
   return schedules
-    .innerJoin('organizations', 'organizations.id', 'schedules.orgId')
-    .innerJoin('teams', 'teams.id', 'schedules.teamId')
-    .leftJoin('members', 'members.id', 'schedules.fixedMemberId')
-    .leftJoin('checklists', 'checklists.id', 'schedules.checklistId')
     .leftJoin('sensorStates', 'sensorStates.sensorKey', 'sensors.key')
     .leftJoin('workOrders', 'workOrders.id', 'schedules.lastOrderId')
     .selectAll('schedules')
@@ -67,10 +64,12 @@ function named(schedules: ReturnType<typeof schedulesOf>) {
       'sites.id as placeSiteId',
       'sites.name as siteName',
       placeArchivedAt.as('placeArchivedAt'),
-      eb.fn.coalesce('sites.timeZone', 'organizations.timeZone').as('timeZone'),
-      'teams.name as teamName',
-      'members.displayName as fixedMemberName',
-      'checklists.name as checklistName',
+      eb.fn
+        .coalesce('sites.timeZone', lookUp('organizations.timeZone', 'schedules.orgId'))
+        .as('timeZone'),
+      lookUp('teams.name', 'schedules.teamId').as('teamName'),
+      lookUp('members.displayName', 'schedules.fixedMemberId').as('fixedMemberName'),
+      lookUp('checklists.name', 'schedules.checklistId').as('checklistName'),
       'workOrders.number as orderNumber',
       'workOrders.status as orderStatus',
       'workOrders.dueAt as orderDueAt',
@@ -86,7 +85,10 @@ export function findSchedule(
   orgId: string,
   id: string,
 ): Promise<NamedSchedule | undefined> {
-  return named(schedulesOf(db, orgId)).where('schedules.id', '=', id).executeTakeFirst();
+  return named(schedulesOf(db, orgId))
+    .where('schedules.id', '=', id)
+    .modifyEnd(planOnce)
+    .executeTakeFirst();
 }
 
 export function selectSchedulePage(

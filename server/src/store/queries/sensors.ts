@@ -5,6 +5,7 @@ import type { InferResult } from 'kysely';
 import { inUse } from '../archived';
 import type { Db } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
+import { planOnce } from '../dialects/plan-once';
 import { selectPage } from '../paging';
 import { containsText } from '../search';
 import { isUncovered } from './coverage';
@@ -31,6 +32,7 @@ export function findSensor(
   return sensorsWithState(db)
     .where('sensors.orgId', '=', orgId)
     .where('sensors.id', '=', id)
+    .modifyEnd(planOnce)
     .executeTakeFirst();
 }
 

@@ -1,5 +1,6 @@
 import type { InferResult } from 'kysely';
 import type { Db, Row } from '../db';
+import { planOnce } from '../dialects/plan-once';
 
 function sessionPairs(db: Db) {
   return db
@@ -35,6 +36,7 @@ export async function findTokenHolder(
     .select(['accountId', 'accounts.email as accountEmail'])
     .selectAll('members')
     .where('accessHash', '=', accessHash)
+    .modifyEnd(planOnce)
     .execute();
   const memberships = rows.filter(row => row.id !== null) as Row<'members'>[];
   return rows[0] && { ...rows[0], memberships };

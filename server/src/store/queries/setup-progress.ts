@@ -6,8 +6,8 @@ import type { Db } from '../db';
 export function selectSetupProgress(
   db: Db,
   { id, orgId }: { id: string; orgId: string },
-): Promise<Record<SetupStep | 'order', SqlBool>> {
-  const any = (table: 'teams' | 'sites' | 'assets' | 'workflowRules' | 'workOrders') =>
+): Promise<Record<SetupStep, SqlBool>> {
+  const any = (table: 'teams' | 'sites' | 'assets' | 'workflowRules') =>
     db.selectFrom(table).select('orgId').where('orgId', '=', orgId);
   const colleagues = db
     .selectFrom('members')
@@ -33,7 +33,6 @@ export function selectSetupProgress(
       eb.exists(sensors).as('sensor'),
       eb.exists(heardSensors).as('reading'),
       eb.exists(any('workflowRules')).as('rule'),
-      eb.exists(any('workOrders')).as('order'),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -1,9 +1,10 @@
 import type { Sparkline } from '@domain/api/alerts';
 import { HOUR, MINUTE } from '@domain/durations';
-import { chunk, range } from 'es-toolkit';
+import { range, zip } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Db } from '../db';
 import { bulkRows } from '../dialects/bulk-rows';
+import { byDialect } from '../dialects/by-dialect';
 import type { Flag } from '../flag';
 
 /** Divides an hour, so that each slot lies in one hour of the readings' key. */
@@ -52,14 +53,17 @@ export async function selectSparklines(db: Db, requests: SparklineRequest[]): Pr
       return [place, sensorKey, since, until];
     }),
   );
-  const { rows } = await sql<{ last: number | null }>`
-    select ${lastValueOfSlot} as last from (
-      select place, sensor, until, since + column1 as start
-      from (${wanted}) as wanted cross join (values ${slotOffsets}) as offsets
-    ) as slots order by place, start`.execute(db);
-  const values = chunk(
-    rows.map(({ last }) => last),
-    SLOTS,
+  const values = byDialect(db, {
+    sqlite: sql`json_group_array(${lastValueOfSlot} order by start)`,
+    postgres: sql`json_agg(${lastValueOfSlot} order by start)::text`,
+  });
+  const { rows } = await sql<{ line: string }>`
+    select (
+      select ${values}
+      from (select since + column1 as start from (values ${slotOffsets}) as offsets) as slots
+    ) as line
+    from (${wanted}) as wanted order by place`.execute(db);
+  return zip(rows, requests).map(([{ line }, request]) =>
+    bridgeSilences(JSON.parse(line) as Sparkline, request),
   );
-  return requests.map((request, place) => bridgeSilences(values[place] ?? [], request));
 }

@@ -1,4 +1,5 @@
 import type { Db, Row } from '../db';
+import { planOnce } from '../dialects/plan-once';
 
 type NamedEvent = Row<'workOrderEvents'> &
   Record<'actorName' | 'assigneeName' | 'teamName', string | null>;
@@ -17,23 +18,8 @@ export function selectTimeline(db: Db, workOrderId: string): Promise<NamedEvent[
     ])
     .where('workOrderId', '=', workOrderId)
     .orderBy('sequence')
+    .modifyEnd(planOnce)
     .execute();
-}
-
-export async function selectLatestPhoneMoveIds(
-  db: Db,
-  actorId: string,
-  limit: number,
-): Promise<string[]> {
-  const moves = await db
-    .selectFrom('workOrderEvents')
-    .select('id')
-    .where(eb => eb.and({ actorId, type: 'status' }))
-    .where('deviceAt', 'is not', null)
-    .orderBy('sequence', 'desc')
-    .limit(limit)
-    .execute();
-  return moves.map(({ id }) => id);
 }
 
 type SensorNow = Pick<Row<'sensors'>, 'metric' | 'offlineAfterMinutes' | 'reportsOnChange'> &
@@ -45,6 +31,7 @@ export function getSensorNow(db: Db, sensorId: string): Promise<SensorNow> {
     .leftJoin('sensorStates', 'sensorKey', 'sensors.key')
     .select(['metric', 'offlineAfterMinutes', 'reportsOnChange', 'lastValue', 'lastReadingAt'])
     .where('id', '=', sensorId)
+    .modifyEnd(planOnce)
     .executeTakeFirstOrThrow();
 }
 
@@ -60,5 +47,6 @@ export function findLatestAlert(
     .where('workOrderId', '=', workOrderId)
     .orderBy('firedAt', 'desc')
     .limit(1)
+    .modifyEnd(planOnce)
     .executeTakeFirst();
 }

@@ -70,10 +70,10 @@ export function selectOrderPage(
 
 export function orderCount(db: Db, matches: OrderMatches, atMost?: number): RawBuilder<number> {
   if (matches.statuses.length === 0) return sql.lit(0);
-  const orders = (isInRange?: RawBuilder<boolean>) =>
-    matching(db, matches, 'due', isInRange).select('number');
-  if (atMost === undefined) return countOf(orders());
-  const first = firstMatches(db, matches, isInRange => orders(isInRange).limit(atMost));
+  if (atMost === undefined) return countOf(matching(db, matches).select('number'));
+  const first = firstMatches(db, matches, isInRange =>
+    matching(db, matches, 'newest', isInRange).select('number').limit(atMost),
+  );
   return countOf(first, atMost);
 }
 

@@ -7,7 +7,7 @@ import type { Ranges } from '../dialects/first-of-ranges';
 import { isAnyOf } from '../dialects/is-any-of';
 import { historyConditions } from './work-order-history';
 import { findRareMatches, titleHolds } from './work-order-search';
-import { isLiveOrder } from './work-orders';
+import { isLiveOrder, lastOrderNumber } from './work-orders';
 
 /** The filters that have list indexes of their own, most selective first. */
 const scopes = [
@@ -17,6 +17,9 @@ const scopes = [
   { name: 'team', field: 'teamId', column: 'teamId' },
 ] as const;
 
+/** Of a site and a team. Each pair is looked up, so for more it is quicker to read the sites. */
+const MOST_PAIRS = 25;
+
 /**
  * A filter in the form that the list indexes serve. Every status, priority and source is spelt
  * out, even when all are wanted, so that a rare combination costs no more than a common one.
@@ -24,7 +27,7 @@ const scopes = [
 export interface OrderMatches {
   orgId: string;
   /** The list indexes to look in. */
-  scope: (typeof scopes)[number]['name'] | 'organization';
+  scope: (typeof scopes)[number]['name'] | 'teamAtSite' | 'organization';
   /** An index that narrows the matches more than those do, but leaves them to be sorted. */
   shortcut?: 'orgId_number' | 'opened' | 'completed';
   statuses: readonly OrderStatus[];
@@ -36,12 +39,25 @@ function narrowed(matches: OrderMatches, condition: RawBuilder<boolean>): OrderM
   return { ...matches, conditions: [...matches.conditions, condition] };
 }
 
+function numberIn(q: string): number {
+  return Number(/^#?(\d{1,9})$/.exec(q)?.[1] ?? 0);
+}
+
+function narrowByReadingTitles(matches: OrderMatches, q: string): OrderMatches {
+  return narrowed(matches, sql`(${titleHolds(q)} or number = ${numberIn(q)})`);
+}
+
 async function narrowBySearch(db: Db, matches: OrderMatches, q: string): Promise<OrderMatches> {
-  const number = Number(/^#?(\d{1,9})$/.exec(q)?.[1] ?? 0);
   const found = await findRareMatches(db, matches.orgId, q);
-  return found
-    ? narrowed({ ...matches, shortcut: 'orgId_number' }, isAnyOf(db, 'number', [number, ...found]))
-    : narrowed(matches, sql`(${titleHolds(q)} or number = ${number})`);
+  if (!found) return narrowByReadingTitles(matches, q);
+  const isFound = isAnyOf(db, 'number', [numberIn(q), ...found]);
+  return narrowed({ ...matches, shortcut: 'orgId_number' }, isFound);
+}
+
+/** Searches only the organisation's `count` newest orders. */
+export function searchNewest(matches: OrderMatches, q: string, count: number): OrderMatches {
+  const isNew = sql<boolean>`number > ${lastOrderNumber(matches.orgId)} - ${sql.lit(count)}`;
+  return narrowByReadingTitles(narrowed(matches, isNew), q);
 }
 
 export function onlyOverdue(matches: OrderMatches, now: number): OrderMatches {
@@ -69,23 +85,27 @@ export async function matchOrders(
     priority = unfiltered.priority,
     source = unfiltered.source,
   } = filter;
-  const [scope, ...others] = scopes.flatMap(({ name, field, column }) => {
+  const given = scopes.flatMap(({ name, field, column }) => {
     const ids = filter[field];
     return ids ? { name, column, ids } : [];
   });
+  const [first, second] = given;
+  const isTeamAtSite =
+    first?.name === 'site' && second && first.ids.length * second.ids.length <= MOST_PAIRS;
+  const indexed = given.slice(0, isTeamAtSite ? 2 : 1);
   let matches: OrderMatches = {
     orgId,
-    scope: scope?.name ?? 'organization',
+    scope: isTeamAtSite ? 'teamAtSite' : (first?.name ?? 'organization'),
     shortcut,
     statuses: status,
     ranges: {
-      ...(scope && { [scope.column]: scope.ids }),
+      ...Object.fromEntries(indexed.map(({ column, ids }) => [column, ids])),
       orgId: [orgId],
       ...(priority && { priority }),
       ...(source && { source }),
     },
     conditions: [
-      ...others.map(({ column, ids }) => isAnyOf(db, column, ids)),
+      ...given.slice(indexed.length).map(({ column, ids }) => isAnyOf(db, column, ids)),
       ...historyConditions(filter),
     ],
   };

@@ -28,6 +28,13 @@ function keysInTitleIndex(words: string) {
         where term between ${folded} and ${folded + LAST_CHARACTER.repeat(2)}`;
 }
 
+function isInPostgresIndex(words: string) {
+  return hasTrigram(words)
+    ? titleHolds(words)
+    : sql`${titleHolds(words)}
+        and "fragmentsOf"("foldedTitle" collate "C") @> ${[foldCase(words)]}`;
+}
+
 /** The numbers of the orders whose titles hold the words, unless those are common. */
 export async function findRareMatches(
   db: Db,
@@ -37,7 +44,7 @@ export async function findRareMatches(
   const found = byDialect(db, {
     // Other organisations' matches count towards the limit, or a large one would slow them all.
     sqlite: sql`(${keysInTitleIndex(words)}) cross join "workOrders" where key = hit`,
-    postgres: sql`"workOrders" where "orgId" = ${orgId} and ${titleHolds(words)}`,
+    postgres: sql`"workOrders" where "orgId" = ${orgId} and ${isInPostgresIndex(words)}`,
   });
   const { rows } = await sql<{ own: number | null }>`
     select case "orgId" when ${orgId} then number end as own

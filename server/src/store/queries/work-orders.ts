@@ -1,8 +1,10 @@
 import type { WorkOrder } from '@domain/api/work-orders';
 import { liveStatuses } from '@domain/vocabulary';
-import { type AliasedExpression, type ExpressionBuilder, type Insertable, sql } from 'kysely';
+import { type Insertable, type RawBuilder, sql } from 'kysely';
 import type { Db, Row, Tables } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
+import { planOnce } from '../dialects/plan-once';
+import { lookUp } from '../look-up';
 import { insertRows } from '../rows';
 
 /** Spelt out, because a partial index can't serve a query that passes these as parameters. */
@@ -11,31 +13,24 @@ export const isLiveOrder = sql<boolean>`"workOrders".status in (${sql.join(
 )})`;
 
 type Name = 'assetName' | 'siteName' | 'teamName' | 'assigneeName' | 'timeZone';
-type NameColumn = { [Alias in Name]: AliasedExpression<WorkOrder[Alias], Alias> }[Name];
 
 export type NamedOrder = Row<'workOrders'> & Pick<WorkOrder, Name>;
 
 export type NewOrder = Omit<Insertable<Tables['workOrders']>, 'orgId' | 'number'>;
 
 // Subqueries, unlike joins, can also be returned by an update.
-export function orderNames(eb: ExpressionBuilder<Tables, 'workOrders'>): readonly NameColumn[] {
-  const asset = eb.selectFrom('assets').whereRef('assets.id', '=', 'workOrders.assetId');
-  const site = eb.selectFrom('sites').whereRef('sites.id', '=', 'workOrders.siteId');
-  const team = eb.selectFrom('teams').whereRef('teams.id', '=', 'workOrders.teamId');
-  const assignee = eb.selectFrom('members').whereRef('members.id', '=', 'workOrders.assigneeId');
-  const organization = eb
-    .selectFrom('organizations')
-    .whereRef('organizations.id', '=', 'workOrders.orgId');
-  return [
-    asset.select('assets.name').$asScalar().as('assetName'),
-    site.select('sites.name').$asScalar().as('siteName'),
-    team.select('teams.name').$asScalar().as('teamName'),
-    assignee.select('members.displayName').$asScalar().as('assigneeName'),
-    eb.fn
-      .coalesce(site.select('sites.timeZone'), organization.select('organizations.timeZone'))
-      .$castTo<string>()
-      .as('timeZone'),
-  ] as const;
+export const orderNames = [
+  lookUp('assets.name', 'workOrders.assetId').as('assetName'),
+  lookUp('sites.name', 'workOrders.siteId').as('siteName'),
+  lookUp('teams.name', 'workOrders.teamId').as('teamName'),
+  lookUp('members.displayName', 'workOrders.assigneeId').as('assigneeName'),
+  sql<string>`coalesce(${lookUp('sites.timeZone', 'workOrders.siteId')},
+    ${lookUp('organizations.timeZone', 'workOrders.orgId')})`.as('timeZone'),
+] as const;
+
+/** 0 before the first order. */
+export function lastOrderNumber(orgId: string): RawBuilder<number> {
+  return sql`(select coalesce(max(number), 0) from "workOrders" where "orgId" = ${orgId})`;
 }
 
 function namedOrders(db: Db) {
@@ -43,7 +38,7 @@ function namedOrders(db: Db) {
 }
 
 export function getNamedOrder(db: Db, id: string): Promise<NamedOrder> {
-  return namedOrders(db).where('id', '=', id).executeTakeFirstOrThrow();
+  return namedOrders(db).where('id', '=', id).modifyEnd(planOnce).executeTakeFirstOrThrow();
 }
 
 /** Oldest first. */
@@ -64,11 +59,7 @@ export function findOrderFor(
 > {
   return namedOrders(db)
     .select(eb => [
-      eb
-        .selectFrom('members')
-        .select('displayName')
-        .whereRef('members.id', '=', 'workOrders.createdBy')
-        .as('createdByName'),
+      lookUp('members.displayName', 'workOrders.createdBy').as('createdByName'),
       eb
         .selectFrom('teamMembers')
         .select('teamMembers.teamId')
@@ -78,6 +69,7 @@ export function findOrderFor(
     ])
     .where('id', '=', id)
     .where('orgId', '=', member.orgId)
+    .modifyEnd(planOnce)
     .executeTakeFirst();
 }
 
@@ -87,12 +79,10 @@ export async function insertOrders(
   orgId: string,
   orders: NewOrder[],
 ): Promise<NamedOrder[]> {
-  const { next } = await db
-    .selectFrom('workOrders')
-    .select(sql<number>`coalesce(max(number), 0) + 1`.as('next'))
-    .where('orgId', '=', orgId)
+  const { last } = await db
+    .selectNoFrom(lastOrderNumber(orgId).as('last'))
     .executeTakeFirstOrThrow();
-  const rows = orders.map((order, place) => ({ ...order, orgId, number: next + place }));
+  const rows = orders.map((order, place) => ({ ...order, orgId, number: last + 1 + place }));
   await insertRows(db, 'workOrders', rows);
   return selectNamedOrders(
     db,
