@@ -30,6 +30,7 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('react-native-file-access', () => require('../phoneFiles'));
 jest.mock('react-native-image-picker', () => require('./imagePicker'));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
 require('@shopify/flash-list/jestSetup');

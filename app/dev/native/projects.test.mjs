@@ -133,6 +133,7 @@ describe('the iOS project', () => {
       'PhotoLibrary',
     ]);
     assert.doesNotMatch(plist, /<string><\/string>/);
+    assert.ok(read('ios/Podfile').includes("setup_permissions(['Camera'])"));
   });
 
   test('allows plain HTTP only on the local network', () => {

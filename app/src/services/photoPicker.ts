@@ -1,6 +1,8 @@
 import { PHOTO_SIDE } from '@domain/api/photos';
 import { compact } from 'es-toolkit';
+import { Platform } from 'react-native';
 import { type ErrorCode, launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request } from 'react-native-permissions';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -18,6 +20,13 @@ export async function pickPhotos(
   source: PhotoSource,
   most: number,
 ): Promise<{ paths: string[]; failure?: ErrorCode }> {
+  // On iOS the picker opens a refused camera all the same, as a black viewfinder.
+  if (source === 'camera' && Platform.OS === 'ios') {
+    const answer = await request(PERMISSIONS.IOS.CAMERA);
+    if (answer !== 'granted') {
+      return { paths: [], failure: answer === 'unavailable' ? 'camera_unavailable' : 'permission' };
+    }
+  }
   const { assets = [], errorCode } = await (source === 'camera'
     ? launchCamera(SHRUNK)
     : launchImageLibrary({ ...SHRUNK, selectionLimit: most }));

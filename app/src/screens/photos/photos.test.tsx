@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchCamera } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
 import { addCrew } from '../../../dev/jest/crew';
 import { openFromMore, press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
@@ -57,10 +58,12 @@ test('discarding unsent changes at sign-out deletes their photos', async () => {
   await filesAre([]);
 });
 
-test('a refused permission points to the settings', async () => {
+test('a refused camera stays shut, and the settings are offered', async () => {
   await openOrder();
-  launchCamera.mockResolvedValueOnce({ errorCode: 'permission' });
+  launchCamera.mockClear();
+  request.mockResolvedValueOnce('blocked');
   await press('Take photo');
   await screen.findByText(/^Allow Wrenchline to use the camera/);
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+  expect(launchCamera).not.toHaveBeenCalled();
 });
