@@ -1,5 +1,6 @@
 export * from './AssignPolicyFields';
 export * from './ChecklistField';
+export * from './OrganizationFields';
 export * from './PriorityField';
 export * from './recordOptions';
 export * from './TimeZoneField';

@@ -6,9 +6,6 @@ export const onboarding = {
   create: {
     title: 'Create your organisation',
     subtitle: 'You’ll be its Admin, and can invite your team next.',
-    name: 'Organisation name',
-    timeZone: 'Time zone',
-    timeZoneHint: 'Times are shown in this zone, unless a site has its own.',
     submit: 'Create organisation',
   },
   waiting: {

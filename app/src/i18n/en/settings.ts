@@ -24,7 +24,7 @@ export const settings = {
     title: 'Organisation',
     name: 'Organisation name',
     timeZone: 'Time zone',
-    timeZoneHint: 'For orders that have no site. Each site keeps its own.',
+    timeZoneHint: 'Times are shown in this zone, unless a site has its own.',
     switch: 'Switch organisation',
     invitation: 'Invitation to {{organization}}',
     invitedBy: '{{role}} · from {{name}}',

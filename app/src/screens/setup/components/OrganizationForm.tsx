@@ -2,9 +2,9 @@ import { displayName, newOrganizationSchema } from '@domain/api/organizations';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateOrganization } from '../../../api/account';
-import { ArrowRightIcon, Building2Icon } from '../../../components/icons';
-import { phoneTimeZone, TimeZoneField } from '../../../components/pickers';
-import { Button, FormSection, TextField, useSubmit, useZodForm } from '../../../components/ui';
+import { ArrowRightIcon } from '../../../components/icons';
+import { OrganizationFields, phoneTimeZone } from '../../../components/pickers';
+import { Button, FormSection, useSubmit, useZodForm } from '../../../components/ui';
 import { useSessionActions } from '../../../hooks/useSessionActions';
 import { newId } from '../../../services/newId';
 import { YourNameField } from './YourNameField';
@@ -25,20 +25,7 @@ export function OrganizationForm() {
   return (
     <>
       <FormSection>
-        <TextField
-          required
-          control={form.control}
-          name="name"
-          label={t('onboarding.create.name')}
-          icon={Building2Icon}
-          autoCapitalize="words"
-        />
-        <TimeZoneField
-          control={form.control}
-          name="timeZone"
-          label={t('onboarding.create.timeZone')}
-          hint={t('onboarding.create.timeZoneHint')}
-        />
+        <OrganizationFields control={form.control} />
         <YourNameField control={form.control} name="displayName" />
       </FormSection>
       <Button
