@@ -94,3 +94,21 @@ test("a team cannot take another team's name", async ({ org, phone, page }) => {
   await create.click();
   await expect(page.getByText('This team has no open orders.')).toBeVisible();
 });
+
+test("a form's footer gives way to its fields in the room over a small phone's keyboard", async ({
+  org,
+  phone,
+  page,
+}) => {
+  await phone.signIn(org.admin);
+  await phone.openFromMore('Members');
+  await phone.tap('Invite');
+  const send = page.getByRole('button', { name: 'Send invitation' });
+  await expect(send).toBeInViewport();
+
+  await page.setViewportSize({ width: 320, height: 340 });
+  await expect(send).not.toBeInViewport();
+  await expect(page.getByRole('textbox').nth(1)).toBeInViewport({ ratio: 1 });
+  await send.scrollIntoViewIfNeeded();
+  await expect(send).toBeInViewport();
+});

@@ -7,14 +7,16 @@ import { useBottomInset } from './useBottomInset';
 interface Props {
   /** A line above the buttons. */
   note?: ReactNode;
+  /** Leaves out the bar, for buttons that scroll with the page. */
+  bare?: boolean;
   children: ReactNode;
 }
 
 /** The buttons pinned to the foot of a screen, in one row. */
-export function FooterBar({ note, children }: Props) {
+export function FooterBar({ note, bare, children }: Props) {
   const paddingBottom = Math.max(useBottomInset(), spacing.lg);
   return (
-    <View style={[styles.bar, { paddingBottom }]}>
+    <View style={[styles.stack, !bare && [styles.bar, { paddingBottom }]]}>
       {note}
       <Row gap="md" align="stretch">
         {children}
@@ -24,8 +26,8 @@ export function FooterBar({ note, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
   bar: {
-    gap: spacing.md,
     padding: spacing.lg,
     borderTopLeftRadius: radii.bar,
     borderTopRightRadius: radii.bar,

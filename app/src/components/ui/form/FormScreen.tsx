@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../Button';
 import { DetailHeader } from '../DetailHeader';
 import { FooterBar } from '../FooterBar';
@@ -27,6 +28,9 @@ interface Props<Values extends FieldValues, Output, Saved> {
   children: ReactNode;
 }
 
+/** In less height, as over a small phone's keyboard, the footer follows the last field. */
+const ROOM_TO_PIN = 300;
+
 /** The frame of every form: sections over a pinned button, and a question before changes are lost. */
 export function FormScreen<Values extends FieldValues, Output, Saved>({
   title,
@@ -44,6 +48,9 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
   const navigation = useNavigation();
   const isSaved = useRef(false);
   const { isDirty, errors } = form.formState;
+  const { fontScale } = useWindowDimensions();
+  const [height, setHeight] = useState(Infinity);
+  const isShort = height / fontScale < ROOM_TO_PIN;
 
   const { submit, isSubmitting } = useSubmit(form, async values => {
     const saved = await onSubmit(values);
@@ -62,21 +69,32 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
       footerNote
     );
 
+  const footer = (
+    <FooterBar note={note} bare={isShort}>
+      {secondaryAction}
+      <Button
+        grow={3}
+        label={submitLabel ?? t('common.save')}
+        loading={isSubmitting}
+        onPress={submit}
+      />
+    </FooterBar>
+  );
+
   return (
     <Screen>
       <DetailHeader title={title} subtitle={subtitle} leave={creating ? 'close' : 'back'} />
       <OfflineBanner />
-      <ScrollBody>{children}</ScrollBody>
-      <FooterBar note={note}>
-        {secondaryAction}
-        <Button
-          grow={3}
-          label={submitLabel ?? t('common.save')}
-          loading={isSubmitting}
-          onPress={submit}
-        />
-      </FooterBar>
+      <View style={styles.body} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+        <ScrollBody>
+          {children}
+          {isShort && footer}
+        </ScrollBody>
+        {!isShort && footer}
+      </View>
       <LeaveGuard hasChanges={isDirty} isSaved={isSaved} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { flex: 1 } });
