@@ -1,6 +1,6 @@
 import { admins, everyone } from '../people';
 import { ofRecord, type Row } from '../states';
-import { type, type Step } from '../steps';
+import { fault, type, type Step } from '../steps';
 
 const settings = ['Your settings'];
 const identify: Step[] = [
@@ -8,8 +8,22 @@ const identify: Step[] = [
   type('Email', 'vera@example.com'),
 ];
 
+const setPermission =
+  (answer: string): Step =>
+  ({ page }) =>
+    page.evaluate(value => localStorage.setItem('notification-permission', value), answer);
+const restart: Step = ({ page }) => page.reload();
+
 export const account: Row[] = [
-  { screen: 'SignIn', roles: ['visitor'], path: [], also: { invalid: ['Email me a code'] } },
+  {
+    screen: 'SignIn',
+    roles: ['visitor'],
+    path: [],
+    also: {
+      invalid: ['Email me a code'],
+      unreachable: [...identify, fault('offline'), 'Email me a code'],
+    },
+  },
   {
     screen: 'Code',
     roles: ['visitor'],
@@ -23,8 +37,30 @@ export const account: Row[] = [
     also: { invalid: ['Create organisation'] },
   },
   { screen: 'Setup.invited', roles: ['invitee', 'latecomer'], path: [] },
-  { screen: 'Settings', roles: everyone, path: settings, states: ofRecord },
+  {
+    screen: 'Settings',
+    roles: everyone,
+    path: settings,
+    states: ofRecord,
+    also: { 'sign-out': ['Sign out'] },
+  },
+  {
+    screen: 'Settings.denied',
+    roles: admins,
+    path: [setPermission('denied'), restart, ...settings, setPermission('granted')],
+  },
   { screen: 'ProfileForm', roles: everyone, path: [...settings, /@alderquay/] },
   { screen: 'OrganizationForm', roles: admins, path: [...settings, 'Alder Quay'] },
-  { screen: 'AcceptInvite', roles: ['manager'], path: [...settings, 'Invitation to'] },
+  {
+    screen: 'AcceptInvite',
+    roles: ['manager'],
+    path: [...settings, 'Invitation to'],
+    also: { decline: ['Decline'] },
+  },
+  // Comes last, since it takes the Manager into the other organisation.
+  {
+    screen: 'Settings.switch',
+    roles: ['manager'],
+    path: [...settings, 'Invitation to', 'Accept', ...settings, 'Switch organisation'],
+  },
 ];

@@ -2,6 +2,7 @@ export * from './Acknowledgement';
 export * from './alertLook';
 export * from './ArchiveButton';
 export * from './ArchivedCard';
+export * from './ArchivedList';
 export * from './CardFact';
 export * from './CardFooter';
 export * from './ChangeLine';

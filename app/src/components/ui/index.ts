@@ -68,6 +68,7 @@ export * from './list/FilterChips';
 export * from './list/ListCard';
 export * from './list/ListScreen';
 export * from './list/useListControls';
+export * from './list/useSearchedList';
 export * from './overlay/Dialog';
 export * from './overlay/KitProvider';
 export * from './overlay/Sheet';

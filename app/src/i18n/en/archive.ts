@@ -1,7 +1,6 @@
 export const archive = {
   confirm: 'Archive',
   question: 'Archive {{name}}?',
-  filter: 'Archived',
   restore: 'Restore',
   since: 'Archived {{day}}',
   historyKept: 'Its history is kept.',

@@ -3,6 +3,7 @@ export const checklists = {
   one: 'Checklist',
   none: 'No checklist',
   add: 'New checklist',
+  archived: 'Archived checklists',
   search: 'Search by name',
   steps_one: '{{count}} step',
   steps_other: '{{count}} steps',

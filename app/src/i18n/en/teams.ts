@@ -1,7 +1,7 @@
 export const teams = {
   title: 'Teams',
   search: 'Search teams',
-  closeSearch: 'Close search',
+  archived: 'Archived teams',
   create: 'Create team',
   count_one: '{{count}} team',
   count_other: '{{count}} teams',

@@ -83,3 +83,13 @@ test('an answer to an order that was cancelled meanwhile is kept under Not sent'
   await screen.findByText(/A cancelled order can't be changed/);
   expect(screen.getByText('Ice on the drain line')).toBeOnTheScreen();
 });
+
+test('an archived checklist is found and restored', async () => {
+  const { id } = await addInspection();
+  await rig.org.admin.patch(`/checklists/${id}`, { archived: true });
+  await renderApp({ as: rig.org.admin, open: ['Checklists'] });
+  await press('Archived checklists');
+  await press(/Cooler inspection/);
+  await press('Restore');
+  expect(await screen.findByRole('button', { name: 'Archive checklist' })).toBeOnTheScreen();
+});

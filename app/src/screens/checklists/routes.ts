@@ -1,6 +1,7 @@
 import { can } from '@domain/permissions';
 import { ListChecksIcon } from '../../components/icons';
 import type { Feature } from '../../navigation/routes';
+import { ArchivedChecklistsScreen } from './ArchivedChecklistsScreen';
 import { ChecklistFormScreen } from './ChecklistFormScreen';
 import { ChecklistsScreen } from './ChecklistsScreen';
 
@@ -10,6 +11,7 @@ declare module '../../navigation/routes' {
   }
   interface ScreenParams {
     ChecklistForm: { id: string } | undefined;
+    ArchivedChecklists: undefined;
   }
 }
 
@@ -22,5 +24,5 @@ export const checklists: Feature = {
         can(role, 'manageChecklists') ? { place: 'organisation', label: 'checklists.title' } : null,
     },
   },
-  screens: { ChecklistForm: ChecklistFormScreen },
+  screens: { ChecklistForm: ChecklistFormScreen, ArchivedChecklists: ArchivedChecklistsScreen },
 };

@@ -1,38 +1,26 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTeams } from '../../api/teams';
-import { SearchIcon, UsersRoundIcon, XIcon } from '../../components/icons';
-import { CardBones, Counts, IconButton, ListScreen, useListControls } from '../../components/ui';
+import { ArchiveIcon, UsersRoundIcon } from '../../components/icons';
+import { Counts, IconButton, ListScreen } from '../../components/ui';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { TeamCard } from './components/TeamCard';
+import { useTeamList } from './useTeamList';
 
 export function TeamsScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  // Most organisations have a handful of teams, so the search stays out of the way.
-  const [isSearching, setSearching] = useState(false);
-  const controls = useListControls<'archived'>();
-  const list = useTeams({ q: controls.q, archived: controls.values('archived').length > 0 });
-  const counts = list.data?.counts;
-
-  function toggleSearch() {
-    controls.clear();
-    setSearching(!isSearching);
-  }
+  const { navigate } = useAppNavigation();
+  const teams = useTeamList();
+  const counts = teams.list.data?.counts;
 
   return (
     <ListScreen
+      {...teams}
       title={t('teams.title')}
       actions={
         <IconButton
-          icon={isSearching ? XIcon : SearchIcon}
-          label={t(isSearching ? 'teams.closeSearch' : 'common.search')}
-          onPress={toggleSearch}
+          icon={ArchiveIcon}
+          label={t('teams.archived')}
+          onPress={() => navigate('ArchivedTeams')}
         />
       }
-      controls={isSearching ? controls : undefined}
-      searchPlaceholder={t('teams.search')}
-      filters={[{ key: 'archived', label: t('archive.filter') }]}
       summary={
         !!counts?.teams && (
           <Counts
@@ -43,18 +31,12 @@ export function TeamsScreen() {
           />
         )
       }
-      list={list}
-      keyOf={team => team.id}
-      renderItem={team => (
-        <TeamCard team={team} onPress={() => navigation.navigate('TeamDetail', { id: team.id })} />
-      )}
-      bones={<CardBones height={122} />}
       empty={{
         icon: UsersRoundIcon,
         title: t('teams.emptyTitle'),
         message: t('teams.emptyMessage'),
       }}
-      add={{ label: t('teams.create'), onPress: () => navigation.navigate('TeamForm') }}
+      add={{ label: t('teams.create'), onPress: () => navigate('TeamForm') }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { can } from '@domain/permissions';
 import { UsersRoundIcon } from '../../components/icons';
 import type { Feature } from '../../navigation/routes';
+import { ArchivedTeamsScreen } from './ArchivedTeamsScreen';
 import { TeamDetailScreen } from './TeamDetailScreen';
 import { TeamFormScreen } from './TeamFormScreen';
 import { TeamsScreen } from './TeamsScreen';
@@ -12,6 +13,7 @@ declare module '../../navigation/routes' {
   interface ScreenParams {
     TeamDetail: { id: string };
     TeamForm: { id: string } | undefined;
+    ArchivedTeams: undefined;
   }
 }
 
@@ -23,5 +25,9 @@ export const teams: Feature = {
       entry: role => (can(role, 'manageTeams') ? { place: 'bar', label: 'teams.title' } : null),
     },
   },
-  screens: { TeamDetail: TeamDetailScreen, TeamForm: TeamFormScreen },
+  screens: {
+    TeamDetail: TeamDetailScreen,
+    TeamForm: TeamFormScreen,
+    ArchivedTeams: ArchivedTeamsScreen,
+  },
 };

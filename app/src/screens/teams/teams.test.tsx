@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp, rig } from '../../../dev/jest/rig';
 import { gone, press, type } from '../../../dev/jest/gestures';
 
-test('the list waits, fails, retries, and is searched', async () => {
+test('the list waits, fails, retries, and is searched once it is long', async () => {
   const { org, server } = rig;
   const team = await org.addTeam({ name: 'Refrigeration' });
   await org.addMember('technician', { teamIds: [team.id] });
@@ -18,7 +18,8 @@ test('the list waits, fails, retries, and is searched', async () => {
   server.faults.clear();
   expect(await screen.findByText('1 member')).toBeOnTheScreen();
 
-  await press('Search');
+  expect(screen.queryByLabelText('Search teams')).toBeNull();
+  await Promise.all([...'ABCDEFG'].map(block => org.addTeam({ name: `Block ${block}` })));
   await type('Search teams', 'lif');
   expect(await screen.findByText('1 team · 0 open orders')).toBeOnTheScreen();
   await type('Search teams', 'roof');
@@ -70,14 +71,19 @@ test('a Manager adds one member and removes another, whose order goes back to th
   await gone('Tomas Rivera');
 });
 
-test('a team is archived and restored', async () => {
-  const { id } = await rig.org.addTeam();
-  await renderApp({ as: rig.org.admin, open: ['TeamDetail', { id }] });
+test('a team is archived, found again and restored', async () => {
+  await rig.org.addTeam({ name: 'Lifts' });
+  await renderApp({ as: rig.org.admin, open: ['Teams'] });
+  await press(/Lifts/);
   await press('Edit team');
   await press('Archive team');
   await press('Archive');
   await screen.findByText('Archived today');
   expect(screen.queryByText('Add member')).toBeNull();
+  await press('Back');
+  await gone('Lifts');
+  await press('Archived teams');
+  await press(/Lifts/);
   await press('Restore');
   expect(await screen.findByText('Add member')).toBeOnTheScreen();
 });

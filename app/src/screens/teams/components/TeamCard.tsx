@@ -4,19 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { ChevronRightIcon, Icon } from '../../../components/icons';
 import { Avatar, Card, Counts, Divider, IconTile, Row, Titles } from '../../../components/ui';
 import { useIsCramped } from '../../../hooks/useIsCramped';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { colors, spacing } from '../../../theme';
 import { tradeIcon } from '../tradeIcon';
 
-interface Props {
-  team: Team;
-  onPress: () => void;
-}
-
-export function TeamCard({ team, onPress }: Props) {
+export function TeamCard({ team }: { team: Team }) {
   const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
   const isCramped = useIsCramped();
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={() => navigate('TeamDetail', { id: team.id })} style={styles.card}>
       <Row gap="md">
         <IconTile
           icon={tradeIcon(team.trade)}

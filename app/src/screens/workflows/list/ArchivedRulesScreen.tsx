@@ -1,18 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { nothingArchived } from '../../../components/records';
-import { ListScreen } from '../../../components/ui';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { ArchivedList } from '../../../components/records';
 import { useRuleList } from './useRuleList';
 
 export function ArchivedRulesScreen() {
   const { t } = useTranslation();
-  const { goBack } = useAppNavigation();
-  return (
-    <ListScreen
-      {...useRuleList(true)}
-      title={t('workflows.archived')}
-      onBack={goBack}
-      empty={nothingArchived()}
-    />
-  );
+  return <ArchivedList {...useRuleList({ archived: true })} title={t('workflows.archived')} />;
 }
