@@ -18,8 +18,8 @@ import { withReadingId } from './describe-work-order';
 const MOST_FINISHED_COUNTED = 1000;
 /** No index counts the matches of a search: each has to be read. */
 const MOST_FOUND_COUNTED = 100;
-/** Enough to fill the page and the count with a word that one title in a hundred holds. */
-const NEWEST_SEARCHED_FIRST = 15_000;
+/** The last fills the page and the count with a word that one title in a hundred holds. */
+const NEWEST_SEARCHED_FIRST = [1500, 15_000];
 
 type Counts = Pick<WholeOrderPage, 'total' | 'isTotalCapped' | 'overdue'>;
 type CountedPage = Page<NamedOrder> & Counts;
@@ -60,10 +60,15 @@ async function findAmongNewest(
   const matches = await matchOrders(db, orgId, query, now);
   // No other index holds the titles.
   if (matches.scope !== 'organization' || matches.shortcut) return undefined;
-  const found = searchNewest(matches, q, NEWEST_SEARCHED_FIRST);
   const enough = Math.max(MOST_FOUND_COUNTED, query.limit ?? DEFAULT_PAGE_SIZE) + 1;
-  if ((await countOrders(db, found, enough)) < enough) return undefined;
-  return { ...(await selectOrderPage(db, found, query)), ...manyFound };
+  for (const size of NEWEST_SEARCHED_FIRST) {
+    const found = searchNewest(matches, q, size);
+    const count = await countOrders(db, found, enough);
+    if (count === enough) return { ...(await selectOrderPage(db, found, query)), ...manyFound };
+    const isTooRare = count / size < enough / Math.max(...NEWEST_SEARCHED_FIRST);
+    if (isTooRare) break;
+  }
+  return undefined;
 }
 
 async function findAmongAll(view: View, query: WorkOrderQuery): Promise<CountedPage> {

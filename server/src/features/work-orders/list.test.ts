@@ -164,6 +164,8 @@ test('in a long history live orders are all counted, and a common word is still 
     ø: 1,
     st: 1,
     ld: 0,
+    '%" ø': 1,
+    '5%"5': 0,
     'a OR b': 0,
   })) {
     expect((await list(org, { q })).total, q).toBe(total);
@@ -173,12 +175,12 @@ test('in a long history live orders are all counted, and a common word is still 
 test('the pages of a common word follow on from the first', async ({ org }) => {
   await seed(
     org,
-    range(130).map(() => ({ title: 'pump', status: 'open' })),
+    range(1, 1951).map(number => ({ title: number % 15 ? 'fan' : 'pump', status: 'open' })),
   );
   const first = await list(org, { q: 'pump', limit: 120 });
   const second = await list(org, { q: 'pump', limit: 120, cursor: first.nextCursor });
   expect(first).toMatchObject({ total: 100, isTotalCapped: true });
-  expect(numbersOf([...first.items, ...second.items])).toEqual(range(130, 0, -1));
+  expect(numbersOf([...first.items, ...second.items])).toEqual(range(1950, 0, -15));
   expect(await list(org, { q: 'pump', limit: 130 })).toMatchObject({
     total: 130,
     isTotalCapped: false,

@@ -9,30 +9,27 @@ const LAST_CHARACTER = '\u{10FFFF}';
 /** Words that occur more often than this are quicker to find by walking the list itself. */
 const MOST_RARE_MATCHES = 1000;
 
-function hasTrigram(words: string) {
-  return Array.from(foldCase(words)).length >= TRIGRAM;
-}
-
+/** For reading titles one by one: `is true` keeps PostgreSQL away from its trigram index. */
 export function titleHolds(words: string): RawBuilder<boolean> {
-  const holds = containsText('foldedTitle', words);
-  // With no trigram to look up PostgreSQL would read that whole index, unless it is hidden.
-  return hasTrigram(words) ? holds : sql`(${holds}) is true`;
+  return sql`(${containsText('foldedTitle', words)}) is true`;
 }
 
 /** Titles are padded in SQLite's index, so one or two letters always start some trigram. */
 function keysInTitleIndex(words: string) {
   const folded = foldCase(words);
-  return hasTrigram(words)
+  return Array.from(folded).length >= TRIGRAM
     ? sql`select rowid as hit from "workOrderTitles"(${`"${folded.replaceAll('"', '""')}"`})`
     : sql`select doc as hit from "workOrderTrigrams"
         where term between ${folded} and ${folded + LAST_CHARACTER.repeat(2)}`;
 }
 
+/** pg_trgm drops punctuation, and other scripts in some locales. Left with nothing, it reads all. */
 function isInPostgresIndex(words: string) {
-  return hasTrigram(words)
-    ? titleHolds(words)
-    : sql`${titleHolds(words)}
-        and "fragmentsOf"("foldedTitle" collate "C") @> ${[foldCase(words)]}`;
+  const folded = foldCase(words);
+  if (/[a-z]{3}/.test(folded)) return containsText('foldedTitle', words);
+  // The pairs of letters come first. Naming each letter as well would make any words seem rare.
+  const fragments = sql`("fragmentsOf"(${folded}))[:greatest(length(${folded}) - 1, 1)]`;
+  return sql`${titleHolds(words)} and "fragmentsOf"("foldedTitle" collate "C") @> ${fragments}`;
 }
 
 /** The numbers of the orders whose titles hold the words, unless those are common. */
