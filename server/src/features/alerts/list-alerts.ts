@@ -32,12 +32,13 @@ export async function readAlertPage(
 
 export async function listAlerts(view: View, query: AlertQuery): Promise<AlertPage> {
   const { db, orgId } = view;
-  const page = await readAlertPage(view, query);
-  if (query.cursor) return page;
-  if (!page.nextCursor) return { ...page, total: page.items.length };
+  if (query.cursor) return readAlertPage(view, query);
 
   const atMost = query.active ? undefined : MOST_COUNTED + 1;
-  const { total } = await selectCounts(db, { total: alertCount(db, orgId, query, atMost) });
+  const [page, { total }] = await Promise.all([
+    readAlertPage(view, query),
+    selectCounts(db, { total: alertCount(db, orgId, query, atMost) }),
+  ]);
   return total === atMost
     ? { ...page, total: MOST_COUNTED, isTotalCapped: true }
     : { ...page, total };

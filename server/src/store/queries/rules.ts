@@ -9,7 +9,7 @@ import type { Flag } from '../flag';
 import { lookUp } from '../look-up';
 import { selectPage } from '../paging';
 import { containsText } from '../search';
-import { coversSensor } from './rule-states';
+import { coversSensor, ruleScopes } from './rule-states';
 
 export type NamedRule = Omit<Rule, 'enabled'> & { enabled: Flag };
 
@@ -100,13 +100,16 @@ export async function selectSensorsWithLimit(
   { comparator, threshold }: Limit,
 ): Promise<Set<string>> {
   const ids = sensors.map(sensor => sensor.id);
+  const rules = db
+    .selectFrom('workflowRules')
+    .select('workflowRules.id')
+    .where(inUse('workflowRules'))
+    .where(eb => eb.and({ comparator, threshold }));
   const rows = await db
     .selectFrom('sensors')
-    .innerJoin('workflowRules', join => join.on(coversSensor))
-    .select('sensors.id')
-    .where(isAnyOf(db, 'sensors.id', ids))
-    .where(inUse('workflowRules'))
-    .where(eb => eb.and({ comparator, threshold }))
+    .select('id')
+    .where(isAnyOf(db, 'id', ids))
+    .where(eb => eb.or(ruleScopes.map(scope => eb.exists(rules.where(scope)))))
     .execute();
   return new Set(rows.map(sensor => sensor.id));
 }
