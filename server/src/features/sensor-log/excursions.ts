@@ -1,3 +1,4 @@
+import type { Trigger } from '@domain/api/work-orders';
 import { breaches, worseValue, type Limit, type Reading } from '@domain/rules/condition';
 import { isExcursion } from '@domain/rules/evaluate';
 import { sortBy } from 'es-toolkit';
@@ -5,7 +6,12 @@ import type { Days } from '../../platform/days';
 import type { View } from '../../platform/scope';
 import { readHistory, selectLatestReadings } from '../../store/queries/reading-history';
 import type { Watch } from '../../store/queries/rule-states';
-import { selectAlertsDuring, type AlertWithOrder } from '../../store/queries/sensor-log';
+import {
+  selectAlertsDuring,
+  selectOrdersBeside,
+  type LoggedAlert,
+  type LoggedOrder,
+} from '../../store/queries/sensor-log';
 import type { SensorWithState } from '../../store/queries/sensors';
 import { replay } from '../rules/backtest-rule';
 import type { Period } from '../sensors/period';
@@ -16,7 +22,9 @@ export interface LoggedExcursion extends Limit {
   endedAt: number | null;
   peak: number;
   /** Absent when only the readings show it, as with imported history. */
-  alert?: AlertWithOrder;
+  orders?: LoggedOrder[];
+  /** A change to its rule or sensor ended it, while the readings were still past the limit. */
+  wasCutShort?: boolean;
 }
 
 const SEARCH_STEP = 500;
@@ -70,6 +78,35 @@ function overlap(a: Stretch, b: Stretch): boolean {
   return a.startedAt < (b.endedAt ?? Infinity) && b.startedAt < (a.endedAt ?? Infinity);
 }
 
+/** An alert names only its latest order. Those before it are known by their triggering readings. */
+async function orderFinder(
+  { db }: View,
+  sensor: SensorWithState,
+  alerts: LoggedAlert[],
+): Promise<(alert: LoggedAlert) => LoggedOrder[]> {
+  const latestIds = alerts.flatMap(alert => alert.workOrderId ?? []);
+  const orders = (await selectOrdersBeside(db, sensor.id, latestIds)).map(order => ({
+    ...order,
+    at: (JSON.parse(order.trigger) as Trigger).recordedAt,
+  }));
+  return alert =>
+    orders.filter(
+      ({ id, ruleId, at }) =>
+        id === alert.workOrderId ||
+        (ruleId === alert.ruleId && at >= alert.startedAt && at < (alert.endedAt ?? Infinity)),
+    );
+}
+
+async function wasCutShort(
+  { db }: View,
+  sensor: SensorWithState,
+  { endedAt, ...limit }: LoggedExcursion,
+): Promise<boolean> {
+  if (endedAt === null) return false;
+  const last = await selectLatestReadings(db, sensor, { count: 1, before: endedAt + 1 });
+  return last.some(({ value }) => breaches(limit, value));
+}
+
 /**
  * The alerts that were raised, under the limits of their day, and what today's rules find in the
  * readings besides.
@@ -82,7 +119,13 @@ export async function findExcursions(
 ): Promise<LoggedExcursion[]> {
   const alerts = await selectAlertsDuring(view.db, sensor.id, period);
   requireListable(alerts, 'excursions');
-  const raised = alerts.map(alert => ({ ...alert, alert }));
+  const ordersOf = await orderFinder(view, sensor, alerts);
+  const raised = alerts.map(alert => ({
+    ...alert,
+    alert,
+    orders: ordersOf(alert),
+    wasCutShort: false,
+  }));
   const unraised: LoggedExcursion[] = [];
 
   for (const watch of watches) {
@@ -102,5 +145,7 @@ export async function findExcursions(
       }
     }
   }
+  for (const excursion of raised)
+    excursion.wasCutShort = await wasCutShort(view, sensor, excursion);
   return sortBy([...raised, ...unraised], ['startedAt']);
 }

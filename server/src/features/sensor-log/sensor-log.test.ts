@@ -53,6 +53,20 @@ test('an excursion has its length, peak, order and note, and accents print', asy
   expect(words).toContain('Wed 6 Jan 2027 17 3.5 °C 09:00 11.5 °C 09:12 Excursion 15 min');
 });
 
+test('an excursion that outlasts its order keeps the note of each', async ({ org, plant }) => {
+  const fridge = await plant.addFridge();
+  await fridge.send('9x11');
+  await plant.cancel((await plant.orders())[0]);
+  await fridge.send('11:9 4');
+  await plant.cancel((await plant.orders())[1]);
+  await fridge.send('60:9x11 4');
+
+  const words = await wordsOfLog(org, fridge);
+  expect(words.match(/above 8 °C|#\d|Door closed/g).join()).toBe(
+    'above 8 °C,#1,Door closed,#2,Door closed,above 8 °C,#3',
+  );
+});
+
 test("the site's days have 23 and 25 hours when its clocks change", async ({ org, plant }) => {
   const site = await org.addSite({ timeZone: 'America/New_York' });
   const probe = await plant.addProbe({ assetId: (await org.addAsset({ siteId: site.id })).id });
@@ -109,6 +123,15 @@ test('raising a limit hides no excursion that was alerted', async ({ org, plant 
   );
 });
 
+test('an excursion that only the end of its rule ended says so', async ({ org, plant }) => {
+  const fridge = await plant.addFridge();
+  await fridge.send('1430:9x11');
+  await org.admin.patch(`/workflow-rules/${fridge.rule.id}`, { enabled: false });
+  expect(await wordsOfLog(org, fridge, '2027-01-07')).toContain(
+    '08:50 7 Jan 2027, 09:00 10 min Still past the limit when it was lifted 9 °C',
+  );
+});
+
 test("gaps are listed, at the ends too, but a logger's slower pace is none", async ({
   org,
   plant,
@@ -135,6 +158,32 @@ test('a sensor that reports on change carries its value into silent days', async
   expect(await wordsOfLog(org, probe, '2027-01-07')).toMatch(
     /Gaps None.*Thu 7 Jan 2027 0 5 °C 00:00/,
   );
+});
+
+test('a value is not carried past the offline limit', async ({ server, org, plant }) => {
+  const probe = await plant.addProbe({ reportsOnChange: true });
+  await probe.send('5');
+  await server.pass(2 * DAY);
+  expect(await wordsOfLog(org, probe, '2027-01-08')).toMatch(
+    /Gaps 1 1 d in all.*Fri 8 Jan 2027 0 – – No readings/,
+  );
+});
+
+test('a gauge shows the days on which nobody read it', async ({ org }) => {
+  const gauge = await org.addSensor({ readByHand: true });
+  await org.admin.create(`/sensors/${gauge.id}/readings`, {
+    value: 5,
+    recordedAt: '2027-01-05T08:00:00Z',
+  });
+  const words = await wordsOfLog(org, gauge, '2027-01-05', '2027-01-06');
+  expect(words).toMatch(/Tue 5 Jan 2027 1 5 °C 08:00.* Wed 6 Jan 2027 0 – – No readings/);
+  expect(words).toContain('Device ID None: read by hand');
+});
+
+test('the largest numbers, which devices send for a fault, still print', async ({ org, plant }) => {
+  const probe = await plant.addProbe();
+  await probe.send(`${Number.MAX_VALUE} 4 -${Number.MAX_VALUE}`);
+  expect(await wordsOfLog(org, probe)).toContain('Readings 3');
 });
 
 test('a sensor with no readings says so', async ({ org, plant }) => {

@@ -1,3 +1,4 @@
+import { MINUTE } from '@domain/durations';
 import type { Reading } from '@domain/rules/condition';
 import { type Span, thinReadings } from '@domain/sensors/thinning';
 import { setImmediate } from 'node:timers/promises';
@@ -38,14 +39,20 @@ export async function surveyReadings(
 ): Promise<Survey> {
   const { since, before } = period;
   const end = Math.min(before, view.now);
-  const silence = await longestUsualSilence(view, sensor, before - 1);
+  // A sensor that has died looks just like one whose value does not change.
+  const hasHeartbeat = sensor.reportsOnChange && !sensor.readByHand;
+  const silence = hasHeartbeat
+    ? sensor.offlineAfterMinutes * MINUTE
+    : await longestUsualSilence(view, sensor, before - 1);
   const [previous] = await selectLatestReadings(view.db, sensor, { count: 1, before: since });
   const days: LoggedDay[] = [];
   const longWaits: Span[] = [];
   let last = previous;
 
   const heldAt = (recordedAt: number, reading?: Reading): Reading[] =>
-    sensor.reportsOnChange && reading ? [{ value: reading.value, recordedAt }] : [];
+    sensor.reportsOnChange && reading && recordedAt - reading.recordedAt <= silence
+      ? [{ value: reading.value, recordedAt }]
+      : [];
 
   function waitUntil(to: number): void {
     const from = last?.recordedAt ?? since;

@@ -1,30 +1,52 @@
 import type { InferResult, NotNull } from 'kysely';
 import type { Db } from '../db';
+import { isAnyOf } from '../dialects/is-any-of';
 
-function alertsWithOrders(db: Db) {
+function thresholdAlerts(db: Db) {
   return db
     .selectFrom('alerts')
-    .leftJoin('workOrders', 'workOrders.id', 'alerts.workOrderId')
-    .leftJoin('members', 'members.id', 'workOrders.assigneeId')
-    .select(['alerts.ruleId', 'comparator', 'threshold', 'alerts.startedAt', 'endedAt', 'peak'])
-    .select(['number', 'title', 'workOrders.status', 'completedAt'])
-    .select(['resolutionNote', 'cancelReason', 'displayName as assigneeName'])
+    .select(['ruleId', 'comparator', 'threshold', 'startedAt', 'endedAt', 'peak', 'workOrderId'])
     .where('kind', '=', 'threshold')
     .$narrowType<{ comparator: NotNull; threshold: NotNull; peak: NotNull }>();
 }
 
-export type AlertWithOrder = InferResult<ReturnType<typeof alertsWithOrders>>[number];
+export type LoggedAlert = InferResult<ReturnType<typeof thresholdAlerts>>[number];
 
 /** A sensor's threshold alerts that reach into a period, oldest first. */
 export function selectAlertsDuring(
   db: Db,
   sensorId: string,
   { since, before }: { since: number; before: number },
-): Promise<AlertWithOrder[]> {
-  return alertsWithOrders(db)
-    .where('alerts.sensorId', '=', sensorId)
-    .where('alerts.startedAt', '<', before)
+): Promise<LoggedAlert[]> {
+  return thresholdAlerts(db)
+    .where('sensorId', '=', sensorId)
+    .where('startedAt', '<', before)
     .where(eb => eb('endedAt', 'is', null).or('endedAt', '>', since))
-    .orderBy('alerts.startedAt')
+    .orderBy('startedAt')
     .execute();
+}
+
+function sensorOrders(db: Db, sensorId: string) {
+  return db
+    .selectFrom('workOrders')
+    .leftJoin('members', 'members.id', 'assigneeId')
+    .select(['workOrders.id', 'ruleId', 'trigger', 'number', 'title', 'workOrders.status'])
+    .select(['completedAt', 'resolutionNote', 'cancelReason', 'displayName as assigneeName'])
+    .where('sensorId', '=', sensorId)
+    .$narrowType<{ trigger: NotNull }>();
+}
+
+export type LoggedOrder = InferResult<ReturnType<typeof sensorOrders>>[number];
+
+/** Oldest first. No index leads from a sensor to its orders, so they are found by their assets. */
+export function selectOrdersBeside(
+  db: Db,
+  sensorId: string,
+  orderIds: string[],
+): Promise<LoggedOrder[]> {
+  const assetIds = db
+    .selectFrom('workOrders')
+    .select('assetId')
+    .where(isAnyOf(db, 'id', orderIds));
+  return sensorOrders(db, sensorId).where('assetId', 'in', assetIds).orderBy('number').execute();
 }

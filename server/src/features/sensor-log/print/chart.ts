@@ -2,7 +2,7 @@ import type { Reading } from '@domain/rules/condition';
 import { formatValue } from '@domain/rules/title';
 import type { Span } from '@domain/sensors/thinning';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { uniq } from 'es-toolkit';
+import { clamp, uniq } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { splitDays } from '../../../platform/days';
 import type { Pdf } from '../../../platform/pdf';
@@ -22,6 +22,8 @@ const RIGHT = MARGIN + CONTENT_WIDTH;
 const VALUE_TICKS = 5;
 const MOST_TIME_TICKS = 8;
 const THINNEST_BAND = 1.2;
+/** A device may send the largest number there is, and the axis must be longer than its values. */
+const LARGEST_DRAWN = 1e300;
 const ONE_LINE = { lineBreak: false };
 
 function timeTicks({ period, days }: SensorLog): { time: number; label: string }[] {
@@ -109,12 +111,16 @@ function drawLegend(pdf: Pdf, { left, top }: Frame, { sensor }: SensorLog, limit
 export function drawChart(pdf: Pdf, log: SensorLog): void {
   makeRoom(pdf, HEIGHT + 40);
   const limits = uniq([...log.conditions, ...log.excursions].map(limit => limit.threshold));
-  const values = [...log.trace.map(reading => reading.value), ...limits];
+  const values = [...log.trace.map(reading => reading.value), ...limits].map(value =>
+    clamp(value, -LARGEST_DRAWN, LARGEST_DRAWN),
+  );
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const room = (high - low || Math.abs(high) || 1) * 0.05;
 
   const top = pdf.y;
-  const y = scaleLinear([low - room, high + room], [top + HEIGHT, top]).nice(VALUE_TICKS);
+  const y = scaleLinear([low - room, high + room], [top + HEIGHT, top])
+    .nice(VALUE_TICKS)
+    .clamp(true);
   styled(pdf, 'note');
   const labelWidths = y.ticks(VALUE_TICKS).map(value => pdf.widthOfString(formatValue(value)));
   const left = MARGIN + Math.max(0, ...labelWidths) + 5;

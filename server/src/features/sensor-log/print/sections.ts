@@ -3,26 +3,27 @@ import { breaches } from '@domain/rules/condition';
 import { compact, lowerCase, upperFirst } from 'es-toolkit';
 import { localTime } from '../../../platform/local-time';
 import type { Pdf } from '../../../platform/pdf';
-import type { AlertWithOrder } from '../../../store/queries/sensor-log';
 import { pastLimit, quantity } from '../../alerts/phrases';
 import type { SensorLog } from '../compile-log';
+import type { LoggedExcursion } from '../excursions';
 import { timeCovered } from '../gaps';
 import type { LoggedDay } from '../survey-readings';
 import { startSection } from './page';
 import { type Column, drawTable, type Paragraph } from './table';
 import { formatCount, formatDay, formatLength, joinFacts } from './wording';
 
-function describeResponse(alert: AlertWithOrder | undefined, timeZone: string): Paragraph[] {
-  if (!alert) return [['note', 'Found in stored readings. No alert was raised.']];
-  const { number, title, status, completedAt, assigneeName } = alert;
-  if (number === null) return [['note', 'An alert was raised, but no order was opened.']];
-  const state = upperFirst(lowerCase(status ?? ''));
-  const when = completedAt === null ? '' : ` ${localTime(completedAt, timeZone)}`;
-  return [
-    ['strong', `#${number} ${title ?? ''}`],
-    ['note', joinFacts(state + when, assigneeName && `assigned to ${assigneeName}`)],
-    ['body', alert.resolutionNote ?? alert.cancelReason ?? ''],
-  ];
+function describeResponse({ orders }: LoggedExcursion, timeZone: string): Paragraph[] {
+  if (!orders) return [['note', 'Found in stored readings. No alert was raised.']];
+  if (orders.length === 0) return [['note', 'An alert was raised, but no order was opened.']];
+  return orders.flatMap(({ status, completedAt, assigneeName, ...order }): Paragraph[] => {
+    const state = upperFirst(lowerCase(status));
+    const when = completedAt === null ? '' : ` ${localTime(completedAt, timeZone)}`;
+    return [
+      ['strong', `#${order.number} ${order.title}`],
+      ['note', joinFacts(state + when, assigneeName && `assigned to ${assigneeName}`)],
+      ['body', order.resolutionNote ?? order.cancelReason ?? ''],
+    ];
+  });
 }
 
 export async function drawExcursions(pdf: Pdf, log: SensorLog): Promise<void> {
@@ -44,8 +45,10 @@ export async function drawExcursions(pdf: Pdf, log: SensorLog): Promise<void> {
       {
         heading: 'Length',
         width: 82,
-        cell: ({ from, to, endedAt }) =>
-          formatLength(to - from) + (endedAt === null ? '\nso far' : ''),
+        cell: ({ from, to, endedAt, wasCutShort }) => [
+          ['body', formatLength(to - from) + (endedAt === null ? '\nso far' : '')],
+          ['note', wasCutShort ? 'Still past the limit when it was lifted' : ''],
+        ],
       },
       {
         heading: 'Peak',
@@ -57,17 +60,26 @@ export async function drawExcursions(pdf: Pdf, log: SensorLog): Promise<void> {
       },
       {
         heading: 'Work order and resolution',
-        cell: ({ alert }) => describeResponse(alert, sensor.timeZone),
+        cell: excursion => describeResponse(excursion, sensor.timeZone),
       },
     ],
     excursions,
   );
 }
 
-export async function drawGaps(pdf: Pdf, { gaps, silence, sensor }: SensorLog): Promise<void> {
-  const meaning = sensor.reportsOnChange
-    ? 'This sensor reports only when its value changes, so each value is taken to hold until the next.'
-    : `A gap is more than ${formatLength(silence)} without a reading or, where readings came steadily at a slower pace, two or more of them missing.`;
+function defineGap({ silence, sensor }: SensorLog): string {
+  if (sensor.readByHand) {
+    return 'This gauge is read by hand, at no set pace. The next table counts each day’s readings.';
+  }
+  const gap = `A gap is more than ${formatLength(silence)} without a reading or, where readings came steadily at a slower pace, two or more of them missing.`;
+  return sensor.reportsOnChange
+    ? `${gap} This sensor reports when its value changes, so outside gaps each value is taken to hold until the next.`
+    : gap;
+}
+
+export async function drawGaps(pdf: Pdf, log: SensorLog): Promise<void> {
+  const { gaps, sensor } = log;
+  const meaning = defineGap(log);
   startSection(pdf, 'Gaps', gaps.length > 0 ? meaning : `None. ${meaning}`);
   await drawTable(
     pdf,
@@ -85,7 +97,7 @@ function remarksOn(day: LoggedDay, { excursions, gaps }: SensorLog): string {
   const [outside, missing] = [timeCovered(excursions, day), timeCovered(gaps, day)];
   return compact([
     outside > 0 && `Excursion ${formatLength(outside)}`,
-    missing > 0 && (day.count > 0 ? `Gap ${formatLength(missing)}` : 'No readings'),
+    day.lowest ? missing > 0 && `Gap ${formatLength(missing)}` : 'No readings',
     length !== DAY && `Clock change: ${length / HOUR} hours`,
   ]).join('\n');
 }

@@ -37,7 +37,7 @@ export function drawHeading(pdf: Pdf, log: SensorLog): void {
       asset.tag && `tag ${asset.tag}`,
       asset.serialNumber && `serial ${asset.serialNumber}`.replaceAll(' ', '\u00A0'),
     ),
-    'Device ID': sensor.externalDeviceId,
+    'Device ID': sensor.readByHand ? 'None: read by hand' : sensor.externalDeviceId,
   });
   drawFacts(pdf, {
     Measures: `${upperFirst(sensor.metric)} (${sensor.unit})`,
