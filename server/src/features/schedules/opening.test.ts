@@ -153,6 +153,18 @@ test.for([
   expect(await schedule.opened()).toEqual(['2027-01-11T08:00', next]);
 });
 
+test.for(['calendar', 'completion'])(
+  'a %s schedule that is finished a whole interval early does not repeat that time',
+  async (basis, { server, org }) => {
+    const schedule = await plan(org, { basis, unit: 'day', leadDays: 1 });
+    await passUntil(server, '2027-01-10T15:00');
+    await schedule.finish();
+    await server.pass();
+    expect(await schedule.opened()).toEqual(['2027-01-11T08:00']);
+    expect(await schedule.next()).toEqual(['2027-01-12T08:00']);
+  },
+);
+
 test('from completion, a cancelled order moves nothing and a reopened one counts from its last', async ({
   server,
   org,

@@ -51,7 +51,9 @@ export function hasLiveOrder({ orderStatus }: Plan): boolean {
 export function followCompletion<Planned extends Plan>(plan: Planned): Planned {
   const { basis, orderCompletedAt: at, followedCompletionAt } = plan;
   const isNew = basis === 'completion' && at !== null && at !== followedCompletionAt;
-  return isNew ? { ...plan, turn: 1, restartedAt: at, followedCompletionAt: at } : plan;
+  if (!isNew) return plan;
+  const restarted = { ...plan, restartedAt: at, followedCompletionAt: at };
+  return { ...restarted, turn: turnToTakeUp(restarted, at, false) };
 }
 
 /** Nothing before it counts as missed, and a day that has had its occurrence gets no second one. */
