@@ -28,9 +28,17 @@ export function changeSignIn<Result>(
   return store.write(`sign-in:${email}`, db => work(db, clock.now()));
 }
 
+export function newCode(): string {
+  return String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
+}
+
 /** Replaces any earlier code of that address. */
-export async function issueCode(db: Db, email: string, now: number): Promise<string> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
+export async function issueCode(
+  db: Db,
+  email: string,
+  now: number,
+  code = newCode(),
+): Promise<string> {
   await saveSignInCode(db, {
     email,
     codeHash: hashCode({ email, code }),

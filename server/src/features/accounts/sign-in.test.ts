@@ -107,6 +107,13 @@ test('asking for codes through a mail outage locks nobody out', async ({ server 
   expect((await verify(server, await mailedCode(server))).status).toBe(200);
 });
 
+test('a code that could not be mailed leaves the earlier one good', async ({ server }) => {
+  const code = await issueHostCode(server.services, email);
+  server.mail.isDown = true;
+  expect((await start(server)).status).toBe(503);
+  expect((await verify(server, code)).status).toBe(200);
+});
+
 test.for(['nora', 'nora@host', 'a@b.example\r\nBcc: c@d.example', 'a@b.example, c@d.example'])(
   '%j is refused as an address',
   async (address, { server }) => {

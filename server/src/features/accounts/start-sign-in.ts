@@ -6,7 +6,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { deleteRow } from '../../store/rows';
 import { letterAsMail } from '../mail/letter';
-import { changeSignIn, issueCode } from './sign-in-codes';
+import { changeSignIn, issueCode, newCode } from './sign-in-codes';
 import { callsFrom, codesSentTo } from './sign-in-quotas';
 
 function codeMail(to: string, code: string): Mail {
@@ -31,14 +31,12 @@ export async function startSignIn(services: Services, email: string, ip: string)
     );
   }
 
-  const { code, sendId } = await changeSignIn(services, email, async (db, now) => {
+  const sendId = await changeSignIn(services, email, async (db, now) => {
     await spendQuota(db, callsFrom(ip), now);
-    return {
-      sendId: await spendQuota(db, codesSentTo(email), now),
-      code: await issueCode(db, email, now),
-    };
+    return spendQuota(db, codesSentTo(email), now);
   });
 
+  const code = newCode();
   try {
     await mailer.send(codeMail(email, code));
   } catch (err) {
@@ -47,4 +45,6 @@ export async function startSignIn(services: Services, email: string, ip: string)
     await changeSignIn(services, email, db => deleteRow(db, 'quotaUses', sendId));
     throw new Refusal(503, 'mail_unavailable', 'The code could not be sent. Try again shortly.');
   }
+  // Only now, so that a mail that fails does not cost anyone the code that they hold.
+  await changeSignIn(services, email, (db, now) => issueCode(db, email, now, code));
 }
