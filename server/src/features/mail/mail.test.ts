@@ -169,11 +169,18 @@ test('a mail that is refused for good is logged and dropped', async ({ server, o
   expect(logLines.join()).toContain('nobody@quay.example');
 });
 
-test('mail is kept while the mail server wants a password', async ({ server, org }) => {
-  server.mail.vetRecipient = () => Promise.reject(smtpReply(530));
+test.for([
+  [530, 'Authentication required'],
+  [554, '5.7.1 Relay access denied'],
+  [553, '5.7.1 Sender address rejected: not logged in'],
+  [550, '5.4.5 Daily sending limit exceeded'],
+])('mail outlasts "%i %s", which a host can mend', async ([code, message], { server, org }) => {
+  server.mail.vetRecipient = () => Promise.reject(Object.assign(smtpReply(code), { message }));
   await queue(org, mailTo('nora'));
   await server.pass();
-  expect(await waiting(server)).toHaveLength(1);
+  server.mail.vetRecipient = () => Promise.resolve();
+  await server.pass(5 * SECOND);
+  expect(subjects(server)).toEqual(['nora']);
 });
 
 test('the outbox keeps nothing without SMTP, and nothing for over a week', async ({

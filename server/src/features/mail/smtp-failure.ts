@@ -5,10 +5,20 @@ type SmtpFailure = 'refused' | 'deferred' | 'outage';
 const SERVICE_CLOSING = 421;
 const SIGN_IN_REQUIRED = 530;
 
+// Some servers give their objection to a sender or its password only once they hear a recipient.
+const POLICY_STATUS = /^\d+[ -]5\.7\./;
+const SENDING_LIMIT_STATUS = /^\d+[ -]5\.4\.5\b/;
+
 /** Sorts an error from Nodemailer. A wrong password or sender is an outage, which a host can mend. */
 export function classifySmtpFailure(error: unknown): SmtpFailure {
-  const { command, responseCode } = error as { command?: string; responseCode?: number };
+  const {
+    command,
+    responseCode,
+    response = '',
+  } = error as { command?: string; responseCode?: number; response?: string };
   if (command !== 'RCPT TO' && command !== 'DATA') return 'outage';
   if (!responseCode || [SERVICE_CLOSING, SIGN_IN_REQUIRED].includes(responseCode)) return 'outage';
-  return responseCode >= 500 ? 'refused' : 'deferred';
+  const mayPass =
+    (command === 'RCPT TO' && POLICY_STATUS.test(response)) || SENDING_LIMIT_STATUS.test(response);
+  return responseCode < 500 || mayPass ? 'deferred' : 'refused';
 }
