@@ -53,6 +53,7 @@ export async function removePhoto(change: MemberChange, id: string): Promise<voi
       'Only its author or a Manager can remove a photo, until the order is finished.',
     );
   }
-  await deleteRow(change.db, 'photos', id);
+  // Its id stays taken, or a phone that repeats the upload would bring the photo back.
+  await deleteRow(change.db, 'photoImages', id);
   change.announce({ type: 'changed', resource: 'workOrders' });
 }

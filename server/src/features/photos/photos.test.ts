@@ -73,3 +73,14 @@ test('its author or a Manager removes a photo, until the order is finished', asy
   await bringTo(tomas, order, 'completed');
   expect((await nora.delete(third)).status).toBe(403);
 });
+
+test('a removed photo stays removed when its upload is sent again', async ({ org }) => {
+  const [order, id] = [await org.addOrder(), randomUUID()];
+  const file = await picture(40, 30).jpeg().toBuffer();
+  await upload(org.admin, order, file, `?id=${id}`);
+  await org.admin.delete(`/photos/${id}`);
+  expect(await upload(org.admin, order, file, `?id=${id}`)).toMatchObject({
+    status: 200,
+    body: { photos: [] },
+  });
+});

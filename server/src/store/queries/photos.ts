@@ -5,6 +5,7 @@ import { planOnce } from '../dialects/plan-once';
 export function selectPhotos(db: Db, workOrderId: string): Promise<Photo[]> {
   return db
     .selectFrom('photos')
+    .innerJoin('photoImages', 'photoImages.id', 'photos.id')
     .innerJoin('members', 'members.id', 'memberId')
     .selectAll('photos')
     .select('displayName as memberName')
