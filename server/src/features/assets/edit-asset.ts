@@ -6,6 +6,7 @@ import type { Row } from '../../store/db';
 import { selectSensorsOfAssets } from '../../store/queries/sensors';
 import { updateRow } from '../../store/rows';
 import { archiveOrRestoreSensors } from '../sensors/edit-sensor';
+import { followMovedAssets } from '../work-orders/follow-moved-assets';
 import { checkAsset, foldedAssetColumns } from './asset-fields';
 import { readAsset } from './read-assets';
 
@@ -14,10 +15,12 @@ export async function editAsset(
   id: string,
   { archived, ...fields }: AssetPatch,
 ): Promise<AssetDetail> {
-  const asset = { ...(await requireOwned(change, 'assets', id)), ...fields };
+  const before = await requireOwned(change, 'assets', id);
+  const asset = { ...before, ...fields };
   if (Object.keys(fields).length > 0) {
     await checkAsset(change, asset);
     await updateRow(change.db, 'assets', id, { ...fields, ...foldedAssetColumns(asset) });
+    if (asset.siteId !== before.siteId) await followMovedAssets(change);
   }
 
   const move = archiveMove(asset, archived);

@@ -108,3 +108,19 @@ export function unassignLiveOrders(
 export function selectOrdersToEscalate(db: Db, orgId: string, now: number): Promise<NamedOrder[]> {
   return namedOrders(db).where('orgId', '=', orgId).where('escalateAt', '<=', now).execute();
 }
+
+/** Live orders whose asset is now at another site, with that site. */
+export function selectOrdersLeftBehind(
+  db: Db,
+  orgId: string,
+): Promise<(NamedOrder & { newSiteId: string; newSiteName: string })[]> {
+  const live = namedOrders(db).where('orgId', '=', orgId).where(isLiveOrder);
+  return db
+    .selectFrom(live.as('live'))
+    .innerJoin('assets', 'assets.id', 'live.assetId')
+    .innerJoin('sites', 'sites.id', 'assets.siteId')
+    .selectAll('live')
+    .select(['sites.id as newSiteId', 'sites.name as newSiteName'])
+    .whereRef('live.siteId', '!=', 'assets.siteId')
+    .execute();
+}
