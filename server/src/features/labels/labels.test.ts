@@ -113,6 +113,7 @@ test('nothing to print, too much, or a start beyond the sheet is refused with th
   expect(await refusal()).toBe('no_assets');
   await addCopies(org, await org.addAsset(), MAX_LABELS);
   expect(await refusal()).toBe('too_many_labels');
+  expect(await refusedFields(org.admin.get('/labels.pdf'))).toEqual(['siteId']);
   expect(await refusedFields(org.admin.get('/labels.pdf?stock=a4_8&startAt=9'))).toEqual([
     'startAt',
   ]);

@@ -4,7 +4,7 @@ import { sumBy } from 'es-toolkit';
 import { setImmediate } from 'node:timers/promises';
 import { requireReferenced } from '../../platform/ownership';
 import { type Pdf, startPdf } from '../../platform/pdf';
-import { invalid, Refusal } from '../../platform/refusal';
+import { invalid, unacceptable } from '../../platform/refusal';
 import type { View } from '../../platform/scope';
 import { countAssetsBySite } from '../../store/queries/assets';
 import { directLink } from '../app-links/app-link';
@@ -25,10 +25,10 @@ async function* assetsToLabel(
   }
 
   const count = sumBy(await countAssetsBySite(db, orgId, filter), site => site.assetCount);
-  if (count === 0) throw new Refusal(422, 'no_assets', 'There are no assets to label.');
+  if (count === 0) throw unacceptable('siteId', 'no_assets', 'There are no assets to label.');
   if (count > MAX_LABELS) {
     const message = `One file holds at most ${MAX_LABELS} labels. Print one site or search at a time.`;
-    throw new Refusal(422, 'too_many_labels', message);
+    throw unacceptable('siteId', 'too_many_labels', message);
   }
   for await (const assets of readAssetBatches(view, filter, 200)) yield* assets;
 }

@@ -3,7 +3,7 @@ import type { WorkOrderDetail } from '@domain/api/work-orders';
 import { canRemovePhoto } from '@domain/work-orders/rights';
 import { type Created, createOnce } from '../../platform/create-once';
 import { requireOwned } from '../../platform/ownership';
-import { forbidden, notFound, Refusal } from '../../platform/refusal';
+import { forbidden, notFound, unacceptable } from '../../platform/refusal';
 import type { MemberChange, View } from '../../platform/scope';
 import { findImage, selectPhotos } from '../../store/queries/photos';
 import { deleteRow, insertRow } from '../../store/rows';
@@ -23,7 +23,11 @@ export async function addPhoto(
     parent: { workOrderId },
     async create(id) {
       if ((await selectPhotos(db, workOrderId)).length >= MOST_PHOTOS) {
-        throw new Refusal(422, 'too_many_photos', `An order holds ${MOST_PHOTOS} photos at most.`);
+        throw unacceptable(
+          'photo',
+          'too_many_photos',
+          `An order holds ${MOST_PHOTOS} photos at most.`,
+        );
       }
       await insertRow(db, 'photos', {
         ...photo,
