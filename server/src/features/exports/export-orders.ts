@@ -29,7 +29,7 @@ function orderColumns(organizationZone: string): Columns<ExportedOrder> {
     Started: order => local(order.startedAt, order),
     Completed: order => local(order.completedAt, order),
     'Time Zone': zoneOf,
-    'Minutes Worked': order => Math.round(order.timeWorked / MINUTE),
+    'Minutes Worked': order => Math.floor(order.timeWorked / MINUTE),
     Description: order => order.description,
     'Resolution Note': order => order.resolutionNote,
     'Cancel Reason': order => order.cancelReason,

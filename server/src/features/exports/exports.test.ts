@@ -39,7 +39,7 @@ test("an order is written with its names and notes, in its site's time", async (
   });
   await server.pass(HOUR);
   await move(crew.tomas, order, 'open', 'in_progress');
-  await server.pass(45 * MINUTE);
+  await server.pass(45.75 * MINUTE);
   await move(crew.tomas, order, 'in_progress', 'completed', { text: '-18 reached' });
 
   expect(await rowsOf(crew.aiko, '/exports/work-orders.csv')).toEqual([
@@ -56,7 +56,7 @@ test("an order is written with its names and notes, in its site's time", async (
       Opened: '2027-01-07 10:00:00',
       Due: '2027-07-01 12:00:00',
       Started: '2027-01-07 11:00:00',
-      Completed: '2027-01-07 11:45:00',
+      Completed: '2027-01-07 11:45:45',
       'Time Zone': 'Europe/Madrid',
       'Minutes Worked': '45',
       Description: 'Two\nlines',
