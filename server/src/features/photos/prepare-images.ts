@@ -1,5 +1,5 @@
 import { PHOTO_SIDE, type PhotoSize } from '@domain/api/photos';
-import { Mutex, once } from 'es-toolkit';
+import { limitAsync, once } from 'es-toolkit';
 import { unacceptable } from '../../platform/refusal';
 
 export type Images = Record<PhotoSize, Uint8Array>;
@@ -26,7 +26,8 @@ function refuseContent(): never {
 }
 
 /** Draws the upload afresh, upright. Only pixels carry over, so its location data is left behind. */
-async function redraw(upload: Buffer): Promise<Images> {
+async function redraw(upload: unknown): Promise<Images> {
+  if (!Buffer.isBuffer(upload) || upload.length === 0) refuseContent();
   const sharp = await loadSharp();
 
   const header = await sharp(upload, { limitInputPixels: false }).metadata().catch(refuseContent);
@@ -49,11 +50,5 @@ async function redraw(upload: Buffer): Promise<Images> {
   return { full, thumbnail };
 }
 
-const decoder = new Mutex();
-
 /** One at a time, which bounds memory and leaves Node's few worker threads to other requests. */
-export async function prepareImages(upload: unknown): Promise<Images> {
-  if (!Buffer.isBuffer(upload) || upload.length === 0) refuseContent();
-  await decoder.acquire();
-  return redraw(upload).finally(() => decoder.release());
-}
+export const prepareImages = limitAsync(redraw, 1);

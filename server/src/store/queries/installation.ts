@@ -1,4 +1,5 @@
 import type { Db, Row } from '../db';
+import { activeAlerts } from './active-alerts';
 
 export async function selectOrganizationIds(db: Db): Promise<string[]> {
   const organizations = await db.selectFrom('organizations').select('id').execute();
@@ -18,12 +19,8 @@ export async function deleteSignInsAndMail(db: Db): Promise<void> {
 }
 
 export async function countActiveAlertsEverywhere(db: Db): Promise<number> {
-  const { count } = await db
-    .selectFrom('alerts')
+  const { count } = await activeAlerts(db)
     .select(({ fn }) => fn.countAll<number>().as('count'))
-    // Naming the organisations lets their index skip the alerts that have ended.
-    .where('orgId', 'in', db.selectFrom('organizations').select('id'))
-    .where('endedAt', 'is', null)
     .executeTakeFirstOrThrow();
   return count;
 }
