@@ -46,9 +46,12 @@ describe.runIf(isOnPostgres)('two servers on one PostgreSQL', () => {
     );
     await expect.poll(() => heard).toContainEqual({ type: 'changed', resource: 'workOrders' });
 
+    // A refresh is for everyone, so this one can only have been relayed.
     await expect
-      .poll(async () => (await org.addTeam()) && heard)
-      .toContainEqual({ type: 'changed', resource: 'teams', id: expect.any(String) });
+      .poll(
+        async () => (await org.admin.patch('/notifications', { ids: [], action: 'read' })) && heard,
+      )
+      .toContainEqual({ type: 'changed', resource: 'notifications', onlyFor: org.admin.id });
   });
 
   test('only one runs a timer at a time', async ({ server, second }) => {

@@ -13,10 +13,8 @@ export async function acknowledgeAlert(change: MemberChange, id: string): Promis
       acknowledgedAt: change.now,
       waitingTrigger: null,
     });
-    change.announce({ type: 'changed', resource: 'alerts', id });
-    if (alert.workOrderId) {
-      change.announce({ type: 'changed', resource: 'workOrders', id: alert.workOrderId });
-    }
+    change.announce({ type: 'changed', resource: 'alerts' });
+    if (alert.workOrderId) change.announce({ type: 'changed', resource: 'workOrders' });
   }
   return getAlert(change, id);
 }

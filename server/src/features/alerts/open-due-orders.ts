@@ -89,7 +89,7 @@ export async function openDueOrders(
   async function fire(facts: Facts): Promise<RuleOrder> {
     const { assigneeId, rrCursor } = await chooseAssignee(facts.rule);
     firedRules.add(Object.assign(facts.rule, { lastFiredAt: now, rrCursor }));
-    change.announce({ type: 'changed', resource: 'rules', id: facts.rule.id });
+    change.announce({ type: 'changed', resource: 'rules' });
     const order = planOrder(change, facts, assigneeId);
     openings.push(order);
     return order;

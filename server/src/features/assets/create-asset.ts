@@ -17,7 +17,7 @@ export function createAsset(change: Change, fields: NewAsset): Promise<Created<A
       };
       await checkAsset(change, asset);
       await insertRow(change.db, 'assets', { ...asset, ...foldedAssetColumns(asset) });
-      change.announce({ type: 'changed', resource: 'assets', id });
+      change.announce({ type: 'changed', resource: 'assets' });
     },
     read: id => readAsset(change, id),
   });

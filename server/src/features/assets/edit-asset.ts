@@ -25,7 +25,7 @@ export async function editAsset(
 
   const move = archiveMove(asset, archived);
   if (move) await archiveOrRestoreAsset(change, asset, move);
-  change.announce({ type: 'changed', resource: 'assets', id });
+  change.announce({ type: 'changed', resource: 'assets' });
   return readAsset(change, id);
 }
 

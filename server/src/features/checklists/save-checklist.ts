@@ -27,7 +27,7 @@ export function createChecklist(change: Change, fields: NewChecklist): Promise<C
   return createOnce(change, 'checklists', fields.id, {
     async create(id) {
       await insertRow(db, 'checklists', { ...columnsOf(fields), id, orgId, createdAt: now });
-      change.announce({ type: 'changed', resource: 'checklists', id });
+      change.announce({ type: 'changed', resource: 'checklists' });
     },
     read: id => readChecklist(change, id),
   });
@@ -44,6 +44,6 @@ export async function editChecklist(
     ...columnsOf({ name: row.name, steps: stepsOf(row), ...patch }),
     ...(move && archivedColumn(change, move)),
   });
-  change.announce({ type: 'changed', resource: 'checklists', id });
+  change.announce({ type: 'changed', resource: 'checklists' });
   return readChecklist(change, id);
 }

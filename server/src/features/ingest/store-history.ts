@@ -9,7 +9,7 @@ import { noteReading } from './sensor-state';
 /** Stores readings as history: no rule sees them, and they do not bring the sensor online. */
 export async function storeHistory(
   { db, now, announce }: Change,
-  sensor: { id: string; key: number },
+  sensor: { key: number },
   readings: Reading[],
 ): Promise<{ accepted: number; duplicates: number }> {
   const state = await getSensorState(db, sensor.key);
@@ -25,6 +25,6 @@ export async function storeHistory(
     accepted += stored.length;
   }
   await saveSensorStates(db, [state]);
-  announce({ type: 'changed', resource: 'sensors', id: sensor.id });
+  announce({ type: 'changed', resource: 'sensors' });
   return { accepted, duplicates: readings.length - accepted };
 }

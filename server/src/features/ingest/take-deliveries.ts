@@ -87,7 +87,7 @@ async function updateSensors(change: Change, news: News[]): Promise<void> {
     const hasProbeFault = sensor.probeFaultAt !== null;
     if (isHeard || hasProbeFault) changed.push(sensor);
     if (hasProbeFault !== hadProbeFault) {
-      change.announce({ type: 'changed', resource: 'sensors', id: sensor.id });
+      change.announce({ type: 'changed', resource: 'sensors' });
     }
     const last = inOrder.at(-1);
     if (last) latest.push({ sensorId: sensor.id, value: last.value, recordedAt: last.recordedAt });

@@ -23,7 +23,7 @@ export async function declineInvitation(change: InviteeChange): Promise<Invitati
   if (invitation.status !== 'declined') {
     requirePending(invitationStatusAt(invitation, now));
     await close(change, invitation, 'declined');
-    change.announce({ type: 'changed', resource: 'members', id: invitation.memberId });
+    change.announce({ type: 'changed', resource: 'members' });
   }
   return readInvitation(change, invitation.id);
 }

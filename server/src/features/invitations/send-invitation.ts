@@ -67,6 +67,6 @@ export async function sendInvitation(change: MemberChange, id: string): Promise<
     memberId: invitation.memberId,
     ...(await invitationLetter(change, invitation)),
   });
-  change.announce({ type: 'changed', resource: 'members', id: invitation.memberId });
+  change.announce({ type: 'changed', resource: 'members' });
   return readInvitation(change, id);
 }

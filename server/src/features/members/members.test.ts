@@ -129,6 +129,6 @@ test('changes to members and the organisation are audited and announced', async 
   expect(JSON.parse(log[2].changes)).toEqual([
     { field: 'role', from: 'technician', to: 'manager' },
   ]);
-  expect(hints).toContainEqual({ type: 'changed', resource: 'members', id });
+  expect(hints).toContainEqual({ type: 'changed', resource: 'members' });
   expect(hints).toContainEqual({ type: 'changed', resource: 'organization' });
 });

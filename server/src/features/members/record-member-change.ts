@@ -18,6 +18,6 @@ export async function recordMemberChange(
     action,
     changes,
   });
-  change.announce({ type: 'changed', resource: 'members', id });
+  change.announce({ type: 'changed', resource: 'members' });
   change.announce({ type: 'changed', resource: 'teams' });
 }

@@ -15,7 +15,7 @@ export async function noteRuleChange(
 ): Promise<void> {
   const subjectName = [assetName, sensorName ?? metric].join(' · ');
   await recordAudit(change, { subject: 'rule', subjectId: id, subjectName, action, changes });
-  change.announce({ type: 'changed', resource: 'rules', id });
+  change.announce({ type: 'changed', resource: 'rules' });
 }
 
 /** With names in place of ids, which would tell a reader of the log nothing. */

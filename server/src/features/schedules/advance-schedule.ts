@@ -98,5 +98,5 @@ export async function advanceSchedule(change: Change, stored: NamedSchedule): Pr
     ...asleep,
     ...(isRunning(schedule) ? await follow() : rest(change, schedule)),
   });
-  change.announce({ type: 'changed', resource: 'schedules', id: schedule.id });
+  change.announce({ type: 'changed', resource: 'schedules' });
 }

@@ -16,5 +16,5 @@ export async function noteSensorChange(
     action,
     changes,
   });
-  change.announce({ type: 'changed', resource: 'sensors', id });
+  change.announce({ type: 'changed', resource: 'sensors' });
 }

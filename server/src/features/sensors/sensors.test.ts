@@ -118,7 +118,7 @@ test('changes to sensors and rules are announced, and audited by name', async ({
     },
     { action: 'archived', subjectId: sensor.id },
   ]);
-  expect(hints.map(hint => hint.id)).toEqual(
-    expect.arrayContaining([sensor.id, rule.id, sensor.assetId]),
+  expect(hints.map(hint => hint.resource)).toEqual(
+    expect.arrayContaining(['sensors', 'rules', 'assets']),
   );
 });

@@ -18,7 +18,7 @@ export function createSite(change: Change, site: NewSite): Promise<Created<Site>
         timeZone: site.timeZone ?? (await getOrganization(db, orgId)).timeZone,
         createdAt: now,
       });
-      change.announce({ type: 'changed', resource: 'sites', id });
+      change.announce({ type: 'changed', resource: 'sites' });
     },
     read: id => readSite(change, id),
   });

@@ -22,7 +22,7 @@ export async function editSite(change: MemberChange, id: string, patch: SitePatc
       if (asset.archivedAt === site.archivedAt) await archiveOrRestoreAsset(change, asset, move);
     }
   }
-  change.announce({ type: 'changed', resource: 'sites', id });
+  change.announce({ type: 'changed', resource: 'sites' });
   change.announce({ type: 'changed', resource: 'assets' });
   return readSite(change, id);
 }

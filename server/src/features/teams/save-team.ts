@@ -57,7 +57,7 @@ export function createTeam(
         trade,
         createdAt: change.now,
       });
-      change.announce({ type: 'changed', resource: 'teams', id });
+      change.announce({ type: 'changed', resource: 'teams' });
     },
     read: id => readTeam(change, id),
   });
@@ -80,7 +80,7 @@ export async function editTeam(
     ...(name && (await uniqueName(change, id, name))),
     ...(move && archivedColumn(change, move)),
   });
-  change.announce({ type: 'changed', resource: 'teams', id });
+  change.announce({ type: 'changed', resource: 'teams' });
   change.announce({ type: 'changed', resource: 'members' });
   return readTeam(change, id);
 }
