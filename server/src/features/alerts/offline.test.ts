@@ -225,3 +225,17 @@ test('70 sensors lose six hours and send them shuffled, twice', async ({ server,
   expect(await sendBacklog(2)).toEqual([0, 2]);
   expect(await everything()).toEqual(afterFirst);
 });
+
+test('a sensor whose clock was reset goes offline, since its value no longer moves', async ({
+  server,
+  plant,
+}) => {
+  const probe = await plant.addProbe({ offlineAfterMinutes: 15 });
+  await probe.post([{ value: 4 }]);
+  await server.pass(10 * MINUTE);
+  expect(await probe.post([{ value: 20, recordedAt: '2000-01-01T00:05Z' }])).toMatchObject({
+    accepted: 1,
+  });
+  await server.pass(5 * MINUTE);
+  expect(await plant.toldTo(plant.manager)).toMatchObject([{ topic: 'offline' }]);
+});

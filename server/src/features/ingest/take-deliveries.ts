@@ -1,3 +1,4 @@
+import { DAY } from '@domain/durations';
 import { groupBy } from 'es-toolkit';
 import type { Change } from '../../platform/scope';
 import { appendReadings, insertReadings } from '../../store/queries/readings';
@@ -10,6 +11,12 @@ import type { Delivery, IngestResult } from './delivery';
 import type { Roster, WatchedSensor } from './roster';
 import { noteReading } from './sensor-state';
 import { type Arrival, dateUntimed, type Intake, inTimeOrder, Sorter } from './sort-readings';
+
+/**
+ * Readings this much older than a sensor's newest do not keep it online. A device whose clock was
+ * reset sends nothing else, and would otherwise look well for ever, at its last value from before.
+ */
+const TOO_FAR_BEHIND = DAY;
 
 /** One sensor's newly stored readings, each list oldest first. */
 interface News {
@@ -75,17 +82,17 @@ async function updateSensors(change: Change, news: News[]): Promise<void> {
   const cameOnline: string[] = [];
   const latest = [];
   for (const { sensor, hadProbeFault, late, inOrder } of news) {
-    const isHeard = late.length + inOrder.length > 0;
-    if (isHeard) {
-      accept(sensor, late);
-      accept(sensor, inOrder);
+    const newest = inOrder.at(-1) ?? late.at(-1);
+    accept(sensor, late);
+    accept(sensor, inOrder);
+    if (newest && newest.recordedAt > (sensor.lastReadingAt ?? 0) - TOO_FAR_BEHIND) {
       if (!sensor.online) cameOnline.push(sensor.id);
       sensor.online = 1;
       sensor.lastReceivedAt = change.now;
     }
 
     const hasProbeFault = sensor.probeFaultAt !== null;
-    if (isHeard || hasProbeFault) changed.push(sensor);
+    if (newest || hasProbeFault) changed.push(sensor);
     if (hasProbeFault !== hadProbeFault) {
       change.announce({ type: 'changed', resource: 'sensors' });
     }
