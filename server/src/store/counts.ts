@@ -1,4 +1,4 @@
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type Expression, type RawBuilder } from 'kysely';
 import type { Db } from './db';
 
 export function countOf(rows: Expression<unknown>, atMost?: number): RawBuilder<number> {
@@ -7,11 +7,19 @@ export function countOf(rows: Expression<unknown>, atMost?: number): RawBuilder<
   return sql<number>`(select count(*) from ${counted} as counted)`;
 }
 
+export function asColumns(
+  counts: Record<string, RawBuilder<number>>,
+): AliasedRawBuilder<number, string>[] {
+  return Object.entries(counts).map(([name, count]) => count.as(name));
+}
+
 /** One statement, so that the counts cost one round trip and agree with each other. */
 export async function selectCounts<Name extends string>(
   db: Db,
   counts: Record<Name, RawBuilder<number>>,
 ): Promise<Record<Name, number>> {
-  const columns = Object.entries<RawBuilder<number>>(counts).map(([name, count]) => count.as(name));
-  return (await db.selectNoFrom(columns).executeTakeFirstOrThrow()) as Record<Name, number>;
+  return (await db.selectNoFrom(asColumns(counts)).executeTakeFirstOrThrow()) as Record<
+    Name,
+    number
+  >;
 }

@@ -3,12 +3,11 @@ import { can } from '@domain/permissions';
 import { liveStatuses } from '@domain/vocabulary';
 import type { MemberView, View } from '../../platform/scope';
 import { shareReads } from '../../platform/share-reads';
-import { selectCounts } from '../../store/counts';
 import { alertCount } from '../../store/queries/alerts';
 import { selectMemberStanding, selectNextDue } from '../../store/queries/member-standing';
 import { selectSetupProgress } from '../../store/queries/setup-progress';
-import { orderCount } from '../../store/queries/work-order-list';
-import { matchOrders, onlyOverdue } from '../../store/queries/work-order-matches';
+import { countLiveOrders } from '../../store/queries/work-order-list';
+import { matchOrders } from '../../store/queries/work-order-matches';
 import { lastOrderNumber } from '../../store/queries/work-orders';
 import { readAlertPage } from '../alerts/list-alerts';
 
@@ -30,9 +29,7 @@ const describeOrganization = shareReads(async view => {
   const { db, orgId, now } = view;
   const live = await matchOrders(db, orgId, { status: [...liveStatuses] }, now);
   const [{ lastNumber, ...counts }, alerts] = await Promise.all([
-    selectCounts(db, {
-      open: orderCount(db, live),
-      overdue: orderCount(db, onlyOverdue(live, now)),
+    countLiveOrders(db, live, now, {
       activeAlerts: alertCount(db, orgId, { active: true }),
       lastNumber: lastOrderNumber(orgId),
     }),

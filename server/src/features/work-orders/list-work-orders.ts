@@ -1,10 +1,13 @@
 import { DEFAULT_PAGE_SIZE, type Page } from '@domain/api/paging';
 import type { WholeOrderPage, WorkOrderQuery } from '@domain/api/work-orders';
 import { isLive, isOverdue } from '@domain/work-orders/moves';
-import { partition } from 'es-toolkit';
 import type { View } from '../../platform/scope';
-import { selectCounts } from '../../store/counts';
-import { countOrders, orderCount, selectOrderPage } from '../../store/queries/work-order-list';
+import {
+  countLiveOrders,
+  countOrders,
+  orderCount,
+  selectOrderPage,
+} from '../../store/queries/work-order-list';
 import {
   matchOrders,
   onlyOverdue,
@@ -28,13 +31,11 @@ const manyFound: Counts = { total: MOST_FOUND_COUNTED, isTotalCapped: true };
 
 async function countMatches({ db, now }: View, matches: OrderMatches): Promise<Counts> {
   const cap = MOST_FINISHED_COUNTED;
-  const [liveStatuses, finalStatuses] = partition(matches.statuses, isLive);
-  const { live, overdue, finished } = await selectCounts(db, {
-    live: orderCount(db, { ...matches, statuses: liveStatuses }),
-    overdue: orderCount(db, onlyOverdue(matches, now)),
+  const finalStatuses = matches.statuses.filter(status => !isLive(status));
+  const { open, overdue, finished } = await countLiveOrders(db, matches, now, {
     finished: orderCount(db, { ...matches, statuses: finalStatuses }, cap + 1),
   });
-  return { total: live + Math.min(finished, cap), isTotalCapped: finished > cap, overdue };
+  return { total: open + Math.min(finished, cap), isTotalCapped: finished > cap, overdue };
 }
 
 async function countFound(

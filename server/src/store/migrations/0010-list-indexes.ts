@@ -33,4 +33,6 @@ export async function up(db: Db): Promise<void> {
     .execute();
   for (const statement of byDialect(db, titleFragments)) await statement.execute(db);
   await index(db, 'alerts', ['ruleId', 'orgId', 'endedAt']).where('endedAt', 'is', null).execute();
+  await db.schema.dropIndex('alerts_sensorId_firedAt').execute();
+  await index(db, 'alerts', ['sensorId', 'firedAt', 'id', 'orgId']).execute();
 }

@@ -1,12 +1,12 @@
 import type { Page } from '@domain/api/paging';
 import type { WorkOrderQuery } from '@domain/api/work-orders';
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { countOf, selectCounts } from '../counts';
+import { asColumns, countOf, selectCounts } from '../counts';
 import type { Db, Row, Tables } from '../db';
 import { firstOfRanges, isInRanges, type Ranges } from '../dialects/first-of-ranges';
 import { throughIndex } from '../dialects/through-index';
 import { limitToPage, selectPage } from '../paging';
-import type { OrderMatches } from './work-order-matches';
+import { allLive, type OrderMatches } from './work-order-matches';
 import { orderNames, type NamedOrder } from './work-orders';
 
 interface Position {
@@ -75,6 +75,27 @@ export function orderCount(db: Db, matches: OrderMatches, atMost?: number): RawB
     matching(db, matches, 'newest', isInRange).select('number').limit(atMost),
   );
   return countOf(first, atMost);
+}
+
+/** Counts the live matches and the overdue ones in one pass, and `others` in the same statement. */
+export async function countLiveOrders<Name extends string>(
+  db: Db,
+  matches: OrderMatches,
+  now: number,
+  others: Record<Name, RawBuilder<number>>,
+): Promise<Record<Name | 'open' | 'overdue', number>> {
+  const columns = asColumns({
+    open: sql`count(*)`,
+    overdue: sql`count(*) filter (where "dueOrNever" < ${now})`,
+    ...others,
+  });
+  const live = allLive(matches);
+  const counts = await matching(db, live)
+    // A constant spares reading a period's index when no status could match.
+    .where(sql.lit(live.statuses.length > 0))
+    .select(columns)
+    .executeTakeFirstOrThrow();
+  return counts as Record<Name | 'open' | 'overdue', number>;
 }
 
 export async function countOrders(db: Db, matches: OrderMatches, atMost?: number): Promise<number> {

@@ -17,6 +17,8 @@ const scopes = [
   { name: 'team', field: 'teamId', column: 'teamId' },
 ] as const;
 
+const everyValue: Ranges = { priority: priorities, source: orderSources };
+
 /** Of a site and a team. Each pair is looked up, so for more it is quicker to read the sites. */
 const MOST_PAIRS = 25;
 
@@ -60,6 +62,18 @@ export function searchNewest(matches: OrderMatches, q: string, count: number): O
   return narrowByReadingTitles(narrowed(matches, isNew), q);
 }
 
+/** For reading every live match, which spelling out each priority and source would only slow. */
+export function allLive(matches: OrderMatches): OrderMatches {
+  const narrowing = Object.entries(matches.ranges).filter(
+    ([column, values]) => values !== everyValue[column],
+  );
+  return {
+    ...matches,
+    statuses: matches.statuses.filter(isLive),
+    ranges: Object.fromEntries(narrowing),
+  };
+}
+
 export function onlyOverdue(matches: OrderMatches, now: number): OrderMatches {
   const statuses = matches.statuses.filter(isLive);
   return narrowed({ ...matches, statuses }, sql`"dueOrNever" < ${now}`);
@@ -79,7 +93,7 @@ export async function matchOrders(
   now: number,
 ): Promise<OrderMatches> {
   const shortcut = periodIndexFor(filter);
-  const unfiltered = shortcut ? {} : { priority: priorities, source: orderSources };
+  const unfiltered = shortcut ? {} : everyValue;
   const {
     status = orderStatuses,
     priority = unfiltered.priority,
