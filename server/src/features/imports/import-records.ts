@@ -1,4 +1,5 @@
 import type { RecordImportQuery, RecordKind, RecordReport, RowOutcome } from '@domain/api/imports';
+import { isEqual } from 'es-toolkit';
 import { requireInUse } from '../../platform/archiving';
 import type { Actor } from '../../platform/scope';
 import { requireSound } from './findings';
@@ -8,21 +9,18 @@ import { sensorPlanner } from './plan-sensors';
 import { readOffThread } from './read-off-thread';
 import type { Records } from './records/read-records';
 
-const MOST_EXAMPLES = 20;
-
-function reportOn(records: Omit<Records, 'rows'>, { steps, errors, newSites }: Plan): RecordReport {
-  const those = (outcome: RowOutcome): Step[] => steps.filter(step => step.outcome === outcome);
-  const [created, updated, archived] = [those('created'), those('updated'), those('archived')];
+function reportOn(
+  records: Omit<Records, 'rows'>,
+  { counts, examples, errors, newSites }: Plan,
+): RecordReport {
+  const those = (outcome: RowOutcome): Step[] => examples.filter(step => step.outcome === outcome);
   return requireSound(
     { ...records, errors: [...records.errors, ...errors] },
     {
-      created: created.length,
-      updated: updated.length,
-      unchanged: those('unchanged').length,
-      archived: archived.length,
+      ...counts,
       newSites,
       columns: records.columns,
-      examples: [updated, created, archived].flatMap(some => some.slice(0, MOST_EXAMPLES)),
+      examples: [...those('updated'), ...those('created'), ...those('archived')],
     },
   );
 }
@@ -46,8 +44,7 @@ async function follow<Row, Stock>(
   // Ingest waits for the transaction, so the plan is made again only if something has changed.
   return change(async scope => {
     const current = await takeStock(scope);
-    const isSame = JSON.stringify(current) === JSON.stringify(stock);
-    const final = isSame ? draft : await plan(scope, current, records.rows);
+    const final = isEqual(current, stock) ? draft : await plan(scope, current, records.rows);
     const report = reportOn(records, final);
     await final.carryOut(scope);
     return report;

@@ -1,5 +1,6 @@
+import { foldCase } from '@domain/fold-case';
 import type { PlacedAsset } from '../../store/queries/imports';
-import { groupOf } from './plan';
+import { forEachWithPauses } from './for-each-with-pauses';
 import type { RecordRows } from './records/fields';
 
 export type AssetRow = RecordRows['assets'] & { siteName: string };
@@ -51,13 +52,28 @@ const rounds: Round[] = [
   { ofRow: untagged(byName), ofAsset: byName, alike: true, archived: true },
 ];
 
-function grouped<Item extends Described>(items: Item[], key: Key): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const parts = key(item);
-    if (parts) groupOf(groups, parts.join('\0')).push(item);
-  }
-  return groups;
+/** The assets and the rows that share a key. */
+interface Group {
+  candidates: PlacedAsset[];
+  rivals: AssetRow[];
+}
+
+async function findGroups(
+  rows: AssetRow[],
+  assets: PlacedAsset[],
+  { ofRow, ofAsset = ofRow }: Round,
+): Promise<Group[]> {
+  const groups = new Map<string, Group>();
+  const spell = (parts: ReturnType<Key>): string => (parts ? foldCase(parts.join('\0')) : '');
+  await forEachWithPauses(assets, asset => {
+    const key = spell(ofAsset(asset));
+    const group = groups.get(key);
+    if (group) group.candidates.push(asset);
+    else if (key) groups.set(key, { candidates: [asset], rivals: [] });
+  });
+  if (groups.size === 0) return [];
+  await forEachWithPauses(rows, row => groups.get(spell(ofRow(row)))?.rivals.push(row));
+  return [...groups.values()].filter(({ rivals }) => rivals.length > 0);
 }
 
 interface Matches {
@@ -67,29 +83,29 @@ interface Matches {
 }
 
 /** Pairs rows with the assets that they describe: by tag, else by site and name. */
-export function matchAssets(rows: AssetRow[], assets: PlacedAsset[]): Matches {
+export async function matchAssets(rows: AssetRow[], assets: PlacedAsset[]): Promise<Matches> {
   const assetOf = new Map<AssetRow, PlacedAsset>();
   const free = new Set(assets);
-  const ties: { rivals: AssetRow[]; candidates: PlacedAsset[] }[] = [];
+  const ties: Group[] = [];
+  let waiting = rows;
 
-  for (const { ofRow, ofAsset = ofRow, archived = false, alike } of rounds) {
-    const waiting = rows.filter(row => !assetOf.has(row));
+  for (const round of rounds) {
+    const { archived = false, alike } = round;
+    waiting = waiting.filter(row => !assetOf.has(row));
     if (waiting.length === 0) break;
     const pool = [...free].filter(asset => (asset.archivedAt !== null) === archived);
-    const groups = grouped(pool, ofAsset);
-    if (groups.size === 0) continue;
 
-    for (const [key, rivals] of grouped(waiting, ofRow)) {
-      const candidates = groups.get(key) ?? [];
+    await forEachWithPauses(await findGroups(waiting, pool, round), group => {
+      const { candidates, rivals } = group;
       if (!alike && rivals.length * candidates.length > 1) {
-        ties.push({ rivals, candidates });
-        continue;
+        ties.push(group);
+        return;
       }
       rivals.forEach((row, at) => {
         const asset = candidates[at];
         if (asset && free.delete(asset)) assetOf.set(row, asset);
       });
-    }
+    });
   }
 
   const open = ties.filter(({ candidates }) => candidates.some(asset => free.has(asset)));

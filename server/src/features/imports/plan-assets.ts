@@ -1,20 +1,22 @@
-import { unknownAssetDetails } from '@domain/api/assets';
 import type { RowOutcome } from '@domain/api/imports';
-import type { FieldChange } from '@domain/field-changes';
+import { changedFields, type FieldChange } from '@domain/field-changes';
 import { foldCase } from '@domain/fold-case';
 import { pick } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { View } from '../../platform/scope';
 import type { Row } from '../../store/db';
 import {
-  saveAssets,
+  insertAssets,
   selectAll,
   selectPlacedAssets,
+  updateAssets,
   type PlacedAsset,
+  type SavedAsset,
 } from '../../store/queries/imports';
 import { getOrganization } from '../../store/queries/organizations';
 import { insertRows } from '../../store/rows';
 import { foldedAssetColumns } from '../assets/asset-fields';
+import { forEachWithPauses } from './for-each-with-pauses';
 import { matchAssets, withoutLeadingZeros, type AssetRow } from './match-assets';
 import { noteImport } from './note-import';
 import {
@@ -36,7 +38,7 @@ function isSame(one: string, other: string): boolean {
   return one === other || foldCase(one) === foldCase(other);
 }
 
-function keepsIdentity([{ siteName, tag }, asset]: [AssetRow, PlacedAsset]): boolean {
+function keepsIdentity({ siteName, tag }: AssetRow, asset: PlacedAsset): boolean {
   return isSame(siteName, asset.siteName) && isSame(tag ?? asset.tag, asset.tag);
 }
 
@@ -48,6 +50,44 @@ function changesTo(asset: PlacedAsset, row: AssetRow): FieldChange[] {
 
 function hasSite(row: RecordRows['assets']): row is AssetRow {
   return row.siteName !== undefined;
+}
+
+/** Node joins an id from some twenty pieces, which all stay in memory until it is first read. */
+function compactId(): string {
+  return randomUUID().toLowerCase();
+}
+
+/** Written out, because an object that is merged from others takes several times the memory. */
+function toSaved(
+  { id, orgId, createdAt }: Pick<SavedAsset, 'id' | 'orgId' | 'createdAt'>,
+  { siteId, teamId }: Pick<SavedAsset, 'siteId' | 'teamId'>,
+  {
+    name,
+    category = '',
+    location = '',
+    tag = '',
+    serialNumber = '',
+    make = '',
+    model = '',
+    notes = '',
+  }: Omit<AssetRow, 'row' | 'teamName'>,
+): SavedAsset {
+  const asset = {
+    id,
+    createdAt,
+    orgId,
+    siteId,
+    teamId,
+    name,
+    category,
+    location,
+    tag,
+    serialNumber,
+    make,
+    model,
+    notes,
+  };
+  return Object.assign(asset, foldedAssetColumns(asset));
 }
 
 interface Stock {
@@ -74,15 +114,21 @@ async function plan(
   const { organization } = stock;
   const sitesNamed = lookUpBy(stock.sites, site => site.name);
   const teamsNamed = lookUpBy(stock.teams, team => team.name);
-  const { assetOf, unsure } = matchAssets(rows.filter(hasSite), stock.assets);
+  const { assetOf, unsure } = await matchAssets(rows.filter(hasSite), stock.assets);
   const fresh = { orgId, createdAt: now, archivedAt: null };
   const newSites: Row<'sites'>[] = [];
-  const saved: Row<'assets'>[] = [];
+  const added: SavedAsset[] = [];
+  const changed: SavedAsset[] = [];
+  const changedColumns = new Set<keyof SavedAsset>();
 
   // Rows that restate an asset come first, and may share a tag across sites as those assets do.
   const findRepeat = repeatFinder();
-  const restated = new Set([...assetOf].filter(keepsIdentity).map(([row]) => row));
-  for (const row of restated) findRepeat(row.row, identityOf(row));
+  const restated = new Set<AssetRow>();
+  await forEachWithPauses(assetOf, ([row, asset]) => {
+    if (!keepsIdentity(row, asset)) return;
+    restated.add(row);
+    findRepeat(row.row, identityOf(row));
+  });
 
   function siteFor(name: string): Row<'sites'> | string {
     const sites = sitesNamed(name);
@@ -96,7 +142,7 @@ async function plan(
     return site ?? `The site ${name} is archived. Restore it first.`;
   }
 
-  const { steps, errors } = await planRows(rows, row => {
+  const { counts, examples, errors } = await planRows(rows, row => {
     if (!hasSite(row)) return 'It names no site.';
     const asset = assetOf.get(row);
     const step = (outcome: RowOutcome, changes: FieldChange[] = []): Omit<Step, 'row'> => ({
@@ -121,32 +167,40 @@ async function plan(
     const team = teams.find(({ id }) => id === asset?.teamId) ?? teams.find(one => !one.archivedAt);
     if (row.teamName && !team) return `No team is called ${row.teamName}. Create it first.`;
 
-    const changes =
-      asset &&
-      changesTo(asset, Object.assign({}, row, { siteName: site.name, teamName: team?.name }));
-    if (changes?.length === 0) return step('unchanged');
-    // Spreading these into one another takes several times as long, and as much memory.
-    const fields = asset
-      ? Object.assign({}, asset, newValues(changes ?? []))
-      : Object.assign({ id: randomUUID() }, unknownAssetDetails, fresh, row);
-    const placed = Object.assign(fields, { siteId: site.id, teamId: team?.id ?? fields.teamId });
-    saved.push(Object.assign(placed, foldedAssetColumns(placed)));
-    return step(asset ? 'updated' : 'created', changes);
+    const place = { siteId: site.id, teamId: team?.id ?? asset?.teamId ?? null };
+    if (!asset) {
+      added.push(toSaved({ id: compactId(), orgId, createdAt: now }, place, row));
+      return step('created');
+    }
+
+    const changes = changesTo(
+      asset,
+      Object.assign({}, row, { siteName: site.name, teamName: team?.name }),
+    );
+    if (changes.length === 0) return step('unchanged');
+    const origin = { id: asset.id, orgId, createdAt: asset.createdAt };
+    const after = toSaved(origin, place, Object.assign({}, asset, newValues(changes)));
+    for (const { field } of changedFields(toSaved(origin, asset, asset), after)) {
+      changedColumns.add(field as keyof SavedAsset);
+    }
+    changed.push(after);
+    return step('updated', changes);
   });
 
   return {
-    steps,
+    counts,
+    examples,
     errors,
     newSites: newSites.map(site => site.name),
     async carryOut(change) {
-      if (saved.length === 0) return;
+      if (added.length + changed.length === 0) return;
       await insertRows(change.db, 'sites', newSites);
-      await saveAssets(change.db, saved);
-      const assetsAdded = steps.filter(step => step.outcome === 'created').length;
+      await insertAssets(change.db, added);
+      await updateAssets(change.db, changed, [...changedColumns]);
       await noteImport(change, 'organization', organization, {
         sitesAdded: newSites.length,
-        assetsAdded,
-        assetsChanged: saved.length - assetsAdded,
+        assetsAdded: counts.created,
+        assetsChanged: counts.updated,
       });
       change.announce({ type: 'changed', resource: 'sites' });
       change.announce({ type: 'changed', resource: 'assets' });

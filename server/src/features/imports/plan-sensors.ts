@@ -66,7 +66,7 @@ async function plan({ orgId, now }: View, stock: Stock, rows: SensorRow[]): Prom
   const saved: (SavedSensor & { row: number })[] = [];
   const audits: AuditedChange[] = [];
 
-  const { steps, errors } = await planRows(rows, row => {
+  const { counts, examples, errors } = await planRows(rows, row => {
     const first = findRepeat(row.row, row.externalDeviceId);
     if (first) return `The device ID ${row.externalDeviceId} is also on row ${first}.`;
     const asset = findAsset(row);
@@ -119,7 +119,8 @@ async function plan({ orgId, now }: View, stock: Stock, rows: SensorRow[]): Prom
   }
 
   return {
-    steps,
+    counts,
+    examples,
     errors,
     newSites: [],
     async carryOut(change) {

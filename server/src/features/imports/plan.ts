@@ -1,12 +1,11 @@
 import type { RowError, RowOutcome } from '@domain/api/imports';
 import { changedFields, type FieldChange } from '@domain/field-changes';
 import { foldCase } from '@domain/fold-case';
-import { setImmediate } from 'node:timers/promises';
 import type { MemberChange, View } from '../../platform/scope';
+import { forEachWithPauses } from './for-each-with-pauses';
 import { tidy } from './table/table';
 
-/** Other requests are answered in the pauses. */
-const ROWS_WITHOUT_A_PAUSE = 500;
+const MOST_EXAMPLES = 20;
 
 export interface Step {
   row: number;
@@ -18,7 +17,9 @@ export interface Step {
 
 /** What an import would do. The preview shows it, and the import carries it out. */
 export interface Plan {
-  steps: Step[];
+  counts: Record<RowOutcome, number>;
+  /** The first few of each outcome. */
+  examples: Step[];
   errors: RowError[];
   newSites: string[];
   carryOut: (change: MemberChange) => Promise<void>;
@@ -34,16 +35,16 @@ export interface Planner<Row, Stock> {
 export async function planRows<Row extends { row: number }>(
   rows: Row[],
   planRow: (row: Row) => Omit<Step, 'row'> | string,
-): Promise<Pick<Plan, 'steps' | 'errors'>> {
-  const steps: Step[] = [];
+): Promise<Pick<Plan, 'counts' | 'examples' | 'errors'>> {
+  const counts = { created: 0, updated: 0, unchanged: 0, archived: 0 };
+  const examples: Step[] = [];
   const errors: RowError[] = [];
-  for (const [count, row] of rows.entries()) {
-    if (count % ROWS_WITHOUT_A_PAUSE === 0) await setImmediate();
-    const planned = planRow(row);
-    if (typeof planned === 'string') errors.push({ row: row.row, message: planned });
-    else steps.push(Object.assign(planned, { row: row.row }));
-  }
-  return { steps, errors };
+  await forEachWithPauses(rows, row => {
+    const step = planRow(row);
+    if (typeof step === 'string') errors.push({ row: row.row, message: step });
+    else if (++counts[step.outcome] <= MOST_EXAMPLES) examples.push({ ...step, row: row.row });
+  });
+  return { counts, examples, errors };
 }
 
 /** Text that differs only in what the table reader levels has not changed. */
@@ -58,7 +59,7 @@ export function newValues(changes: FieldChange[]): object {
 }
 
 /** The group of that name in any letter case, which starts empty. */
-export function groupOf<Item>(groups: Map<string, Item[]>, name: string): Item[] {
+function groupOf<Item>(groups: Map<string, Item[]>, name: string): Item[] {
   const key = foldCase(name);
   const group = groups.get(key) ?? [];
   groups.set(key, group);

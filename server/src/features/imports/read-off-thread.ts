@@ -1,6 +1,6 @@
 import type { RecordKind } from '@domain/api/imports';
 import { MINUTE } from '@domain/durations';
-import { once } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import { Refusal } from '../../platform/refusal';
 import type { Log } from './logs/read-log';
@@ -8,15 +8,17 @@ import type { Records } from './records/read-records';
 import type { LogJob, RecordsJob, TableReply, TableRequest } from './table-thread';
 import { tooLarge } from './table/table';
 
-/** The thread, and the libraries that it loads, take memory only around an import. */
-const thread = once(
-  () =>
+const LARGE_FILE_BYTES = 100_000;
+
+/** A thread, and the libraries that it loads, take memory only around an import. */
+const threadIdlingFor = memoize(
+  (idleTimeout: number) =>
     new Piscina<TableRequest, TableReply>({
       filename: new URL('table-thread.js', import.meta.url).href,
       minThreads: 0,
       maxThreads: 1,
-      idleTimeout: MINUTE,
-      resourceLimits: { maxOldGenerationSizeMb: 1024 },
+      idleTimeout,
+      resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 12 },
       recordTiming: false,
     }),
 );
@@ -27,8 +29,10 @@ export function readOffThread<Kind extends RecordKind>(
   job: RecordsJob & { kind: Kind },
 ): Promise<Records<Kind>>;
 export async function readOffThread(file: Uint8Array, job: TableRequest['job']): Promise<unknown> {
+  // A thread keeps what a large file made it take. The next small one need not wait for a new thread.
+  const thread = threadIdlingFor(file.length > LARGE_FILE_BYTES ? 0 : MINUTE);
   try {
-    const reply = await thread().run({ file, job });
+    const reply = await thread.run({ file, job });
     if ('refusal' in reply) throw new Refusal(...reply.refusal);
     return reply.read;
   } catch (error) {

@@ -38,7 +38,7 @@ export function findAsset(db: Db, orgId: string, id: string): Promise<Asset | un
     .executeTakeFirst();
 }
 
-const byName = [
+export const byName = [
   { text: 'assets.foldedName', of: (asset: { foldedName: string }) => asset.foldedName },
   { text: 'assets.id', of: (asset: { id: string }) => asset.id },
 ] as const;

@@ -58,8 +58,8 @@ export function findEntries(
     return written ? `"${excerpt(written)}" is not a date and time.` : 'It has no time.';
   }
 
-  for (const [offset, cells] of rows.slice(start).entries()) {
-    const row = start + offset + 1;
+  for (const [at, cells] of rows.slice(start).entries()) {
+    const row = start + at + 1;
     const stamp = stampOf(cells, layout);
     if (!stamp) {
       const message = problemWithout(cells, row > end);
@@ -69,7 +69,8 @@ export function findEntries(
         'A decimal comma has split a value in two. Export with decimal points, or with semicolons between the cells.';
       errors.push({ row, message });
     } else {
-      entries.push(Object.assign(stamp, { row, cells }));
+      const { sinceMidnight, offset } = stamp;
+      entries.push({ row, cells, date: stamp.date, sinceMidnight, offset });
     }
   }
   return {

@@ -2,7 +2,7 @@ import type { ReadingImportQuery, ReadingReport } from '@domain/api/imports';
 import type { Sensor } from '@domain/api/sensors';
 import type { Reading } from '@domain/rules/condition';
 import { isInValidRange } from '@domain/sensors/valid-range';
-import { identity, maxBy, minBy, pick } from 'es-toolkit';
+import { identity, pick } from 'es-toolkit';
 import type { Findings } from '../findings';
 import { isNumber, settleDecimalMark } from '../table/numbers';
 import { readTable } from '../table/read-table';
@@ -27,30 +27,46 @@ export interface Log extends Findings {
   values: Float64Array;
 }
 
-function summarise(readings: Reading[]): ReadingReport['summary'] {
-  const [first, last] = [readings[0], readings.at(-1)];
-  const [lowest, highest] = [minBy, maxBy].map(by => by(readings, ({ value }) => value));
-  if (!first || !last || !lowest || !highest) return null;
-  return { first, last, lowest: lowest.value, highest: highest.value };
+type Series = Pick<Log, 'times' | 'values'>;
+
+function summarise({ times, values }: Series): ReadingReport['summary'] {
+  if (times.length === 0) return null;
+  const readingAt = (at: number): Reading => ({
+    recordedAt: times.at(at) ?? NaN,
+    value: values.at(at) ?? NaN,
+  });
+  return {
+    first: readingAt(0),
+    last: readingAt(-1),
+    lowest: values.reduce((a, b) => Math.min(a, b)),
+    highest: values.reduce((a, b) => Math.max(a, b)),
+  };
 }
 
 /** Of two readings for one instant, the first in the file stays. */
-function withReadings(log: Log, all: Reading[], sensor: LogSettings['sensor']): Log {
-  const given = all.filter(({ value }) => !Number.isNaN(value));
-  const valid = given.filter(({ value }) => isInValidRange(sensor, value));
-  const readings = valid
-    .sort((a, b) => a.recordedAt - b.recordedAt)
-    .filter(({ recordedAt }, at) => recordedAt !== valid[at - 1]?.recordedAt);
+function withReadings(
+  log: Log,
+  times: number[],
+  values: number[],
+  sensor: LogSettings['sensor'],
+): Log {
+  const timeAt = (place = -1): number => times[place] ?? NaN;
+  const valueAt = (place: number): number => values[place] ?? NaN;
+  const given = Float64Array.from(times.keys()).filter(place => !Number.isNaN(valueAt(place)));
+  const valid = given.filter(place => isInValidRange(sensor, valueAt(place)));
+  const kept = valid
+    .sort((a, b) => timeAt(a) - timeAt(b))
+    .filter((place, at) => timeAt(place) !== timeAt(valid[at - 1]));
+  const series = { times: kept.map(timeAt), values: kept.map(valueAt) };
   return {
     ...log,
-    times: new Float64Array(readings.map(({ recordedAt }) => recordedAt)),
-    values: new Float64Array(readings.map(({ value }) => value)),
+    ...series,
     details: {
       ...log.details,
-      skipped: all.length - given.length,
+      skipped: times.length - given.length,
       probeFaults: given.length - valid.length,
-      duplicates: valid.length - readings.length,
-      summary: summarise(readings),
+      duplicates: valid.length - kept.length,
+      summary: summarise(series),
     },
   };
 }
@@ -127,9 +143,5 @@ export async function readLog(
   if (log.errors.length > 0) return log;
 
   const convert = (query.convert && conversion(column.unit ?? '', sensor.unit)) || identity;
-  const readings = times.map((recordedAt, at) => ({
-    recordedAt,
-    value: convert(values[at] ?? NaN),
-  }));
-  return withReadings(log, readings, sensor);
+  return withReadings(log, times, values.map(convert), sensor);
 }

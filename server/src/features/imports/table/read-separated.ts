@@ -2,15 +2,7 @@ import { countBy, orderBy } from 'es-toolkit';
 import { decode } from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import {
-  MOST_ROWS,
-  OPENING_ROWS,
-  tidy,
-  unreadable,
-  type Fit,
-  type Rows,
-  type Table,
-} from './table';
+import { addRow, OPENING_ROWS, tidy, unreadable, type Fit, type Rows, type Table } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const OPENING_LENGTH = 500_000;
@@ -23,10 +15,11 @@ function toText(file: Uint8Array): string {
   return decode(file, encoding);
 }
 
-function split(text: string, delimiter: string, preview: number): Papa.ParseResult<string[]> {
+function split(text: string, delimiter: string, options: Papa.ParseConfig<string[]>): Rows {
   // The parser takes a quote after "a, " for text, and would split the cell at its own commas.
   const quotedCell = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
-  return Papa.parse(text.replace(quotedCell, '$1$2'), { delimiter, newline: '\n', preview });
+  const closedUp = text.includes(' "') ? text.replace(quotedCell, '$1$2') : text;
+  return Papa.parse(closedUp, { ...options, delimiter, newline: '\n' }).data;
 }
 
 function countRowsOfOneWidth(rows: Rows): number {
@@ -37,8 +30,8 @@ function countRowsOfOneWidth(rows: Rows): number {
 /** The parser's own guess reads ten lines, which in a logger's file are not yet the table. */
 function chooseSeparator(text: string, fit: Fit): string {
   const trials = SEPARATORS.map(separator => {
-    const { data } = split(text.slice(0, OPENING_LENGTH), separator, OPENING_ROWS);
-    const opening = data.map(cells => cells.map(tidy));
+    const rows = split(text.slice(0, OPENING_LENGTH), separator, { preview: OPENING_ROWS });
+    const opening = rows.map(cells => cells.map(tidy));
     return { separator, fit: fit(opening), regularity: countRowsOfOneWidth(opening) };
   });
   return orderBy(trials, ['fit', 'regularity'], ['desc'])[0]?.separator ?? ',';
@@ -47,12 +40,16 @@ function chooseSeparator(text: string, fit: Fit): string {
 export function readSeparated(file: Uint8Array, fit: Fit): Table {
   const text = toText(file).replace(/\r\n?/g, '\n').trimEnd();
   const separator = chooseSeparator(text, fit);
-  const { data: rows, errors } = split(text, separator, MOST_ROWS + 1);
-  if (errors[0]) {
-    const row = (errors[0].row ?? 0) + 1;
-    throw unreadable(
-      `A cell of row ${row} starts with a quotation mark, and does not end with one.`,
-    );
-  }
+  const rows: Rows = [];
+  split(text, separator, {
+    step({ data: cells, errors }) {
+      if (errors.length > 0) {
+        throw unreadable(
+          `A cell of row ${rows.length + 1} starts with a quotation mark, and does not end with one.`,
+        );
+      }
+      addRow(rows, cells);
+    },
+  });
   return { rows, separator, sheet: null, sheets: [] };
 }

@@ -4,7 +4,15 @@ import { maxBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 import readXlsx, { type Sheet } from 'read-excel-file/universal';
 import { invalid, Refusal } from '../../../platform/refusal';
-import { OPENING_ROWS, tooLarge, unreadable, type Fit, type Rows, type Table } from './table';
+import {
+  addRow,
+  OPENING_ROWS,
+  tooLarge,
+  unreadable,
+  type Fit,
+  type Rows,
+  type Table,
+} from './table';
 
 /** A cell that holds only a time of day is dated at the start of the workbook's calendar. */
 const FIRST_REAL_YEAR = 1905;
@@ -15,10 +23,6 @@ function toText(cell: Sheet['data'][number][number]): string {
   const time = new Date(Math.round(cell.getTime() / SECOND) * SECOND);
   if (Number.isNaN(time.getTime())) return '';
   return time.toISOString().slice(time.getUTCFullYear() < FIRST_REAL_YEAR ? 11 : 0, 19);
-}
-
-function toRows(data: Sheet['data']): Rows {
-  return data.map(cells => cells.map(toText));
 }
 
 /** Reads only the archive's index. No part is later unpacked beyond the size stated there. */
@@ -56,12 +60,9 @@ export async function readWorkbook(file: Uint8Array, fit: Fit, named?: string): 
   }
   const chosen = maxBy(
     all.filter(({ sheet }) => !named || sheet === named),
-    ({ data }) => fit(toRows(data.slice(0, OPENING_ROWS))),
+    ({ data }) => fit(data.slice(0, OPENING_ROWS).map(cells => cells.map(toText))),
   );
-  return {
-    rows: toRows(chosen?.data ?? []),
-    separator: null,
-    sheet: chosen?.sheet ?? null,
-    sheets,
-  };
+  const rows: Rows = [];
+  for (const cells of chosen?.data ?? []) addRow(rows, cells.map(toText));
+  return { rows, separator: null, sheet: chosen?.sheet ?? null, sheets };
 }

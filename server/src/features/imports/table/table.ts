@@ -1,4 +1,5 @@
 import { MAX_IMPORT_ROWS } from '@domain/api/imports';
+import { unguardFormula } from '@domain/tables/formula-guard';
 import { Refusal, unacceptable } from '../../../platform/refusal';
 
 /** Empty rows are kept, so that row 1 of the spreadsheet is at index 0. */
@@ -16,8 +17,7 @@ export type Fit = (opening: Rows) => number;
 
 /** Some loggers write thousands of lines of settings and daily summaries above their readings. */
 export const OPENING_ROWS = 5000;
-/** The limit leaves the row of headings out. */
-export const MOST_ROWS = MAX_IMPORT_ROWS + 1;
+const MOST_COLUMNS = 1000;
 
 export function unreadable(message: string): Refusal {
   return unacceptable('file', 'unreadable_file', message);
@@ -34,6 +34,18 @@ export function tidy(text: string): string {
     .replace(/\r\n?/g, '\n')
     .replace(/[\0\xA0]/g, ' ')
     .trim();
+}
+
+/** Tidies each row as it is read, so that a long file is not held twice. */
+export function addRow(rows: Rows, cells: string[]): void {
+  // The limit leaves the row of headings out.
+  if (rows.length > MAX_IMPORT_ROWS) {
+    throw tooLarge(`The file is over the limit of ${MAX_IMPORT_ROWS.toLocaleString('en')} rows.`);
+  }
+  const width = cells.findLastIndex(Boolean) + 1;
+  if (width > MOST_COLUMNS)
+    throw tooLarge(`The file is over the limit of ${MOST_COLUMNS} columns.`);
+  rows.push(cells.slice(0, width).map(cell => unguardFormula(tidy(cell))));
 }
 
 export function countFilled(cells: string[]): number {
