@@ -151,6 +151,20 @@ test('without a known tag, a row finds its asset by site and name', async ({ org
   expect(errors).toEqual([{ row: 2, message: expect.stringContaining('not clear which') }]);
 });
 
+test('rows that change different fields keep the rest, and are found by their new text', async ({
+  org,
+}) => {
+  const headings = 'Site,Name,Location,Make,Tag';
+  await send(org, lines(headings, 'A,Fan,Roof,Nuaire,T1', 'A,Lift,East,Otis,T2'));
+  await send(org, lines(headings, 'A,Fan,Cellar,,T1', 'B,Hoist,,,T2'));
+
+  expect(await stored(org, 'siteName', 'name', 'location', 'make')).toEqual([
+    ['A', 'Fan', 'Cellar', 'Nuaire'],
+    ['B', 'Hoist', 'East', 'Otis'],
+  ]);
+  expect(await listed(org.admin, '/assets?q=cellar', 'name')).toEqual(['Fan']);
+});
+
 test('two existing assets cannot be given one tag', async ({ org }) => {
   await send(org, lines('Site,Name', 'A,Fan', 'A,Lift'));
   expect((await report(org, lines('Site,Name,Tag', 'A,Fan,T1', 'A,Lift,t1'))).errors).toEqual([

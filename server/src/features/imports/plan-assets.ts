@@ -52,9 +52,11 @@ function hasSite(row: RecordRows['assets']): row is AssetRow {
   return row.siteName !== undefined;
 }
 
-/** Node joins an id from some twenty pieces, which all stay in memory until it is first read. */
-function compactId(): string {
-  return randomUUID().toLowerCase();
+/** In rising order, so that the database visits each page of their index once. */
+function giveIds(assets: SavedAsset[]): void {
+  // Node joins an id from many pieces, which take ten times the memory of a copy.
+  const ids = assets.map(() => randomUUID().toLowerCase()).sort();
+  for (const [at, asset] of assets.entries()) asset.id = ids[at] ?? '';
 }
 
 /** Written out, because an object that is merged from others takes several times the memory. */
@@ -169,7 +171,7 @@ async function plan(
 
     const place = { siteId: site.id, teamId: team?.id ?? asset?.teamId ?? null };
     if (!asset) {
-      added.push(toSaved({ id: compactId(), orgId, createdAt: now }, place, row));
+      added.push(toSaved({ id: '', orgId, createdAt: now }, place, row));
       return step('created');
     }
 
@@ -186,6 +188,7 @@ async function plan(
     changed.push(after);
     return step('updated', changes);
   });
+  giveIds(added);
 
   return {
     counts,

@@ -3,6 +3,7 @@ import { sql, type InferResult } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
 import { insertBulk, updateBulk } from '../bulk';
 import type { Db, Row } from '../db';
+import { byDialect } from '../dialects/by-dialect';
 import { selectPage } from '../paging';
 import { byName } from './assets';
 
@@ -73,10 +74,16 @@ async function inStatements<Item>(all: Item[], write: (rows: Item[]) => Promise<
   }
 }
 
-export function insertAssets(db: Db, assets: SavedAsset[]): Promise<void> {
-  return inStatements(assets, rows =>
+export async function insertAssets(db: Db, assets: SavedAsset[]): Promise<void> {
+  await inStatements(assets, rows =>
     insertBulk(db, { table: 'assets', columns: assetColumns, rows }),
   );
+  if (assets.length <= ROWS_IN_A_STATEMENT) return;
+  // Until PostgreSQL knows how many there now are, it sorts them all for each page of them.
+  await byDialect(db, {
+    sqlite: undefined,
+    postgres: sql`analyze (skip_locked) assets ("orgId", "siteId")`,
+  })?.execute(db);
 }
 
 /** Leaves the other columns out, because SQLite rewrites the indexes of every one that is named. */
