@@ -219,3 +219,14 @@ test('another unit is reported, and Fahrenheit is converted on request', async (
     readings: [two[0]],
   });
 });
+
+test.for([
+  ['Time,Kühlraum °F', '2026-03-14 13:00,40.1'],
+  ['Time,Value', '2026-03-14 13:00,40.1 °F'],
+  ['Time,Value,Unit', '2026-03-14 13:00,40.1,°F'],
+])('a logger that writes "%s" in Latin-1 has its unit understood', async rows => {
+  expect(await read(Buffer.from(lines(...rows), 'latin1'), { convert: true })).toMatchObject({
+    unitMismatch: { file: '°F', canConvert: true },
+    readings: [two[0]],
+  });
+});

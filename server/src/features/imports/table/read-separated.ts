@@ -1,19 +1,12 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { countBy, orderBy } from 'es-toolkit';
-import { decode } from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { addRow, OPENING_ROWS, tidy, unreadable, type Fit, type Rows, type Table } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const OPENING_LENGTH = 500_000;
-// Given more to choose from, the library takes a short Western file for a Baltic or Hebrew one.
-const includeEncodings = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
-
-function toText(file: Uint8Array): string {
-  const { encoding } = chardet.detect(file, { includeEncodings, maxBytes: file.length + 1 });
-  if (!encoding) throw unreadable('This is neither CSV nor XLSX. Save it as one of those.');
-  return decode(file, encoding);
-}
+/** Other kinds of file have a zero byte this early. Further on, it may be a logger's padding. */
+const SIGNATURE_LENGTH = 1000;
 
 function split(text: string, delimiter: string, options: Papa.ParseConfig<string[]>): Rows {
   // The parser takes a quote after "a, " for text, and would split the cell at its own commas.
@@ -38,7 +31,10 @@ function chooseSeparator(text: string, fit: Fit): string {
 }
 
 export function readSeparated(file: Uint8Array, fit: Fit): Table {
-  const text = toText(file).replace(/\r\n?/g, '\n').trimEnd();
+  const text = legacyHookDecode(file).replace(/\r\n?/g, '\n').trimEnd();
+  if (text.slice(0, SIGNATURE_LENGTH).includes('\0')) {
+    throw unreadable('This is neither CSV nor XLSX. Save it as CSV UTF-8 or as XLSX.');
+  }
   const separator = chooseSeparator(text, fit);
   const rows: Rows = [];
   split(text, separator, {
