@@ -1,5 +1,6 @@
-import { ingestResultSchema } from '@domain/api/ingest';
+import { ingestResultSchema, MAX_INGEST_BYTES } from '@domain/api/ingest';
 import { z } from 'zod';
+import { Refusal } from '../../platform/refusal';
 import type { Routes } from '../../platform/routing';
 import { ingest } from '../ingest/ingest';
 import { serveDevices } from '../ingest/serve-devices';
@@ -69,6 +70,16 @@ export const senderRoutes: Routes = (api, services) => {
     },
     handler: ({ sender, body, query }) =>
       ingestInParts(services, sender, readTelegraf(body, query)),
+    // Telegraf never splits a batch, but it does log the reply.
+    errorHandler(error) {
+      if (error.statusCode !== 413) throw error;
+      const limit = `${MAX_INGEST_BYTES / 2 ** 20} MB`;
+      throw new Refusal(
+        413,
+        'too_large',
+        `The batch is over the limit of ${limit}. Lower metric_batch_size in Telegraf.`,
+      );
+    },
   });
 
   api.get('/ingest/query', {

@@ -87,6 +87,17 @@ test('a full Telegraf batch with many fields is taken, and harmless to repeat', 
   }
 });
 
+test('a Telegraf batch over the limit is refused with the setting to change', async ({ org }) => {
+  const gateway = await org.addGateway();
+  const batch = gzipSync('{"metrics": []}'.padEnd(5 * 2 ** 20 + 1));
+  expect(
+    await gateway.send('POST', '/ingest/telegraf', batch, { 'content-encoding': 'gzip' }),
+  ).toMatchObject({
+    status: 413,
+    body: { code: 'too_large', message: expect.stringContaining('metric_batch_size') },
+  });
+});
+
 test('SenML bases carry forward, small times are relative, and rejections name the record', async ({
   server,
   org,
