@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { Scene } from '../../../../dev/rig/scene';
-import { bringTo, reread } from '../../../test/crew';
+import { bringTo, move, reread } from '../../../test/crew';
 import { test } from '../../../test/fixtures';
 import { listed, refusedFields } from '../../../test/replies';
 
@@ -119,4 +119,5 @@ test.for(['an edit'])('unfinished orders follow an asset that %s moves', async (
   expect((await reread(admin, live)).events.at(-1).changes).toEqual([
     { field: 'site', from: siteName, to: 'Annex' },
   ]);
+  expect((await move(admin, done, 'completed', 'open')).body.siteName).toBe('Annex');
 });

@@ -13,6 +13,7 @@ import { notify } from '../notifications/notify';
 import { teamManagers } from '../notifications/recipients';
 import { requireInCharge } from './check-order-fields';
 import { type CallersOrder, requireOrder } from './describe-work-order';
+import { followMovedAssets } from './follow-moved-assets';
 import { notifyFollowers } from './notify-followers';
 import { requireStepsAnswered } from './order-checklist';
 import { moved, needsAssignee } from './order-messages';
@@ -73,5 +74,8 @@ export async function changeStatus(
   );
   await notifyFollowers(change, order, moved(order, caller.displayName, move, text));
   if (order.source === 'schedule') await wakeScheduleOfOrder(change.db, order.id, now);
-  if (move.name === 'reopen') await releaseIfOrphaned(change, order.id);
+  if (move.name === 'reopen') {
+    await followMovedAssets(change);
+    await releaseIfOrphaned(change, order.id);
+  }
 }
