@@ -230,3 +230,15 @@ test.for([
     readings: [two[0]],
   });
 });
+
+test('an offset with no sign is not taken for UTC', async () => {
+  const file = lines('Time GMT 01:00,Value', '2026-03-14 14:00,4.5');
+  expect(await read(file, { timeZone: 'UTC+1' })).toMatchObject({
+    timeZone: 'UTC+1',
+    readings: [two[0]],
+  });
+});
+
+test('a dash in the row of units is no unit', async () => {
+  expect((await read(lines('Time,Value', ',-', '2026-03-14 13:00,4.5'))).unitMismatch).toBeNull();
+});

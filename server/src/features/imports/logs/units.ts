@@ -32,7 +32,7 @@ export function usualSpelling(unit: string): string {
 
 /** A common unit anywhere in a heading, or a short word in brackets at its end. */
 export function unitInHeading(heading: string): string | undefined {
-  const bracketed = /[([](?!(?:avg|min|max|mean)\b)([^\s\d()[\]][^\s()[\]]{0,6})[)\]]$/i;
+  const bracketed = /[([](?!-|(?:avg|min|max|mean)\b)([^\s\d()[\]][^\s()[\]]{0,6})[)\]]$/i;
   return knownUnitIn(heading) ?? bracketed.exec(heading)?.[1];
 }
 

@@ -5,8 +5,11 @@ import { addRow, OPENING_ROWS, tidy, unreadable, type Fit, type Rows, type Table
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const OPENING_LENGTH = 500_000;
-/** Other kinds of file have a zero byte this early. Further on, it may be a logger's padding. */
-const SIGNATURE_LENGTH = 1000;
+
+/** A stray zero byte, or a logger's padding further on, does not count. */
+function isBinary(text: string): boolean {
+  return text.slice(0, 1000).split('\0').length > 4;
+}
 
 function split(text: string, delimiter: string, options: Papa.ParseConfig<string[]>): Rows {
   // The parser takes a quote after "a, " for text, and would split the cell at its own commas.
@@ -32,7 +35,7 @@ function chooseSeparator(text: string, fit: Fit): string {
 
 export function readSeparated(file: Uint8Array, fit: Fit): Table {
   const text = legacyHookDecode(file).replace(/\r\n?/g, '\n').trimEnd();
-  if (text.slice(0, SIGNATURE_LENGTH).includes('\0')) {
+  if (isBinary(text)) {
     throw unreadable('This is neither CSV nor XLSX. Save it as CSV UTF-8 or as XLSX.');
   }
   const separator = chooseSeparator(text, fit);

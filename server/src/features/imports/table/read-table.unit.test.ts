@@ -24,6 +24,7 @@ test.for(
     'big-endian UTF-16': Buffer.from(`\ufeff${clean}`, 'utf16le').swap16(),
     'accents as separate characters': clean.normalize('NFD'),
     'no-break spaces': clean.replace('Pump 2', 'Pump\u00a02'),
+    'a stray zero byte': clean.replace('Köln', 'Köln\0'),
     semicolons: `sep=;\n${written({ delimiter: ';' })}`,
     'a space after each comma': written({ delimiter: ', ', quotes: true }),
     'mixed line ends': clean.replace('\n', '\r').replace('\n', '\r\n'),
