@@ -105,19 +105,22 @@ test("another organisation's records are neither listed nor accepted in a body",
   }
 });
 
-test.for(['an edit'])('unfinished orders follow an asset that %s moves', async (way, { org }) => {
-  const { admin } = org;
-  const annex = await org.addSite({ name: 'Annex' });
-  const { id: assetId, siteName } = await org.addAsset({ name: 'Cooler', tag: 'C-1' });
-  const [live, done] = [await org.addOrder({ assetId }), await org.addOrder({ assetId })];
-  await bringTo(admin, done, 'completed');
+test.for(['an edit', 'an import'])(
+  'unfinished orders follow an asset that %s moves',
+  async (way, { org }) => {
+    const { admin } = org;
+    const annex = await org.addSite({ name: 'Annex' });
+    const { id: assetId, siteName } = await org.addAsset({ name: 'Cooler', tag: 'C-1' });
+    const [live, done] = [await org.addOrder({ assetId }), await org.addOrder({ assetId })];
+    await bringTo(admin, done, 'completed');
 
-  if (way === 'an edit') await admin.patch(`/assets/${assetId}`, { siteId: annex.id });
-  else await admin.create('/imports/assets', 'Site,Name,Tag\nAnnex,Cooler,C-1');
+    if (way === 'an edit') await admin.patch(`/assets/${assetId}`, { siteId: annex.id });
+    else await admin.create('/imports/assets', 'Site,Name,Tag\nAnnex,Cooler,C-1');
 
-  expect(await listed(admin, `/work-orders?siteId=${annex.id}`, 'id')).toEqual([live.id]);
-  expect((await reread(admin, live)).events.at(-1).changes).toEqual([
-    { field: 'site', from: siteName, to: 'Annex' },
-  ]);
-  expect((await move(admin, done, 'completed', 'open')).body.siteName).toBe('Annex');
-});
+    expect(await listed(admin, `/work-orders?siteId=${annex.id}`, 'id')).toEqual([live.id]);
+    expect((await reread(admin, live)).events.at(-1).changes).toEqual([
+      { field: 'site', from: siteName, to: 'Annex' },
+    ]);
+    expect((await move(admin, done, 'completed', 'open')).body.siteName).toBe('Annex');
+  },
+);

@@ -16,6 +16,7 @@ import {
 import { getOrganization } from '../../store/queries/organizations';
 import { insertRows } from '../../store/rows';
 import { foldedAssetColumns } from '../assets/asset-fields';
+import { followMovedAssets } from '../work-orders/follow-moved-assets';
 import { forEachWithPauses } from './for-each-with-pauses';
 import { matchAssets, withoutLeadingZeros, type AssetRow } from './match-assets';
 import { noteImport } from './note-import';
@@ -200,6 +201,7 @@ async function plan(
       await insertRows(change.db, 'sites', newSites);
       await insertAssets(change.db, added);
       await updateAssets(change.db, changed, [...changedColumns]);
+      if (changedColumns.has('siteId')) await followMovedAssets(change);
       await noteImport(change, 'organization', organization, {
         sitesAdded: newSites.length,
         assetsAdded: counts.created,
