@@ -17,7 +17,7 @@ test('an Admin brings in a register from Excel, correcting one column', async ({
   ).setFiles({
     name: 'register.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from(`\ufeff${register}`),
+    buffer: Buffer.from(register, 'latin1'),
   });
   await expect(page.getByText('1 new site: Köln Depot')).toBeVisible();
 

@@ -73,7 +73,7 @@ test('one bad row stops the whole file, and every bad row is named', async ({ or
       [6, 'no site'],
       [7, 'No team is called Plumbers'],
       [8, 'more cells'],
-      [9, 'not UTF-8'],
+      [9, 'garbled'],
       [11, 'repeats row 10'],
     ].map(([row, words]) => ({ row, message: expect.stringContaining(words) })),
   );

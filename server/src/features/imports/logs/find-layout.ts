@@ -2,7 +2,6 @@ import { groupBy, maxBy, range } from 'es-toolkit';
 import { isNumber } from '../table/numbers';
 import { countFilled, excerpt, OPENING_ROWS, type Rows } from '../table/table';
 import { parseClock, parseCountedStamp, parseStamp, type Stamp } from './stamps';
-import { withDegreeSign } from './units';
 
 /** Where a file keeps its times. Some loggers give the time of day a column of its own. */
 interface TimeColumns {
@@ -102,7 +101,7 @@ export function findLayout(rows: Rows): Layout | undefined {
     const [name = `Column ${column + 1}`, ...notes] = headingRows.flatMap(
       at => rows[at]?.[column] || [],
     );
-    return excerpt(withDegreeSign([name, ...notes.map(note => `(${note})`)].join(' ')), 200);
+    return excerpt([name, ...notes.map(note => `(${note})`)].join(' '), 200);
   });
   return {
     date: first.date,

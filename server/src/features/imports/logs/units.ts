@@ -16,13 +16,8 @@ const conversions: Record<string, (value: number) => number> = {
   '°C °F': value => round(value * 1.8 + 32, 3),
 };
 
-/** Many loggers write the degree sign as one byte, which is not UTF-8. */
-export function withDegreeSign(text: string): string {
-  return text.replace(/\uFFFD(?= ?[CF](?![a-z]))/g, '°');
-}
-
 function knownUnitIn(text: string): string | undefined {
-  const folded = foldCase(withDegreeSign(text)).replaceAll('_', ' ');
+  const folded = foldCase(text).replaceAll('_', ' ');
   return Object.keys(spellings).find(unit => spellings[unit]?.test(folded));
 }
 

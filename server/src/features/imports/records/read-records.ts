@@ -13,6 +13,9 @@ export interface Records<Kind extends RecordKind = RecordKind> extends Findings 
   rows: RecordRows[Kind][];
 }
 
+// Letters that an earlier program lost, or a word of another script spelt in Western accents.
+const garbled = /\uFFFD|[\x80-\xFF]{5}/;
+
 function wordIssue(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.input === undefined) return 'Must not be empty';
   if (issue.code === 'invalid_type') {
@@ -39,9 +42,7 @@ function rowReader(
     for (const [field, index] of matching) {
       const cell = cells[index];
       if (!cell) continue;
-      if (cell.includes('\uFFFD')) {
-        return `"${excerpt(cell)}" has a character that is not UTF-8. Save the file as CSV UTF-8 or as XLSX.`;
-      }
+      if (garbled.test(cell)) return `"${excerpt(cell)}" is garbled. Save the file as CSV UTF-8.`;
       const isPlainNumber = numeric.includes(field) && isNumber(cell) && !unitAfterNumber(cell);
       given[field] = isPlainNumber && mark ? parseNumber(cell, mark) : cell;
     }

@@ -4,7 +4,7 @@ const LONGEST_NUMBER = 50;
 
 function spelling(decimal: string, group: string): RegExp {
   const whole = String.raw`\d+|[1-9]\d{0,2}(?:[${group} '’]\d{3})+`;
-  const unit = String.raw`[%°\uFFFD\p{L}][%°\uFFFD\p{L}/ ]*[23]?`;
+  const unit = String.raw`[%°\p{L}][%°\p{L}/ ]*[23]?`;
   return new RegExp(
     String.raw`^([+-]?)(?=[${decimal}]?\d)(${whole})?(?:[${decimal}](\d*))?(e[+-]?\d+)? ?(${unit})?$`,
     'iu',

@@ -1,14 +1,18 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { countBy, orderBy } from 'es-toolkit';
+import { decode } from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { addRow, OPENING_ROWS, tidy, unreadable, type Fit, type Rows, type Table } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const OPENING_LENGTH = 500_000;
+// Given more to choose from, the library takes a short Western file for a Baltic or Hebrew one.
+const includeEncodings = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
 
-/** A stray zero byte, or a logger's padding further on, does not count. */
-function isBinary(text: string): boolean {
-  return text.slice(0, 1000).split('\0').length > 4;
+function toText(file: Uint8Array): string {
+  const { encoding } = chardet.detect(file, { includeEncodings, maxBytes: file.length + 1 });
+  if (!encoding) throw unreadable('This is neither CSV nor XLSX. Save it as one of those.');
+  return decode(file, encoding);
 }
 
 function split(text: string, delimiter: string, options: Papa.ParseConfig<string[]>): Rows {
@@ -34,10 +38,7 @@ function chooseSeparator(text: string, fit: Fit): string {
 }
 
 export function readSeparated(file: Uint8Array, fit: Fit): Table {
-  const text = legacyHookDecode(file).replace(/\r\n?/g, '\n').trimEnd();
-  if (isBinary(text)) {
-    throw unreadable('This is neither CSV nor XLSX. Save it as CSV UTF-8 or as XLSX.');
-  }
+  const text = toText(file).replace(/\r\n?/g, '\n').trimEnd();
   const separator = chooseSeparator(text, fit);
   const rows: Rows = [];
   split(text, separator, {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { encode } from 'iconv-lite';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { lines, workbook } from '../../../../test/imports';
@@ -20,8 +21,13 @@ const clean = written();
 test.for(
   Object.entries({
     'UTF-8 with a byte-order mark': `\ufeff${clean}`,
-    'UTF-16': Buffer.from(`\ufeff${written({ delimiter: '\t' })}`, 'utf16le'),
-    'big-endian UTF-16': Buffer.from(`\ufeff${clean}`, 'utf16le').swap16(),
+    'Windows-1252': encode(clean, 'windows-1252'),
+    'Windows-1252 that starts as plain ASCII': encode(
+      `Register${' '.repeat(300_000)}\n${clean}`,
+      'windows-1252',
+    ),
+    'UTF-16': encode(`\ufeff${written({ delimiter: '\t' })}`, 'utf-16le'),
+    'big-endian UTF-16': encode(`\ufeff${clean}`, 'utf-16be'),
     'accents as separate characters': clean.normalize('NFD'),
     'no-break spaces': clean.replace('Pump 2', 'Pump\u00a02'),
     'a stray zero byte': clean.replace('Köln', 'Köln\0'),
@@ -47,19 +53,14 @@ test.for([
   ['Site,Name\n', 'no rows below its headings'],
   ['Site,Name\nA,B\nA,"Pump\nA,Fan', 'row 3 starts with a quotation mark'],
   [Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'), 'neither CSV nor XLSX'],
-  [Buffer.from('Site,Name\nA,Pump', 'utf16le'), 'CSV UTF-8'],
   ['PK\x03\x04 and no more', 'not an XLSX workbook'],
 ])('unreadable file %# is refused with its cause', async ([file, cause]) => {
   await expect(read(file)).rejects.toThrow(cause);
 });
 
-test.for([
-  ['Köln in Windows-1252', 'K\xf6ln'],
-  ['Łódź in Windows-1250', '\xa3\xf3d\x9f'],
-  ['Насос in Windows-1251', '\xcd\xe0\xf1\xee\xf1'],
-])('%s is refused, not guessed at', async ([, bytes]) => {
-  const { errors } = await read(Buffer.from(`Site,Name\nA,Fan\nA,${bytes}`, 'latin1'));
-  expect(errors).toEqual([{ row: 3, message: expect.stringContaining('CSV UTF-8') }]);
+test('text in another code page is refused, not stored garbled', async () => {
+  const { errors } = await read(encode('Site,Name\nA,Холодильник', 'windows-1251'));
+  expect(errors).toEqual([{ row: 2, message: expect.stringContaining('CSV UTF-8') }]);
 });
 
 test('any text comes back as it was written, whatever the separator', async () => {
