@@ -11,17 +11,21 @@ import { tooLarge } from './table/table';
 const LARGE_FILE_BYTES = 100_000;
 
 /** A thread, and the libraries that it loads, take memory only around an import. */
-const threadIdlingFor = memoize(
-  (idleTimeout: number) =>
-    new Piscina<TableRequest, TableReply>({
-      filename: new URL('table-thread.js', import.meta.url).href,
-      minThreads: 0,
-      maxThreads: 1,
-      idleTimeout,
-      resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 12 },
-      recordTiming: false,
-    }),
-);
+const threadIdlingFor = memoize((idleTimeout: number): Piscina<TableRequest, TableReply> => {
+  const thread = new Piscina<TableRequest, TableReply>({
+    filename: new URL('table-thread.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout,
+    resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 12 },
+    recordTiming: false,
+  });
+  // A thread that can't start fails the imports that wait for it, instead of ending the server.
+  return thread.on('error', () => {
+    threadIdlingFor.cache.delete(idleTimeout);
+    void thread.destroy();
+  });
+});
 
 export function readOffThread(file: Uint8Array, job: LogJob): Promise<Log>;
 export function readOffThread<Kind extends RecordKind>(
