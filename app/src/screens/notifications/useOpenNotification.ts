@@ -6,7 +6,7 @@ import { useChangeNotifications } from './useChangeNotifications';
 
 type Opened = Pick<Notification, 'id' | 'targetType' | 'targetId'> & { read?: boolean };
 
-/** Marks a notification read and goes to what it is about. */
+/** Marks a notification read and opens its subject over the screen, which may hold typed text. */
 export function useOpenNotification() {
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
@@ -20,11 +20,11 @@ export function useOpenNotification() {
       }
       switch (targetType) {
         case 'work_order':
-          return navigation.navigate('WorkOrderDetail', { id: targetId });
+          return navigation.push('WorkOrderDetail', { id: targetId });
         case 'asset':
-          return navigation.navigate('AssetDetail', { id: targetId });
+          return navigation.push('AssetDetail', { id: targetId });
         case 'team':
-          return navigation.navigate('TeamDetail', { id: targetId });
+          return navigation.push('TeamDetail', { id: targetId });
         case 'alert':
           return navigation.navigate('Alerts');
         case 'member':
