@@ -93,3 +93,25 @@ test('an archived checklist is found and restored', async () => {
   await press('Restore');
   expect(await screen.findByRole('button', { name: 'Archive checklist' })).toBeOnTheScreen();
 });
+
+test("a step's unsaved words outlast a visit to another step", async () => {
+  const { tomas, orders } = await addCrew(1, { checklistId: (await addInspection()).id });
+  await renderApp({ as: tomas, open: ['WorkOrderDetail', { id: orders[0].id }] });
+  await press('Write an answer');
+  await type('Answer', 'Ice on the drain line');
+  for (const step of ['Close', 'Enter the reading', 'Close', 'Write an answer']) await press(step);
+
+  expect(await screen.findByLabelText('Answer')).toHaveDisplayValue('Ice on the drain line');
+});
+
+test('a step opens again on the answer that someone else has given since', async () => {
+  const { tomas, orders } = await addCrew(1, { checklistId: (await addInspection()).id });
+  const [{ id, steps }] = orders;
+  await renderApp({ as: tomas, open: ['WorkOrderDetail', { id }] });
+  await press('Enter the reading');
+  await press('Close');
+  await rig.org.admin.create(`/work-orders/${id}/answers`, { stepId: steps[2].id, value: 3 });
+
+  await press(/Air temperature/);
+  expect(await screen.findByLabelText('Reading')).toHaveDisplayValue('3');
+});

@@ -1,6 +1,7 @@
 import { type AnswerValue, MAX_ANSWER_LENGTH, type OrderStep } from '@domain/api/checklists';
 import { text } from '@domain/api/fields';
 import { fails } from '@domain/work-orders/steps';
+import { useEffect, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -36,17 +37,24 @@ const VALUES: Record<string, z.ZodType<AnswerValue, AnswerValue>> = {
  */
 export function AnswerSheet({ step, onSubmit, ...sheet }: Props) {
   const { t } = useTranslation();
-  const { kind, answer } = step;
+  const { kind } = step;
+  const { value: savedValue = null, note: savedNote = '' } = step.answer ?? {};
+  const start = useMemo(
+    () => ({ value: kind === 'pass_fail' ? false : savedValue, note: savedNote }),
+    [kind, savedNote, savedValue],
+  );
   const form = useZodForm(
     z.object({ value: VALUES[kind] ?? z.boolean(), note: text(0, MAX_ANSWER_LENGTH) }),
-    { value: kind === 'pass_fail' ? false : (answer?.value ?? null), note: answer?.note ?? '' },
+    start,
   );
-  const { control } = form;
+  const { control, reset } = form;
+  // Someone else may answer the step between two openings.
+  useEffect(() => reset(start, { keepDirtyValues: true, keepDirty: true }), [reset, start]);
   const isFailing = fails(step, useWatch({ control, name: 'value' }));
   const { submit, isSubmitting } = useSubmit(form, async ({ value, note }) => {
     await onSubmit(value, fails(step, value) ? note : undefined);
     sheet.onClose();
-    form.reset({ value, note });
+    reset({ value, note });
   });
   const field = { control, name: 'value', required: true } as const;
 

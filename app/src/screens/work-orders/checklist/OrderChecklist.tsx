@@ -16,8 +16,10 @@ interface Props {
 export function OrderChecklist({ order, canAnswer, savedAt }: Props) {
   const { t } = useTranslation();
   const { steps, answer } = useOrderSteps(order);
-  const [sheet, setSheet] = useState({ stepId: '', visible: false });
-  const opened = steps.find(step => step.id === sheet.stepId);
+  // Every sheet that has been opened stays mounted, since it may hold unsaved words.
+  const [isOpen, setIsOpen] = useState<Record<string, boolean>>({});
+  const show = (stepId: string, visible: boolean) =>
+    setIsOpen(others => ({ ...others, [stepId]: visible }));
   const answered = steps.filter(isAnswered).length;
 
   if (order.checklistName === null) {
@@ -44,21 +46,23 @@ export function OrderChecklist({ order, canAnswer, savedAt }: Props) {
             number={position + 1}
             disabled={!canAnswer}
             onAnswer={value => attempt(() => answer(step, value))}
-            onOpen={() => setSheet({ stepId: step.id, visible: true })}
+            onOpen={() => show(step.id, true)}
           />
         ))}
       </RowsCard>
-      {opened && (
-        <AnswerSheet
-          key={opened.id}
-          step={opened}
-          visible={sheet.visible}
-          subtitle={order.title}
-          savedAt={savedAt}
-          onSubmit={(value, note) => answer(opened, value, note)}
-          onClose={() => setSheet({ ...sheet, visible: false })}
-        />
-      )}
+      {steps
+        .filter(step => step.id in isOpen)
+        .map(step => (
+          <AnswerSheet
+            key={step.id}
+            step={step}
+            visible={!!isOpen[step.id]}
+            subtitle={order.title}
+            savedAt={savedAt}
+            onSubmit={(value, note) => answer(step, value, note)}
+            onClose={() => show(step.id, false)}
+          />
+        ))}
     </>
   );
 }
