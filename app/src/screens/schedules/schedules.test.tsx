@@ -76,3 +76,21 @@ test('an archived schedule is found and restored', async () => {
   await press('Restore');
   expect(await screen.findByText('Next due tomorrow')).toBeOnTheScreen();
 });
+
+test('a schedule that moves to another sensor keeps the count that its form shows', async () => {
+  const { id: sensorId } = await rig.org.addSensor({ unit: 'h' });
+  await rig.org.addSensor({ name: 'New meter', unit: 'h' });
+  const { id } = await rig.org.addSchedule({
+    basis: 'counter',
+    sensorId,
+    every: 500,
+    counted: 320,
+  });
+  await open('ScheduleDetail', { id });
+  await press('Edit schedule');
+  await press(/^Sensor/);
+  await press(/New meter/, 'radio');
+  await press('Save');
+
+  expect(await screen.findByText(/^New meter · .* of 500/)).toHaveTextContent(/320 of/);
+});

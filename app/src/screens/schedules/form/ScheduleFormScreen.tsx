@@ -57,7 +57,9 @@ function Form({ schedule, assetId }: { schedule?: Schedule; assetId: string | nu
     record: schedule && toValues(schedule),
     blank: { ...BLANK, assetId },
     create,
-    edit,
+    // Given another sensor and no count, the server would count from nothing.
+    edit: (changes): Promise<Schedule> =>
+      edit(changes.sensorId ? { ...changes, counted: form.getValues('counted') } : changes),
   });
   const place = usePlace(control);
   const unit = useWatch({ control, name: 'unit' });
