@@ -70,7 +70,7 @@ export function SchedulesScreen() {
       bones={<CardBones height={110} />}
       keyOf={schedule => schedule.id}
       list={list}
-      renderItem={schedule => <ScheduleCard schedule={schedule} />}
+      renderItem={schedule => <ScheduleCard key={schedule.id} schedule={schedule} />}
       summary={
         total > 0 && (
           <Counts
