@@ -1,9 +1,13 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import { partition, sortBy, uniqBy } from 'es-toolkit';
+import { z } from 'zod';
 import { joinFacts } from '../../utils';
 import type { Option } from '../ui';
 
 export const phoneTimeZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** For a form's schema. The server checks the zone, since an older phone may not know it. */
+export const pickedTimeZone = z.string();
 
 export const timeZoneLabel = (zone: string): string => zone.replaceAll('_', ' ');
 

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { newSiteSchema, type Site } from '@domain/api/sites';
 import { useTranslation } from 'react-i18next';
 import { useCreateSite, useEditSite, useSite } from '../../../api/sites';
-import { TimeZoneField } from '../../../components/pickers';
+import { pickedTimeZone, TimeZoneField } from '../../../components/pickers';
 import { ArchiveButton, ArchivedCard } from '../../../components/records';
 import { FormScreen, FormSection, TextField, Unloaded } from '../../../components/ui';
 import { useRecordForm } from '../../../hooks/useRecordForm';
@@ -20,6 +20,8 @@ export function SiteFormScreen({ route }: ScreenProps<'SiteForm'>) {
   );
 }
 
+const schema = newSiteSchema.extend({ timeZone: pickedTimeZone });
+
 function SiteForm({ site }: { site?: Site }) {
   const { t } = useTranslation();
   const usualZone = useTimeZone();
@@ -27,7 +29,7 @@ function SiteForm({ site }: { site?: Site }) {
   const [create] = useCreateSite();
   const [edit] = useEditSite();
   const { form, control, save } = useRecordForm({
-    schema: newSiteSchema,
+    schema,
     record: site,
     blank: { name: '', timeZone },
     create,

@@ -3,13 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateOrganization } from '../../../api/account';
 import { ArrowRightIcon } from '../../../components/icons';
-import { OrganizationFields, phoneTimeZone } from '../../../components/pickers';
+import { OrganizationFields, phoneTimeZone, pickedTimeZone } from '../../../components/pickers';
 import { Button, FormSection, useSubmit, useZodForm } from '../../../components/ui';
 import { useSessionActions } from '../../../hooks/useSessionActions';
 import { newId } from '../../../services/newId';
 import { YourNameField } from './YourNameField';
 
-const schema = newOrganizationSchema.omit({ id: true }).extend({ displayName });
+const schema = newOrganizationSchema
+  .omit({ id: true })
+  .extend({ displayName, timeZone: pickedTimeZone });
 
 export function OrganizationForm() {
   const { t } = useTranslation();
