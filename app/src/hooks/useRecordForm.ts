@@ -1,9 +1,10 @@
-import { isEqual, mapValues, pickBy } from 'es-toolkit';
+import { isEqual, mapValues } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useZodForm } from '../components/ui';
 import { newId } from '../services/newId';
+import { useChangedFields } from './useChangedFields';
 
 interface RecordForm<Input, Output, Saved> {
   schema: z.ZodType<Output, Input>;
@@ -26,22 +27,21 @@ export function useRecordForm<Input extends FieldValues, Output extends FieldVal
   const fields: FieldValues = blank;
   const start = (record ? mapValues(fields, (_, name) => record[name]) : blank) as typeof blank;
   const form = useZodForm(schema, start);
-  const { isDirty, defaultValues } = form.formState;
+  const { isDirty, isSubmitted, defaultValues } = form.formState;
   const [id] = useState(newId);
   const attempts = useRef(0);
+  const changedFields = useChangedFields<Output>();
 
   // The form may open on the phone's saved copy, with the server's still on its way.
   useEffect(() => {
-    if (record && !isDirty && !isEqual(start, defaultValues)) {
+    if (record && !isDirty && !isSubmitted && !isEqual(start, defaultValues)) {
       form.reset(start);
     }
   });
 
   async function save(values: Output): Promise<Saved> {
     if (record) {
-      const opened: FieldValues = defaultValues ?? {};
-      const changes = pickBy(values, (value, name) => !isEqual(value, opened[String(name)]));
-      return edit({ ...changes, id: record.id });
+      return edit({ ...changedFields(values, defaultValues ?? {}), id: record.id });
     }
     attempts.current += 1;
     const created = await create({ ...values, id });

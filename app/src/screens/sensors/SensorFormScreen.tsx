@@ -77,8 +77,9 @@ function SensorForm({ sensor, start, asset, wasHeard }: Props) {
     edit,
   });
   const readByHand = useWatch({ control, name: 'readByHand' });
-  const onlyAsset = useOnly(useAssets, !sensor && !start.assetId);
-  useSuggested(form, 'assetId', onlyAsset?.id ?? false);
+  const needsAsset = !sensor && !start.assetId;
+  const onlyAsset = useOnly(useAssets, needsAsset);
+  useSuggested(form, 'assetId', needsAsset && (onlyAsset?.id ?? ''));
 
   function showCreated({ id }: Sensor) {
     if (wasHeard) {

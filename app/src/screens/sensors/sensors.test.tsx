@@ -51,3 +51,19 @@ test("an edit keeps the unit of existing readings, and another Admin's change", 
   await screen.findByRole('heading', { name: 'Top shelf' });
   expect(screen.getByText('replacement')).toBeOnTheScreen();
 });
+
+test('the form stops suggesting the first asset once there is a second', async () => {
+  await rig.org.addAsset({ name: 'Boiler' });
+  await renderApp({ as: rig.org.admin, open: ['SensorForm'] });
+  await screen.findByLabelText('Asset: Boiler');
+  await press('Close');
+  await rig.org.addAsset({ name: 'Chiller' });
+
+  await press('Assets', 'tab');
+  await screen.findByText('Chiller');
+  rig.server.faults.add('delay', { on: /^GET \/assets/ });
+  for (const step of [/^Add/, /^Add sensor/]) await press(step);
+  await screen.findByLabelText('Asset: Boiler');
+  rig.server.faults.clear();
+  expect(await screen.findByLabelText(/^Asset: Choose/)).toBeOnTheScreen();
+});

@@ -189,3 +189,19 @@ describe('the form', () => {
     expect(await screen.findByText('No work orders yet')).toBeOnTheScreen();
   });
 });
+
+test('a title that is put back after a lost reply is saved as put back', async () => {
+  const { id } = await rig.org.addOrder({ title: 'Oil the hinges' });
+  await renderApp({ as: rig.org.admin, open: ['WorkOrderForm', { id }] });
+  await type('Title', 'Replace the door');
+  rig.server.faults.add('drop-reply', { on: /^PATCH/, times: 1 });
+  await press('Save');
+  await screen.findByText('Not saved');
+
+  await type('Title', 'Oil the hinges');
+  await press('Retry');
+  await screen.findByText(/Save again/);
+  await press('Save');
+  await screen.findByRole('tab', { name: 'More' });
+  expect((await onServer({ id })).title).toBe('Oil the hinges');
+});

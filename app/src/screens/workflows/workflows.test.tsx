@@ -112,3 +112,29 @@ test('an archived rule is listed apart, with no switch', async () => {
   await screen.findByText('Walk-in cooler');
   expect(screen.queryByRole('switch')).toBeNull();
 });
+
+test('the form stops suggesting the first sensor once there is a second', async () => {
+  await addUnwatchedCooler(rig.org);
+  await openWorkflows();
+  await press('New rule');
+  await screen.findByLabelText('Sensor: Cooler air');
+  await press('Close');
+  await rig.org.addSensor();
+
+  await press('New rule');
+  expect(await screen.findByLabelText(/^Sensor: Choose/)).toBeOnTheScreen();
+});
+
+test('a threshold that is put back after a lost reply is saved as put back', async () => {
+  const { id } = await rig.org.addRule({ sensorId: (await addUnwatchedCooler(rig.org)).sensor.id });
+  await renderApp({ as: rig.org.admin, open: ['RuleForm', { id }] });
+  await type('Threshold', '80');
+  rig.server.faults.add('drop-reply', { on: /^PATCH/, times: 1 });
+  await press('Save');
+  await screen.findByText('Not saved');
+
+  await type('Threshold', '8');
+  await press('Retry');
+  await screen.findByRole('tab', { name: 'More' });
+  expect((await rig.org.admin.get(`/workflow-rules/${id}`)).body.threshold).toBe(8);
+});

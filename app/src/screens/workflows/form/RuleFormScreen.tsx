@@ -63,9 +63,10 @@ function RuleForm({ rule, sensorId }: { rule?: Rule; sensorId: string | null }) 
   const [sensor] = scope.sensors;
   const { test, isTesting, verdict } = useRuleTest(form, rule?.id);
 
-  const onlySensor = useOnly(useSensors, !rule && !sensorId);
+  const needsSensor = !rule && !sensorId;
+  const onlySensor = useOnly(useSensors, needsSensor);
   const onlyTeam = useOnly(useTeams, !rule);
-  useSuggested(form, 'sensorId', onlySensor?.id ?? false);
+  useSuggested(form, 'sensorId', needsSensor && (onlySensor?.id ?? null));
   const title = t('workflows.form.defaultTitle', { unit: sensor?.unit ?? '' }).trim();
   useSuggested(form, 'titleTemplate', !rule && title);
   useSuggested(form, 'teamId', !rule && (scope.asset?.teamId ?? onlyTeam?.id ?? ''));
