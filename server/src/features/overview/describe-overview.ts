@@ -1,6 +1,7 @@
 import { setupSteps, type Overview } from '@domain/api/overview';
 import { can } from '@domain/permissions';
 import { liveStatuses } from '@domain/vocabulary';
+import { differenceBy } from 'es-toolkit';
 import type { MemberView, View } from '../../platform/scope';
 import { shareReads } from '../../platform/share-reads';
 import { alertCount } from '../../store/queries/alerts';
@@ -21,7 +22,8 @@ async function latestAlerts(view: View): Promise<Overview['alerts']> {
   const { items } = await readAlertPage(view, { active: true, limit: ALERTS_SHOWN });
   const limit = ALERTS_SHOWN - items.length;
   const ended = limit > 0 ? (await readAlertPage(view, { active: false, limit })).items : [];
-  return [...items, ...ended];
+  // One that ends between the two reads is in both.
+  return [...differenceBy(items, ended, alert => alert.id), ...ended];
 }
 
 /** The same for every member, and after a change all their phones ask for it at once. */
