@@ -105,7 +105,7 @@ export const organisation: Row[] = [
   {
     screen: 'ScheduleDetail',
     roles: managers,
-    path: [...schedules, /Every month/],
+    path: [...schedules, 'Test-run the generator'],
     states: ofRecord,
   },
   { screen: 'ScheduleDetail.counter', roles: admins, path: [...schedules, /\d of \d/] },
@@ -143,6 +143,7 @@ export const organisation: Row[] = [
     also: {
       preview: [
         chooseCsv('Site,Name,Where', 'Dock Store,Goods lift,Bay 2', 'Dock Store,Shutter,Bay 1'),
+        see('1 new site'),
       ],
       mistakes: [chooseCsv('Site,Name,Team', 'Dock Store,,Electrical', 'Dock Store,Shutter,Doors')],
       question: [chooseCsv('Name,Location', 'Goods lift,Bay 2')],
