@@ -26,6 +26,11 @@ export function createFaultyProxy(target: string): FaultyProxy {
   const faults = new FaultSwitch().setMaxListeners(0);
   const requests: string[] = [];
 
+  // The proxy passes on an orderly end of a WebSocket, but leaves its own half open after a cut.
+  proxy.on('proxyReqWs', (onward, _request, socket) =>
+    onward.once('socket', toServer => socket.once('close', () => toServer.destroy())),
+  );
+
   const answers: Record<FaultKind, Answer> = {
     async delay(request, response) {
       await once(faults, 'cleared');

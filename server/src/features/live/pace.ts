@@ -1,5 +1,3 @@
-import { delay } from 'es-toolkit';
-
 /**
  * Returns a function that asks for `work`. It runs at once after a quiet spell, and otherwise
  * `interval` after its last run ended: unlike with a throttle, runs never overlap or bunch up.
@@ -13,7 +11,8 @@ export function pace(interval: number, work: () => Promise<void>): () => void {
     while (isWanted) {
       isWanted = false;
       await work();
-      await delay(interval);
+      // A stopped server must not be kept alive by this rest.
+      await new Promise(resolve => setTimeout(resolve, interval).unref());
     }
     isBusy = false;
   }
