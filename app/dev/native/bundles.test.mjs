@@ -41,6 +41,12 @@ for (const platform of ['android', 'ios']) {
       );
     });
 
+    test('holds one build of each library that ships two', () => {
+      for (const build of [/\/redux-toolkit\.[^/]+$/, /\/react-hook-form\/dist\//]) {
+        assert.equal(files.filter(file => build.test(file)).length, 1, String(build));
+      }
+    });
+
     const skip = !hermesCompiler && 'npm has no Hermes compiler for this processor';
     test('compiles to Hermes bytecode', { skip }, async () => {
       assert.equal(readFileSync(await compileBundle(bundle)).readBigUInt64LE(), HERMES_MAGIC);
