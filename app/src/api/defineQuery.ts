@@ -18,10 +18,15 @@ export function defineQuery<Reply, Arg = void>(definition: ReadDefinition<Arg, R
         query: arg => ({ request: request(arg as Arg), reply }),
         serializeQueryArgs: ({ queryArgs }) => keyOf(queryArgs as Arg),
         providesTags: shows,
-        async onQueryStarted(arg, { dispatch, queryFulfilled, updateCachedData }) {
+        async onQueryStarted(arg, { dispatch, queryFulfilled, getCacheEntry, updateCachedData }) {
           const answer = queryFulfilled.then(({ data }) => data);
           await dispatch(
-            saveWhenAnswered(keyOf(arg as Arg), answer, copy => updateCachedData(() => copy)),
+            saveWhenAnswered(keyOf(arg as Arg), answer, copy => {
+              // An overtaken reply that no screen shows has been dropped already.
+              if (getCacheEntry().data !== undefined) {
+                updateCachedData(() => copy);
+              }
+            }),
           );
         },
       }),
