@@ -1,4 +1,5 @@
-import { attempt, partition } from 'es-toolkit';
+import { MINUTE } from '@domain/durations';
+import { attempt, isEqual, omit, partition } from 'es-toolkit';
 import { z } from 'zod';
 import { inTurn } from './inTurn';
 import { byteLength, type PhoneStorage } from './storage';
@@ -31,6 +32,12 @@ export function toCacheEntry(key: string, data: unknown, savedAt: number): Cache
   return { data, savedAt, bytes: byteLength(key + JSON.stringify(data)) + OVERHEAD_BYTES };
 }
 
+/** Most live updates leave a given reply as it was, and its age is shown in whole minutes. */
+const isWorthWriting = (entry: CacheEntry, stored: CacheEntry | undefined) =>
+  !stored ||
+  Math.abs(entry.savedAt - stored.savedAt) >= MINUTE ||
+  !isEqual(entry.data, stored.data);
+
 /** Keeps each reply under a key of its own, so that a corrupt one costs only itself. */
 export function createCacheStorage(storage: PhoneStorage, version: number): CacheStorage {
   const run = inTurn();
@@ -38,6 +45,7 @@ export function createCacheStorage(storage: PhoneStorage, version: number): Cach
   const allKeys = async () => (await storage.getAllKeys()).filter(key => key.startsWith(PREFIX));
   let openScope: string | null = null;
   let written: CacheEntries = {};
+  let compared: CacheEntries = {};
   let newest: CacheEntries = {};
 
   async function remove(keys: string[]) {
@@ -50,7 +58,7 @@ export function createCacheStorage(storage: PhoneStorage, version: number): Cach
     open: scope =>
       run(async () => {
         openScope = scope;
-        written = {};
+        written = compared = {};
         const prefix = prefixOf(scope);
         const [own, others] = partition(await allKeys(), key => key.startsWith(prefix));
         await remove(others);
@@ -74,14 +82,17 @@ export function createCacheStorage(storage: PhoneStorage, version: number): Cach
         }
         const prefix = prefixOf(scope);
         const gone = Object.keys(written).filter(key => !(key in entries));
-        const changed = Object.entries(entries).filter(([key, entry]) => written[key] !== entry);
+        const changed = Object.entries(entries).filter(
+          ([key, entry]) => compared[key] !== entry && isWorthWriting(entry, written[key]),
+        );
         await remove(gone.map(key => prefix + key));
         if (changed.length > 0) {
           await storage.multiSet(
             changed.map(([key, entry]) => [prefix + key, JSON.stringify(entry)]),
           );
         }
-        written = entries;
+        written = { ...omit(written, gone), ...Object.fromEntries(changed) };
+        compared = entries;
       });
     },
 
