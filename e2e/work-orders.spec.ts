@@ -141,3 +141,29 @@ test('a long list sorts, loads its next page on scrolling, and returns to the to
 
   await expect(card(60)).toBeInViewport();
 });
+
+test('a new order shows at the top of the list, and moves no row once it is scrolled', async ({
+  org,
+  phone,
+  page,
+}) => {
+  for (let place = 12; place > 0; place--) await org.addOrder({ title: `Place ${place}` });
+  const row = title => page.getByText(title, { exact: true }).filter({ visible: true });
+  const heightOf = async title => Math.round((await row(title).boundingBox()).y);
+  await phone.signIn(org.admin);
+  await phone.openTab('Orders');
+  await phone.tap(/^Sort/);
+  await page.getByRole('radio', { name: /^Newest/ }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const top = await heightOf('Place 1');
+
+  await org.addOrder({ title: 'Clear drain' });
+  await expect.poll(() => heightOf('Clear drain')).toBe(top);
+
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, (await heightOf('Place 3')) - top);
+  await expect.poll(() => heightOf('Place 3')).toBe(top);
+  await org.addOrder({ title: 'Oil hinges' });
+  await phone.see('14 orders');
+  await expect.poll(() => heightOf('Place 3')).toBe(top);
+});

@@ -34,3 +34,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone keeps a covered screen laid out. With no height, a list would lose its place. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

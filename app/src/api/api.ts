@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { callIfOnline } from '../redux/connection/thunks';
 import type { AppDispatch } from '../redux/types';
 import { type ApiError, expectApiError } from './ApiError';
+import { canPostpone, postponed } from './postponing';
 import type { ApiRequest } from './types';
 
 interface Exchange {
@@ -13,6 +14,9 @@ interface Exchange {
 
 const baseQuery: BaseQueryFn<Exchange, unknown, ApiError> = async ({ request, reply }, context) => {
   const dispatch: AppDispatch = context.dispatch;
+  if (context.startReason === 'invalidation' && dispatch(canPostpone(context.queryCacheKey!))) {
+    return { error: postponed };
+  }
   try {
     return { data: await dispatch(callIfOnline({ ...request, signal: context.signal }, reply)) };
   } catch (error) {

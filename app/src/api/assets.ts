@@ -42,6 +42,7 @@ export const useCategories = defineList({
   name: 'assetCategories',
   request: (query: ArchivableQuery) => ({ path: '/assets/categories', query }),
   reply: pageOf(categorySchema),
+  idOf: category => category.name,
   shows: ['assets'],
 });
 

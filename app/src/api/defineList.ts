@@ -1,79 +1,135 @@
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query/react';
 import type { Page } from '@domain/api/paging';
 import type { Draft } from '@reduxjs/toolkit';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { patchSavedReplies } from '../redux/cache/thunks';
+import { useAppDispatch } from '../redux/hooks';
 import type { AppThunk } from '../redux/types';
 import { api } from './api';
 import { cacheKey, type ReadDefinition, saveWhenAnswered, useLastGood } from './lastGood';
+import { joinPages, type Pages, useListPlace, useMovingWindow, WINDOW_PAGES } from './listWindow';
+import { usePostponing } from './postponing';
 import type { Paged } from './results';
 
-const PAGES_SAVED = 4;
+/** A list whose rows have no `id` says what tells them apart. */
+type Identifying<Item> = Item extends { id: unknown }
+  ? { idOf?: never }
+  : { idOf: (item: Item) => string };
 
-interface Pages<Reply> {
-  pages: Reply[];
+/** A run of pages that is fetched again as one: a list's head, or a window further down. */
+interface Stretch<Arg> {
+  arg: Arg;
+  from?: string | null;
 }
+
+const ownId = (item: unknown) => String((item as { id: unknown }).id);
 
 /** Adds an endpoint that reads a list page by page, and returns its hook. */
 export function defineList<Reply extends Page<unknown>, Arg = void>(
-  definition: ReadDefinition<Arg, Reply>,
+  definition: ReadDefinition<Arg, Reply> & NoInfer<Identifying<Reply['items'][number]>>,
 ) {
   type Item = Reply['items'][number];
   const { name, request, reply, shows } = definition;
+  const idOf: (item: Item) => string = definition.idOf ?? ownId;
   const keyOf = (arg: Arg) => cacheKey(name, request(arg));
+  const stretchKey = ({ arg, from }: Stretch<Arg>) => keyOf(arg) + (from ? ` from ${from}` : '');
 
   const extended = api.injectEndpoints({
     overrideExisting: __DEV__,
     endpoints: build => ({
-      [name]: build.infiniteQuery<Page<unknown>, unknown, string | null>({
+      [name]: build.infiniteQuery<Page<unknown>, Stretch<unknown>, string | null>({
         infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.nextCursor },
-        query: ({ queryArg, pageParam }) => {
-          const first = request(queryArg as Arg);
-          return { request: { ...first, query: { ...first.query, cursor: pageParam } }, reply };
+        query: ({ queryArg: { arg, from }, pageParam }) => {
+          const first = request(arg as Arg);
+          const cursor = pageParam ?? from;
+          return { request: { ...first, query: { ...first.query, cursor } }, reply };
         },
-        serializeQueryArgs: ({ queryArgs }) => keyOf(queryArgs as Arg),
+        serializeQueryArgs: ({ queryArgs }) => stretchKey(queryArgs as Stretch<Arg>),
         providesTags: shows,
-        async onQueryStarted(arg, { dispatch, queryFulfilled }) {
-          const answer = queryFulfilled.then(({ data }) => ({
-            pages: data.pages.slice(0, PAGES_SAVED),
-          }));
-          await dispatch(saveWhenAnswered(keyOf(arg as Arg), answer));
+        async onQueryStarted({ arg, from }, { dispatch, queryFulfilled }) {
+          if (!from) {
+            const answer = queryFulfilled.then(({ data }) => ({
+              pages: data.pages.slice(0, WINDOW_PAGES),
+            }));
+            await dispatch(saveWhenAnswered(keyOf(arg as Arg), answer));
+          }
         },
       }),
     }),
   });
   const endpoint = extended.endpoints[name]!;
 
+  function openWindow(arg: Stretch<unknown>, pages: Page<unknown>[]) {
+    const pageParams = [null, ...pages.slice(0, -1).map(page => page.nextCursor)];
+    return extended.util.upsertQueryEntries([
+      { endpointName: name, arg, value: { pages, pageParams } },
+    ]);
+  }
+
+  /**
+   * The head carries the totals and is the saved copy. Further down, only a window around the rows
+   * in view is kept live beside it, so an update costs the same however far the user has scrolled.
+   */
   function useList(arg: Arg | SkipToken): Paged<Item, Reply> {
-    const query = endpoint.useInfiniteQuery(arg);
+    const dispatch = useAppDispatch();
     const key = arg === skipToken ? null : keyOf(arg);
-    const loaded = useLastGood<Pages<unknown>>(key, query);
-    const pages = loaded.data?.pages as Reply[] | undefined;
-    const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+    const head = endpoint.useInfiniteQuery(arg === skipToken ? skipToken : { arg });
+    const loaded = useLastGood<Pages>(key, head);
+
+    const [place, setPlace] = useListPlace(key);
+    const from = place.passed.at(-1)?.nextCursor;
+    const stretch = from && arg !== skipToken ? { arg, from } : null;
+    const further = endpoint.useInfiniteQuery(stretch ?? skipToken, {
+      refetchOnMountOrArgChange: place.isBehind,
+    });
+    usePostponing(stretch && stretchKey(stretch), further);
+
+    const live = stretch ? further : head;
+    const isMoving = useMovingWindow(place, live, (next, pages) => {
+      if (next.passed.length > 0) {
+        dispatch(openWindow({ arg, from: next.passed.at(-1)?.nextCursor }, pages));
+      }
+      setPlace(next);
+    });
+
+    const livePages = loaded.data && (stretch ? further.currentData : loaded.data)?.pages;
+    const { items, pageOf, pageCount } = useMemo(
+      () => joinPages(livePages ? [...place.passed, ...livePages] : [], idOf),
+      [livePages, place.passed],
+    );
 
     // RTK Query ignores a page asked for during a background update, so the wish is kept until met.
-    const { fetchNextPage, hasNextPage, isFetching, isError } = query;
-    const nextPage = hasNextPage ? `${key} ${pages?.length}` : null;
+    const { fetchNextPage, hasNextPage, isError, requestId } = live;
+    const nextPage = hasNextPage ? `${key} ${pageCount}` : null;
     const [wantedPage, setWantedPage] = useState<string>();
-    const loadMore = useCallback(() => {
-      if (nextPage) {
-        setWantedPage(nextPage);
-        fetchNextPage();
-      }
-    }, [fetchNextPage, nextPage]);
+    const isDue = wantedPage === nextPage && !live.isFetching && !isError && !isMoving;
     useEffect(() => {
-      if (wantedPage === nextPage && !isFetching && !isError) {
+      if (isDue) {
         fetchNextPage();
       }
-    }, [fetchNextPage, isError, isFetching, nextPage, query.requestId, wantedPage]);
+    }, [fetchNextPage, isDue, requestId]);
 
     return {
       ...loaded,
-      data: pages?.[0],
+      data: loaded.data?.pages[0] as Reply | undefined,
+      savedAt: place.passedAt ?? loaded.savedAt,
       items,
       hasMore: hasNextPage,
-      isLoadingMore: query.isFetchingNextPage,
-      loadMore,
+      isLoadingMore: live.isFetchingNextPage,
+      loadMore() {
+        if (nextPage) {
+          setWantedPage(nextPage);
+          if (isError) {
+            fetchNextPage();
+          }
+        }
+      },
+      onView(ids) {
+        const [pageInView] = ids.flatMap(id => pageOf.get(id) ?? []);
+        if (pageInView !== undefined && pageInView !== place.pageInView) {
+          setPlace(current => ({ ...current, pageInView }));
+        }
+      },
     };
   }
 
@@ -83,25 +139,25 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
     async dispatch => {
       const load = (direction?: 'forward') =>
         dispatch(
-          endpoint.initiate(arg, { subscribe: false, forceRefetch: true, direction }),
+          endpoint.initiate({ arg }, { subscribe: false, forceRefetch: true, direction }),
         ).unwrap();
       let { pages } = await load();
-      while (pages.length < PAGES_SAVED && pages.at(-1)?.nextCursor) {
+      while (pages.length < WINDOW_PAGES && pages.at(-1)?.nextCursor) {
         ({ pages } = await load('forward'));
       }
-      return pages.flatMap(page => page.items);
+      return pages.slice(0, WINDOW_PAGES).flatMap(page => page.items);
     };
 
-  /** Edits every page that the phone holds, in memory and saved. */
+  /** Edits every page that is live or saved. */
   const patch =
     (edit: (page: Draft<Reply>) => void): AppThunk =>
     (dispatch, getState) => {
-      const recipe = (draft: unknown) => (draft as Pages<Draft<Reply>>).pages.forEach(edit);
+      const recipe = (draft: unknown) => (draft as { pages: Draft<Reply>[] }).pages.forEach(edit);
       for (const arg of extended.util.selectCachedArgsForQuery(getState(), name)) {
         dispatch(extended.util.updateQueryData(name, arg, recipe));
       }
       dispatch(patchSavedReplies(name, recipe));
     };
 
-  return Object.assign(useList, { keyOf, fetchAhead, patch });
+  return Object.assign(useList, { keyOf, idOf, fetchAhead, patch });
 }

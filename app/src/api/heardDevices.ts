@@ -6,6 +6,7 @@ export const useHeardDevices = defineList({
   name: 'heardDevices',
   request: (query: HeardDeviceQuery) => ({ path: '/heard-devices', query }),
   reply: heardDevicesSchema,
+  idOf: device => device.externalDeviceId,
   shows: ['heardDevices', 'sensors'],
 });
 

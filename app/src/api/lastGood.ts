@@ -8,7 +8,8 @@ import { selectScope } from '../redux/session/selectors';
 import type { AppThunk } from '../redux/types';
 import { ApiError, isRefusal } from './ApiError';
 import { pathAndQuery } from './http';
-import type { Loaded } from './results';
+import { usePostponing } from './postponing';
+import type { Loaded, QueryState } from './results';
 import type { ApiRequest } from './types';
 
 export interface ReadDefinition<Arg, Reply> {
@@ -18,14 +19,6 @@ export interface ReadDefinition<Arg, Reply> {
   reply: z.ZodType<Reply>;
   /** The reply is fetched again when one of these changes, here or on another phone. */
   shows: Resource[];
-}
-
-interface QueryState<Data> {
-  currentData?: Data;
-  error?: ApiError | SerializedError;
-  fulfilledTimeStamp?: number;
-  isFetching: boolean;
-  refetch: () => PromiseLike<unknown>;
 }
 
 /** Named after the request, so that two spellings of one filter share a saved copy. */
@@ -80,6 +73,7 @@ function toApiError(error: ApiError | SerializedError): ApiError {
 /** Shows the saved copy under `key` until the query has data. A skipped query has no key. */
 export function useLastGood<Data>(key: string | null, query: QueryState<Data>): Loaded<Data> {
   const { currentData, error, isFetching, refetch } = query;
+  usePostponing(key, query);
   const saved = useAppSelector(state =>
     key !== null && currentData === undefined ? state.cache.entries[key] : undefined,
   );

@@ -1,5 +1,14 @@
 import type { Page } from '@domain/api/paging';
+import type { SerializedError } from '@reduxjs/toolkit';
 import type { ApiError } from './ApiError';
+
+export interface QueryState<Data> {
+  currentData?: Data;
+  error?: ApiError | SerializedError;
+  fulfilledTimeStamp?: number;
+  isFetching: boolean;
+  refetch: () => PromiseLike<unknown>;
+}
 
 export interface Loaded<Data> {
   /** The newest reply, or the copy saved on the phone until there is one. */
@@ -18,4 +27,6 @@ export interface Paged<Item, Reply = Page<unknown>> extends Loaded<Reply> {
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
+  /** Takes the ids of the rows on screen. Until it is called, every loaded page is kept live. */
+  onView: (ids: string[]) => void;
 }

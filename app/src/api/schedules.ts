@@ -30,6 +30,7 @@ export const useAgenda = defineList({
   name: 'agenda',
   request: (query: AgendaQuery) => ({ path: '/schedules/agenda', query }),
   reply: pageOf(agendaEntrySchema),
+  idOf: entry => entry.workOrderId ?? entry.scheduleId + entry.dueAt,
   shows: ['schedules', 'assets', 'teams', 'workOrders'],
 });
 

@@ -37,6 +37,12 @@ export interface Caller extends Identity {
   organizationId?: string;
 }
 
+/** A mounted hook that shows the reply under `key`. */
+export interface Reader {
+  key: string | null;
+  canWait: () => boolean;
+}
+
 /** Every method rejects with an `ApiError`. */
 export interface AuthService {
   checkServer(serverUrl: string, timeoutMs?: number): Promise<void>;

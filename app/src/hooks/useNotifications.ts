@@ -15,36 +15,34 @@ const selectChanges = createSelector(notificationChange.selectPending, items =>
   items.map(item => item.payload),
 );
 
-/** Both lists are always read: a change may be to a row of either, or move one between them. */
-function useInbox() {
-  const all = useServerNotifications(ALL);
-  const unread = useServerNotifications(UNREAD);
+/**
+ * Both lists are always read: a change may be to a row of either, or move one between them.
+ * They swap hooks, so that the one out of sight lets go of the rows that it has scrolled past.
+ */
+export function useNotifications(
+  onlyUnread: boolean,
+): Paged<Notification> & { counts: NotificationCounts | undefined } {
+  const shown = useServerNotifications(onlyUnread ? UNREAD : ALL);
+  const other = useServerNotifications(onlyUnread ? ALL : UNREAD);
+  const changes = useAppSelector(selectChanges);
   const loaded = useMemo(
     () =>
-      unionBy(all.items, unread.items, item => item.id).sort((a, b) => b.createdAt - a.createdAt),
-    [all.items, unread.items],
+      unionBy(shown.items, other.items, item => item.id).sort((a, b) => b.createdAt - a.createdAt),
+    [other.items, shown.items],
   );
-  return { all, unread, loaded, changes: useAppSelector(selectChanges) };
-}
-
-export function useNotifications(onlyUnread: boolean): Paged<Notification> {
-  const { all, unread, loaded, changes } = useInbox();
   const items = useMemo(
     () =>
       onlyUnread
         ? changes.reduce(applyChange, loaded).filter(item => !item.read)
-        : changes.reduce(applyChange, all.items),
-    [all.items, changes, loaded, onlyUnread],
+        : changes.reduce(applyChange, shown.items),
+    [changes, loaded, onlyUnread, shown.items],
   );
-  return { ...(onlyUnread ? unread : all), items };
+  const totals = (onlyUnread ? other : shown).data;
+  const counts = useMemo(
+    () => totals && countsAfter(totals, loaded, changes),
+    [changes, loaded, totals],
+  );
+  return { ...shown, items, counts };
 }
 
-export function useNotificationCounts(): NotificationCounts | undefined {
-  const { all, loaded, changes } = useInbox();
-  return useMemo(
-    () => all.data && countsAfter(all.data, loaded, changes),
-    [all.data, changes, loaded],
-  );
-}
-
-export const useUnreadCount = (): number => useNotificationCounts()?.unread ?? 0;
+export const useUnreadCount = (): number => useNotifications(false).counts?.unread ?? 0;

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAuthClient } from '../api/authClient';
 import { createDataClient } from '../api/dataClient';
 import { createLiveClient } from '../api/liveClient';
-import type { AuthService, DataService, LiveService } from '../api/types';
+import type { AuthService, DataService, LiveService, Reader } from '../api/types';
 import { STATE_VERSION } from '../redux/migrations';
 import { type CacheStorage, createCacheStorage } from './cacheStorage';
 import { type ConnectionCues, phoneConnectionCues } from './connectionCues';
@@ -31,6 +31,7 @@ export interface Services {
   queueStorage: QueueStorage;
   connectionCues: ConnectionCues;
   accountLoads: TaskRunner;
+  readers: Set<Reader>;
 }
 
 export function createServices({
@@ -53,5 +54,6 @@ export function createServices({
     queueStorage: createQueueStorage(guardStorage(storage, cacheStorage.clear)),
     connectionCues,
     accountLoads: inTurn(),
+    readers: new Set(),
   };
 }

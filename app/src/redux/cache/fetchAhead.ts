@@ -23,6 +23,7 @@ export const fetchAhead: Job = (store, { live }) => {
     assigneeId: [selectMember(getState())!.id],
     sort: 'due' as const,
   };
+  const ownKeys = [useServerOverview.keyOf(), useServerOrders.keyOf(myWork)];
   const notifiedAt = new Map<string, number>();
   let rest: ReturnType<typeof setTimeout> | undefined;
   let isWanted = false;
@@ -49,8 +50,7 @@ export const fetchAhead: Job = (store, { live }) => {
     const assetIds = uniq(compact(orders.map(order => order.assetId)));
     dispatch(
       keysPinned([
-        useServerOverview.keyOf(),
-        useServerOrders.keyOf(myWork),
+        ...ownKeys,
         ...orders.map(({ id }) => useServerOrder.keyOf(id)),
         ...assetIds.map(useAsset.keyOf),
       ]),
@@ -86,6 +86,7 @@ export const fetchAhead: Job = (store, { live }) => {
     }
   }
 
+  dispatch(keysPinned(ownKeys));
   return stopAll([
     watch(store, selectIsOnline, () => void request()),
     live.onMessage(message => {

@@ -25,7 +25,7 @@ export function HeardDevicesScreen() {
       }
       list={list}
       bones={<CardBones height={135} />}
-      keyOf={device => device.externalDeviceId}
+      keyOf={useHeardDevices.idOf}
       renderItem={device => <HeardCard device={device} />}
       empty={{
         icon: RadioIcon,

@@ -1,6 +1,6 @@
 import type { Member } from '@domain/api/members';
 import { type MemberStatus, type Role, roles } from '@domain/vocabulary';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../api/members';
 import { UserRoundIcon, UserRoundPlusIcon } from '../../components/icons';
@@ -36,10 +36,10 @@ export function MembersScreen() {
     status => !!counts?.[status] && t(`members.counts.${status}`, { count: counts[status] }),
   );
 
-  function openMenu(member: Member) {
+  const openMenu = useCallback((member: Member) => {
     setChosen(member);
     setMenuOpen(true);
-  }
+  }, []);
 
   return (
     <>
@@ -68,7 +68,7 @@ export function MembersScreen() {
         list={list}
         gap="sm"
         keyOf={member => member.id}
-        renderItem={member => <MemberCard member={member} onPress={() => openMenu(member)} />}
+        renderItem={member => <MemberCard member={member} onPress={openMenu} />}
         bones={<CardBones />}
         empty={{
           icon: UserRoundIcon,

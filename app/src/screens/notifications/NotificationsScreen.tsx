@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BellIcon, CheckCheckIcon, ListChecksIcon } from '../../components/icons';
 import { CardBones, IconButton, ListScreen, Row, Text } from '../../components/ui';
-import { useNotificationCounts, useNotifications } from '../../hooks/useNotifications';
+import { useNotifications } from '../../hooks/useNotifications';
 import { useTime } from '../../hooks/useTime';
 import { spacing } from '../../theme';
 import type { Action } from './actionIcons';
@@ -14,6 +14,7 @@ import { ReadFilter } from './components/ReadFilter';
 import { SelectionBar } from './components/SelectionBar';
 import { SelectionHeader } from './components/SelectionHeader';
 import { useChangeNotifications } from './useChangeNotifications';
+import { useDayNames } from './useDayNames';
 import { useOpenNotification } from './useOpenNotification';
 import { allSeen, useSelection } from './useSelection';
 
@@ -23,9 +24,9 @@ type Line = Notification | string;
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const time = useTime();
+  const dayOf = useDayNames(time);
   const [onlyUnread, setOnlyUnread] = useState(false);
-  const list = useNotifications(onlyUnread);
-  const counts = useNotificationCounts();
+  const { counts, ...list } = useNotifications(onlyUnread);
   const selection = useSelection(
     list.items,
     counts?.[onlyUnread ? 'unread' : 'total'] ?? 0,
@@ -35,8 +36,8 @@ export function NotificationsScreen() {
   const open = useOpenNotification();
 
   const lines: Line[] = useMemo(
-    () => Object.entries(groupBy(list.items, item => time.day(item.createdAt))).flat(2),
-    [list.items, time],
+    () => Object.entries(groupBy(list.items, item => dayOf(item.createdAt))).flat(2),
+    [dayOf, list.items],
   );
 
   function filter(unread: boolean) {
@@ -60,9 +61,9 @@ export function NotificationsScreen() {
         time={time.time(line.createdAt)}
         isSelecting={!!selection.chosen}
         isSelected={selection.has(line)}
-        onOpen={() => open(line)}
-        onToggle={() => selection.toggle(line.id)}
-        onAction={action => change({ action, ids: [line.id] })}
+        onOpen={open}
+        onToggle={selection.toggle}
+        onChange={change}
       />
     );
 
@@ -101,6 +102,7 @@ export function NotificationsScreen() {
       }
       header={selection.chosen && <SelectionHeader selection={selection} />}
       toolbar={<ReadFilter counts={counts} onlyUnread={onlyUnread} onChange={filter} />}
+      view={onlyUnread ? 'unread' : 'all'}
       list={{ ...list, items: lines }}
       renderItem={renderLine}
       keyOf={line => (typeof line === 'string' ? line : line.id)}

@@ -13,6 +13,15 @@ export function useSelection(items: Notification[], length: number, onlyUnread: 
   const navigation = useNavigation();
   const [chosen, setChosen] = useState<NotificationSelection>();
   const leave = useCallback(() => setChosen(undefined), []);
+  const toggle = useCallback(
+    (id: string) =>
+      setChosen(current =>
+        current?.exceptIds
+          ? { ...current, exceptIds: xor(current.exceptIds, [id]) }
+          : { ids: xor(current?.ids ?? [], [id]) },
+      ),
+    [],
+  );
   const isActive = chosen !== undefined;
 
   useLayoutEffect(() => {
@@ -35,12 +44,7 @@ export function useSelection(items: Notification[], length: number, onlyUnread: 
     leave,
     selectAll: () => setChosen({ ...allSeen(items), exceptIds: [], onlyUnread }),
     selectNone: () => setChosen({ ids: [] }),
-    toggle: (id: string) =>
-      setChosen(current =>
-        current?.exceptIds
-          ? { ...current, exceptIds: xor(current.exceptIds, [id]) }
-          : { ids: xor(current?.ids ?? [], [id]) },
-      ),
+    toggle,
   };
 }
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Paged } from '../../../api/results';
@@ -7,11 +7,13 @@ import { colors, radii, shadows, spacing } from '../../../theme';
 import { ArrowUpIcon } from '../../icons';
 import { Button } from '../Button';
 import { usePullToRefresh } from '../usePullToRefresh';
+import { ListRow } from './ListRow';
 
 export interface ListBodyProps<Item> {
   /** A list hook's result. To group or hide rows, spread it and replace `items`. */
   list: Omit<Paged<Item>, 'data'>;
   renderItem: (item: Item) => ReactElement | null;
+  /** For a row of the list's own, this must be its id. */
   keyOf: (item: Item) => string;
   /** Tells rows of different shapes apart, such as headings and cards. */
   typeOf?: (item: Item) => string;
@@ -24,8 +26,13 @@ interface Props<Item> extends ListBodyProps<Item> {
 }
 
 const FAR_FROM_TOP = 600;
-// New rows arrive at the top, and should be seen there rather than pushed out of view.
-const SHOW_NEW_ROWS = { disabled: true };
+const AT_ONCE = { minimumViewTime: 0 };
+
+/**
+ * FlashList holds the first row in view still while others come and go above it. At the very top
+ * that is this sliver, so rows that arrive there are seen rather than added out of sight.
+ */
+const TOP = Symbol('top');
 
 export function ListBody<Item>({
   list,
@@ -37,7 +44,11 @@ export function ListBody<Item>({
   bottomSpace,
 }: Props<Item>) {
   const { t } = useTranslation();
-  const ref = useRef<FlashListRef<Item>>(null);
+  const ref = useRef<FlashListRef<Item | typeof TOP>>(null);
+  const rows = useMemo<(Item | typeof TOP)[]>(
+    () => (list.items.length > 0 ? [TOP, ...list.items] : []),
+    [list.items],
+  );
   const [isFar, setFar] = useState(false);
   const pull = usePullToRefresh(list.refresh);
 
@@ -55,13 +66,17 @@ export function ListBody<Item>({
     <View style={styles.body}>
       <FlashList
         ref={ref}
-        data={list.items}
-        renderItem={({ item }) => (
-          <View style={[styles.gutters, { paddingBottom: spacing[gap] }]}>{renderItem(item)}</View>
-        )}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        ListEmptyComponent={<View style={styles.gutters}>{placeholder}</View>}
+        data={rows}
+        renderItem={({ item }) =>
+          item === TOP ? (
+            <View style={styles.top} />
+          ) : (
+            <ListRow gap={gap}>{renderItem(item)}</ListRow>
+          )
+        }
+        keyExtractor={item => (item === TOP ? '' : keyOf(item))}
+        getItemType={item => (item === TOP ? 'top' : typeOf?.(item))}
+        ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
         ListFooterComponent={
           list.isLoadingMore ? (
             <ActivityIndicator aria-label={t('kit.loading')} color={colors.brand} />
@@ -74,10 +89,13 @@ export function ListBody<Item>({
           askedAtLength.current = null;
           setFar(event.nativeEvent.contentOffset.y > FAR_FROM_TOP);
         }}
-        maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        viewabilityConfig={AT_ONCE}
+        onViewableItemsChanged={({ viewableItems }) =>
+          list.onView(viewableItems.map(row => row.key))
+        }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingTop: spacing.xs, paddingBottom: bottomSpace }}
+        contentContainerStyle={{ paddingBottom: bottomSpace }}
       />
       {isFar && (
         <Button
@@ -85,7 +103,8 @@ export function ListBody<Item>({
           variant="glass"
           icon={ArrowUpIcon}
           label={t('kit.list.toTop')}
-          onPress={() => ref.current?.scrollToTop({ animated: true })}
+          // A glide would stop wherever rows changed on the way.
+          onPress={() => ref.current?.scrollToTop({ animated: false })}
           style={styles.toTop}
         />
       )}
@@ -95,7 +114,8 @@ export function ListBody<Item>({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  gutters: { paddingHorizontal: spacing.lg },
+  top: { height: spacing.xs },
+  placeholder: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   toTop: {
     position: 'absolute',
     top: spacing.sm,

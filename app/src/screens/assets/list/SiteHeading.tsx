@@ -18,10 +18,11 @@ export type SiteCount = Pick<Site, 'id' | 'name' | 'assetCount'>;
 interface Props {
   site: SiteCount;
   open: boolean;
-  onToggle?: () => void;
+  onToggle?: (site: SiteCount) => void;
 }
 
-export function SiteHeading({ site: { id, name, assetCount }, open, onToggle }: Props) {
+export function SiteHeading({ site, open, onToggle }: Props) {
+  const { id, name, assetCount } = site;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canManage = useCan('manageAssets');
@@ -41,7 +42,7 @@ export function SiteHeading({ site: { id, name, assetCount }, open, onToggle }: 
   return (
     <Row gap="xxs" style={styles.heading}>
       {onToggle && assetCount > 0 ? (
-        <Touchable aria-expanded={open} onPress={onToggle} style={styles.words}>
+        <Touchable aria-expanded={open} onPress={() => onToggle(site)} style={styles.words}>
           {words}
           <Icon icon={open ? ChevronUpIcon : ChevronDownIcon} color="muted" size={18} />
         </Touchable>

@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { AssetGlance } from '@domain/api/assets';
 import { DEFAULT_PAGE_SIZE } from '@domain/api/paging';
 import { groupBy, xorBy } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssetsBySite } from '../../../api/assets';
 import { CardBones, useListControls } from '../../../components/ui';
@@ -37,6 +37,10 @@ export function useSiteTree({ archived }: { archived?: boolean } = {}) {
   const { t } = useTranslation();
   const controls = useListControls();
   const [folded, setFolded] = useState<SiteCount[]>([]);
+  const toggle = useCallback(
+    (site: SiteCount) => setFolded(current => xorBy(current, [site], ({ id }) => id)),
+    [],
+  );
   // A search shows every match, folded or not.
   const hidden = controls.q ? NONE : folded;
 
@@ -70,7 +74,7 @@ export function useSiteTree({ archived }: { archived?: boolean } = {}) {
         <SiteHeading
           site={row}
           open={!isAmong(hidden, row)}
-          onToggle={controls.q ? undefined : () => setFolded(xorBy(folded, [row], site => site.id))}
+          onToggle={controls.q ? undefined : toggle}
         />
       ),
   };

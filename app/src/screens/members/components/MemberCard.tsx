@@ -9,14 +9,14 @@ import { MemberStatusPill } from './MemberStatusPill';
 
 interface Props {
   member: Member;
-  onPress: () => void;
+  onPress: (member: Member) => void;
 }
 
 export function MemberCard({ member, onPress }: Props) {
   const { t } = useTranslation();
   const hasExpired = member.invitation?.status === 'expired';
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={() => onPress(member)} style={styles.card}>
       <Row wrap style={styles.parts}>
         <Row gap="md" style={styles.person}>
           <MemberAvatar member={member} />

@@ -1,4 +1,4 @@
-import type { Notification } from '@domain/api/notifications';
+import type { Notification, NotificationChange } from '@domain/api/notifications';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,9 +15,9 @@ interface Props {
   time: string;
   isSelecting: boolean;
   isSelected: boolean;
-  onOpen: () => void;
-  onToggle: () => void;
-  onAction: (action: Action) => void;
+  onOpen: (notification: Notification) => void;
+  onToggle: (id: string) => void;
+  onChange: (change: NotificationChange) => void;
 }
 
 export function NotificationRow({
@@ -27,12 +27,15 @@ export function NotificationRow({
   isSelected,
   onOpen,
   onToggle,
-  onAction,
+  onChange,
 }: Props) {
   const { t } = useTranslation();
   const isCramped = useIsCramped();
-  const { title, body, read } = notification;
+  const { id, title, body, read } = notification;
   const mark = read ? 'unread' : 'read';
+  const open = () => onOpen(notification);
+  const toggle = () => onToggle(id);
+  const onAction = (action: Action) => onChange({ action, ids: [id] });
   const isSwiping = useRef(false);
   const unlessSwiped = (press: () => void) => () => isSwiping.current || press();
 
@@ -53,10 +56,10 @@ export function NotificationRow({
           { name: 'deleted', label: t('notifications.actions.deleted') },
         ]}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          actionName === 'longpress' ? onToggle() : onAction(actionName as Action)
+          actionName === 'longpress' ? toggle() : onAction(actionName as Action)
         }
-        onPress={unlessSwiped(isSelecting ? onToggle : onOpen)}
-        onLongPress={unlessSwiped(onToggle)}
+        onPress={unlessSwiped(isSelecting ? toggle : open)}
+        onLongPress={unlessSwiped(toggle)}
         style={[styles.row, !read && styles.unread, isSelected && styles.selected]}
       >
         {isSelecting && <Checkbox checked={isSelected} />}

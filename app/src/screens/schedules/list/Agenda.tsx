@@ -94,9 +94,7 @@ export function Agenda({ query, ...frame }: Props) {
           {t('schedules.agenda.span', { count: AGENDA_WEEKS })}
         </Text>
       }
-      keyOf={row =>
-        typeof row === 'string' ? row : (row.workOrderId ?? row.scheduleId + row.dueAt)
-      }
+      keyOf={row => (typeof row === 'string' ? row : useAgenda.idOf(row))}
       typeOf={row => typeof row}
       renderItem={row =>
         typeof row === 'string' ? <SectionHeader title={row} /> : <EntryCard entry={row} />

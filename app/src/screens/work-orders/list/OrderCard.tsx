@@ -1,7 +1,5 @@
 import type { WorkOrder } from '@domain/api/work-orders';
 import { isOverdue } from '@domain/work-orders/moves';
-import { isEqual } from 'es-toolkit';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ClockAlertIcon, CloudUploadIcon, Icon } from '../../../components/icons';
@@ -16,7 +14,7 @@ interface Props {
   order: WorkOrder & { isPending?: boolean };
 }
 
-function OrderRecord({ order }: Props) {
+export function OrderCard({ order }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const time = useTime(order.timeZone);
@@ -65,9 +63,6 @@ function OrderRecord({ order }: Props) {
     </Card>
   );
 }
-
-// Compared by value, because a refetch makes new objects of all rows that have moved.
-export const OrderCard = memo(OrderRecord, isEqual);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md - 3 },
