@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { stat } from 'node:fs/promises';
 import { expect } from 'vitest';
 import { isOnPostgres, test } from '../../test/fixtures';
 import { byDialect } from './dialects/by-dialect';
@@ -23,6 +24,16 @@ test('a commit waits for the disk', async ({ server }) => {
     });
     expect((await query.execute(db)).rows).toEqual([expected]);
   });
+});
+
+test("SQLite's log is folded into the database as it fills", async ({ server, skip }) => {
+  const { store, settings } = server.services;
+  skip(isOnPostgres);
+  await store.write('test', db => sql`create table filler (bytes blob)`.execute(db));
+  for (let megabytes = 0; megabytes < 12; megabytes++) {
+    await store.write('test', db => sql`insert into filler values (zeroblob(1e6))`.execute(db));
+  }
+  expect((await stat(`${settings.database.file}-wal`)).size).toBeLessThan(6e6);
 });
 
 test('a write that fails is never seen, while it runs or after', async ({ server }) => {

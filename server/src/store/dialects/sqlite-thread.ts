@@ -1,4 +1,5 @@
 import Database from 'better-sqlite3';
+import { attempt } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { parentPort, workerData } from 'node:worker_threads';
 import type {
@@ -8,6 +9,9 @@ import type {
   SqliteStatement,
   SqliteTarget,
 } from './sqlite-messages';
+
+/** SQLite's own default. */
+const MOST_PAGES_IN_LOG = 1000;
 
 const { file, readonly } = workerData as SqliteTarget;
 let opened: Database.Database | undefined;
@@ -24,6 +28,7 @@ function open(): Database.Database {
     database.pragma('temp_store = MEMORY');
     // The log grows for as long as a backup reads, and would otherwise never shrink again.
     database.pragma(`journal_size_limit = ${64 * 2 ** 20}`);
+    database.pragma('wal_autocheckpoint = 0');
     return database;
   } catch (error) {
     database.close();
@@ -69,4 +74,14 @@ function answer(request: SqliteRequest): SqliteReply {
   }
 }
 
-parentPort?.on('message', (request: SqliteRequest) => parentPort?.postMessage(answer(request)));
+/** Left to SQLite, this would be part of a commit, whose reply would wait for it. */
+function checkpointWhenDue(): void {
+  const [, pages] = execute({ sql: 'pragma wal_checkpoint(noop)', parameters: [] }).values;
+  if (Number(pages) >= MOST_PAGES_IN_LOG) connection().pragma('wal_checkpoint(passive)');
+}
+
+parentPort?.on('message', (request: SqliteRequest) => {
+  parentPort?.postMessage(answer(request));
+  // If it fails, as on a full disk, the log keeps everything until the next try.
+  if (!readonly && opened?.open && !opened.inTransaction) attempt(checkpointWhenDue);
+});
