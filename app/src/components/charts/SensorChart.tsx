@@ -27,7 +27,7 @@ interface Props extends Span {
   markers?: readonly Point[];
   /** The reading that the chart is about, which is also named on the time axis. */
   highlight?: Point;
-  /** `bare` has no value axis, and only `full` has a legend. */
+  /** `bare` has no value axis, and only `full` has a legend for its bands. */
   size?: keyof typeof CHART_HEIGHTS;
 }
 
@@ -119,7 +119,7 @@ export function SensorChart({
           />
         )}
       </Plot>
-      {size === 'full' && (
+      {size === 'full' && tinted.length + gaps.length > 0 && (
         <Legend
           entries={[
             { label: t('charts.reading'), color: 'brand', mark: 'line' },

@@ -56,6 +56,7 @@ export function SensorMarks({
           <ThresholdLine
             key={limit}
             frame={frame}
+            runs={runs}
             value={limit}
             label={hasRoom ? t('charts.threshold', { value: formatValue(limit, unit) }) : undefined}
           />

@@ -1,22 +1,25 @@
 import { Line } from 'react-native-svg';
-import { colors, spacing } from '../../theme';
-import { ChartLabel, LABEL_HEIGHT } from './ChartLabel';
+import { colors } from '../../theme';
+import { ChartLabel } from './ChartLabel';
+import { placeLabel } from './placeLabel';
 import type { Frame } from './Plot';
+import type { Point } from './series';
 
 interface Props {
   frame: Frame;
+  /** The trace, which the label keeps clear of. */
+  runs: readonly Point[][];
   value: number;
   label?: string;
 }
 
-export function ThresholdLine({ frame: { y, left, right }, value, label }: Props) {
-  const level = y(value);
-  const labelAt = level < LABEL_HEIGHT + spacing.xs ? level + LABEL_HEIGHT : level - spacing.xs - 2;
+export function ThresholdLine({ frame, runs, value, label }: Props) {
+  const level = frame.y(value);
   return (
     <>
       <Line
-        x1={left}
-        x2={right}
+        x1={frame.left}
+        x2={frame.right}
         y1={level}
         y2={level}
         stroke={colors.danger}
@@ -24,7 +27,7 @@ export function ThresholdLine({ frame: { y, left, right }, value, label }: Props
         strokeDasharray="5 4"
       />
       {!!label && (
-        <ChartLabel alarm x={left && left + spacing.xs} y={labelAt}>
+        <ChartLabel alarm {...placeLabel(frame, runs, value, label)}>
           {label}
         </ChartLabel>
       )}

@@ -1,6 +1,8 @@
 import { HOUR } from '@domain/durations';
+import { scaleLinear } from 'd3-scale';
 import { timeFormat } from '../../utils';
 import { timeTicks, valueAxis } from './axes';
+import { placeLabel } from './placeLabel';
 import { findExcursions, splitAtGaps } from './series';
 
 const series = (...values) => values.map((value, at) => ({ at, value }));
@@ -51,4 +53,15 @@ test('time ticks stay on round hours of the site’s clock when it changes', () 
   const ticks = timeTicks({ from: to - 24 * HOUR, to }, timeFormat('America/New_York', to));
 
   expect(ticks.map(tick => tick.label)).toEqual(['18:00', '00:00', '06:00', '12:00']);
+});
+
+test.each([
+  ['over the start', [20, 20, 20, 20, 60], { isAtStart: true, isOver: true }],
+  ['over the end', [60, 60, 20, 20, 20], { isAtStart: false, isOver: true }],
+  ['under the end', [20, 60, 60, 60, 60], { isAtStart: false, isOver: false }],
+])('a threshold’s label keeps clear of the trace, %s of its line', (_, values, expected) => {
+  const scales = { x: scaleLinear([0, 4], [0, 300]), y: scaleLinear([0, 100], [100, 0]) };
+  const frame = { ...scales, left: 0, right: 300, top: 0, bottom: 100 };
+  const { x, y } = placeLabel(frame, [series(...values)], 50, 'Threshold 50 Pa');
+  expect({ isAtStart: x === 0, isOver: y < 50 }).toEqual(expected);
 });

@@ -33,6 +33,8 @@ export function SensorCard({ sensor: fetched, hours, onOpen }: Props) {
   const { lastValue, lastReadingAt, unit } = sensor;
   const state = stateOf(sensor);
   const [dot, color] = LOOKS[state.kind];
+  const age = lastReadingAt !== null && formatAge(lastReadingAt, time.now);
+  const isNamedAfterMetric = sensor.name.toLowerCase() === sensor.metric.toLowerCase();
 
   const head = (
     <Row style={styles.head}>
@@ -50,10 +52,7 @@ export function SensorCard({ sensor: fetched, hours, onOpen }: Props) {
             <Dot tone={dot} />
           )}
           <Text variant="caption" color="secondary" style={styles.shrink}>
-            {joinFacts(
-              upperFirst(sensor.metric),
-              lastReadingAt !== null && formatAge(lastReadingAt, time.now),
-            )}
+            {upperFirst(isNamedAfterMetric && age ? age : joinFacts(sensor.metric, age))}
           </Text>
         </Row>
       </View>
