@@ -45,6 +45,7 @@ export const colors = {
   pillEdge: 'rgba(24,27,31,0.1)',
   handle: '#D0D5DD',
   bone: '#E9ECEF',
+  pageBone: 'rgba(83,104,132,0.14)',
   scrim: 'rgba(0,0,0,0.4)',
   clear: 'transparent',
 } as const;

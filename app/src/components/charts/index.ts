@@ -1,4 +1,5 @@
 export * from './Bar';
+export * from './ChartBones';
 export * from './ColumnChart';
 export * from './SensorChart';
 export * from './Sparkline';

@@ -1,17 +1,11 @@
-import {
-  CardBones,
-  ErrorState,
-  OfflineBanner,
-  Screen,
-  ScrollBody,
-  Skeleton,
-} from '../../components/ui';
+import { ErrorState, OfflineBanner, Screen, ScrollBody, Skeleton } from '../../components/ui';
 import { useOverview } from '../../hooks/useWorkOrders';
 import { CountsHero } from './components/CountsHero';
 import { Greeting } from './components/Greeting';
 import { LatestAlerts } from './components/LatestAlerts';
 import { NextDue } from './components/NextDue';
 import { OverviewHeader } from './components/OverviewHeader';
+import { SectionBones } from './components/SectionBones';
 import { SetupCard } from './components/SetupCard';
 
 export function OverviewScreen() {
@@ -26,7 +20,7 @@ export function OverviewScreen() {
         {error && <ErrorState error={error} onRetry={refresh} />}
         {isLoading && (
           <Skeleton count={2}>
-            <CardBones height={180} />
+            <SectionBones />
           </Skeleton>
         )}
         {data && (

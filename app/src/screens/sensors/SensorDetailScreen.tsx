@@ -8,6 +8,7 @@ import { ArchivedCard } from '../../components/records';
 import {
   firstRangeHours,
   RangeSegments,
+  SensorBones,
   SensorCard,
   useLiveSensor,
 } from '../../components/sensors';
@@ -36,7 +37,9 @@ export function SensorDetailScreen({ route }: ScreenProps<'SensorDetail'>) {
   return query.data ? (
     <SensorPage {...query} data={query.data} />
   ) : (
-    <Unloaded title={t('sensors.one')} query={query} />
+    <Unloaded title={t('sensors.one')} query={query}>
+      <SensorBones />
+    </Unloaded>
   );
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAsset, useEditAsset } from '../../../api/assets';
 import { PencilIcon, QrCodeIcon, TriangleAlertIcon } from '../../../components/icons';
 import { ArchivedCard } from '../../../components/records';
+import { SensorBones } from '../../../components/sensors';
 import {
   Button,
   DetailHeader,
@@ -34,7 +35,11 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
   const refresh = useRefreshWith(query.refresh, ['sensors', 'workOrders']);
   const [edit] = useEditAsset();
   if (!asset) {
-    return <Unloaded title={t('assets.one')} query={query} />;
+    return (
+      <Unloaded title={t('assets.one')} query={query}>
+        <SensorBones />
+      </Unloaded>
+    );
   }
 
   const canEdit = canManage && !asset.archivedAt;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Bone, CardBones, Unloaded } from '../../../components/ui';
+import { Unloaded } from '../../../components/ui';
 import { useWorkOrder } from '../../../hooks/useWorkOrders';
 import type { ScreenProps } from '../../../navigation/routes';
-import { radii } from '../../../theme';
+import { OrderBones } from './OrderBones';
 import { OrderDetail } from './OrderDetail';
 
 export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>) {
@@ -12,10 +12,7 @@ export function WorkOrderDetailScreen({ route }: ScreenProps<'WorkOrderDetail'>)
   if (!query.data) {
     return (
       <Unloaded title={t('workOrders.one')} query={query}>
-        <Bone width="80%" height={30} />
-        <Bone width="50%" height={26} radius={radii.round} />
-        <CardBones height={166} />
-        <CardBones height={110} />
+        <OrderBones />
       </Unloaded>
     );
   }
