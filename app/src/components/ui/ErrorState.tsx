@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../api/ApiError';
 import { describeError } from '../../api/describeError';
-import { CloudOffIcon, RotateCcwIcon } from '../icons';
+import { CloudOffIcon, RotateCcwIcon, WifiOffIcon } from '../icons';
 import { EmptyState } from './EmptyState';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
@@ -17,20 +18,27 @@ interface Props {
 /** For a load that failed with no saved copy to show. */
 export function ErrorState({ error, onRetry, compact }: Props) {
   const { t } = useTranslation();
-  const title = t('kit.error.loadTitle');
+  const isOffline = error instanceof ApiError && error.kind === 'unreachable';
+  const { icon, title, message } = isOffline
+    ? {
+        icon: WifiOffIcon,
+        title: t('kit.error.offlineTitle'),
+        message: t('kit.error.offlineMessage'),
+      }
+    : { icon: CloudOffIcon, title: t('kit.error.loadTitle'), message: describeError(error) };
   const retry = { label: t('common.retry'), icon: RotateCcwIcon, onPress: onRetry };
   return compact ? (
     <Row gap="md">
-      <IconTile icon={CloudOffIcon} tone="muted" />
-      <Titles variant="value" title={title} subtitle={describeError(error)} />
+      <IconTile icon={icon} tone="muted" />
+      <Titles variant="value" title={title} subtitle={message} />
       <TextLink {...retry} />
     </Row>
   ) : (
     <EmptyState
-      icon={CloudOffIcon}
-      tone="danger"
+      icon={icon}
+      tone={isOffline ? 'warning' : 'danger'}
       title={title}
-      message={describeError(error)}
+      message={message}
       action={retry}
     />
   );

@@ -17,7 +17,7 @@ export const alerts = {
   acknowledge: 'Acknowledge',
   acknowledgedBy: 'Acknowledged by {{name}}',
   emptyActiveTitle: 'No active alerts',
-  emptyActiveMessage: 'No workflow’s limit is being broken, and no sensor has gone silent.',
+  emptyActiveMessage: 'No sensor is past a threshold, and none has gone silent.',
   emptyTitle: 'No alerts yet',
   emptyMessage:
     'An alert is raised when a sensor stays past a workflow’s threshold, or stops reporting.',

@@ -22,7 +22,9 @@ export const kit = {
     toTop: 'Back to top',
     noMatchTitle: 'Nothing matches',
     noMatchMessage: 'Try other words, or widen the filters.',
+    noSearchMatchMessage: 'Check the spelling, or try fewer words.',
     showAll: 'Clear search and filters',
+    showEverything: 'Show everything',
     noOptions: 'There is nothing to choose yet.',
     any: 'Any',
     chip: '{{name}}: {{value}}',
@@ -30,6 +32,8 @@ export const kit = {
   },
   error: {
     loadTitle: 'This didn’t load',
+    offlineTitle: 'This needs a connection',
+    offlineMessage: 'The server can’t be reached, and this phone has no copy yet.',
     saveTitle: 'Not saved',
     shareTitle: 'The file wasn’t shared',
   },

@@ -5,6 +5,7 @@ export const reports = {
   emptyTitle: 'Nothing to report',
   emptyMessage: 'No work orders were opened or completed in this period.',
   noMatchMessage: 'No work orders match this site, team and period.',
+  clearFilters: 'Clear filters',
   otherPeriod: 'Choose another period',
   noFigure: '–',
   percent: '{{value}}%',

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAlerts } from '../../api/alerts';
 import { CircleCheckIcon, RadioIcon } from '../../components/icons';
-import { RecordBones } from '../../components/records';
-import { Counts, ListScreen, Segments } from '../../components/ui';
+import { CardBones, Counts, ListScreen, Segments } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatNumber } from '../../utils';
@@ -19,7 +18,7 @@ export function AlertsScreen({ route }: ScreenProps<'Alerts'>) {
   const alerts = useAlerts({ active: active || undefined });
   const { total: count, isTotalCapped } = alerts.data ?? {};
   const counted =
-    count !== undefined &&
+    !!count &&
     (isTotalCapped
       ? t('alerts.cappedCount', { total: formatNumber(count) })
       : t(active ? 'alerts.activeCount' : 'alerts.count', { count }));
@@ -41,7 +40,7 @@ export function AlertsScreen({ route }: ScreenProps<'Alerts'>) {
       list={alerts}
       keyOf={alert => alert.id}
       renderItem={alert => <AlertCard alert={alert} />}
-      bones={<RecordBones />}
+      bones={<CardBones height={166} />}
       empty={
         active
           ? {

@@ -4,11 +4,11 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReport } from '../../api/reports';
+import { ChartBones } from '../../components/charts';
 import { ChartColumnIcon } from '../../components/icons';
 import { periodPresets } from '../../components/period';
 import { siteOptions, teamOptions } from '../../components/pickers';
 import {
-  CardBones,
   EmptyState,
   ErrorState,
   FilterChips,
@@ -57,7 +57,7 @@ export function ReportsScreen() {
     if (!data) {
       return (
         <Skeleton count={2}>
-          <CardBones height={330} />
+          <ChartBones />
         </Skeleton>
       );
     }
@@ -69,7 +69,7 @@ export function ReportsScreen() {
           message={t(controls.isNarrowed ? 'reports.noMatchMessage' : 'reports.emptyMessage')}
           action={
             controls.isNarrowed
-              ? { label: t('kit.list.showAll'), onPress: controls.clear }
+              ? { label: t('reports.clearFilters'), onPress: controls.clear }
               : { label: t('reports.otherPeriod'), onPress: () => setIsChoosing(true) }
           }
         />

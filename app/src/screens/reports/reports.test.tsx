@@ -39,7 +39,7 @@ test('a day of the chart, a team or a period narrows the figures', async () => {
   await press('Team');
   fireEvent.press(await screen.findByText('Electrical'));
   expect(await screen.findByText(/No work orders match/)).toBeOnTheScreen();
-  await press('Clear search and filters');
+  await press('Clear filters');
   await press('Last 30 days');
   await press('Previous year', 'radio');
   expect(await screen.findByRole('button', { name: 'Under a day old · 1' })).toBeOnTheScreen();

@@ -82,8 +82,11 @@ export function ListScreen<Item, Key extends string = never>({
         <EmptyState
           icon={SearchXIcon}
           title={t('kit.list.noMatchTitle')}
-          message={t('kit.list.noMatchMessage')}
-          action={{ label: t('kit.list.showAll'), onPress: controls.clear }}
+          message={t(filters ? 'kit.list.noMatchMessage' : 'kit.list.noSearchMatchMessage')}
+          action={{
+            label: t(filters ? 'kit.list.showAll' : 'kit.list.showEverything'),
+            onPress: controls.clear,
+          }}
         />
       );
     }

@@ -68,11 +68,13 @@ export function OrderList({ initial, scope }: Props) {
       <ListScreen
         title={title}
         actions={
-          <ExportButton
-            label={t('exporting.orders')}
-            title={title}
-            {...ordersRequest('/exports/work-orders.csv', filter)}
-          />
+          orders.data?.total !== 0 && (
+            <ExportButton
+              label={t('exporting.orders')}
+              title={title}
+              {...ordersRequest('/exports/work-orders.csv', filter)}
+            />
+          )
         }
         onBack={scope && navigation.goBack}
         controls={controls}
