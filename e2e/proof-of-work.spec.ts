@@ -51,7 +51,7 @@ test('a scheduled order is done offline with a failed step and a photo, across a
 
   await page.goto('about:blank');
   await phone.open(`wrenchline://work-orders/${id}`);
-  await expect(page.getByRole('radio', { name: 'Fail' })).toBeChecked();
+  await expect(page.getByText('Failed', { exact: true })).toBeVisible();
   await expect(button(page, 'Photo 1, pending').locator('img')).toHaveJSProperty(
     'naturalWidth',
     1200,

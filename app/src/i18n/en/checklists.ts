@@ -44,6 +44,7 @@ export const checklists = {
     requiredStep: '{{label}}, required',
     pass: 'Pass',
     fail: 'Fail',
+    verdict: { pass: 'Passed', fail: 'Failed' },
     between: 'Should be {{min}} to {{max}}',
     atLeast: 'Should be at least {{min}}',
     atMost: 'Should be at most {{max}}',

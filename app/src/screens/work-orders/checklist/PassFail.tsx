@@ -2,7 +2,7 @@ import type { AnswerValue } from '@domain/api/checklists';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CheckIcon, Icon, XIcon } from '../../../components/icons';
-import { Row, Text, Touchable } from '../../../components/ui';
+import { Pill, Row, Text, Touchable } from '../../../components/ui';
 import { fieldBox } from '../../../components/ui/form/fieldBox';
 import { sizes, tones } from '../../../theme';
 
@@ -21,6 +21,23 @@ const VERDICTS = [
 
 export function PassFail({ label, value, disabled, onPass, onFail }: Props) {
   const { t } = useTranslation();
+  if (disabled) {
+    const given = VERDICTS.find(({ passes }) => passes === value);
+    return given ? (
+      <Row>
+        <Pill
+          size="large"
+          icon={given.icon}
+          tone={given.tone}
+          label={t(`checklists.order.verdict.${given.name}`)}
+        />
+      </Row>
+    ) : (
+      <Text variant="prose" color="muted">
+        {t('checklists.order.unanswered')}
+      </Text>
+    );
+  }
   return (
     <Row role="radiogroup" aria-label={label} align="stretch">
       {VERDICTS.map(({ name, passes, icon, ...verdict }) => {
@@ -31,12 +48,10 @@ export function PassFail({ label, value, disabled, onPass, onFail }: Props) {
             key={name}
             role="radio"
             aria-checked={chosen}
-            disabled={disabled}
             onPress={passes ? onPass : onFail}
             style={[
               fieldBox.box,
               styles.verdict,
-              disabled && fieldBox.disabled,
               chosen && { backgroundColor: tones[tone].fill, borderColor: tones[tone].text },
             ]}
           >

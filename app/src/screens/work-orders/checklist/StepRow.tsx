@@ -27,7 +27,7 @@ export function StepRow({ order, step, number, disabled, onAnswer, onOpen }: Pro
   const prompt = (
     <Text variant="value" style={styles.shrink}>
       {`${number}. ${label}`}
-      {required && (
+      {required && !disabled && (
         <Text variant="value" color="danger">
           {' *'}
         </Text>
