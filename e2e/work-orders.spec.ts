@@ -107,10 +107,9 @@ test('a manager hands an order to a team, and one of its technicians takes it', 
 
   await phone.open(link);
   await phone.signIn(await org.addMember('manager'));
-  await button(page, 'More actions').click();
-  await page.getByRole('button', { name: 'Reassign' }).click();
+  await button(page, 'Assign').click();
   await pick(page, 'Team', 'Refrigeration');
-  await button(page, 'Reassign').click();
+  await button(page.getByRole('dialog'), 'Assign').click();
   await expect(page.getByText('Left unassigned in Refrigeration')).toBeVisible();
 
   await secondPhone.open(link);

@@ -75,6 +75,7 @@ export const workOrders = {
   actions: {
     take: 'Take',
     taken: 'This order is yours now',
+    assign: 'Assign',
     reassign: 'Reassign',
     comment: 'Comment',
     addComment: 'Add comment',

@@ -67,7 +67,12 @@ export function OrderDetail({ order, savedAt, onRefresh }: Props) {
         <OrderPhotos order={order} />
         <Timeline order={order} onComment={() => openSheet('comment')} />
       </ScrollBody>
-      <OrderFooter order={order} rights={rights} onComplete={() => openSheet('complete')} />
+      <OrderFooter
+        order={order}
+        rights={rights}
+        onAssign={() => openSheet('reassign')}
+        onComplete={() => openSheet('complete')}
+      />
       <OrderSheets
         order={order}
         rights={rights}

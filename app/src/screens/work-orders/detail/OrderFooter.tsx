@@ -5,7 +5,7 @@ import { stepsToAnswer } from '@domain/work-orders/steps';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssignWorkOrder } from '../../../api/workOrders';
-import { HandIcon, ListChecksIcon } from '../../../components/icons';
+import { HandIcon, ListChecksIcon, UserRoundPlusIcon } from '../../../components/icons';
 import { attempt, Button, FooterBar, IconText, showToast } from '../../../components/ui';
 import { useMember } from '../../../hooks/useSession';
 import { useOrderChanges } from '../../../hooks/useWorkOrders';
@@ -16,17 +16,19 @@ import { MOVE_ICONS } from './describeEvent';
 interface Props {
   order: WorkOrderDetail;
   rights: OrderRights;
+  onAssign: () => void;
   onComplete: () => void;
 }
 
 /** The next steps for this member. Cancelling is in the menu, away from a hurried thumb. */
-export function OrderFooter({ order, rights, onComplete }: Props) {
+export function OrderFooter({ order, rights, onAssign, onComplete }: Props) {
   const { t } = useTranslation();
   const member = useMember();
   const { changeStatus } = useOrderChanges(order);
   const [assign, { isSaving }] = useAssignWorkOrder();
   const isMoving = useRef(false);
   const moves = rights.moves.filter(move => move.name !== 'cancel');
+  const needsAssignee = rights.canEdit && order.status === 'open' && order.assigneeId === null;
   const count = stepsToAnswer(useOrderSteps(order).steps).length;
   const isBlocked = (move: StatusMove) => move.name === 'complete' && count > 0;
 
@@ -75,7 +77,7 @@ export function OrderFooter({ order, rights, onComplete }: Props) {
         />
       )}
       {moves.map(move => {
-        const isQuiet = move.name === 'pause' || move.name === 'reopen';
+        const isQuiet = needsAssignee || move.name === 'pause' || move.name === 'reopen';
         return (
           <Button
             key={move.name}
@@ -88,6 +90,14 @@ export function OrderFooter({ order, rights, onComplete }: Props) {
           />
         );
       })}
+      {needsAssignee && (
+        <Button
+          grow={1}
+          icon={UserRoundPlusIcon}
+          label={t('workOrders.actions.assign')}
+          onPress={onAssign}
+        />
+      )}
     </FooterBar>
   );
 }

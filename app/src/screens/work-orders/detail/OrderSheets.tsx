@@ -31,6 +31,7 @@ export function OrderSheets({ order, rights, savedAt, open, onOpen }: Props) {
   const { changeStatus, addComment } = useOrderChanges(seen);
   const sensor = useSensorNow(order);
   const { trigger } = order;
+  const assignLabel = t(`workOrders.actions.${seen.assigneeId === null ? 'assign' : 'reassign'}`);
   const close = () => onOpen(null);
   const sheet = (name: SheetName) => ({
     visible: open?.name === name,
@@ -46,7 +47,7 @@ export function OrderSheets({ order, rights, savedAt, open, onOpen }: Props) {
           <MenuRow
             opens
             icon={UsersRoundIcon}
-            label={t('workOrders.actions.reassign')}
+            label={assignLabel}
             value={order.assigneeName ?? t('workOrders.unassigned')}
             onPress={() => onOpen('reassign')}
           />
@@ -63,8 +64,13 @@ export function OrderSheets({ order, rights, savedAt, open, onOpen }: Props) {
           />
         </Divided>
       </Sheet>
-      <Sheet {...sheet('reassign')} title={t('workOrders.actions.reassign')}>
-        <ReassignForm order={seen} canChangeTeam={rights.canChangeTeam} onDone={close} />
+      <Sheet {...sheet('reassign')} title={assignLabel}>
+        <ReassignForm
+          order={seen}
+          submitLabel={assignLabel}
+          canChangeTeam={rights.canChangeTeam}
+          onDone={close}
+        />
       </Sheet>
       <NoteSheet
         {...sheet('complete')}

@@ -1,6 +1,5 @@
 import { type WorkOrder, workOrderSchema } from '@domain/api/work-orders';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../api/ApiError';
 import { useAssignWorkOrder } from '../../../api/workOrders';
 import { Button, showFailure, useSubmit, useZodForm } from '../../../components/ui';
@@ -9,14 +8,14 @@ import { AssignmentFields } from '../AssignmentFields';
 
 interface Props {
   order: WorkOrder;
+  submitLabel: string;
   canChangeTeam: boolean;
   onDone: () => void;
 }
 
 const assignmentSchema = workOrderSchema.pick({ teamId: true, assigneeId: true });
 
-export function ReassignForm({ order, canChangeTeam, onDone }: Props) {
-  const { t } = useTranslation();
+export function ReassignForm({ order, submitLabel, canChangeTeam, onDone }: Props) {
   const [assign] = useAssignWorkOrder();
   const form = useZodForm(assignmentSchema, { teamId: order.teamId, assigneeId: order.assigneeId });
   const idOf = useContentId();
@@ -42,7 +41,7 @@ export function ReassignForm({ order, canChangeTeam, onDone }: Props) {
     <FormProvider {...form}>
       <AssignmentFields order={order} canChangeTeam={canChangeTeam} />
       <Button
-        label={t('workOrders.actions.reassign')}
+        label={submitLabel}
         disabled={!form.formState.isDirty}
         loading={isSubmitting}
         onPress={submit}
