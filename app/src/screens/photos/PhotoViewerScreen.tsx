@@ -2,9 +2,19 @@ import type { WorkOrderDetail } from '@domain/api/work-orders';
 import { canRemovePhoto } from '@domain/work-orders/rights';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ChevronLeftIcon, ChevronRightIcon, ImageIcon } from '../../components/icons';
 import { Signature } from '../../components/records';
-import { Button, DetailHeader, EmptyState, FooterBar, Screen, Unloaded } from '../../components/ui';
+import {
+  Avatar,
+  Button,
+  DetailHeader,
+  EmptyState,
+  FooterBar,
+  Row,
+  Screen,
+  Unloaded,
+} from '../../components/ui';
 import { useOrderPhotos, type ShownPhoto } from '../../hooks/useOrderPhotos';
 import { useMember } from '../../hooks/useSession';
 import { useWorkOrder } from '../../hooks/useWorkOrders';
@@ -64,7 +74,16 @@ function PhotoViewer({ order, firstId }: { order: WorkOrderDetail; firstId: stri
         }
       />
       <FullPhoto key={photo.id} photo={photo} label={t('photos.numbered', { number: index + 1 })} />
-      <FooterBar note={<Signature order={order} of={photo} isPending={!!photo.path} />}>
+      <FooterBar
+        note={
+          <Row>
+            <Avatar name={photo.memberName} />
+            <View style={styles.signature}>
+              <Signature order={order} of={photo} isPending={!!photo.path} />
+            </View>
+          </Row>
+        }
+      >
         {photos.length > 1 && (
           <>
             <Button
@@ -83,3 +102,7 @@ function PhotoViewer({ order, firstId }: { order: WorkOrderDetail; firstId: stri
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  signature: { flex: 1 },
+});

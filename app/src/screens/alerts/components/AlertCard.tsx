@@ -1,6 +1,6 @@
 import type { Alert } from '@domain/api/alerts';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ClipboardListIcon } from '../../../components/icons';
 import { Acknowledgement, alertLook, CardFact, CardFooter } from '../../../components/records';
 import { Card, IconTile, Pill, Row, TextLink, Titles, Touchable } from '../../../components/ui';
@@ -62,7 +62,9 @@ export function AlertCard({ alert }: Props) {
             onPress={() => navigation.push('WorkOrderDetail', { id: workOrderId })}
           />
         )}
-        <Acknowledgement key={alert.id} alert={alert} />
+        <View style={styles.acknowledgement}>
+          <Acknowledgement key={alert.id} alert={alert} />
+        </View>
       </CardFooter>
     </Card>
   );
@@ -70,4 +72,5 @@ export function AlertCard({ alert }: Props) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
+  acknowledgement: { flexShrink: 1, marginLeft: 'auto' },
 });

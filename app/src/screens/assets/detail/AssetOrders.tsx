@@ -26,6 +26,7 @@ export function AssetOrders({ asset }: Props) {
       <OrderSection
         asset={asset}
         status={[...liveStatuses]}
+        sort="due"
         title={t('assets.detail.openOrders')}
         count={asset.openOrderCount}
         action={
@@ -38,6 +39,7 @@ export function AssetOrders({ asset }: Props) {
       <OrderSection
         asset={asset}
         status={['completed', 'cancelled']}
+        sort="newest"
         title={t('assets.detail.pastOrders')}
         whenEmpty={t('assets.detail.noPastOrders')}
       />
@@ -47,13 +49,14 @@ export function AssetOrders({ asset }: Props) {
 
 interface SectionProps extends Props, ComponentProps<typeof SectionHeader> {
   status: OrderStatus[];
+  sort: 'due' | 'newest';
   whenEmpty: string;
 }
 
-function OrderSection({ asset, status, whenEmpty, ...header }: SectionProps) {
+function OrderSection({ asset, status, sort, whenEmpty, ...header }: SectionProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const orders = useWorkOrders({ assetId: [asset.id], status, limit: MOST_SHOWN });
+  const orders = useWorkOrders({ assetId: [asset.id], status, sort, limit: MOST_SHOWN });
   const seeAll = () =>
     navigation.push('FilteredOrders', { title: asset.name, assetId: asset.id, status });
 

@@ -23,7 +23,7 @@ export function Timeline({ order, onComment }: Props) {
   const earlier = Math.min(order.events.length - shown.length, ENTRIES_AT_A_TIME);
 
   return (
-    <>
+    <View style={styles.timeline}>
       <SectionHeader
         title={t('workOrders.timeline.title')}
         action={
@@ -53,10 +53,11 @@ export function Timeline({ order, onComment }: Props) {
           />
         ))}
       </View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  timeline: { gap: spacing.md, marginTop: spacing.sm },
   entries: { paddingTop: spacing.sm - 2 },
 });
