@@ -76,7 +76,7 @@ export const assets: Row[] = [
     roles: managers,
     path: [...menu, 'Print labels'],
     states: ofList,
-    also: { invalid: [type('Start at label', '99'), 'Share PDF'] },
+    also: { invalid: [type('Start at label', '99')] },
   },
   {
     screen: 'Labels.one',

@@ -2,7 +2,7 @@ import { everyone, managers } from '../people';
 import { ofList, type Row } from '../states';
 import { hold } from '../steps';
 
-const unread = /^Unread · /;
+const unread = /^Unread · \D/;
 
 export const home: Row[] = [
   { screen: 'Overview', roles: everyone, path: [], states: ofList, also: { more: ['More'] } },
@@ -17,9 +17,10 @@ export const home: Row[] = [
     screen: 'Notifications',
     roles: everyone,
     path: ['Notifications'],
+    loadsAtStart: true,
     states: ofList,
     also: {
-      unread: [/^Unread(?! · )/],
+      unread: [/^Unread · \d/],
       selecting: [hold(unread)],
       undo: [hold(unread), 'Delete'],
     },

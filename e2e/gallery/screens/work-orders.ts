@@ -23,6 +23,7 @@ export const workOrders: Row[] = [
     screen: 'WorkOrders',
     roles: everyone,
     path: [orders],
+    loadsAtStart: true,
     states: ofList,
     also: { 'no-match': [type('Search', 'zeppelin')] },
   },
