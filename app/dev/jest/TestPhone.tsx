@@ -21,7 +21,7 @@ export class TestPhone {
   storageFails: (call: string) => boolean = () => false;
   store: ReturnType<typeof startStore>['store'];
   kill = () => {};
-  readonly #cueHandlers = new Set<() => void>();
+  readonly cueHandlers = new Set<() => void>();
 
   constructor(private readonly services = {}) {}
 
@@ -77,8 +77,8 @@ export class TestPhone {
         clear: () => void (this.keychain = null),
       }),
       connectionCues: handler => {
-        this.#cueHandlers.add(handler);
-        return () => this.#cueHandlers.delete(handler);
+        this.cueHandlers.add(handler);
+        return () => this.cueHandlers.delete(handler);
       },
     });
     this.store = store;
@@ -104,7 +104,7 @@ export class TestPhone {
 
   /** As when the network changes, or the app returns to the foreground. */
   cue() {
-    [...this.#cueHandlers].forEach(handler => handler());
+    [...this.cueHandlers].forEach(handler => handler());
   }
 
   /** Mounts a hook, as a screen would. */

@@ -13,10 +13,12 @@ export function watch<Value>(
 ): Stop {
   let value = select(store.getState());
   let cleanUp: Stop | void;
+  let isStopped = false;
 
   const unsubscribe = store.subscribe(() => {
     const next = select(store.getState());
-    if (next !== value) {
+    // Redux still calls a listener for the action during which it unsubscribed.
+    if (next !== value && !isStopped) {
       value = next;
       cleanUp?.();
       cleanUp = effect(value);
@@ -25,6 +27,7 @@ export function watch<Value>(
   cleanUp = effect(value);
 
   return () => {
+    isStopped = true;
     unsubscribe();
     cleanUp?.();
   };

@@ -46,6 +46,17 @@ test('after a drop the socket returns with a fresh token, and catches up', async
   await until(() => expect(overview.current.data?.counts.open).toBe(1));
 });
 
+test('nothing goes on reconnecting for a member who signed out while offline', async () => {
+  const phone = await TestPhone.of(rig.org.admin);
+  await isLive(phone);
+  rig.server.faults.add('offline');
+  await until(() => expect(phone.state.connection.isOnline).toBe(false));
+
+  await phone.store.dispatch(signOut('keep'));
+
+  expect(phone.cueHandlers.size).toBe(0);
+});
+
 test('a new role reaches an open app', async () => {
   const { tomas } = await addCrew(0);
   const member = (await TestPhone.of(tomas)).mount(useMember).result;
