@@ -3,16 +3,22 @@ import {
   type NewOrderEvent,
   type NewWorkOrder,
   newWorkOrderSchema,
+  type WorkOrder,
+  type WorkOrderDetail,
   workOrderDetailSchema,
   type WorkOrderEdit,
   workOrderEditSchema,
   workOrderPageSchema,
   type WorkOrderQuery,
+  workOrderSchema,
 } from '@domain/api/work-orders';
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
+import type { AppThunk } from '../redux/types';
 import { defineList } from './defineList';
 import { defineMutation } from './defineMutation';
 import { defineQuery } from './defineQuery';
+import { useServerOverview } from './overview';
 import type { ApiRequest } from './types';
 
 type Assignment = Omit<Extract<NewOrderEvent, { type: 'assigned' }>, 'type'>;
@@ -47,6 +53,24 @@ export const useServerOrder = defineQuery({
   shows: ['workOrders', 'alerts'],
 });
 
+/** The next change is made from these copies, and the signal may be gone before they are fetched. */
+export const adoptOrder =
+  (order: WorkOrderDetail | undefined): AppThunk =>
+  dispatch => {
+    if (!order) {
+      return;
+    }
+    const row = pick(order, workOrderSchema.keyof().options);
+    const overwrite = (copies: WorkOrder[], fields: WorkOrder) =>
+      copies
+        .filter(copy => copy.id === order.id && copy.version <= order.version)
+        .forEach(copy => Object.assign(copy, fields));
+
+    dispatch(useServerOrder.patch(detail => overwrite([detail], order)));
+    dispatch(useServerOrders.patch(page => overwrite(page.items, row)));
+    dispatch(useServerOverview.patch(overview => overwrite(overview.nextDue, row)));
+  };
+
 export const useCreateWorkOrder = defineMutation({
   name: 'createWorkOrder',
   request: (order: NewWorkOrder) => ({
@@ -67,6 +91,7 @@ export const useEditWorkOrder = defineMutation({
   }),
   reply: workOrderDetailSchema,
   changes: ['workOrders'],
+  onSaved: adoptOrder,
 });
 
 export const useAssignWorkOrder = defineMutation({
@@ -75,4 +100,5 @@ export const useAssignWorkOrder = defineMutation({
     orderEventRequest(orderId, { type: 'assigned', ...assignment }),
   reply: workOrderDetailSchema,
   changes: ['workOrders'],
+  onSaved: adoptOrder,
 });

@@ -101,6 +101,20 @@ describe('the detail', () => {
     );
   });
 
+  test('an order that was taken can be started although it cannot be fetched again', async () => {
+    const team = await rig.org.addTeam();
+    const tomas = await rig.org.addMember('technician', { teamIds: [team.id] });
+    const order = await rig.org.addOrder({ teamId: team.id });
+    await renderApp({ as: tomas, open: ['WorkOrderDetail', { id: order.id }] });
+    await screen.findByRole('button', { name: 'Take' });
+    rig.server.faults.add('fail', { on: /^GET \/work-orders/ });
+
+    await press('Take');
+    await press('Start');
+
+    await waitFor(async () => expect((await onServer(order)).status).toBe('in_progress'));
+  });
+
   test('a comment is marked pending until the server has it', async () => {
     const order = await rig.org.addOrder();
     rig.server.faults.add('delay', { on: /events$/ });

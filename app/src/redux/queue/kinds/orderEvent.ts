@@ -2,35 +2,14 @@ import {
   type WorkOrder,
   type WorkOrderDetail,
   workOrderDetailSchema,
-  workOrderSchema,
 } from '@domain/api/work-orders';
-import { pick } from 'es-toolkit';
 import { useServerOverview } from '../../../api/overview';
-import { orderEventRequest, useServerOrder, useServerOrders } from '../../../api/workOrders';
+import { adoptOrder, orderEventRequest } from '../../../api/workOrders';
 import { enumLabel } from '../../../i18n';
 import type { QueueItem } from '../../../services/queueStorage';
 import { joinFacts } from '../../../utils';
-import type { AppThunk } from '../../types';
 import { defineKind } from '../defineKind';
 import { type OrderChange, overlayCounts } from '../orderOverlays';
-
-/** The next change is made from these copies, and the signal may be gone before they are fetched. */
-export const adoptOrder =
-  (order: WorkOrderDetail | undefined): AppThunk =>
-  dispatch => {
-    if (!order) {
-      return;
-    }
-    const row = pick(order, workOrderSchema.keyof().options);
-    const overwrite = (copies: WorkOrder[], fields: WorkOrder) =>
-      copies
-        .filter(copy => copy.id === order.id && copy.version <= order.version)
-        .forEach(copy => Object.assign(copy, fields));
-
-    dispatch(useServerOrder.patch(detail => overwrite([detail], order)));
-    dispatch(useServerOrders.patch(page => overwrite(page.items, row)));
-    dispatch(useServerOverview.patch(overview => overwrite(overview.nextDue, row)));
-  };
 
 /** After a conflict the order's status changes are void, but what was typed for them is not. */
 function keepOnlyWords(item: QueueItem): QueueItem[] {

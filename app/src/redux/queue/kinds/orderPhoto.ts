@@ -1,9 +1,9 @@
 import { instant } from '@domain/api/fields';
 import { type WorkOrderDetail, workOrderDetailSchema } from '@domain/api/work-orders';
+import { adoptOrder } from '../../../api/workOrders';
 import { PHOTO_UPLOAD_TIMEOUT_MS } from '../../../config/limits';
 import { readKeptPhoto } from '../../../services/photoFiles';
 import { defineKind } from '../defineKind';
-import { adoptOrder } from './orderEvent';
 
 export interface OrderPhoto {
   orderId: string;

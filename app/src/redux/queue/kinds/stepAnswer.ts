@@ -5,9 +5,10 @@ import {
   type WorkOrderDetail,
   workOrderDetailSchema,
 } from '@domain/api/work-orders';
+import { adoptOrder } from '../../../api/workOrders';
 import { joinFacts } from '../../../utils';
 import { defineKind } from '../defineKind';
-import { adoptOrder, orderLane, orderSubject } from './orderEvent';
+import { orderLane, orderSubject } from './orderEvent';
 
 interface StepAnswer {
   order: Pick<WorkOrder, 'id' | 'number' | 'title'>;

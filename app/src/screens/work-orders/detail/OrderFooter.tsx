@@ -85,7 +85,7 @@ export function OrderFooter({ order, rights, onAssign, onComplete }: Props) {
             variant={isQuiet ? 'quiet' : 'primary'}
             icon={MOVE_ICONS[move.name]}
             label={t(`workOrders.moves.${move.name}`)}
-            disabled={isBlocked(move)}
+            disabled={isSaving || isBlocked(move)}
             onPress={move.name === 'complete' ? onComplete : () => make(move)}
           />
         );
