@@ -15,16 +15,20 @@ const isAsset = (row: TreeRow) => 'siteId' in row;
 const isAmong = (sites: SiteCount[], site: SiteCount) => sites.some(({ id }) => id === site.id);
 const NONE: SiteCount[] = [];
 
-/** The rows end at the first open site whose assets have not all been fetched. */
+/**
+ * The rows end at the first open site that has assets still to come. A site above the last fetched
+ * asset has none, even if its count has grown since its pages were scrolled past.
+ */
 function toRows(sites: SiteCount[], hidden: SiteCount[], assets: AssetGlance[], hasMore: boolean) {
   const assetsBySite = groupBy(assets, asset => asset.siteId);
   const rows: TreeRow[] = [];
-  for (const site of sites) {
+  const reached = sites.findIndex(site => site.id === assets.at(-1)?.siteId);
+  for (const [position, site] of sites.entries()) {
     rows.push(site);
     if (!isAmong(hidden, site)) {
       const fetched = assetsBySite[site.id] ?? [];
       rows.push(...fetched);
-      if (hasMore && fetched.length < site.assetCount) {
+      if (hasMore && position >= reached && fetched.length < site.assetCount) {
         break;
       }
     }
