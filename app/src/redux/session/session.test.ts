@@ -6,7 +6,7 @@ import { TestPhone, until } from '../../../dev/jest/TestPhone';
 import { noReply } from '../../api/http';
 import { useWorkOrder } from '../../hooks/useWorkOrders';
 import { callServer } from '../connection/thunks';
-import { selectGate } from './selectors';
+import { selectGate, selectMember } from './selectors';
 import { organizationChosen } from './slice';
 import { loadAccount, signOut } from './thunks';
 
@@ -142,6 +142,20 @@ test('nothing cached or queued crosses to another organisation', async () => {
   expect(phone.glance(useWorkOrder, order.id).data).toBeUndefined();
   phone.store.dispatch(organizationChosen(rig.org.id));
   await until(() => expect(phone.waiting).toHaveLength(1));
+});
+
+test('the app stays in its organisation when another takes the member back', async () => {
+  const { tomas } = await addCrew(0);
+  const other = await tomas.create('/organizations', { name: 'Harbour', timeZone: 'UTC' });
+  const phone = await TestPhone.of(tomas);
+  phone.store.dispatch(organizationChosen(rig.org.id));
+  await rig.org.admin.create(`/members/${tomas.id}/deactivate`);
+  await phone.store.dispatch(loadAccount());
+
+  await rig.org.admin.create(`/members/${tomas.id}/reactivate`);
+  await phone.store.dispatch(loadAccount());
+
+  expect(selectMember(phone.state).orgId).toBe(other.id);
 });
 
 test('a deactivated member is shut out at once, and the cache is cleared', async () => {

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import type { Identity } from '../../api/types';
 import { callServer } from '../connection/thunks';
 import type { AppThunk } from '../types';
-import { selectScope } from './selectors';
+import { selectMember, selectScope } from './selectors';
 import { accountLoaded, signedIn, signedOut } from './slice';
 
 const ME = { path: '/me' };
@@ -37,7 +37,9 @@ export const loadAccount =
       const account = await dispatch(callServer(ME, meSchema));
       const { session } = getState();
       if (session.serverUrl === serverUrl && session.email === email) {
-        dispatch(accountLoaded({ account, organizationId }));
+        // Naming the one in use keeps the app there when an earlier membership comes back.
+        const inUse = selectMember({ session })?.orgId;
+        dispatch(accountLoaded({ account, organizationId: organizationId ?? inUse }));
       }
       return account;
     });
