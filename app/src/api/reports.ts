@@ -6,5 +6,5 @@ export const useReport = defineQuery({
   request: (query: ReportQuery) => ({ path: '/reports', query }),
   reply: reportSchema,
   // Too costly to follow every order's change, so its screen fetches it on coming into view.
-  shows: [],
+  shows: ['organization', 'sites'],
 });

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useReport } from '../../api/reports';
 import { ChartBones } from '../../components/charts';
 import { ChartColumnIcon } from '../../components/icons';
-import { periodPresets } from '../../components/period';
 import { siteOptions, teamOptions } from '../../components/pickers';
 import {
   EmptyState,
@@ -19,7 +18,6 @@ import {
   Skeleton,
   useListControls,
 } from '../../components/ui';
-import { useTime } from '../../hooks/useTime';
 import { spacing } from '../../theme';
 import { FlowCard } from './components/FlowCard';
 import { MembersCard } from './components/MembersCard';
@@ -27,6 +25,7 @@ import { PeriodChip } from './components/PeriodChip';
 import { AssetsCard, BacklogCard, RulesCard } from './components/RankingCards';
 import { RateCards } from './components/RateCards';
 import { TimesCard } from './components/TimesCard';
+import { usePeriod } from './usePeriod';
 
 const CARDS = [FlowCard, BacklogCard, RateCards, TimesCard, MembersCard, AssetsCard, RulesCard];
 
@@ -35,12 +34,11 @@ const isBlank = ({ opened, completed, backlog, compliance }: Report) =>
 
 export function ReportsScreen() {
   const { t } = useTranslation();
-  const time = useTime();
-  const [range, setRange] = useState(() => periodPresets(time).month.range);
+  const period = usePeriod();
   const [isChoosing, setIsChoosing] = useState(false);
   const controls = useListControls<'siteId' | 'teamId'>();
   const { data, error, savedAt, refresh } = useReport({
-    ...range,
+    ...period.range,
     siteId: controls.values('siteId'),
     teamId: controls.values('teamId'),
   });
@@ -90,7 +88,7 @@ export function ReportsScreen() {
             { key: 'teamId', label: t('reports.team'), options: teamOptions },
           ]}
         >
-          <PeriodChip range={range} onChoose={setRange} open={isChoosing} setOpen={setIsChoosing} />
+          <PeriodChip {...period} open={isChoosing} setOpen={setIsChoosing} />
         </FilterChips>
       </View>
       <ScrollBody onRefresh={refresh}>{renderReport()}</ScrollBody>

@@ -1,3 +1,4 @@
+import { DAY } from '@domain/durations';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
@@ -44,6 +45,32 @@ test('a day of the chart, a team or a period narrows the figures', async () => {
   await press('Previous year', 'radio');
   expect(await screen.findByRole('button', { name: 'Under a day old · 1' })).toBeOnTheScreen();
   expect(await screen.findByLabelText('Opened · 0')).toBeOnTheScreen();
+});
+
+test('the figures catch up when the connection returns', async () => {
+  await rig.org.addOrder();
+  await openReports();
+  await screen.findByLabelText('Opened · 1');
+  rig.server.faults.add('offline');
+  await screen.findByText('Offline');
+  await rig.org.addOrder();
+
+  rig.server.faults.clear();
+
+  expect(await screen.findByLabelText('Opened · 2')).toBeOnTheScreen();
+});
+
+test('the last 30 days end today on a phone that has been on overnight', async () => {
+  await openReports();
+  await screen.findByText('Nothing to report');
+  const { now } = Date;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + DAY);
+
+  await press('Choose another period');
+  const chip = screen.queryByRole('radio', { name: 'Last 30 days', checked: true });
+  clock.mockRestore();
+
+  expect(chip).not.toBeNull();
 });
 
 test('offers Retry when the report fails to load', async () => {

@@ -1,38 +1,31 @@
 import { type DayRange, dayRangeSchema } from '@domain/api/day-range';
-import { isEqual } from 'es-toolkit';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRange, PeriodFields, periodPresets } from '../../../components/period';
+import { PeriodFields } from '../../../components/period';
 import { Button, Chip, Sheet, useSubmit, useZodForm } from '../../../components/ui';
-import { useTime } from '../../../hooks/useTime';
 
 interface Props {
   range: DayRange;
+  label: string;
   onChoose: (range: DayRange) => void;
   open: boolean;
   setOpen: (open: boolean) => void;
 }
 
-export function PeriodChip({ range, onChoose, open, setOpen }: Props) {
+export function PeriodChip({ range, label, onChoose, open, setOpen }: Props) {
   const { t } = useTranslation();
-  const time = useTime();
   const form = useZodForm(dayRangeSchema, range);
   const { submit } = useSubmit(form, chosen => {
     onChoose(chosen);
     setOpen(false);
   });
-  const preset = Object.values(periodPresets(time)).find(each => isEqual(each.range, range));
+  const { reset } = form;
+  const { from, to } = range;
+  useEffect(() => reset({ from, to }), [from, open, reset, to]);
 
   return (
     <>
-      <Chip
-        opens
-        selected
-        label={preset?.label ?? formatRange(range, time)}
-        onPress={() => {
-          form.reset(range);
-          setOpen(true);
-        }}
-      />
+      <Chip opens selected label={label} onPress={() => setOpen(true)} />
       <Sheet
         visible={open}
         title={t('period.title')}
