@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { throwStorageError } from '../api/ApiError';
+import { expectApiError, throwStorageError } from '../api/ApiError';
 import { noReply } from '../api/http';
-import type { ApiRequest } from '../api/types';
+import type { ApiRequest, Destination } from '../api/types';
 import { showFailure } from '../components/ui/overlay/toast';
 import { callIfOnline } from '../redux/connection/thunks';
 import { useAppDispatch } from '../redux/hooks';
+import { selectScope } from '../redux/session/selectors';
+import type { AppThunk } from '../redux/types';
 import { type FileFormat, makeRoomFor, openShareSheet } from '../services/sharedFiles';
 
 interface ServerFile extends Pick<ApiRequest, 'path' | 'query'> {
@@ -13,6 +15,24 @@ interface ServerFile extends Pick<ApiRequest, 'path' | 'query'> {
   title: string;
   format: FileFormat;
 }
+
+/** Gives nothing if the member who asked for the file has left by the time it ends. */
+const fetchFile =
+  ({ title, format, ...request }: ServerFile): AppThunk<Promise<Destination | null>> =>
+  async (dispatch, getState) => {
+    const scope = selectScope(getState());
+    const saveTo = await makeRoomFor(title, format).catch(throwStorageError);
+    const failure = await dispatch(callIfOnline({ ...request, saveTo }, noReply)).catch(
+      expectApiError,
+    );
+    if (scope !== selectScope(getState())) {
+      return null;
+    }
+    if (failure) {
+      throw failure;
+    }
+    return saveTo;
+  };
 
 /**
  * `share` downloads a file from our server and opens the share sheet. It shows its own failure,
@@ -23,17 +43,14 @@ export function useShareFile() {
   const dispatch = useAppDispatch();
   const [isSharing, setIsSharing] = useState(false);
 
-  async function fetchFile({ title, format, ...request }: ServerFile) {
-    const saveTo = await makeRoomFor(title, format).catch(throwStorageError);
-    await dispatch(callIfOnline({ ...request, saveTo }, noReply));
-    return saveTo;
-  }
-
   async function share(file: ServerFile): Promise<boolean> {
     setIsSharing(true);
     try {
-      await openShareSheet(await fetchFile(file).finally(() => setIsSharing(false)));
-      return true;
+      const fetched = await dispatch(fetchFile(file)).finally(() => setIsSharing(false));
+      if (fetched) {
+        await openShareSheet(fetched);
+      }
+      return fetched !== null;
     } catch (error) {
       showFailure(error, () => share(file), t('kit.error.shareTitle'));
       return false;

@@ -1,6 +1,9 @@
 import { press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 import { sharedFile } from '../../../dev/jest/shareSheet';
+import { TestPhone, until } from '../../../dev/jest/TestPhone';
+import { useShareFile } from '../../hooks/useShareFile';
+import { signOut } from '../../redux/session/thunks';
 
 test("shares the orders that the list's filters leave", async () => {
   const { id } = await rig.org.addOrder({ title: 'Raised twice' });
@@ -40,4 +43,19 @@ test("shares a sensor's log for the chosen days, after a failure too", async () 
   const { name, text } = await sharedFile();
   expect(name).toMatch(/^(\d{4})-01-01-\1-12-31-.*Fridge-air\.pdf$/);
   expect(text).toMatch(/^%PDF/);
+});
+
+test('a file that arrives after its member has signed out is offered to nobody', async () => {
+  const phone = await TestPhone.of(rig.org.admin);
+  const [share] = phone.glance(useShareFile);
+  rig.server.faults.add('delay', { on: /exports/ });
+  rig.server.faults.add('fail', { on: /sign-out/ });
+  const wasOffered = share({ path: '/exports/work-orders.csv', title: 'Orders', format: 'csv' });
+  await until(() => expect(rig.server.requests.join()).toContain('/exports'));
+
+  await phone.store.dispatch(signOut('keep'));
+  await until(() => expect(rig.server.requests.join()).toContain('/sign-out'));
+  rig.server.faults.clear();
+
+  expect(await wasOffered).toBe(false);
 });
