@@ -31,12 +31,12 @@ function setAside(item: QueueItem, error: ApiError) {
 
 /** Resolves once the item is acknowledged or set aside, and rejects if it must be tried again. */
 export const sendItem =
-  (item: QueueItem): AppThunk<Promise<void>> =>
+  (item: QueueItem, signal: AbortSignal): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const scope = selectScope(getState());
     const kind = kindOf(item);
     const send = async () => {
-      const request = await kind.request(item);
+      const request = { ...(await kind.request(item)), signal };
       // Reading a file takes long enough for another member to have taken over.
       return scope === selectScope(getState()) && dispatch(callServer(request, kind.reply));
     };

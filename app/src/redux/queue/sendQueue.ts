@@ -50,6 +50,21 @@ export const sendQueue: Job = store => {
     }
   }
 
+  /** Breaks off if the user takes the item back, for which a slow upload leaves time. */
+  function send(item: QueueItem) {
+    const controller = new AbortController();
+    const stopWatching = watch(
+      store,
+      ({ queue }) => queue,
+      ({ isRead, items }) => {
+        if (isRead && !items.some(({ id }) => id === item.id)) {
+          controller.abort();
+        }
+      },
+    );
+    attempt(senderOf(item), item.lane, sendItem(item, controller.signal)).finally(stopWatching);
+  }
+
   const readAgain = () => attempt('changes', EVERY_LANE, changeQueue(identity));
 
   function next() {
@@ -72,7 +87,7 @@ export const sendQueue: Job = store => {
     }
     const due = heads.find(item => dueAt(item) <= Date.now());
     if (due) {
-      attempt(senderOf(due), due.lane, sendItem(due));
+      send(due);
       next();
     } else {
       timer = setTimeout(next, Math.min(...heads.map(dueAt)) - Date.now());

@@ -2,8 +2,9 @@ import { type Me, meSchema } from '@domain/api/accounts';
 import { noop } from 'es-toolkit';
 import type { Identity } from '../../api/types';
 import { callServer } from '../connection/thunks';
+import { changeQueue } from '../queue/thunks';
 import type { AppThunk } from '../types';
-import { selectMember, selectScope } from './selectors';
+import { selectMember } from './selectors';
 import { accountLoaded, signedIn, signedOut } from './slice';
 
 const ME = { path: '/me' };
@@ -47,10 +48,9 @@ export const loadAccount =
 
 export const signOut =
   (unsentChanges: 'keep' | 'discard'): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { auth, queueStorage }) => {
-    const scope = selectScope(getState());
-    if (scope && unsentChanges === 'discard') {
-      await queueStorage.update(scope, () => []);
+  async (dispatch, getState, { auth }) => {
+    if (unsentChanges === 'discard' && selectMember(getState())) {
+      await dispatch(changeQueue(() => []));
     }
     dispatch(signedOut({ hasExpired: false }));
     await auth.signOut().catch(noop);

@@ -32,6 +32,24 @@ test('a photo waits in lasting storage, leaves no file once sent, and opens in t
   await waitFor(async () => expect(await onServer()).toHaveLength(0));
 });
 
+test('a photo that is removed during its upload does not arrive', async () => {
+  const onServer = await openOrder();
+  rig.server.faults.add('delay', { on: /^POST .*photos/ });
+  await press('Take photo');
+  await press('Photo 1, pending');
+  await waitFor(() => expect(rig.server.requests.join()).toContain('/photos?'));
+  await press('Remove photo');
+  await press('Remove');
+  await filesAre([]);
+
+  await press('Take photo');
+  await screen.findByRole('button', { name: 'Photo 1, pending' });
+  rig.server.faults.clear();
+
+  await filesAre([]);
+  expect(await onServer()).toHaveLength(1);
+});
+
 test('a file that is no image is refused in words, and discarding it deletes it', async () => {
   await openOrder();
   files.set('/cache/notes.jpg', new Blob(['Not a picture']));
