@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWhenFocused } from '../../hooks/useWhenFocused';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ArchiveIcon } from '../icons';
 import { attempt, Button, Dialog } from '../ui';
@@ -15,14 +16,13 @@ interface Props {
 export function ArchiveButton({ label, question, consequence, archive }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const whenFocused = useWhenFocused();
   const [step, setStep] = useState<'idle' | 'asking' | 'saving'>('idle');
 
   async function confirm() {
     setStep('saving');
     await archive().finally(() => setStep('idle'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    whenFocused(navigation.goBack);
   }
 
   return (

@@ -20,6 +20,7 @@ import {
 } from '../../components/ui';
 import { useContentId } from '../../hooks/useContentId';
 import { useOrganization } from '../../hooks/useSession';
+import { useWhenFocused } from '../../hooks/useWhenFocused';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { KnownAddressOffer } from './components/KnownAddressOffer';
 import { roleOptions } from './roleOptions';
@@ -36,6 +37,7 @@ const formSchema = newInvitationSchema.extend({
 export function InviteFormScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const whenFocused = useWhenFocused();
   const organization = useOrganization();
   const [invite] = useInvite();
   const form = useZodForm(formSchema, {
@@ -59,9 +61,9 @@ export function InviteFormScreen() {
   const { isDirty } = form.formState;
   useEffect(() => {
     if (isSettled && !isDirty) {
-      navigation.goBack();
+      whenFocused(navigation.goBack);
     }
-  }, [isSettled, isDirty, navigation]);
+  }, [isSettled, isDirty, navigation, whenFocused]);
 
   function settle() {
     form.reset();

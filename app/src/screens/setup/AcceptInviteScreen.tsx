@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MailOpenIcon } from '../../components/icons';
 import { DetailHeader, EmptyState, OfflineBanner, Screen, ScrollBody } from '../../components/ui';
 import { useAccount } from '../../hooks/useSession';
+import { useWhenFocused } from '../../hooks/useWhenFocused';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ClosedInvitation } from './components/ClosedInvitation';
@@ -11,6 +12,7 @@ import { InvitationForm } from './components/InvitationForm';
 export function AcceptInviteScreen({ route }: ScreenProps<'AcceptInvite'>) {
   const { t } = useTranslation();
   const { goBack } = useAppNavigation();
+  const whenFocused = useWhenFocused();
   const invitation = useAccount()?.invitations.find(({ id }) => id === route.params.id);
 
   return (
@@ -25,7 +27,7 @@ export function AcceptInviteScreen({ route }: ScreenProps<'AcceptInvite'>) {
             message={t('onboarding.invite.answeredMessage')}
           />
         ) : invitation.status === 'pending' ? (
-          <InvitationForm invitation={invitation} onDeclined={goBack} />
+          <InvitationForm invitation={invitation} onDeclined={() => whenFocused(goBack)} />
         ) : (
           <ClosedInvitation invitation={invitation} onBack={goBack} />
         )}

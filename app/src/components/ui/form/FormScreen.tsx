@@ -3,6 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWhenFocused } from '../../../hooks/useWhenFocused';
 import { Button } from '../Button';
 import { DetailHeader } from '../DetailHeader';
 import { FooterBar } from '../FooterBar';
@@ -46,6 +47,7 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
 }: Props<Values, Output, Saved>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const whenFocused = useWhenFocused();
   const isSaved = useRef(false);
   const { isDirty, errors } = form.formState;
   const { fontScale } = useWindowDimensions();
@@ -55,9 +57,7 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
   const { submit, isSubmitting } = useSubmit(form, async values => {
     const saved = await onSubmit(values);
     isSaved.current = true;
-    if (navigation.isFocused()) {
-      (onSaved ?? (() => navigation.goBack()))(saved);
-    }
+    whenFocused(onSaved ? () => onSaved(saved) : navigation.goBack);
   });
 
   const note =

@@ -4,6 +4,7 @@ import { useRemovePhoto } from '../../../api/photos';
 import { Trash2Icon } from '../../../components/icons';
 import { attempt, Dialog, IconButton } from '../../../components/ui';
 import type { ShownPhoto } from '../../../hooks/useOrderPhotos';
+import { useWhenFocused } from '../../../hooks/useWhenFocused';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useAppDispatch } from '../../../redux/hooks';
 import { removeItem } from '../../../redux/queue/thunks';
@@ -11,6 +12,7 @@ import { removeItem } from '../../../redux/queue/thunks';
 export function RemoveButton({ photo }: { photo: ShownPhoto }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const whenFocused = useWhenFocused();
   const dispatch = useAppDispatch();
   const [removeSent] = useRemovePhoto();
   const [isAsking, setAsking] = useState(false);
@@ -18,9 +20,7 @@ export function RemoveButton({ photo }: { photo: ShownPhoto }) {
   async function remove() {
     setAsking(false);
     await (photo.path ? dispatch(removeItem(photo.id)) : removeSent(photo.id));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    whenFocused(navigation.goBack);
   }
 
   return (
