@@ -46,6 +46,12 @@ export function isRefusal(error: unknown, ...statuses: number[]): boolean {
   );
 }
 
+/** An expired token, a time-out and a rate limit say nothing against the request itself. */
+const PASSING_STATUSES = [401, 408, 429];
+
+export const isFinal = ({ kind, status = 500 }: ApiError): boolean =>
+  kind === 'refused' && status < 500 && !PASSING_STATUSES.includes(status);
+
 /** For `catch`: passes on a failed call as a value, and lets a programming error through. */
 export function expectApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {

@@ -10,6 +10,7 @@ import { cacheKey, type ReadDefinition, saveWhenAnswered, useLastGood } from './
 import { joinPages, type Pages, useListPlace, useMovingWindow, WINDOW_PAGES } from './listWindow';
 import { usePostponing } from './postponing';
 import type { Paged } from './results';
+import { useRetrying } from './retrying';
 
 /** A list whose rows have no `id` says what tells them apart. */
 type Identifying<Item> = Item extends { id: unknown }
@@ -83,6 +84,7 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
       refetchOnMountOrArgChange: place.isBehind,
     });
     usePostponing(stretch && stretchKey(stretch), further);
+    useRetrying(further, stretch !== null);
 
     const live = stretch ? further : head;
     const isMoving = useMovingWindow(place, live, (next, pages) => {

@@ -10,6 +10,7 @@ import { ApiError, isRefusal } from './ApiError';
 import { pathAndQuery } from './http';
 import { usePostponing } from './postponing';
 import type { Loaded, QueryState } from './results';
+import { useRetrying } from './retrying';
 import type { ApiRequest } from './types';
 
 export interface ReadDefinition<Arg, Reply> {
@@ -84,6 +85,7 @@ export function useLastGood<Data>(key: string | null, query: QueryState<Data>): 
   }, [key, refetch]);
 
   const data = isWithdrawn(error) ? undefined : (currentData ?? (saved?.data as Data | undefined));
+  useRetrying(query, data !== undefined);
   const failure = data === undefined && error && !isFetching ? toApiError(error) : undefined;
   return {
     data,

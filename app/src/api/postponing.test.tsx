@@ -26,3 +26,13 @@ test('a covered screen fetches nothing for a change until it shows again', async
   expect(await screen.findByText('Electrical')).toBeOnTheScreen();
   expect(requestsFor('/teams')).toHaveLength(1);
 });
+
+test('an update that the server fails is fetched again with no further change', async () => {
+  await renderApp({ as: rig.org.admin });
+  await orderReachesOverview(1);
+  rig.server.faults.add('fail', { on: /^GET \/overview/, times: 2 });
+
+  await rig.org.addOrder();
+
+  expect(await screen.findByLabelText('Open: 2')).toBeOnTheScreen();
+});

@@ -1,17 +1,11 @@
 import { api } from '../../api/api';
-import { ApiError, expectApiError } from '../../api/ApiError';
+import { ApiError, expectApiError, isFinal } from '../../api/ApiError';
 import type { QueueItem } from '../../services/queueStorage';
 import { callServer } from '../connection/thunks';
 import { selectScope } from '../session/selectors';
 import type { AppThunk } from '../types';
 import { kindOf } from './kinds';
 import { changeQueue, removeItem } from './thunks';
-
-/** An expired token, a time-out and a rate limit say nothing against the item itself. */
-const PASSING_STATUSES = [401, 408, 429];
-
-const isFinal = ({ kind, status = 500 }: ApiError) =>
-  kind === 'refused' && status < 500 && !PASSING_STATUSES.includes(status);
 
 function setAside(item: QueueItem, error: ApiError) {
   const conflict = kindOf(item).asConflict?.(error, item);
