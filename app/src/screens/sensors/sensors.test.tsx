@@ -54,7 +54,10 @@ test("an edit keeps the unit of existing readings, and another Admin's change", 
 
 test('the form stops suggesting the first asset once there is a second', async () => {
   await rig.org.addAsset({ name: 'Boiler' });
-  await renderApp({ as: rig.org.admin, open: ['SensorForm'] });
+  await renderApp({ as: rig.org.admin, open: ['Assets'] });
+  // Going live fetches everything again, which could bring the second asset too early.
+  await screen.findByText('Live');
+  for (const step of [/^Add/, /^Add sensor/]) await press(step);
   await screen.findByLabelText('Asset: Boiler');
   await press('Close');
   await rig.org.addAsset({ name: 'Chiller' });
