@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 import { offerDocument } from '../../../dev/jest/documentPicker';
 import { press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
@@ -49,6 +50,18 @@ test('says what is wrong with a file, and offers Retry when the server fails', a
   await press('Retry');
   expect(await screen.findByText('Import finished')).toBeOnTheScreen();
   expect(await stored('/sensors')).toHaveLength(1);
+});
+
+test('another sheet can be chosen after an empty one', async () => {
+  await openImport('assets');
+  await choose(readFileSync(`${__dirname}/../../../dev/jest/two-sheets.xlsx`));
+  await press(/^Sheet/);
+  await press('Template', 'radio');
+  await screen.findByText(/no rows below its headings/);
+
+  await press(/^Sheet/);
+  await press('Plant', 'radio');
+  expect(await screen.findByLabelText('New: 1')).toBeOnTheScreen();
 });
 
 test("asks about a logger file's column, dates and unit before storing it", async () => {

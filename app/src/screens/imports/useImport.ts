@@ -10,6 +10,8 @@ interface State<Report, Answers> {
   file?: ChosenFile;
   answers: Partial<Answers>;
   report?: Report;
+  /** Outlasts the report, since a sheet that can't be read has none. */
+  sheets?: string[];
   /** With a report, it is about the file's rows or asks something. Without one, nothing was read. */
   failure?: ApiError;
   isDone?: boolean;
@@ -49,7 +51,7 @@ export function useImport<Report extends FileReport, Answers extends { sheet?: s
         understand,
       );
       if (turn === latestCheck.current) {
-        setState({ file, answers, ...outcome });
+        setState({ file, answers, sheets: outcome.report?.sheets ?? next.sheets, ...outcome });
       }
     }
   }

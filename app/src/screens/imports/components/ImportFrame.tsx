@@ -33,7 +33,7 @@ interface Props<Report extends FileReport, Answers extends object> {
   children: ReactNode;
 }
 
-export function ImportFrame<Report extends FileReport, Answers extends object>({
+export function ImportFrame<Report extends FileReport, Answers extends { sheet?: string }>({
   kind,
   subtitle,
   flow,
@@ -44,7 +44,7 @@ export function ImportFrame<Report extends FileReport, Answers extends object>({
   children,
 }: Props<Report, Answers>) {
   const { t } = useTranslation();
-  const { file, report, failure, isDone, isChecking, isSaving } = flow;
+  const { file, report, sheets = [], failure, isDone, isChecking, isSaving } = flow;
   const needsAnswer = isAsking || Object.keys(flow.questions).length > 0;
   const needsFixing = !needsAnswer && isRefusal(failure, 413, 422);
 
@@ -83,12 +83,12 @@ export function ImportFrame<Report extends FileReport, Answers extends object>({
           onChange={flow.choose}
         >
           {!report && needsFixing && <Notice message={describeError(failure)} />}
-          {report && report.sheets.length > 1 && (
+          {sheets.length > 1 && (
             <AnswerBox
               label={t('imports.sheet')}
               hint={t('imports.sheetHint')}
-              options={report.sheets.map(sheet => ({ value: sheet, label: sheet }))}
-              value={report.sheet}
+              options={sheets.map(sheet => ({ value: sheet, label: sheet }))}
+              value={flow.answers.sheet ?? report?.sheet}
               onChoose={flow.openSheet}
             />
           )}
