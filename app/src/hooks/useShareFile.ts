@@ -8,6 +8,7 @@ import { callIfOnline } from '../redux/connection/thunks';
 import { useAppDispatch } from '../redux/hooks';
 import { selectScope } from '../redux/session/selectors';
 import type { AppThunk } from '../redux/types';
+import { deleteFiles } from '../services/photoFiles';
 import { type FileFormat, makeRoomFor, openShareSheet } from '../services/sharedFiles';
 
 interface ServerFile extends Pick<ApiRequest, 'path' | 'query'> {
@@ -26,6 +27,7 @@ const fetchFile =
       expectApiError,
     );
     if (scope !== selectScope(getState())) {
+      await deleteFiles([saveTo.path]);
       return null;
     }
     if (failure) {

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { persistStore } from 'redux-persist';
 import { api } from '../api/api';
 import { createServices, type Platform } from '../services/createServices';
+import { deleteSharedFile } from '../services/sharedFiles';
 import { fetchAhead } from './cache/fetchAhead';
 import { saveCache } from './cache/saveCache';
 import { monitorConnection } from './connection/monitorConnection';
@@ -40,7 +41,10 @@ export function startStore(platform?: Partial<Platform>) {
     stops.push(
       runWhile(selectIsSignedIn, ACCOUNT_JOBS),
       runWhile(state => state.restoration.isDone && selectScope(state) !== null, MEMBER_JOBS),
-      watch(store, selectScope, () => {
+      watch(store, selectScope, scope => {
+        if (scope === null) {
+          deleteSharedFile();
+        }
         store.dispatch(restoreScope());
         return () => store.dispatch(api.util.resetApiState());
       }),

@@ -1,6 +1,7 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
 import type { Destination } from '../api/types';
+import { deleteFiles } from './photoFiles';
 
 // Android's share sheet can read only the cache folder.
 const FOLDER = `${Dirs.CacheDir}/shared`;
@@ -20,6 +21,9 @@ export async function makeRoomFor(title: string, format: FileFormat): Promise<De
   const name = [...words.join('-')].slice(0, LONGEST_NAME).join('');
   return { path: `${FOLDER}/${name}.${format}`, type: mediaTypes[format] };
 }
+
+/** So that the next person on a shared phone finds none. */
+export const deleteSharedFile = () => deleteFiles([FOLDER]);
 
 export async function openShareSheet({ path, type }: Destination): Promise<void> {
   await Share.open({ url: encodeURI(`file://${path}`), type, failOnCancel: false });

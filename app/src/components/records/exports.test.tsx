@@ -2,6 +2,7 @@ import { press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 import { sharedFile } from '../../../dev/jest/shareSheet';
 import { TestPhone, until } from '../../../dev/jest/TestPhone';
+import { FileSystem } from '../../../dev/phoneFiles';
 import { useShareFile } from '../../hooks/useShareFile';
 import { signOut } from '../../redux/session/thunks';
 
@@ -58,4 +59,16 @@ test('a file that arrives after its member has signed out is offered to nobody',
   rig.server.faults.clear();
 
   expect(await wasOffered).toBe(false);
+  expect(await FileSystem.exists('/cache')).toBe(false);
+});
+
+test('a shared file stays on the phone until its member signs out', async () => {
+  const phone = await TestPhone.of(rig.org.admin);
+  const [share] = phone.glance(useShareFile);
+  await share({ path: '/exports/work-orders.csv', title: 'Orders', format: 'csv' });
+  await sharedFile();
+
+  await phone.store.dispatch(signOut('keep'));
+
+  expect(await FileSystem.exists('/cache')).toBe(false);
 });
