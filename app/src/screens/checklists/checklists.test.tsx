@@ -74,13 +74,15 @@ test('an answer to an order that was cancelled meanwhile is kept under Not sent'
   await press('Write an answer');
   await type('Answer', 'Ice on the drain line');
   await press('Save');
+  await press('Pass', 'radio');
   await waitFor(() => expect(rig.server.requests.join()).toContain('answers'));
 
   await cancel(orders[0]);
   rig.server.faults.clear();
   await press('Review');
 
-  await screen.findByText(/A cancelled order can't be changed/);
+  await waitFor(() => expect(screen.getAllByText(/A cancelled order can't be/).length).toBe(2));
+  expect(screen.getByText('Passed')).toBeOnTheScreen();
   expect(screen.getByText('Ice on the drain line')).toBeOnTheScreen();
 });
 

@@ -1,4 +1,4 @@
-import type { NewAnswer } from '@domain/api/checklists';
+import type { NewAnswer, OrderStep } from '@domain/api/checklists';
 import { instant } from '@domain/api/fields';
 import {
   type WorkOrder,
@@ -13,6 +13,7 @@ import { orderLane, orderSubject } from './orderEvent';
 interface StepAnswer {
   order: Pick<WorkOrder, 'id' | 'number' | 'title'>;
   label: string;
+  kind: OrderStep['kind'];
   answer: Pick<NewAnswer, 'stepId' | 'value' | 'note'>;
 }
 
@@ -28,10 +29,16 @@ export const stepAnswer = defineKind<StepAnswer, WorkOrderDetail>({
   reply: workOrderDetailSchema,
   changes: ['workOrders'],
 
-  describe: ({ order, label, answer: { value, note } }, t) => ({
+  describe: ({ order, label, kind, answer: { value, note } }, t) => ({
     title: t('checklists.order.queued', { label }),
     subject: orderSubject(order),
-    text: joinFacts(typeof value !== 'boolean' && value?.toString(), note),
+    text: joinFacts(
+      kind === 'pass_fail' &&
+        value !== null &&
+        t(`checklists.order.verdict.${value ? 'pass' : 'fail'}`),
+      typeof value !== 'boolean' && value?.toString(),
+      note,
+    ),
   }),
 
   onSent: adoptOrder,

@@ -31,11 +31,12 @@ export function useOrderSteps(order: WorkOrderDetail) {
 
   return {
     steps: order.steps.map(overlay),
-    answer: ({ id: stepId, label }: OrderStep, value: AnswerValue, note?: string) =>
+    answer: ({ id: stepId, label, kind }: OrderStep, value: AnswerValue, note?: string) =>
       dispatch(
         stepAnswer.enqueue({
           order: pick(order, ['id', 'number', 'title']),
           label,
+          kind,
           answer: { stepId, value, note },
         }),
       ),
