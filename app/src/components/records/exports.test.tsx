@@ -1,3 +1,5 @@
+import { DAY } from '@domain/durations';
+import { screen } from '@testing-library/react-native';
 import { press } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 import { sharedFile } from '../../../dev/jest/shareSheet';
@@ -44,6 +46,20 @@ test("shares a sensor's log for the chosen days, after a failure too", async () 
   const { name, text } = await sharedFile();
   expect(name).toMatch(/^(\d{4})-01-01-\1-12-31-.*Fridge-air\.pdf$/);
   expect(text).toMatch(/^%PDF/);
+});
+
+test("a sensor's log ends today on a screen that has been open overnight", async () => {
+  const { id } = await rig.org.addSensor();
+  await renderApp({ as: rig.org.admin, open: ['SensorDetail', { id }] });
+  await screen.findByText('Sensor log');
+  const { now } = Date;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + DAY);
+
+  await press(/^Sensor log/);
+  const chip = screen.queryByRole('radio', { name: 'Last 30 days', checked: true });
+  clock.mockRestore();
+
+  expect(chip).not.toBeNull();
 });
 
 test('a file that arrives after its member has signed out is offered to nobody', async () => {

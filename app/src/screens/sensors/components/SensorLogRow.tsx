@@ -1,6 +1,6 @@
 import { type DayRange, dayRangeSchema } from '@domain/api/day-range';
 import type { Sensor } from '@domain/api/sensors';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileTextIcon, ShareIcon } from '../../../components/icons';
 import { PeriodFields, periodPresets } from '../../../components/period';
@@ -22,7 +22,11 @@ export function SensorLogRow({ sensor }: Props) {
   const [open, setOpen] = useState(false);
   const [share, { isSharing }] = useShareFile();
   const [lastFormat, setLastFormat] = useState<FileFormat>();
-  const form = useZodForm(dayRangeSchema, periodPresets(useTime(sensor.timeZone)).month.range);
+  const { from, to } = periodPresets(useTime(sensor.timeZone)).month.range;
+  const form = useZodForm(dayRangeSchema, { from, to });
+  const { reset } = form;
+  // The screen may stay open overnight.
+  useEffect(() => reset({ from, to }), [from, reset, to]);
 
   const shareAs = (format: FileFormat) => async (range: DayRange) => {
     setLastFormat(format);
