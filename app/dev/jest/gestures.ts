@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** A phone refuses text that is outside a `Text`, and the test renderer does not. */
 function looseText(node): string[] {
@@ -12,6 +12,15 @@ export async function press(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
   expect([screen.toJSON()].flat().flatMap(looseText)).toEqual([]);
   fireEvent.press(control);
+}
+
+/** Both taps arrive before the screen is drawn again. */
+export async function pressTwice(name: string) {
+  const control = await screen.findByRole('button', { name, disabled: false });
+  act(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
 }
 
 export const type = async (label: string, text: string) =>

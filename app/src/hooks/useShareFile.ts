@@ -10,6 +10,7 @@ import { selectScope } from '../redux/session/selectors';
 import type { AppThunk } from '../redux/types';
 import { deleteFiles } from '../services/photoFiles';
 import { type FileFormat, makeRoomFor, openShareSheet } from '../services/sharedFiles';
+import { useUnlessBusy } from './useUnlessBusy';
 
 interface ServerFile extends Pick<ApiRequest, 'path' | 'query'> {
   /** Any words, which become the file's name. */
@@ -43,16 +44,19 @@ const fetchFile =
 export function useShareFile() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const unlessBusy = useUnlessBusy();
   const [isSharing, setIsSharing] = useState(false);
 
   async function share(file: ServerFile): Promise<boolean> {
     setIsSharing(true);
     try {
-      const fetched = await dispatch(fetchFile(file)).finally(() => setIsSharing(false));
+      const fetched = await unlessBusy(() =>
+        dispatch(fetchFile(file)).finally(() => setIsSharing(false)),
+      );
       if (fetched) {
         await openShareSheet(fetched);
       }
-      return fetched !== null;
+      return !!fetched;
     } catch (error) {
       showFailure(error, () => share(file), t('kit.error.shareTitle'));
       return false;

@@ -1,6 +1,6 @@
 import { DAY } from '@domain/durations';
 import { screen } from '@testing-library/react-native';
-import { press } from '../../../dev/jest/gestures';
+import { press, pressTwice } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 import { sharedFile } from '../../../dev/jest/shareSheet';
 import { TestPhone, until } from '../../../dev/jest/TestPhone';
@@ -19,11 +19,12 @@ test("shares the orders that the list's filters leave", async () => {
   await rig.org.addOrder({ title: 'Paint the gate' });
   await renderApp({ as: rig.org.admin, open: ['WorkOrders'] });
 
-  await press('Export these orders as CSV');
+  await pressTwice('Export these orders as CSV');
   const { name, text } = await sharedFile();
   expect(name).toMatch(/^Work-Orders-[\d-]{10}\.csv$/);
   expect(text).toContain('Paint the gate');
   expect(text).not.toContain('Raised twice');
+  expect(rig.server.requests.join().match(/exports/g)).toHaveLength(1);
 });
 
 test('shares the assets', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { offerDocument } from '../../../dev/jest/documentPicker';
-import { press } from '../../../dev/jest/gestures';
+import { press, pressTwice } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 
 async function choose(text, details?) {
@@ -26,8 +26,9 @@ test('asks for an unknown column and a site, previews, and only then imports', a
 
   expect(await screen.findByLabelText('New: 1')).toBeOnTheScreen();
   expect(await stored('/assets')).toEqual([]);
-  await press('Import');
+  await pressTwice('Import');
   expect(await screen.findByText('Import finished')).toBeOnTheScreen();
+  expect(rig.server.requests.join().match(/dryRun=false/g)).toHaveLength(1);
   expect(await stored('/assets')).toMatchObject([{ name: 'Kessel', siteName: 'Mill Lane' }]);
 });
 

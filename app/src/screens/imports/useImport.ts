@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type ApiError, expectApiError } from '../../api/ApiError';
 import type { ImportEndpoint } from '../../api/imports';
 import { showFailure } from '../../components/ui';
+import { useUnlessBusy } from '../../hooks/useUnlessBusy';
 import { chooseFile, type ChosenFile } from './chooseFile';
 
 interface State<Report, Answers> {
@@ -27,6 +28,7 @@ export function useImport<Report extends FileReport, Answers extends { sheet?: s
   const [save, { isSaving }] = useCommit();
   const [state, setState] = useState<State<Report, Answers>>({ answers: {} });
   const [sentShare, setSentShare] = useState(0);
+  const unlessBusy = useUnlessBusy();
   const latestCheck = useRef(0);
   const withdrawRetry = useRef<() => void>(undefined);
 
@@ -85,7 +87,7 @@ export function useImport<Report extends FileReport, Answers extends { sheet?: s
     isSaving,
     sentShare,
     choose,
-    commit,
+    commit: () => unlessBusy(commit),
     answer: (given: Partial<Answers>) =>
       isSaving || check({ ...state, answers: { ...state.answers, ...given } }),
     /** Answers about one sheet's columns say nothing of another's. */

@@ -78,6 +78,7 @@ export function MembersScreen() {
       />
       {chosen && (
         <QuickActions
+          key={chosen.id}
           member={list.items.find(member => member.id === chosen.id) ?? chosen}
           isMenuOpen={isMenuOpen}
           onCloseMenu={() => setMenuOpen(false)}

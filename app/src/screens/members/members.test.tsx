@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp, rig } from '../../../dev/jest/rig';
-import { press, type } from '../../../dev/jest/gestures';
+import { press, pressTwice, type } from '../../../dev/jest/gestures';
 
 const bea = { email: 'bea@quay.example', role: 'technician', displayName: 'Bea Navarro' };
 const invitations = async () => (await rig.org.admin.get('/invitations')).body.items;
@@ -88,7 +88,7 @@ test('inviting a pending address offers Resend, and a deactivated one Reactivate
     await press('Invite');
     await type('Email', email);
     await press('Send invitation');
-    await press(offer);
+    await pressTwice(offer);
   }
   expect(await screen.findByText('2 active · 1 invited')).toBeOnTheScreen();
   expect(await invitations()).toContainEqual(

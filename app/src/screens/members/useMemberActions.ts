@@ -7,6 +7,7 @@ import { useAddTeamMember } from '../../api/teams';
 import { attempt, type Option, showToast } from '../../components/ui';
 import { useMember } from '../../hooks/useSession';
 import { useSessionActions } from '../../hooks/useSessionActions';
+import { useUnlessBusy } from '../../hooks/useUnlessBusy';
 import { showInvitationSent } from './showInvitationSent';
 
 /** What an Admin can do to a member. Each action reports its own success or failure. */
@@ -23,6 +24,7 @@ export function useMemberActions(
   const [reactivate] = useReactivateMember();
   const [resend, { isSaving: isResending }] = useResendInvitation();
   const [revoke] = useRevokeInvitation();
+  const unlessBusy = useUnlessBusy();
 
   const run = (save: () => Promise<unknown>, success?: string) =>
     attempt(async () => {
@@ -50,7 +52,8 @@ export function useMemberActions(
       ),
     deactivate: () => run(() => deactivate(id)),
     reactivate: () => run(() => reactivate(id), t('members.actions.reactivated', { name })),
-    resend: () => invitation && run(() => resend(invitation.id).then(showInvitationSent)),
+    resend: () =>
+      invitation && unlessBusy(() => run(() => resend(invitation.id).then(showInvitationSent))),
     revoke: () => invitation && run(() => revoke(invitation.id)),
   };
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ArrowRightIcon } from '../../components/icons';
 import { Button, Card, Footnote, Row, showToast, Strong, TextLink } from '../../components/ui';
 import { WelcomeScreen } from '../../components/welcome/WelcomeScreen';
+import { useUnlessBusy } from '../../hooks/useUnlessBusy';
 import { useAppDispatch } from '../../redux/hooks';
 import { sendCode, signIn } from '../../redux/session/thunks';
 import { colors, spacing } from '../../theme';
@@ -20,14 +21,16 @@ export function CodeScreen({ route, navigation }: SignInProps<'Code'>) {
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<string>();
   const [busyWith, setBusyWith] = useState<'verify' | 'resend'>();
+  const unlessBusy = useUnlessBusy();
   const wasMailed = sentAt !== undefined;
 
-  async function run(step: typeof busyWith, action: () => Promise<void>) {
-    setBusyWith(step);
-    setProblem(undefined);
-    await action().catch(error => setProblem(describeSignInError(error)));
-    setBusyWith(undefined);
-  }
+  const run = (step: typeof busyWith, action: () => Promise<void>) =>
+    unlessBusy(async () => {
+      setBusyWith(step);
+      setProblem(undefined);
+      await action().catch(error => setProblem(describeSignInError(error)));
+      setBusyWith(undefined);
+    });
 
   function type(digits: string) {
     setCode(digits);
@@ -40,7 +43,7 @@ export function CodeScreen({ route, navigation }: SignInProps<'Code'>) {
   function verify(digits = code) {
     if (digits.length < SIGN_IN_CODE_DIGITS) {
       setProblem(t('signIn.code.incomplete'));
-    } else if (!busyWith) {
+    } else {
       run('verify', () => dispatch(signIn(identity, digits)));
     }
   }

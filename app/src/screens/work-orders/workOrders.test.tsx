@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addCooler } from '../../../../dev/rig/cooler';
-import { gone, press, type } from '../../../dev/jest/gestures';
+import { gone, press, pressTwice, type } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 
 const offers = name => screen.queryByRole('button', { name }) !== null;
@@ -109,10 +109,11 @@ describe('the detail', () => {
     await screen.findByRole('button', { name: 'Take' });
     rig.server.faults.add('fail', { on: /^GET \/work-orders/ });
 
-    await press('Take');
+    await pressTwice('Take');
     await press('Start');
 
     await waitFor(async () => expect((await onServer(order)).status).toBe('in_progress'));
+    expect(rig.server.requests.filter(line => /^POST \/work-orders\//.test(line))).toHaveLength(2);
   });
 
   test('a comment is marked pending until the server has it', async () => {

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { FieldErrors, FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../../api/ApiError';
+import { useUnlessBusy } from '../../../hooks/useUnlessBusy';
 import { showFailure, showToast } from '../overlay/toast';
 import { isFieldShown } from './useField';
 
@@ -15,7 +16,7 @@ export function useSubmit<Values extends FieldValues, Output>(
 ) {
   const { t } = useTranslation();
   const hideToast = useRef<() => void>(null);
-  const isBusy = useRef(false);
+  const unlessBusy = useUnlessBusy();
   useEffect(() => () => hideToast.current?.(), []);
 
   function tellUnseen(problems: [name: string, message: unknown][]) {
@@ -45,19 +46,11 @@ export function useSubmit<Values extends FieldValues, Output>(
   const onInvalid = (errors: FieldErrors<Values>) =>
     tellUnseen(Object.entries(errors).map(([name, error]) => [name, error?.message]));
 
-  async function submit() {
-    // A second tap can arrive before the button is drawn as busy.
-    if (isBusy.current) {
-      return;
-    }
-    isBusy.current = true;
-    hideToast.current?.();
-    try {
-      await form.handleSubmit(onValid, onInvalid)();
-    } finally {
-      isBusy.current = false;
-    }
-  }
+  const submit = (): Promise<void> =>
+    unlessBusy(() => {
+      hideToast.current?.();
+      return form.handleSubmit(onValid, onInvalid)();
+    });
 
   return { submit, isSubmitting: form.formState.isSubmitting };
 }

@@ -2,12 +2,12 @@ import type { WorkOrderDetail } from '@domain/api/work-orders';
 import type { StatusMove } from '@domain/work-orders/moves';
 import type { OrderRights } from '@domain/work-orders/rights';
 import { stepsToAnswer } from '@domain/work-orders/steps';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssignWorkOrder } from '../../../api/workOrders';
 import { HandIcon, ListChecksIcon, UserRoundPlusIcon } from '../../../components/icons';
 import { attempt, Button, FooterBar, IconText, showToast } from '../../../components/ui';
 import { useMember } from '../../../hooks/useSession';
+import { useUnlessBusy } from '../../../hooks/useUnlessBusy';
 import { useOrderChanges } from '../../../hooks/useWorkOrders';
 import { newId } from '../../../services/newId';
 import { useOrderSteps } from '../checklist/useOrderSteps';
@@ -26,24 +26,18 @@ export function OrderFooter({ order, rights, onAssign, onComplete }: Props) {
   const member = useMember();
   const { changeStatus } = useOrderChanges(order);
   const [assign, { isSaving }] = useAssignWorkOrder();
-  const isMoving = useRef(false);
+  // A second tap, before the first is stored, would come back as a conflict with oneself.
+  const unlessBusy = useUnlessBusy();
   const moves = rights.moves.filter(move => move.name !== 'cancel');
   const needsAssignee = rights.canEdit && order.status === 'open' && order.assigneeId === null;
   const count = stepsToAnswer(useOrderSteps(order).steps).length;
   const isBlocked = (move: StatusMove) => move.name === 'complete' && count > 0;
 
-  // A second tap, before the first is stored, would come back as a conflict with oneself.
-  async function make(move: StatusMove) {
-    if (!isMoving.current) {
-      isMoving.current = true;
-      await attempt(() => changeStatus(move.to));
-      isMoving.current = false;
-    }
-  }
+  const make = (move: StatusMove) => unlessBusy(() => attempt(() => changeStatus(move.to)));
 
   function take() {
     const id = newId();
-    attempt(async () => {
+    return attempt(async () => {
       await assign({
         id,
         orderId: order.id,
@@ -73,7 +67,7 @@ export function OrderFooter({ order, rights, onAssign, onComplete }: Props) {
           icon={HandIcon}
           label={t('workOrders.actions.take')}
           loading={isSaving}
-          onPress={take}
+          onPress={() => unlessBusy(take)}
         />
       )}
       {moves.map(move => {
