@@ -9,6 +9,7 @@ import {
   deleteMailQueuedBefore,
   postponeDueMail,
   postponeMail,
+  postponeMailTo,
   selectDueMail,
 } from '../../store/queries/outbox';
 import { classifySmtpFailure } from './smtp-failure';
@@ -24,7 +25,7 @@ const LEASE = 2 * MINUTE;
 /** So that a long queue does not hold up a shutdown. */
 const LONGEST_RUN = 5 * SECOND;
 const FIRST_RETRY = 5 * SECOND;
-const LONGEST_RETRY = { outage: MINUTE, deferred: 5 * MINUTE };
+const LONGEST_RETRY = { outage: MINUTE, deferred: 5 * MINUTE, unreachable: 5 * MINUTE };
 const LONGEST_WAIT = 7 * DAY;
 
 /** Alerts alone while any is due, and one mail a person, so that theirs arrive in order. */
@@ -48,7 +49,7 @@ async function claimRound({ store, clock }: Services): Promise<QueuedMail[]> {
 
 function retryLater(
   { store, clock }: Services,
-  { sequence, failures }: QueuedMail,
+  { sequence, to, failures }: QueuedMail,
   failure: keyof typeof LONGEST_RETRY,
 ): Promise<void> {
   return store.write(OUTBOX_LOCK, async db => {
@@ -57,6 +58,8 @@ function retryLater(
     await postponeMail(db, [sequence], { dueAt, failures: failures + 1 });
     // The rest wait only briefly, in case this one mail is what breaks the connection.
     if (failure === 'outage') await postponeDueMail(db, now, now + FIRST_RETRY);
+    // A week of one person's alerts, each tried in turn, would leave no time for newer ones.
+    if (failure === 'unreachable') await postponeMailTo(db, to, dueAt);
   });
 }
 

@@ -161,6 +161,23 @@ test('a deferred mail is tried after ever longer waits, and holds up no other', 
   expect(subjects(server)).toContain('full');
 });
 
+test('an address that is turned away is not tried once for each of its mails', async ({
+  server,
+  org,
+}) => {
+  let tries = 0;
+  server.mail.vetRecipient = async () => {
+    if (++tries <= 2) throw smtpReply(452);
+  };
+  const written = ['first', 'second', 'third'];
+  await queue(org, ...written.map(subject => mailTo('full', { subject })));
+  await server.pass();
+  await server.pass(5 * SECOND);
+  expect(tries).toBe(2);
+  await server.pass(10 * SECOND);
+  expect(subjects(server)).toEqual(written);
+});
+
 test('a mail that is refused for good is logged and dropped', async ({ server, org, logLines }) => {
   server.mail.vetRecipient = () => Promise.reject(smtpReply(550));
   await queue(org, mailTo('nobody'));

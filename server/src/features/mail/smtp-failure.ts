@@ -1,5 +1,8 @@
-/** `refused` and `deferred` concern one mail, for good or for now. An `outage` concerns all. */
-type SmtpFailure = 'refused' | 'deferred' | 'outage';
+/**
+ * `refused` and `deferred` concern one mail, for good or for now. `unreachable` concerns all mail
+ * to its address, and an `outage` all mail.
+ */
+type SmtpFailure = 'refused' | 'deferred' | 'unreachable' | 'outage';
 
 // Any command can get these two replies, and neither is about the mail in hand.
 const SERVICE_CLOSING = 421;
@@ -20,5 +23,6 @@ export function classifySmtpFailure(error: unknown): SmtpFailure {
   if (!responseCode || [SERVICE_CLOSING, SIGN_IN_REQUIRED].includes(responseCode)) return 'outage';
   const mayPass =
     (command === 'RCPT TO' && POLICY_STATUS.test(response)) || SENDING_LIMIT_STATUS.test(response);
-  return responseCode < 500 || mayPass ? 'deferred' : 'refused';
+  if (responseCode >= 500 && !mayPass) return 'refused';
+  return command === 'DATA' ? 'deferred' : 'unreachable';
 }

@@ -35,6 +35,15 @@ export async function postponeDueMail(db: Db, now: number, dueAt: number): Promi
   await db.updateTable('outbox').set({ dueAt }).where('dueAt', '<=', now).execute();
 }
 
+export async function postponeMailTo(db: Db, to: string, dueAt: number): Promise<void> {
+  await db
+    .updateTable('outbox')
+    .set({ dueAt })
+    .where('to', '=', to)
+    .where('dueAt', '<', dueAt)
+    .execute();
+}
+
 export async function deleteMail(db: Db, sequence: number): Promise<void> {
   await db.deleteFrom('outbox').where('sequence', '=', sequence).execute();
 }
