@@ -19,6 +19,8 @@ export interface MailCatcher {
   isDown: boolean;
   /** Awaited for each recipient. A rejection's `responseCode` is the SMTP reply. */
   vetRecipient: (address: string) => Promise<void>;
+  /** The same, once the message itself has been sent. */
+  vetMessage: () => Promise<void>;
   sentTo: (address: string) => CaughtMail[];
   stop: () => Promise<void>;
 }
@@ -36,7 +38,8 @@ export async function startMailCatcher(): Promise<MailCatcher> {
       catcher.vetRecipient(address).then(() => done(), done);
     },
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      const vetted = simpleParser(stream).finally(catcher.vetMessage);
+      vetted.then(({ subject = '', text = '', html }) => {
         inbox.push({
           to: envelope.rcptTo.map(({ address }) => address),
           subject,
@@ -56,6 +59,7 @@ export async function startMailCatcher(): Promise<MailCatcher> {
     inbox,
     isDown: false,
     vetRecipient: () => Promise.resolve(),
+    vetMessage: () => Promise.resolve(),
     sentTo: address => inbox.filter(mail => mail.to.includes(address)),
     stop: () => new Promise(resolve => smtp.close(resolve)),
   };

@@ -189,13 +189,16 @@ test('a mail that is refused for good is logged and dropped', async ({ server, o
 test.for([
   [530, 'Authentication required'],
   [554, '5.7.1 Relay access denied'],
-  [553, '5.7.1 Sender address rejected: not logged in'],
+  [550, 'relay not permitted'],
+  [504, '5.5.2 Sender address rejected: need fully-qualified address'],
   [550, '5.4.5 Daily sending limit exceeded'],
-])('mail outlasts "%i %s", which a host can mend', async ([code, message], { server, org }) => {
-  server.mail.vetRecipient = () => Promise.reject(Object.assign(smtpReply(code), { message }));
+  [554, 'Message rejected: the From address is not verified', 'vetMessage'],
+])('mail outlasts "%i %s", which a host can mend', async (reply, { server, org }) => {
+  const [code, message, vet = 'vetRecipient'] = reply;
+  server.mail[vet] = () => Promise.reject(Object.assign(smtpReply(code), { message }));
   await queue(org, mailTo('nora'));
   await server.pass();
-  server.mail.vetRecipient = () => Promise.resolve();
+  server.mail[vet] = () => Promise.resolve();
   await server.pass(5 * SECOND);
   expect(subjects(server)).toEqual(['nora']);
 });

@@ -9,8 +9,8 @@ const SERVICE_CLOSING = 421;
 const SIGN_IN_REQUIRED = 530;
 
 // Some servers give their objection to a sender or its password only once they hear a recipient.
-const POLICY_STATUS = /^\d+[ -]5\.7\./;
-const SENDING_LIMIT_STATUS = /^\d+[ -]5\.4\.5\b/;
+const POLICY_OR_LIMIT_STATUS = /^\d+[ -]5\.(7\.|4\.5\b)/;
+const ABOUT_THE_SENDER = / (sender|relay(ing)? (not|denied))\b/i;
 
 /** Sorts an error from Nodemailer. A wrong password or sender is an outage, which a host can mend. */
 export function classifySmtpFailure(error: unknown): SmtpFailure {
@@ -21,8 +21,8 @@ export function classifySmtpFailure(error: unknown): SmtpFailure {
   } = error as { command?: string; responseCode?: number; response?: string };
   if (command !== 'RCPT TO' && command !== 'DATA') return 'outage';
   if (!responseCode || [SERVICE_CLOSING, SIGN_IN_REQUIRED].includes(responseCode)) return 'outage';
-  const mayPass =
-    (command === 'RCPT TO' && POLICY_STATUS.test(response)) || SENDING_LIMIT_STATUS.test(response);
-  if (responseCode >= 500 && !mayPass) return 'refused';
-  return command === 'DATA' ? 'deferred' : 'unreachable';
+  // By then the recipient has been accepted, and some servers judge the sender only now.
+  if (command === 'DATA') return 'deferred';
+  const mayPass = POLICY_OR_LIMIT_STATUS.test(response) || ABOUT_THE_SENDER.test(response);
+  return responseCode < 500 || mayPass ? 'unreachable' : 'refused';
 }
