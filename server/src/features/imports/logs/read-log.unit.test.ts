@@ -239,6 +239,11 @@ test('an offset with no sign is not taken for UTC', async () => {
   });
 });
 
+test('an offset of zero needs no sign', async () => {
+  const file = lines('Time GMT 00:00,Value', '2026-03-14 13:00,4.5');
+  expect(await read(file, { timeZone: 'UTC+1' })).toMatchObject({ readings: [two[0]] });
+});
+
 test('a dash in the row of units is no unit', async () => {
   expect((await read(lines('Time,Value', ',-', '2026-03-14 13:00,4.5'))).unitMismatch).toBeNull();
 });

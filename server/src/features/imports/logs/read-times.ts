@@ -8,7 +8,8 @@ import type { Entry } from './find-entries';
 import { parseOffset } from './stamps';
 import { followWallClock } from './wall-clock';
 
-const zoneInHeading = /(?<![a-z])(?:UTC|GMT)(?! ?\d)(?: ?[+-] ?\d\d?(?::?\d\d)?)?(?![a-z])/i;
+const zoneInHeading =
+  /(?<![a-z])(?:UTC|GMT)(?! ?[0:]*[1-9])(?: ?[+-] ?\d\d?(?::?\d\d)?)?(?![a-z])/i;
 const zoneSetting = /^time ?zone\W+((?:UTC|GMT)(?: ?[+-]\d\d?(?::?\d\d)?)?)$/i;
 
 /** The offset that a file states for all its times: in their heading, or on a line above. */
