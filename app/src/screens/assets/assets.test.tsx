@@ -110,15 +110,13 @@ test('an archived asset is found again and restored', async () => {
 test('a site is renamed on a phone that is older than its time zone', async () => {
   const { id } = await rig.org.addSite({ timeZone: 'Europe/Kyiv' });
   const { DateTimeFormat } = Intl;
-  const oldPhone = jest
-    .spyOn(Intl, 'DateTimeFormat')
-    .mockImplementation(
-      (locale, options) =>
-        new DateTimeFormat(locale, {
-          ...options,
-          timeZone: options?.timeZone?.replace('Kyiv', 'Unknown'),
-        }),
-    );
+  const oldPhone = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(
+    (locale, options) =>
+      new DateTimeFormat(locale, {
+        ...options,
+        timeZone: options?.timeZone?.replace('Kyiv', 'Unknown'),
+      }),
+  );
   await renderApp({ as: rig.org.admin, open: ['SiteForm', { id }] });
   await type('Name', 'Podil');
   await press('Save');
