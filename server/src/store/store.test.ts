@@ -86,6 +86,17 @@ test.runIf(isOnPostgres)('only a marked statement keeps its plan', async ({ serv
   });
 });
 
+test.runIf(isOnPostgres)('writes that wait for one lock hold up no other', async ({ server }) => {
+  const { store } = server.services;
+  let finishImport;
+  const importing = new Promise(resolve => (finishImport = resolve));
+  const waiting = Array.from({ length: 20 }, () => store.write('busy', () => importing));
+
+  await store.write('other', db => insertRow(db, 'accounts', account('a'))).finally(finishImport);
+  expect(await findRow(store.read, 'accounts', 'a')).toMatchObject({ id: 'a' });
+  await Promise.all(waiting);
+});
+
 test('a write that outlives its failed transaction does not travel with the next', async ({
   server,
 }) => {

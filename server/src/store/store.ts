@@ -5,6 +5,7 @@ import { lock } from './dialects/lock';
 import { isOutage } from './dialects/is-outage';
 import type { Peers } from './dialects/peers';
 import { connectSqlite } from './dialects/sqlite';
+import { limitByName } from './limit-by-name';
 import { migrate } from './migrations/migrate';
 
 export type DatabaseLocation = { kind: 'sqlite'; file: string } | { kind: 'postgres'; url: string };
@@ -48,15 +49,19 @@ export async function openStore(
   prepare: (db: Db) => Promise<void> = migrate,
 ): Promise<Store> {
   const { readers, writers, peers } = await connect(location, log);
+  // One writes while the next gets ready. More would only take the connections of other locks.
+  const inTurn = limitByName(2);
 
   const store: Store = {
     read: readers,
     async write(lockName, work) {
       try {
-        return await writers.transaction().execute(async transaction => {
-          await lock(transaction, lockName);
-          return work(transaction);
-        });
+        return await inTurn(lockName, () =>
+          writers.transaction().execute(async transaction => {
+            await lock(transaction, lockName);
+            return work(transaction);
+          }),
+        );
       } catch (error) {
         if (isOutage(error)) store.failedWrites += 1;
         throw error;
