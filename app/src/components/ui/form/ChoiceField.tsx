@@ -37,6 +37,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
         {options.map(({ value, label, icon, symbol }) => {
           const chosen = value === field.value;
           const color = chosen ? 'inverse' : 'inkSoft';
+          const isTile = !!(icon || symbol);
           return (
             <Touchable
               key={value}
@@ -51,6 +52,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
               style={[
                 fieldBox.box,
                 styles.choice,
+                isTile && styles.tile,
                 { minWidth: `${80 / (isCramped ? 2 : perRow)}%` },
                 chosen && styles.chosen,
               ]}
@@ -61,7 +63,7 @@ export function ChoiceField<Values extends FieldValues, Output, Value extends st
                   {symbol}
                 </Text>
               )}
-              <Text variant={icon || symbol ? 'pill' : 'label'} color={color} align="center">
+              <Text variant={isTile ? 'pill' : 'label'} color={color} align="center">
                 {label}
               </Text>
             </Touchable>
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs + 1,
   },
+  tile: { gap: spacing.xxs, paddingVertical: spacing.sm },
   chosen: { borderColor: colors.brand, backgroundColor: colors.brand },
 });

@@ -79,5 +79,5 @@ export function NotificationSettings() {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  group: { paddingBottom: spacing.lg },
 });
