@@ -42,7 +42,7 @@ export function ArchiveButton({ label, question, consequence, archive }: Props) 
         title={question}
         message={consequence}
         confirmLabel={t('archive.confirm')}
-        onConfirm={() => attempt(confirm)}
+        onConfirm={() => attempt(confirm, t('archive.failed'))}
         onCancel={() => setStep('idle')}
       />
     </>

@@ -1,6 +1,7 @@
 export const archive = {
   confirm: 'Archive',
   question: 'Archive {{name}}?',
+  failed: 'Not archived',
   restore: 'Restore',
   since: 'Archived {{day}}',
   historyKept: 'Its history is kept.',

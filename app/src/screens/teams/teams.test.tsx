@@ -71,13 +71,16 @@ test('a Manager adds one member and removes another, whose order goes back to th
   await gone('Tomas Rivera');
 });
 
-test('a team is archived, found again and restored', async () => {
+test('a team is archived at the second try, found again and restored', async () => {
   await rig.org.addTeam({ name: 'Lifts' });
   await renderApp({ as: rig.org.admin, open: ['Teams'] });
   await press(/Lifts/);
   await press('Edit team');
   await press('Archive team');
+  rig.server.faults.add('fail', { on: /^PATCH \/teams/, times: 1 });
   await press('Archive');
+  await screen.findByText('Not archived');
+  await press('Retry');
   await screen.findByText('Archived today');
   expect(screen.queryByText('Add member')).toBeNull();
   await press('Back');

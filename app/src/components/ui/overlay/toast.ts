@@ -59,11 +59,11 @@ export function showFailure(
   });
 }
 
-/** Runs a save that has no form, and shows its failure with Retry. */
-export async function attempt(action: () => Promise<unknown>): Promise<void> {
+/** Runs a save that has no form, and shows its failure under `title`, with Retry. */
+export async function attempt(action: () => Promise<unknown>, title?: string): Promise<void> {
   try {
     await action();
   } catch (error) {
-    showFailure(error, () => attempt(action));
+    showFailure(error, () => attempt(action, title), title);
   }
 }
