@@ -61,7 +61,7 @@ export const sites = {
   editNamed: 'Edit {{name}}',
   name: 'Name',
   timeZone: 'Time zone',
-  timeZoneHint: 'Due times and charts at this site are shown in it.',
+  timeZoneHint: 'This site’s due times and charts use this zone.',
   archive: 'Archive site',
   archiveConsequence_zero: 'It has no assets. You can restore it later.',
   archiveConsequence_one:

@@ -20,7 +20,7 @@ export const onboarding = {
   invite: {
     header: 'Invitation',
     title: 'You’re invited',
-    subtitle: 'Accept to see the team’s work orders, assets and alerts.',
+    subtitle: 'Accept to join your colleagues.',
     from: 'Invited by {{name}}',
     role: 'Role',
     team_one: 'Team',

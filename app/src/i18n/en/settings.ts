@@ -14,8 +14,7 @@ export const settings = {
     openSystemSettings: 'Open system settings',
     mail: 'Alert emails',
     mailDetail: 'Alerts, and high or urgent orders for you',
-    closedApp:
-      'Push can’t wake a closed app. While Wrenchline is closed, only alert emails reach you.',
+    closedApp: 'While Wrenchline is closed, only alert emails reach you.',
     closedAppWithoutMail: 'With alert emails off, nothing reaches you while Wrenchline is closed.',
     serverWithoutMail:
       'This server has no email set up, so nothing reaches you while Wrenchline is closed.',
@@ -24,6 +23,7 @@ export const settings = {
     title: 'Organisation',
     name: 'Organisation name',
     timeZone: 'Time zone',
+    namedTimeZone: 'Time zone: {{zone}}',
     timeZoneHint: 'Times are shown in this zone, unless a site has its own.',
     switch: 'Switch organisation',
     invitation: 'Invitation to {{organization}}',

@@ -14,7 +14,7 @@ export const signIn = {
   emailInvalid: 'Enter an email address such as you@example.com.',
   sendCode: 'Email me a code',
   haveCode: 'I have a code',
-  help: 'Your invitation email has the server address. Your Admin knows it too.',
+  help: 'Don’t know the server address? Look in your invitation email, or ask your Admin.',
   expired: 'Your sign-in has ended. Sign in again; any unsent changes are still on this phone.',
   noMail:
     'Email is not set up on this server. Ask whoever runs it for a sign-in code, then choose “I have a code”.',

@@ -36,7 +36,9 @@ test("an Admin changes the organisation's name and time zone", async () => {
   await type('Search', 'Dublin');
   await press('Europe/Dublin', 'radio');
   await press('Save');
-  expect(await screen.findByRole('button', { name: 'Alder Wharf' })).toHaveTextContent(/Dublin/);
+  expect(await screen.findByRole('button', { name: 'Alder Wharf' })).toHaveTextContent(
+    /Time zone: Europe\/Dublin/,
+  );
 });
 
 test('the alert mail switch springs back when its save fails, and warns once it is off', async () => {

@@ -41,7 +41,9 @@ export function OrganizationSettings() {
         <MenuRow
           icon={Building2Icon}
           label={organization.name}
-          detail={timeZoneLabel(organization.timeZone)}
+          detail={t('settings.organization.namedTimeZone', {
+            zone: timeZoneLabel(organization.timeZone),
+          })}
           opens={canEdit}
           onPress={canEdit ? () => navigation.navigate('OrganizationForm') : undefined}
         />
