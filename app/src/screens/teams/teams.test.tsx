@@ -90,3 +90,21 @@ test('a team is archived at the second try, found again and restored', async () 
   await press('Restore');
   expect(await screen.findByText('Add member')).toBeOnTheScreen();
 });
+
+test('someone invited to a team is listed apart from its members, and can be taken off', async () => {
+  const { org } = rig;
+  const { id } = await org.addTeam();
+  await org.admin.create('/invitations', {
+    email: 'bea@quay.example',
+    role: 'technician',
+    teamIds: [id],
+  });
+  await renderApp({ as: org.admin, open: ['TeamDetail', { id }] });
+  await screen.findByRole('heading', { name: 'Invited' });
+  expect(screen.getByText(/^Nobody is in this team yet/)).toBeOnTheScreen();
+
+  await press('Remove bea');
+  await screen.findByText(/^They stay invited/);
+  await press('Remove');
+  await gone('Invited');
+});

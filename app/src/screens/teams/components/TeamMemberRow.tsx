@@ -22,10 +22,8 @@ export function TeamMemberRow({ team, member, canRemove }: Props) {
   const [isAsking, setAsking] = useState(false);
   const [removeMember, { isSaving }] = useRemoveTeamMember();
   const name = member.displayName;
-  const standing =
-    member.status === 'active'
-      ? t('common.openOrders', { count: member.openOrderCount })
-      : enumLabel('memberStatus', member.status);
+  const isInvited = member.status === 'invited';
+  const load = !isInvited && t('common.openOrders', { count: member.openOrderCount });
 
   function remove() {
     setAsking(false);
@@ -38,7 +36,7 @@ export function TeamMemberRow({ team, member, canRemove }: Props) {
       <Titles
         variant="value"
         title={name}
-        subtitle={joinFacts(enumLabel('role', member.role), standing)}
+        subtitle={joinFacts(enumLabel('role', member.role), load)}
       />
       {canRemove && (
         <IconButton
@@ -53,7 +51,7 @@ export function TeamMemberRow({ team, member, canRemove }: Props) {
         destructive
         visible={isAsking}
         title={t('teams.detail.removeTitle', { name, team: team.name })}
-        message={t('teams.detail.removeMessage')}
+        message={t(isInvited ? 'teams.detail.removeInvitedMessage' : 'teams.detail.removeMessage')}
         confirmLabel={t('common.remove')}
         onConfirm={remove}
         onCancel={() => setAsking(false)}

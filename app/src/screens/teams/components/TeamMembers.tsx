@@ -1,5 +1,6 @@
 import type { Member, MemberQuery } from '@domain/api/members';
 import type { Team } from '@domain/api/teams';
+import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../../api/members';
@@ -11,6 +12,7 @@ import {
   ListCard,
   MenuRow,
   PickerSheet,
+  RowsCard,
   SectionHeader,
   serverOptions,
   TextLink,
@@ -39,6 +41,10 @@ export function TeamMembers({ team, list, canManage }: Props) {
   const { t } = useTranslation();
   const [isAdding, setAdding] = useState(false);
   const [addMember] = useAddTeamMember();
+  const [invited, active] = partition(list.items, ({ status }) => status === 'invited');
+  const toRow = (member: Member) => (
+    <TeamMemberRow key={member.id} team={team} member={member} canRemove={canManage} />
+  );
 
   return (
     <>
@@ -55,10 +61,11 @@ export function TeamMembers({ team, list, canManage }: Props) {
           )
         }
       />
-      <ListCard list={list} emptyMessage={t('teams.detail.noMembers')}>
-        {list.items.map(member => (
-          <TeamMemberRow key={member.id} team={team} member={member} canRemove={canManage} />
-        ))}
+      <ListCard
+        list={list.hasMore ? list : { ...list, items: active }}
+        emptyMessage={t('teams.detail.noMembers')}
+      >
+        {active.map(toRow)}
         {list.hasMore && (
           <MenuRow
             label={t('teams.detail.moreMembers')}
@@ -67,6 +74,12 @@ export function TeamMembers({ team, list, canManage }: Props) {
           />
         )}
       </ListCard>
+      {invited.length > 0 && (
+        <>
+          <SectionHeader title={t('teams.detail.invited')} count={invited.length} />
+          <RowsCard>{invited.map(toRow)}</RowsCard>
+        </>
+      )}
       <PickerSheet
         visible={isAdding}
         title={t('teams.detail.add')}
