@@ -57,7 +57,7 @@ export const schedules = {
     timing: 'Timing',
     basis: 'Count from',
     basisHint: {
-      calendar: 'Fixed dates, whenever the last order was finished.',
+      calendar: 'Fixed dates, even if an order is completed late.',
       completion: 'The interval starts again when an order is completed.',
       counter: 'A sensor that counts up, such as run hours.',
     },
@@ -65,7 +65,7 @@ export const schedules = {
     unit: 'Period',
     firstDueAt: 'First due',
     leadDays: 'Lead time',
-    leadHint: 'How long before it is due the order opens.',
+    leadHint: 'The order opens this many days before it is due.',
     days: 'days',
     sensor: 'Sensor',
     counted: 'Counted so far',

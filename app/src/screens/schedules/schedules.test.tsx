@@ -16,6 +16,7 @@ test('a schedule is paused from the list, which takes it off the agenda', async 
   await screen.findByText('Paused');
   await press('Agenda', 'radio');
   expect(await screen.findByText('Nothing is coming up')).toBeOnTheScreen();
+  expect(screen.getByText('New schedule')).toBeOnTheScreen();
 });
 
 test('the agenda leads with overdue work, which opens its order', async () => {
@@ -33,7 +34,7 @@ test('the history shows what was opened and what was missed', async () => {
   await rig.server.pass(9 * DAY);
   await open('ScheduleDetail', { id });
   expect(await screen.findByText('Missed')).toBeOnTheScreen();
-  expect(screen.getByText('#1')).toBeOnTheScreen();
+  expect(screen.getByText('Order #1')).toBeOnTheScreen();
 });
 
 test("a counting schedule takes its sensor's asset and team", async () => {
@@ -54,6 +55,7 @@ test("a counting schedule takes its sensor's asset and team", async () => {
   await press('Save');
   expect(await screen.findByText('Run hours · 320 of 500 h')).toBeOnTheScreen();
   expect(await saved()).toMatchObject({ basis: 'counter', assetId: asset.id, unit: null });
+  expect(screen.getByRole('link', { name: asset.name })).toBeOnTheScreen();
 });
 
 test('an edit shows its due times before it is saved', async () => {

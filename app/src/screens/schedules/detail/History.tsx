@@ -25,7 +25,7 @@ export function History({ schedule }: Props) {
             <MenuRow
               key={id}
               label={time.dayTime(dueAt)}
-              detail={t('workOrders.number', { number })}
+              detail={t('workOrders.numbered', { number })}
               trailing={<StatusPill status={orderStatus} />}
               onPress={() => navigation.push('WorkOrderDetail', { id: workOrderId })}
             />

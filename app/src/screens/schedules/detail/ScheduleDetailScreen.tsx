@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useEditSchedule, useSchedule } from '../../../api/schedules';
 import { PencilIcon } from '../../../components/icons';
-import { ArchivedCard } from '../../../components/records';
+import { ArchivedCard, RecordLink } from '../../../components/records';
 import {
   DetailHeader,
   Fact,
@@ -17,7 +17,6 @@ import { useRefreshWith } from '../../../hooks/useRefreshWith';
 import { enumLabel } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { joinFacts } from '../../../utils';
 import { History } from './History';
 import { NextUp } from './NextUp';
 
@@ -32,12 +31,13 @@ export function ScheduleDetailScreen({ route }: ScreenProps<'ScheduleDetail'>) {
     return <Unloaded title={t('schedules.one')} query={query} />;
   }
 
+  const { assetId } = schedule;
   const openForm = () => navigation.push('ScheduleForm', { id });
   return (
     <Screen>
       <DetailHeader
         title={schedule.title}
-        subtitle={joinFacts(schedule.assetName, schedule.siteName)}
+        subtitle={t('schedules.one')}
         actions={
           !schedule.archivedAt && (
             <IconButton icon={PencilIcon} label={t('schedules.edit')} onPress={openForm} />
@@ -53,6 +53,15 @@ export function ScheduleDetailScreen({ route }: ScreenProps<'ScheduleDetail'>) {
         <NextUp schedule={schedule} />
         <SectionHeader title={t('common.details')} />
         <FactGrid>
+          <Fact label={t('schedules.form.asset')}>
+            {assetId && (
+              <RecordLink
+                label={schedule.assetName}
+                onPress={() => navigation.push('AssetDetail', { id: assetId })}
+              />
+            )}
+          </Fact>
+          <Fact label={t('schedules.form.site')}>{schedule.siteName}</Fact>
           <Fact label={t('workflows.form.team')}>{schedule.teamName}</Fact>
           <Fact label={t('workflows.form.assignMode')}>
             {schedule.fixedMemberName ?? enumLabel('assignMode', schedule.assignMode)}

@@ -111,10 +111,10 @@ function Form({ schedule, assetId }: { schedule?: Schedule; assetId: string | nu
       <TimingSection control={control} place={place} schedule={schedule} />
       <FormSection title={t('workflows.form.order')}>
         <PriorityField control={control} name="priority" />
+        <ChecklistField control={control} name="checklistId" record={schedule} />
         <FormProvider {...form}>
           <AssignPolicyFields record={schedule} />
         </FormProvider>
-        <ChecklistField control={control} name="checklistId" record={schedule} />
         <TextField
           multiline
           control={control}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSchedules } from '../../../api/schedules';
-import { ArchiveIcon, CalendarClockIcon, PlusIcon } from '../../../components/icons';
+import { ArchiveIcon, CalendarClockIcon } from '../../../components/icons';
 import { siteOptions, teamOptions } from '../../../components/pickers';
 import {
   CardBones,
@@ -31,7 +31,6 @@ export function SchedulesScreen() {
   const list = useSchedules(query);
   const countOfAll = useSchedules({}).items.length;
   const { total = 0, enabled = 0 } = list.data?.summary ?? {};
-  const add = { label: t('schedules.add'), onPress: () => navigate('ScheduleForm') };
 
   const frame = {
     title: t('schedules.title'),
@@ -58,7 +57,7 @@ export function SchedulesScreen() {
         { key: 'teamId', label: t('workflows.form.team'), options: teamOptions, multiple: true },
       ] as const,
     }),
-    add: countOfAll > 0 && add,
+    add: { label: t('schedules.add'), onPress: () => navigate('ScheduleForm') },
   };
 
   if (view === 'agenda') {
@@ -85,7 +84,6 @@ export function SchedulesScreen() {
         icon: CalendarClockIcon,
         title: t('schedules.emptyTitle'),
         message: t('schedules.emptyMessage'),
-        action: { ...add, icon: PlusIcon },
       }}
     />
   );
