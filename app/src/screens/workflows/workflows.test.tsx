@@ -103,6 +103,21 @@ test('a rule is copied to the assets that its preview names', async () => {
   expect(await screen.findByRole('switch', { name: /^Rule for Bar fridge/ })).toBeChecked();
 });
 
+test('a rule that no asset can take cannot be copied', async () => {
+  const { id } = await rig.org.addRule({ sensorId: (await addUnwatchedCooler(rig.org)).sensor.id });
+  await renderApp({ as: rig.org.admin, open: ['CopyRule', { id }] });
+  await screen.findByText(/^No other asset here/);
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeDisabled();
+});
+
+test('with no sensor to watch, the list leads to the assets and not to the form', async () => {
+  await openWorkflows();
+  await screen.findByText('No rules yet');
+  expect(screen.queryByRole('button', { name: 'New rule' })).toBeNull();
+  await press('Go to Assets');
+  expect(await screen.findByText('Assets & Sensors')).toBeOnTheScreen();
+});
+
 test('an archived rule is listed apart, with no switch', async () => {
   const { sensor } = await addUnwatchedCooler(rig.org);
   const { id } = await rig.org.addRule({ sensorId: sensor.id });

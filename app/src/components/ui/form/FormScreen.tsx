@@ -23,6 +23,8 @@ interface Props<Values extends FieldValues, Output, Saved> {
   /** Leaves the form, which no longer asks about its changes. Goes back by default. */
   onSaved?: (saved: Saved) => void;
   submitLabel?: string;
+  /** For when saving would do nothing. Invalid values keep the button, which points them out. */
+  submitDisabled?: boolean;
   /** A button to the left of the main one. */
   secondaryAction?: ReactNode;
   footerNote?: ReactNode;
@@ -41,6 +43,7 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
   onSubmit,
   onSaved,
   submitLabel,
+  submitDisabled,
   secondaryAction,
   footerNote,
   children,
@@ -76,6 +79,7 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
         grow={3}
         label={submitLabel ?? t('common.save')}
         loading={isSubmitting}
+        disabled={submitDisabled}
         onPress={submit}
       />
     </FooterBar>

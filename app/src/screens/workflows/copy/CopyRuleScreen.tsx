@@ -56,6 +56,7 @@ function CopyForm({ rule }: { rule: Rule }) {
   const { control } = form;
   const { category, siteId } = useWatch({ control });
   const preview = useCopyPreview(category || siteId ? { id, category, siteId } : skipToken);
+  const copyCount = preview.data?.copies.length;
   const [copy] = useCopyRule();
 
   return (
@@ -63,7 +64,8 @@ function CopyForm({ rule }: { rule: Rule }) {
       title={t('workflows.form.copy')}
       subtitle={rule.assetName}
       form={form}
-      submitLabel={t('workflows.copy.submit', { count: preview.data?.copies.length ?? 0 })}
+      submitLabel={t('workflows.copy.submit', { count: copyCount ?? 0 })}
+      submitDisabled={copyCount === 0}
       onSubmit={values => copy({ ...values, id })}
       onSaved={({ copies: { length: count } }) => {
         showToast({

@@ -1,4 +1,5 @@
 import type { Rule } from '@domain/api/rules';
+import { DAY } from '@domain/durations';
 import { useTranslation } from 'react-i18next';
 import { useEditRule } from '../../../api/rules';
 import { assetIcon } from '../../../components/icons';
@@ -23,10 +24,10 @@ export function RuleCard({ rule, archived, namesSite }: Props) {
   const power = usePower(rule, enabled => edit({ id, enabled }));
   const isOn = !archived && power.value;
 
+  const when = (at: number) =>
+    (time.now - at < DAY ? time.dayTime : time.day)(at, { midSentence: true });
   const history = lastFiredAt
-    ? t(isOn ? 'workflows.lastFired' : 'workflows.offLastFired', {
-        when: time.dayTime(lastFiredAt, { midSentence: true }),
-      })
+    ? t(isOn ? 'workflows.lastFired' : 'workflows.offLastFired', { when: when(lastFiredAt) })
     : t(isOn ? 'workflows.neverFired' : 'workflows.offNeverFired');
 
   return (

@@ -1,15 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { ArchiveIcon, CircleAlertIcon, WorkflowIcon } from '../../../components/icons';
 import { Card, Counts, IconButton, ListScreen, MenuRow } from '../../../components/ui';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation, useOpenTab } from '../../../navigation/useAppNavigation';
 import { useRuleList } from './useRuleList';
 
 export function WorkflowsScreen() {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
+  const openTab = useOpenTab();
   const rules = useRuleList();
   const { total = 0, enabled = 0, uncoveredSensors = 0 } = rules.list.data?.summary ?? {};
   const add = { label: t('workflows.add'), onPress: () => navigate('RuleForm') };
+  // Where there is no rule, every sensor is uncovered.
+  const withoutSensors = total + uncoveredSensors === 0 &&
+    !rules.controls.q && {
+      message: t('workflows.noSensors'),
+      action: { label: t('workflows.openAssets'), onPress: () => openTab('Assets') },
+    };
 
   return (
     <ListScreen
@@ -49,8 +56,9 @@ export function WorkflowsScreen() {
         icon: WorkflowIcon,
         title: t('workflows.emptyTitle'),
         message: t('workflows.emptyMessage'),
+        ...withoutSensors,
       }}
-      add={add}
+      add={!withoutSensors && add}
     />
   );
 }
