@@ -117,3 +117,17 @@ test('a step opens again on the answer that someone else has given since', async
   await press(/Air temperature/);
   expect(await screen.findByLabelText('Reading')).toHaveDisplayValue('3');
 });
+
+test('leaving with two unsaved answers asks once each time', async () => {
+  const { tomas } = await addCrew(1, { checklistId: (await addInspection()).id, title: 'Inspect' });
+  await renderApp({ as: tomas, open: ['WorkOrders'] });
+  for (const step of [/Inspect/, 'Write an answer']) await press(step);
+  await type('Answer', 'Ice on the drain line');
+  for (const step of ['Close', 'Enter the reading']) await press(step);
+  await type('Reading', '4');
+  for (const step of ['Close', 'Back']) await press(step);
+
+  expect(await screen.findAllByRole('button', { name: 'Keep editing' })).toHaveLength(1);
+  for (const step of ['Keep editing', 'Back', 'Discard']) await press(step);
+  expect(await screen.findByText('1 order')).toBeOnTheScreen();
+});

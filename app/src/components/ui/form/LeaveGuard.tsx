@@ -9,15 +9,23 @@ interface Props {
   isSaved?: RefObject<boolean>;
 }
 
+/** Each sheet of a screen has a guard, and all of them hear of one attempt to leave. */
+const askedAbout = new WeakSet<NavigationAction>();
+
 /** Asks before its screen is left with changes that would be lost. */
 export function LeaveGuard({ hasChanges, isSaved }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasChanges, ({ data }) =>
-    isSaved?.current ? navigation.dispatch(data.action) : setLeaving(data.action),
-  );
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    if (isSaved?.current) {
+      navigation.dispatch(action);
+    } else if (!askedAbout.has(action)) {
+      askedAbout.add(action);
+      setLeaving(action);
+    }
+  });
 
   function discard() {
     setLeaving(null);
