@@ -119,6 +119,24 @@ test('a manager hands an order to a team, and one of its technicians takes it', 
   await expect(button(secondPhone.page, 'Start')).toBeVisible();
 });
 
+test('three steps at the foot of an order keep their words whole on a narrow phone', async ({
+  org,
+  phone,
+  page,
+}) => {
+  const { id: teamId } = await org.addTeam();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.open(`wrenchline://work-orders/${(await org.addOrder({ teamId })).id}`);
+  await phone.signIn(await org.addMember('manager', { teamIds: [teamId] }));
+  // A browser lets a word overflow, where a phone's layout squeezes it until it breaks.
+  await page.addStyleTag({ content: '[dir] { min-width: 0 }' });
+
+  for (const name of ['Take', 'Start', 'Assign']) {
+    const { height } = await button(page, name).getByText(name).boundingBox();
+    expect(height, name).toBeLessThan(30);
+  }
+});
+
 test('a long list sorts, loads its next page on scrolling, and returns to the top', async ({
   org,
   phone,

@@ -2,6 +2,7 @@ import type { WorkOrderDetail } from '@domain/api/work-orders';
 import type { StatusMove } from '@domain/work-orders/moves';
 import type { OrderRights } from '@domain/work-orders/rights';
 import { stepsToAnswer } from '@domain/work-orders/steps';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useAssignWorkOrder } from '../../../api/workOrders';
 import { HandIcon, ListChecksIcon, UserRoundPlusIcon } from '../../../components/icons';
@@ -30,6 +31,9 @@ export function OrderFooter({ order, rights, onAssign, onComplete }: Props) {
   const unlessBusy = useUnlessBusy();
   const moves = rights.moves.filter(move => move.name !== 'cancel');
   const needsAssignee = rights.canEdit && order.status === 'open' && order.assigneeId === null;
+  // Three labels beside their icons would break in mid-word on a narrow phone.
+  const isCrowded = compact([rights.canTake, ...moves, needsAssignee]).length > 2;
+  const size = isCrowded ? 'stacked' : 'large';
   const count = stepsToAnswer(useOrderSteps(order).steps).length;
   const isBlocked = (move: StatusMove) => move.name === 'complete' && count > 0;
 
@@ -62,6 +66,7 @@ export function OrderFooter({ order, rights, onAssign, onComplete }: Props) {
     >
       {rights.canTake && (
         <Button
+          size={size}
           grow={1}
           variant={moves.length > 0 ? 'quiet' : 'primary'}
           icon={HandIcon}
@@ -75,7 +80,8 @@ export function OrderFooter({ order, rights, onAssign, onComplete }: Props) {
         return (
           <Button
             key={move.name}
-            grow={isQuiet ? 1 : 3}
+            size={size}
+            grow={isQuiet || isCrowded ? 1 : 3}
             variant={isQuiet ? 'quiet' : 'primary'}
             icon={MOVE_ICONS[move.name]}
             label={t(`workOrders.moves.${move.name}`)}
@@ -86,6 +92,7 @@ export function OrderFooter({ order, rights, onAssign, onComplete }: Props) {
       })}
       {needsAssignee && (
         <Button
+          size={size}
           grow={1}
           icon={UserRoundPlusIcon}
           label={t('workOrders.actions.assign')}
