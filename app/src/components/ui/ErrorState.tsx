@@ -19,13 +19,9 @@ interface Props {
 export function ErrorState({ error, onRetry, compact }: Props) {
   const { t } = useTranslation();
   const isOffline = error instanceof ApiError && error.kind === 'unreachable';
-  const { icon, title, message } = isOffline
-    ? {
-        icon: WifiOffIcon,
-        title: t('kit.error.offlineTitle'),
-        message: t('kit.error.offlineMessage'),
-      }
-    : { icon: CloudOffIcon, title: t('kit.error.loadTitle'), message: describeError(error) };
+  const icon = isOffline ? WifiOffIcon : CloudOffIcon;
+  const title = t(isOffline ? 'kit.error.offlineTitle' : 'kit.error.loadTitle');
+  const message = describeError(error);
   const retry = { label: t('common.retry'), icon: RotateCcwIcon, onPress: onRetry };
   return compact ? (
     <Row gap="md">

@@ -33,7 +33,6 @@ export const kit = {
   error: {
     loadTitle: 'This didn’t load',
     offlineTitle: 'This needs a connection',
-    offlineMessage: 'The server can’t be reached, and this phone has no copy yet.',
     saveTitle: 'Not saved',
     shareTitle: 'The file wasn’t shared',
   },

@@ -84,3 +84,12 @@ test("asks about a logger file's column, dates and unit before storing it", asyn
     { value: 5, recordedAt: '2024-01-02T10:00:00.000Z' },
   ]);
 });
+
+test('a file that finds no connection says what to do', async () => {
+  await openImport('assets');
+  rig.server.faults.add('offline');
+  await choose('Name\nBoiler');
+
+  await screen.findByText('This needs a connection');
+  expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
+});
