@@ -116,6 +116,16 @@ describe('the detail', () => {
     expect(rig.server.requests.filter(line => /^POST \/work-orders\//.test(line))).toHaveLength(2);
   });
 
+  test('an order with nobody on it offers Assign at its foot, and still Reassign in its menu', async () => {
+    const { id } = await rig.org.addOrder({ teamId: (await rig.org.addTeam()).id });
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderDetail', { id }] });
+    await screen.findByRole('button', { name: 'Assign' });
+
+    await press('More actions');
+
+    expect(await screen.findByRole('button', { name: /^Reassign/ })).toBeOnTheScreen();
+  });
+
   test('a comment is marked pending until the server has it', async () => {
     const order = await rig.org.addOrder();
     rig.server.faults.add('delay', { on: /events$/ });

@@ -47,7 +47,7 @@ export function OrderSheets({ order, rights, savedAt, open, onOpen }: Props) {
           <MenuRow
             opens
             icon={UsersRoundIcon}
-            label={assignLabel}
+            label={t('workOrders.actions.reassign')}
             value={order.assigneeName ?? t('workOrders.unassigned')}
             onPress={() => onOpen('reassign')}
           />
