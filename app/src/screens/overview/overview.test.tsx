@@ -43,3 +43,13 @@ test('each count opens a list of that length', async () => {
   await press('Alerts: 1');
   expect(await screen.findByText('1 active alert')).toBeOnTheScreen();
 });
+
+test('an alert is timed from its first reading past the threshold', async () => {
+  await (await addCooler(rig.org)).staysWarm();
+  const [{ startedAt }] = (await rig.org.admin.get('/alerts')).body.items;
+  await renderApp({ as: rig.org.admin });
+
+  expect(await screen.findByText(/^Above 8/)).toHaveTextContent(startedAt.slice(11, 16), {
+    exact: false,
+  });
+});

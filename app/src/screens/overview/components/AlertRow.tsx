@@ -37,7 +37,7 @@ export function AlertRow({ alert }: Props) {
       <Titles
         variant="value"
         title={alert.assetName}
-        subtitle={joinFacts(cause, time.stamp(alert.firedAt, { midSentence: true }))}
+        subtitle={joinFacts(cause, time.stamp(alert.startedAt, { midSentence: true }))}
       />
       {!isCramped && (
         <Sparkline
