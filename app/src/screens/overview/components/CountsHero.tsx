@@ -28,12 +28,15 @@ const TILES = [
 
 const WIDEST_IN_ONE_ROW = 999;
 
+const chevron = <Icon icon={ChevronRightIcon} color="inverse" size={15} />;
+
 export function CountsHero({ counts }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
+  const isCramped = useIsCramped();
   const inTwoRows =
-    useIsCramped() || TILES.some(({ name }) => counts && counts[name] > WIDEST_IN_ONE_ROW);
+    isCramped || TILES.some(({ name }) => counts && counts[name] > WIDEST_IN_ONE_ROW);
 
   return (
     <View style={styles.hero}>
@@ -52,13 +55,24 @@ export function CountsHero({ counts }: Props) {
             }
             style={[styles.tile, inTwoRows && styles.half]}
           >
-            <Row spread style={styles.icons}>
-              <Icon icon={icon} color="inverse" size={19} />
-              <Icon icon={ChevronRightIcon} color="inverse" size={15} />
+            {!isCramped && (
+              <Row spread style={styles.icons}>
+                <Icon icon={icon} color="inverse" size={19} />
+                {chevron}
+              </Row>
+            )}
+            <Row gap="xxs">
+              <Text
+                variant="numeral"
+                color="inverse"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.count}
+              >
+                {value}
+              </Text>
+              {isCramped && chevron}
             </Row>
-            <Text variant="numeral" color="inverse" numberOfLines={1} adjustsFontSizeToFit>
-              {value}
-            </Text>
             <Text variant="meta" color="inverse">
               {label}
             </Text>
@@ -92,4 +106,5 @@ const styles = StyleSheet.create({
   },
   half: { flexBasis: '40%' },
   icons: { marginBottom: spacing.md },
+  count: { flex: 1 },
 });
