@@ -9,6 +9,7 @@ import { useNotifications } from '../../hooks/useNotifications';
 import { useTime } from '../../hooks/useTime';
 import { spacing } from '../../theme';
 import type { Action } from './actionIcons';
+import { MarkAllRead } from './components/MarkAllRead';
 import { NotificationRow } from './components/NotificationRow';
 import { ReadFilter } from './components/ReadFilter';
 import { SelectionBar } from './components/SelectionBar';
@@ -83,13 +84,9 @@ export function NotificationsScreen() {
     <ListScreen
       title={t('notifications.title')}
       actions={
-        <Row>
+        <Row gap="md">
           {!!counts?.unread && (
-            <IconButton
-              icon={CheckCheckIcon}
-              label={t('notifications.markAllRead')}
-              onPress={() => change({ ...allSeen(list.items), action: 'read' })}
-            />
+            <MarkAllRead onPress={() => change({ ...allSeen(list.items), action: 'read' })} />
           )}
           {lines.length > 0 && (
             <IconButton
