@@ -3,6 +3,7 @@ import { foldCase } from '@domain/fold-case';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow, Suggestions, TextField } from '../../../components/ui';
+import { useIsCramped } from '../../../hooks/useIsCramped';
 
 interface Props {
   form: UseFormReturn<NewSensor>;
@@ -23,11 +24,21 @@ export function MetricFields({ form: { control, setValue }, hasReadings }: Props
   const [metric, unit] = useWatch({ control, name: ['metric', 'unit'] });
   const usual = USUAL.map(([name, units]) => ({ name: t(`sensors.metrics.${name}`), units }));
   const units = usual.find(({ name }) => foldCase(name) === foldCase(metric))?.units ?? [];
+  const suggestions = !(metric && unit) && (
+    <Suggestions
+      words={metric ? units : usual.map(({ name }) => name)}
+      onChoose={word =>
+        setValue(metric ? 'unit' : 'metric', word, { shouldDirty: true, shouldValidate: true })
+      }
+    />
+  );
+  const isUnderMetric = useIsCramped() && !metric;
 
   return (
     <>
       <FieldRow>
         <TextField required control={control} name="metric" label={t('sensors.form.metric')} />
+        {isUnderMetric && suggestions}
         <TextField
           required
           control={control}
@@ -39,14 +50,7 @@ export function MetricFields({ form: { control, setValue }, hasReadings }: Props
           autoCorrect={false}
         />
       </FieldRow>
-      {!(metric && unit) && (
-        <Suggestions
-          words={metric ? units : usual.map(({ name }) => name)}
-          onChoose={word =>
-            setValue(metric ? 'unit' : 'metric', word, { shouldDirty: true, shouldValidate: true })
-          }
-        />
-      )}
+      {!isUnderMetric && suggestions}
     </>
   );
 }
