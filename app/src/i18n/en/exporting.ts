@@ -4,7 +4,7 @@ export const exporting = {
   assetsFile: 'Assets',
   preparing: 'Preparing the file',
   log: 'Sensor log',
-  logDetail: 'A PDF for audits, or every reading as CSV',
+  logDetail: 'A PDF for audits, or a CSV file',
   logContents:
     'The PDF has a chart, each day’s lowest and highest, gaps, and every excursion with what was done about it.',
   pdf: 'Share PDF',

@@ -16,6 +16,7 @@ import {
   DetailHeader,
   IconButton,
   OfflineBanner,
+  RowsCard,
   Screen,
   ScrollBody,
   Unloaded,
@@ -78,8 +79,10 @@ function SensorPage({ data, savedAt, refresh }: Loaded<SensorDetail> & { data: S
         {sensor.lastValue !== null && <RangeSegments hours={hours} onChange={setHours} />}
         <SensorCard sensor={sensor} hours={hours} />
         {canEdit && <SensorAdvice sensor={sensor} />}
-        <SensorLogRow sensor={sensor} />
-        {canEdit && <ImportReadingsRow sensorId={id} />}
+        <RowsCard>
+          <SensorLogRow sensor={sensor} />
+          {canEdit && <ImportReadingsRow sensorId={id} />}
+        </RowsCard>
         {!archivedAt && <SensorRules sensor={sensor} />}
         <SensorFacts sensor={sensor} />
       </ScrollBody>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FileUpIcon } from '../../../components/icons';
-import { MenuRow, RowsCard } from '../../../components/ui';
+import { MenuRow } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
 interface Props {
@@ -11,14 +11,12 @@ export function ImportReadingsRow({ sensorId }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <RowsCard>
-      <MenuRow
-        opens
-        icon={FileUpIcon}
-        label={t('imports.readings.title')}
-        detail={t('imports.readings.menuDetail')}
-        onPress={() => navigation.navigate('ReadingImport', { sensorId })}
-      />
-    </RowsCard>
+    <MenuRow
+      opens
+      icon={FileUpIcon}
+      label={t('imports.readings.title')}
+      detail={t('imports.readings.menuDetail')}
+      onPress={() => navigation.navigate('ReadingImport', { sensorId })}
+    />
   );
 }

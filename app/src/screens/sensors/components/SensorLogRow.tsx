@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileTextIcon, ShareIcon } from '../../../components/icons';
 import { PeriodFields, periodPresets } from '../../../components/period';
-import { Button, Card, MenuRow, Sheet, Text, useSubmit, useZodForm } from '../../../components/ui';
+import { Button, MenuRow, Sheet, Text, useSubmit, useZodForm } from '../../../components/ui';
 import { useShareFile } from '../../../hooks/useShareFile';
 import { useTime } from '../../../hooks/useTime';
 import type { FileFormat } from '../../../services/sharedFiles';
@@ -45,7 +45,7 @@ export function SensorLogRow({ sensor }: Props) {
   });
 
   return (
-    <Card rows>
+    <>
       <MenuRow
         opens
         icon={FileTextIcon}
@@ -70,6 +70,6 @@ export function SensorLogRow({ sensor }: Props) {
           {t('exporting.logContents')}
         </Text>
       </Sheet>
-    </Card>
+    </>
   );
 }
