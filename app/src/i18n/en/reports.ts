@@ -41,7 +41,7 @@ export const reports = {
   },
   planning: {
     title: 'Planned work',
-    subtitle: 'Against reactive, of the orders opened',
+    subtitle: 'Share of the orders opened',
     planned: 'Planned',
     reactive: 'Reactive',
   },

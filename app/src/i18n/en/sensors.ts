@@ -49,7 +49,7 @@ export const sensors = {
     asset: 'Asset',
     metric: 'Metric',
     unit: 'Unit',
-    unitFixed: 'Fixed by its readings.',
+    unitFixed: 'Can’t change once there are readings.',
     deviceId: 'Device ID',
     deviceIdHint:
       'As the device sends it. For one of several metrics on a device, write device:field.',
