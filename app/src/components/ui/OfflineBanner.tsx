@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: 36,
     marginHorizontal: spacing.lg,
-    marginBottom: spacing.xs,
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,

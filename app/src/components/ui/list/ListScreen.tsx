@@ -119,7 +119,7 @@ export function ListScreen<Item, Key extends string = never>({
             <FilterChips filters={filters} controls={controls} />
           </View>
         )}
-        {(!!summary || list.isLoading) && (
+        {(list.isLoading ? summary !== undefined : !!summary) && (
           <Row spread style={styles.summary}>
             {summary}
           </Row>
