@@ -29,6 +29,7 @@ export const members = {
     stepDownTitle: 'Give up your Admin role?',
     stepDownMessage: 'Only another Admin can give it back to you.',
     addToTeam: 'Add to team',
+    inTeams: 'already in {{teams}}',
     deactivate: 'Deactivate',
     deactivateTitle: 'Deactivate {{name}}?',
     deactivateMessage:

@@ -21,7 +21,9 @@ import {
 import { useContentId } from '../../hooks/useContentId';
 import { useOrganization } from '../../hooks/useSession';
 import { useWhenFocused } from '../../hooks/useWhenFocused';
+import { enumLabel } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { joinFacts } from '../../utils';
 import { KnownAddressOffer } from './components/KnownAddressOffer';
 import { roleOptions } from './roleOptions';
 import { showInvitationSent } from './showInvitationSent';
@@ -122,7 +124,7 @@ export function InviteFormScreen() {
             control={control}
             name="role"
             label={t('members.role')}
-            hint={t(`members.roles.${role}`)}
+            hint={joinFacts(enumLabel('role', role), t(`members.roles.${role}`))}
             options={roleOptions()}
           />
           <PickerField

@@ -13,6 +13,7 @@ async function quickAction(name, action) {
 test("an invited member's role, teams and invitation are managed from their row", async () => {
   const { org } = rig;
   await org.addTeam({ name: 'Lifts' });
+  await org.addTeam({ name: 'Doors' });
   const { id } = await org.admin.create('/invitations', bea);
   await org.admin.create(`/invitations/${id}/resend`);
   await renderApp({ as: org.admin, open: ['Members'] });
@@ -23,6 +24,13 @@ test("an invited member's role, teams and invitation are managed from their row"
   await quickAction('Bea Navarro', 'Add to team');
   await press('Lifts', 'radio');
   await screen.findByText('Manager · Lifts');
+
+  await quickAction('Bea Navarro', 'Add to team');
+  await screen.findByRole('radio', { name: 'Doors' });
+  expect(screen.getByText('Bea Navarro · already in Lifts')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Lifts' })).toBeNull();
+  await press('Doors', 'radio');
+  await screen.findByText('Manager · 2 teams');
 
   await quickAction('Bea Navarro', 'Resend invitation');
   await press('Bea Navarro');

@@ -11,6 +11,7 @@ import { SearchedOptions } from './SearchedOptions';
 interface Props<Choice extends Option> {
   visible: boolean;
   title: string;
+  subtitle?: string;
   options: Options<Choice>;
   /** Offered first, such as "Me". */
   pinned?: readonly Choice[];
@@ -26,6 +27,7 @@ interface Props<Choice extends Option> {
 export function PickerSheet<Choice extends Option>({
   visible,
   title,
+  subtitle,
   options,
   pinned = [],
   chosen,
@@ -79,6 +81,7 @@ export function PickerSheet<Choice extends Option>({
     <Sheet
       visible={visible}
       title={title}
+      subtitle={subtitle}
       tall={!isShort}
       onClose={close}
       footer={

@@ -2,10 +2,11 @@ import type { Member } from '@domain/api/members';
 import type { Role } from '@domain/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { teamOptions } from '../../../components/pickers';
 import { Dialog, type Option, PickerSheet } from '../../../components/ui';
 import { useMember } from '../../../hooks/useSession';
+import { joinFacts } from '../../../utils';
 import { roleOptions } from '../roleOptions';
+import { teamsToJoin } from '../teamsToJoin';
 import { useMemberActions } from '../useMemberActions';
 import { type MemberAction, MemberMenu } from './MemberMenu';
 
@@ -23,6 +24,7 @@ export function QuickActions({ member, isMenuOpen, onCloseMenu }: Props) {
   const [asking, setAsking] = useState<MemberAction>();
   const [myNewRole, setMyNewRole] = useState<Option<Role>>();
   const stopAsking = () => setAsking(undefined);
+  const teams = member.teams.map(team => team.name).join(', ');
 
   function start(action: MemberAction) {
     onCloseMenu();
@@ -57,6 +59,7 @@ export function QuickActions({ member, isMenuOpen, onCloseMenu }: Props) {
       <PickerSheet
         visible={asking === 'changeRole'}
         title={t('members.actions.changeRole')}
+        subtitle={member.displayName}
         options={roleOptions()}
         chosen={roleOptions().filter(option => option.value === member.role)}
         onChoose={chooseRole}
@@ -65,8 +68,9 @@ export function QuickActions({ member, isMenuOpen, onCloseMenu }: Props) {
       <PickerSheet
         visible={asking === 'addToTeam'}
         title={t('members.actions.addToTeam')}
-        options={teamOptions}
-        chosen={member.teams.map(team => ({ value: team.id, label: team.name }))}
+        subtitle={joinFacts(member.displayName, teams && t('members.actions.inTeams', { teams }))}
+        options={teamsToJoin(member)}
+        chosen={[]}
         onChoose={([team]) => team && actions.addToTeam(team)}
         onClose={stopAsking}
       />
