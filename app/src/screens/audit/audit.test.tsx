@@ -26,6 +26,20 @@ test('shows who changed a rule, and each value before and after', async () => {
   }
 });
 
+test('says that a reading was entered, and that an invitation was accepted', async () => {
+  const { org, server } = rig;
+  await org.addMember('technician');
+  const gauge = await org.addSensor({ readByHand: true });
+  await org.admin.create(`/sensors/${gauge.id}/readings`, {
+    value: 4,
+    recordedAt: new Date(server.clock.now()).toISOString(),
+  });
+  await openLog();
+
+  expect(await screen.findByText('Reading entered by Helen Osei')).toBeOnTheScreen();
+  expect(screen.getByText('Accepted the invitation')).toBeOnTheScreen();
+});
+
 test('narrows the log by name', async () => {
   await rig.org.addSensor({ name: 'Boiler flow' });
   await rig.org.addSensor({ name: 'Freezer air' });

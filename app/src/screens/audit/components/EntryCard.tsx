@@ -54,7 +54,7 @@ export function EntryCard({ entry }: Props) {
             subject: enumLabel('auditSubject', subject),
             action: enumLabel('auditAction', action).toLowerCase(),
             actor: entry.actorName,
-            context: action === 'joined' ? 'joined' : undefined,
+            context: `${subject}_${action}`,
           })}
         />
         <View>
