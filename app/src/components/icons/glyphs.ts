@@ -2,6 +2,7 @@
 export type { LucideIcon as IconGlyph } from 'lucide-react-native';
 export { default as ActivityIcon } from 'lucide-react-native/icons/activity';
 export { default as ArchiveIcon } from 'lucide-react-native/icons/archive';
+export { default as ArrowDownIcon } from 'lucide-react-native/icons/arrow-down';
 export { default as ArrowDownUpIcon } from 'lucide-react-native/icons/arrow-down-up';
 export { default as ArrowRightIcon } from 'lucide-react-native/icons/arrow-right';
 export { default as ArrowUpIcon } from 'lucide-react-native/icons/arrow-up';

@@ -17,6 +17,7 @@ export const checklists = {
     namePlaceholder: 'Monthly cooler inspection',
     editHint: 'Changes apply to new orders. Existing orders keep their own copy.',
     steps: 'Steps',
+    stepsHint: 'Tap a step to change or remove it.',
     noSteps: 'Add at least one step.',
     optional: 'Optional',
     step: 'Step {{number}}',

@@ -4,13 +4,14 @@ import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ChevronDownIcon, ChevronUpIcon, PlusIcon } from '../../../components/icons';
+import { ArrowDownIcon, ArrowUpIcon, PlusIcon } from '../../../components/icons';
 import {
   Button,
   Divided,
   Field,
   IconButton,
   Row,
+  Text,
   Titles,
   Touchable,
   useField,
@@ -46,6 +47,11 @@ export function StepsField({ control, hint }: Props) {
 
   return (
     <Field hint={hint} error={error && steps.length === 0 ? t('checklists.form.noSteps') : error}>
+      {steps.length > 0 && (
+        <Text variant="caption" color="secondary">
+          {t('checklists.form.stepsHint')}
+        </Text>
+      )}
       <Divided>
         {steps.map((step, position) => (
           <Row key={position} gap="xxs">
@@ -62,14 +68,14 @@ export function StepsField({ control, hint }: Props) {
             </Touchable>
             <IconButton
               variant="plain"
-              icon={ChevronUpIcon}
+              icon={ArrowUpIcon}
               label={t('checklists.form.moveUp', { number: position + 1 })}
               disabled={position === 0}
               onPress={() => swapWithNext(position - 1)}
             />
             <IconButton
               variant="plain"
-              icon={ChevronDownIcon}
+              icon={ArrowDownIcon}
               label={t('checklists.form.moveDown', { number: position + 1 })}
               disabled={position === steps.length - 1}
               onPress={() => swapWithNext(position)}
