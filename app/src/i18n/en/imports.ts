@@ -4,6 +4,7 @@ export const imports = {
     menuDetail: 'From a spreadsheet, with their sites',
     introTitle: 'Bring in your asset register',
     intro: 'Choose a CSV or XLSX file with one asset to a row. You check it before it is saved.',
+    required: 'Only Name is required. If there is no Site column, you choose one site.',
   },
   sensors: {
     title: 'Import sensors',
@@ -11,6 +12,7 @@ export const imports = {
     introTitle: 'Add many sensors at once',
     intro:
       'Choose a CSV or XLSX file with one sensor to a row. Each row names its asset, by name or by tag.',
+    required: 'Each row needs Name, Metric, Unit, Device ID, and Asset or Asset tag.',
   },
   readings: {
     title: 'Import readings',
@@ -54,7 +56,7 @@ export const imports = {
   saving: 'Importing…',
   commit: 'Import',
   notImported: 'Could not import',
-  needsAnswer: 'Answer the question above to go on',
+  needsAnswer: 'Answer each question above to go on',
   needsFixing: 'Fix the file, then choose it again',
   nothingNew: 'This file holds nothing new',
   doneTitle: 'Import finished',

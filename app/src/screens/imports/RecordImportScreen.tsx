@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { recordImport } from '../../api/imports';
 import { MapPinIcon } from '../../components/icons';
 import { siteOptions } from '../../components/pickers';
-import { Card, Notice, Pill, Row, Titles } from '../../components/ui';
+import { Card, Notice, Pill, Row, Text, Titles } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { AnswerBox } from './components/AnswerBox';
 import { ColumnList } from './components/ColumnList';
@@ -39,6 +39,9 @@ export function RecordImportScreen({ route }: ScreenProps<'RecordImport'>) {
               <Pill key={label} size="large" tone="selected" label={label} />
             ))}
           </Row>
+          <Text variant="caption" color="secondary">
+            {t(`imports.${kind}.required`)}
+          </Text>
         </Card>
       }
       summary={report && <Summary {...report} />}
