@@ -3,6 +3,7 @@ import type { SerializedError } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
 import type { z } from 'zod';
 import { replyForgotten, replySaved } from '../redux/cache/slice';
+import { isPatched } from '../redux/cache/thunks';
 import { useAppSelector } from '../redux/hooks';
 import { selectScope } from '../redux/session/selectors';
 import type { AppThunk } from '../redux/types';
@@ -46,7 +47,7 @@ export const saveWhenAnswered =
 
     function save(data: unknown) {
       const copy = getState().cache.entries[key];
-      if (copy && copy !== copyAtStart && copy.savedAt === copyAtStart?.savedAt) {
+      if (copy && copy !== copyAtStart && isPatched(copy)) {
         onOvertaken?.(copy.data);
       } else {
         dispatch(replySaved(key, data, Date.now()));

@@ -1,6 +1,11 @@
 import { createNextState } from '@reduxjs/toolkit';
+import type { CacheEntry } from '../../services/cacheStorage';
 import type { AppThunk } from '../types';
 import { replySaved } from './slice';
+
+const patchedCopies = new WeakSet<CacheEntry>();
+
+export const isPatched = (copy: CacheEntry): boolean => patchedCopies.has(copy);
 
 /** Edits the saved replies of one endpoint, which keep their age. */
 export const patchSavedReplies =
@@ -9,7 +14,7 @@ export const patchSavedReplies =
     for (const [key, { data, savedAt }] of Object.entries(getState().cache.entries)) {
       const patched = key.startsWith(`${endpointName} `) ? createNextState(data, recipe) : data;
       if (patched !== data) {
-        dispatch(replySaved(key, patched, savedAt));
+        patchedCopies.add(dispatch(replySaved(key, patched, savedAt)).payload.entry);
       }
     }
   };

@@ -3,6 +3,7 @@ import { launchCamera } from 'react-native-image-picker';
 import { addCrew, workOn } from '../../../dev/jest/crew';
 import { rig } from '../../../dev/jest/rig';
 import { TestPhone, until } from '../../../dev/jest/TestPhone';
+import { everythingChanged } from '../../api/api';
 import { useServerOverview } from '../../api/overview';
 import { useOverview, useWorkOrder, useWorkOrders } from '../../hooks/useWorkOrders';
 import { enqueuePhotos } from './queuedPhotos';
@@ -155,7 +156,7 @@ describe('sending', () => {
   });
 });
 
-test('a slow reply from before a change does not undo it', async () => {
+test.each([1, 2])('slow reply %i of a run, from before a change, does not undo it', async place => {
   const { phone, orders } = await startShift(1);
   await until(() => expect(phone.state.connection.isLive).toBe(true));
   const { data } = phone.store.dispatch((_dispatch, _getState, services) => services);
@@ -168,6 +169,11 @@ test('a slow reply from before a change does not undo it', async () => {
   };
   phone.mount(useWorkOrder, orders[0].id);
   await until(() => expect(heldReplies).toHaveLength(1));
+  if (place === 2) {
+    phone.store.dispatch(everythingChanged());
+    heldReplies.shift()();
+    await until(() => expect(heldReplies).toHaveLength(1));
+  }
   await phone.change(orders[0], 'in_progress');
   await phone.hasSentAll();
 
