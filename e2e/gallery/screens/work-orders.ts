@@ -1,9 +1,14 @@
 import { everyone, managers } from '../people';
 import { ofList, ofRecord, type Row } from '../states';
-import { chooseFile, fault, goOffline, see, type } from '../steps';
+import { chooseFile, fault, goOffline, see, type Step, type } from '../steps';
 
 const orders = /^(Orders|My Work)$/;
-const find = (title: string) => [type('Search', title), title];
+/** Waits for the reply, so that a fault meant for the order does not hit the search. */
+const search =
+  (title: string): Step =>
+  visit =>
+    Promise.all([visit.page.waitForResponse(/[?&]q=/), type('Search', title)(visit)]);
+const find = (title: string) => [search(title), title];
 const unfinished = (title: string) => ['Open:', ...find(title)];
 const finished = (title: string) => [
   'Open:',
