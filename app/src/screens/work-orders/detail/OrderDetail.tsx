@@ -59,8 +59,8 @@ export function OrderDetail({ order, savedAt, onRefresh }: Props) {
       />
       <OfflineBanner savedAt={savedAt} />
       <ScrollBody onRefresh={onRefresh}>
-        <ConflictNotice order={order} />
         <Headline order={order} />
+        <ConflictNotice order={order} />
         <TriggerCard order={order} />
         <OrderFacts order={order} />
         <OrderChecklist order={order} canAnswer={rights.canEdit} savedAt={savedAt} />
