@@ -60,6 +60,9 @@ export const workOrders = {
     noAsset: 'No asset',
     noSite: 'No site',
     teamFirst: 'Choose a team first.',
+    siteFollows: 'The site follows the asset.',
+    managersOnly: 'Only a Manager or Admin can change this.',
+    checklistBegun: 'It can’t be changed once a step is answered.',
     create: 'Create work order',
     stale:
       'Someone else changed this order while you were editing. Save again to put your changes on top of theirs.',
@@ -80,6 +83,7 @@ export const workOrders = {
     comment: 'Comment',
     addComment: 'Add comment',
   },
+  notYours: 'This order isn’t assigned to you. You can still add photos and comments.',
   conflict:
     'Someone else changed this order first, so their change stands. Anything you wrote is kept as a comment.',
   trigger: {

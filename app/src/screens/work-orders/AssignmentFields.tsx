@@ -29,6 +29,7 @@ export function AssignmentFields({ order, suggestedTeam, canChangeTeam }: Props)
         placeholder={t('workOrders.noTeam')}
         options={teamOptions}
         known={[knownOption(order?.teamId, order?.teamName), suggestedTeam]}
+        hint={canChangeTeam ? undefined : t('workOrders.form.managersOnly')}
         disabled={!canChangeTeam}
         onChosen={([team]) =>
           team?.value !== teamId && setValue('assigneeId', null, { shouldDirty: true })

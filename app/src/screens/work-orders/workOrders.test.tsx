@@ -49,6 +49,7 @@ describe('the detail', () => {
 
     expect(await screen.findByRole('img', { name: /^Chart of Cooler air/ })).toBeOnTheScreen();
     expect(screen.getByText('Opened by a workflow')).toBeOnTheScreen();
+    expect(screen.getByText(/isn’t assigned to you/)).toBeOnTheScreen();
     expect(['Comment', 'Start', 'Take', 'Edit', 'More actions'].filter(offers)).toEqual([
       'Comment',
     ]);
@@ -107,6 +108,7 @@ describe('the detail', () => {
     const order = await rig.org.addOrder({ teamId: team.id });
     await renderApp({ as: tomas, open: ['WorkOrderDetail', { id: order.id }] });
     await screen.findByRole('button', { name: 'Take' });
+    expect(screen.queryByText(/isn’t assigned to you/)).toBeNull();
     rig.server.faults.add('fail', { on: /^GET \/work-orders/ });
 
     await pressTwice('Take');

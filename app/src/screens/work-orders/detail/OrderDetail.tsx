@@ -1,11 +1,13 @@
 import type { WorkOrderDetail } from '@domain/api/work-orders';
+import { isLive } from '@domain/work-orders/moves';
 import { orderRights } from '@domain/work-orders/rights';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EllipsisIcon, PencilIcon } from '../../../components/icons';
+import { EllipsisIcon, InfoIcon, PencilIcon } from '../../../components/icons';
 import {
   DetailHeader,
   IconButton,
+  IconText,
   OfflineBanner,
   Screen,
   ScrollBody,
@@ -61,6 +63,9 @@ export function OrderDetail({ order, savedAt, onRefresh }: Props) {
       <ScrollBody onRefresh={onRefresh}>
         <Headline order={order} />
         <ConflictNotice order={order} />
+        {isLive(order.status) && !rights.canEdit && !rights.canTake && (
+          <IconText icon={InfoIcon}>{t('workOrders.notYours')}</IconText>
+        )}
         <TriggerCard order={order} />
         <OrderFacts order={order} />
         <OrderChecklist order={order} canAnswer={rights.canEdit} savedAt={savedAt} />

@@ -44,6 +44,8 @@ export function OrderForm({ order, startingAsset }: Props) {
     checklistId: order?.checklistId ?? null,
   });
   const { control, setValue } = form;
+  const begun = order?.steps.some(step => step.answer) ? 'checklistBegun' : undefined;
+  const checklistLock = canManage ? begun : 'managersOnly';
 
   function suggestTeamOf(chosen: Asset) {
     const { teamId, assigneeId } = form.getValues();
@@ -84,7 +86,8 @@ export function OrderForm({ order, startingAsset }: Props) {
           control={control}
           name="checklistId"
           record={order}
-          disabled={!canManage || order?.steps.some(step => step.answer)}
+          hint={checklistLock && t(`workOrders.form.${checklistLock}`)}
+          disabled={!!checklistLock}
         />
       </FormSection>
 

@@ -52,6 +52,7 @@ export function PlaceSection({ order, asset, onAssetChosen }: Props) {
           knownOption(order?.siteId, order?.siteName),
           knownOption(asset?.siteId, asset?.siteName),
         ]}
+        hint={assetId ? t('workOrders.form.siteFollows') : undefined}
         disabled={!!assetId}
         onChosen={([chosen]) => setTimeZone(chosen?.site.timeZone)}
       />
