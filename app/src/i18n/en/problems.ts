@@ -1,9 +1,10 @@
 export const problems = {
   report: 'Report a problem',
   whichAsset: 'Report a problem with…',
+  noAssets: 'There are no assets to report on yet. Ask an Admin to add them.',
   one: 'Problem report',
   title: 'What is wrong?',
-  titlePlaceholder: 'Door doesn’t shut',
+  titlePlaceholder: 'Such as a door that doesn’t shut',
   description: 'Details',
   descriptionPlaceholder: 'What you saw or heard, and since when',
   send: 'Send report',

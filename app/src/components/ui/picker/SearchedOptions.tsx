@@ -41,7 +41,7 @@ export function SearchedOptions<Choice extends Option>({
     }
     return (
       <Text color="secondary" align="center" style={styles.nothing}>
-        {t(query ? 'kit.list.noMatchTitle' : 'kit.list.noOptions')}
+        {query ? t('kit.list.noMatchTitle') : (source.emptyMessage ?? t('kit.list.noOptions'))}
       </Text>
     );
   }

@@ -15,6 +15,8 @@ type Found<Item> = Pick<Paged<Item>, 'items'> & Partial<Omit<Paged<Item>, 'data'
 
 export interface OptionSearch<Choice extends Option = Option> {
   useSearch: (text: string) => Found<Choice>;
+  /** What to do when there is nothing to choose from. */
+  emptyMessage?: string;
 }
 
 export type Options<Choice extends Option = Option> = readonly Choice[] | OptionSearch<Choice>;

@@ -16,7 +16,7 @@ export function ProblemAssetSheet(sheet: Props) {
     <PickerSheet
       {...sheet}
       title={t('problems.whichAsset')}
-      options={assetOptions}
+      options={{ ...assetOptions, emptyMessage: t('problems.noAssets') }}
       chosen={[]}
       onChoose={([asset]) =>
         asset && navigate('ReportProblem', { assetId: asset.value, assetName: asset.label })
