@@ -15,7 +15,7 @@ jest.mock('../Text', () => {
 });
 
 const NAMES = ['Alder', 'Birch', 'Cedar'].map(tree => `${tree} Row`);
-const rowsDrawn = () => mockDrawn.flatMap(text => String(text).match(/\w+ Row/) ?? []);
+const rowsDrawn = (name = /\w+ Row/) => mockDrawn.flatMap(text => String(text).match(name) ?? []);
 
 async function addEach(add) {
   const records = [];
@@ -61,5 +61,6 @@ test('a notification that is marked read redraws only its own row', async () => 
   await waitFor(() =>
     expect(screen.getAllByRole('button', { name: /^Unread.*Row/ })).toHaveLength(2),
   );
-  expect(rowsDrawn()).toEqual(['Birch Row']);
+  // Only a notification quotes the title. Overview, underneath, draws the orders in its own time.
+  expect(rowsDrawn(/“\w+ Row”/)).toEqual(['“Birch Row”']);
 });
