@@ -2,7 +2,7 @@ import type { WorkOrder } from '@domain/api/work-orders';
 import { MINUTE, SECOND } from '@domain/durations';
 import { liveStatuses } from '@domain/vocabulary';
 import { compact, noop, uniq } from 'es-toolkit';
-import { useAsset } from '../../api/assets';
+import { useAsset, useAssets } from '../../api/assets';
 import { useServerOverview } from '../../api/overview';
 import { useServerOrder, useServerOrders } from '../../api/workOrders';
 import { selectIsOnline } from '../connection/slice';
@@ -15,7 +15,10 @@ import { keysPinned } from './slice';
 const FRESH_FOR_MS = 10 * MINUTE;
 const REST_BETWEEN_ROUNDS_MS = 2 * SECOND;
 
-/** Keeps My Work, and the detail and asset of each order in it, ready for when the signal goes. */
+/**
+ * Keeps ready for when the signal goes: My Work, the detail and asset of each order in it, and the
+ * assets that a problem can be reported on.
+ */
 export const fetchAhead: Job = (store, { live }) => {
   const { dispatch, getState } = store;
   const myWork = {
@@ -23,7 +26,8 @@ export const fetchAhead: Job = (store, { live }) => {
     assigneeId: [selectMember(getState())!.id],
     sort: 'due' as const,
   };
-  const ownKeys = [useServerOverview.keyOf(), useServerOrders.keyOf(myWork)];
+  const assetListKey = useAssets.keyOf({});
+  const ownKeys = [useServerOverview.keyOf(), useServerOrders.keyOf(myWork), assetListKey];
   const notifiedAt = new Map<string, number>();
   let rest: ReturnType<typeof setTimeout> | undefined;
   let isWanted = false;
@@ -32,7 +36,7 @@ export const fetchAhead: Job = (store, { live }) => {
 
   const canFetch = () => !isStopped && selectIsOnline(getState());
 
-  function freshCopy(key: string, id: string): unknown {
+  function freshCopy(key: string, id = ''): unknown {
     const entry = getState().cache.entries[key];
     const staleBefore = Math.max(Date.now() - FRESH_FOR_MS, notifiedAt.get(id) ?? 0);
     return entry && entry.savedAt > staleBefore ? entry.data : undefined;
@@ -58,6 +62,7 @@ export const fetchAhead: Job = (store, { live }) => {
     const fetches: AppThunk<Promise<unknown>>[] = [
       ...orders.filter(lacksOrder).map(({ id }) => useServerOrder.fetchAhead(id)),
       ...assetIds.filter(lacksAsset).map(useAsset.fetchAhead),
+      ...(freshCopy(assetListKey) ? [] : [useAssets.fetchAhead({})]),
     ];
     for (const fetchOne of fetches) {
       if (canFetch()) {

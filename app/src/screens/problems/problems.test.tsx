@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { press, type } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
@@ -29,16 +30,18 @@ test('a problem reported offline with a photo outlasts a restart and a lost repl
   expect((await org.admin.get(`/work-orders/${items[0].id}`)).body.photos).toHaveLength(1);
 });
 
-test('a technician reports a problem from My Work, by choosing its asset', async () => {
+test('a technician reports a problem from My Work, choosing its asset with no signal', async () => {
   const { org } = rig;
   const { id } = await org.addAsset({ name: 'Boiler 1' });
   await renderApp({ as: await org.addMember('technician'), open: ['WorkOrders'] });
-  await screen.findByText('No work orders yet');
+  await waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).toContain('/assets'));
+  rig.server.faults.add('offline');
 
   await press('Report a problem');
   await press(/^Boiler 1/, 'radio');
   await type('What is wrong?', 'It knocks');
   await press('Send report');
+  rig.server.faults.clear();
 
   await waitFor(async () =>
     expect((await org.admin.get('/work-orders')).body.items).toMatchObject([{ assetId: id }]),
