@@ -1,6 +1,7 @@
 import type { Limit, Reading } from '@domain/rules/condition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useTime } from '../../hooks/useTime';
 import { spacing } from '../../theme';
 import { formatNumber, formatValue } from '../../utils';
@@ -51,6 +52,7 @@ export function SensorChart({
 }: Props) {
   const { t } = useTranslation();
   const time = useTime(timeZone);
+  const mostTimeSteps = useIsCramped() ? 3 : 5;
 
   const points = readings
     .filter(reading => reading.recordedAt >= from)
@@ -82,7 +84,7 @@ export function SensorChart({
         ? [{ value: highlight.at, label: time.pattern(highlight.at, 'HH:mm'), alarm: true }]
         : []),
       ...(time.now - end < (end - from) / 20 ? [{ value: end, label: t('time.now') }] : []),
-      ...timeTicks({ from, to: end }, time),
+      ...timeTicks({ from, to: end }, time, mostTimeSteps),
     ],
   };
 

@@ -39,8 +39,8 @@ const TIME_STEPS = [
 ];
 
 /** Ticks on round hours or days of the zone's own clock. */
-export function timeTicks({ from, to }: Span, time: TimeFormat): Tick[] {
-  const step = TIME_STEPS.find(size => (to - from) / size <= 5) ?? 365 * DAY;
+export function timeTicks({ from, to }: Span, time: TimeFormat, mostSteps: number): Tick[] {
+  const step = TIME_STEPS.find(size => (to - from) / size <= mostSteps) ?? 365 * DAY;
   const first = toWallClock(from, time.timeZone);
   const midnight = first.startOf('day');
   const found: Tick[] = [];

@@ -50,7 +50,7 @@ test('an excursion lasts until the first reading back in range, on either side',
 test('time ticks stay on round hours of the site’s clock when it changes', () => {
   const to = Date.parse('2027-03-14T20:10Z');
 
-  const ticks = timeTicks({ from: to - 24 * HOUR, to }, timeFormat('America/New_York', to));
+  const ticks = timeTicks({ from: to - 24 * HOUR, to }, timeFormat('America/New_York', to), 5);
 
   expect(ticks.map(tick => tick.label)).toEqual(['18:00', '00:00', '06:00', '12:00']);
 });
