@@ -25,7 +25,7 @@ interface Props<Item> extends ListBodyProps<Item> {
   bottomSpace: number;
 }
 
-const FAR_FROM_TOP = 600;
+const FAR_FROM_TOP = 240;
 const AT_ONCE = { minimumViewTime: 0 };
 
 /**
