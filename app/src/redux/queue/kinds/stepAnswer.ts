@@ -13,7 +13,8 @@ import { orderLane, orderSubject } from './orderEvent';
 interface StepAnswer {
   order: Pick<WorkOrder, 'id' | 'number' | 'title'>;
   label: string;
-  kind: OrderStep['kind'];
+  /** Not in what 0.1.0 queued. */
+  kind?: OrderStep['kind'];
   answer: Pick<NewAnswer, 'stepId' | 'value' | 'note'>;
 }
 
