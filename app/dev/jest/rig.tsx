@@ -90,3 +90,7 @@ export async function renderApp({ as, open, only, services }: Options = {}) {
   }
   return app;
 }
+
+/** Waits until the phone's storage holds the reply from `path`. */
+export const hasSaved = (path: string) =>
+  waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).toContain(path));

@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { press, type } from '../../../dev/jest/gestures';
-import { addOrganization, renderApp, rig, tapLink } from '../../../dev/jest/rig';
+import { addOrganization, hasSaved, renderApp, rig, tapLink } from '../../../dev/jest/rig';
 import { sharedFile } from '../../../dev/jest/shareSheet';
 
 const STRANGE_ORG = '5d2f6a52-52a4-4b0c-9d53-0f1f6f3f7a11';
@@ -59,10 +58,7 @@ test("a label's link starts the app on a saved asset with no signal", async () =
   const asset = await rig.org.addAsset({ tag: 'QH-014' });
   const technician = await rig.org.addMember('technician');
   const app = await renderApp({ as: technician, open: ['AssetDetail', { id: asset.id }] });
-  await waitFor(async () => {
-    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(entries.join()).toContain('QH-014');
-  });
+  await hasSaved(`/assets/${asset.id}`);
   app.unmount();
 
   rig.server.faults.add('offline');

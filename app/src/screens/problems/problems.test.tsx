@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { press, type } from '../../../dev/jest/gestures';
-import { renderApp, rig } from '../../../dev/jest/rig';
+import { hasSaved, renderApp, rig } from '../../../dev/jest/rig';
 import { files } from '../../../dev/phoneFiles';
 
 test('a problem reported offline with a photo outlasts a restart and a lost reply', async () => {
@@ -34,7 +33,7 @@ test('a technician reports a problem from My Work, choosing its asset with no si
   const { org } = rig;
   const { id } = await org.addAsset({ name: 'Boiler 1' });
   await renderApp({ as: await org.addMember('technician'), open: ['WorkOrders'] });
-  await waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).toContain('/assets'));
+  await hasSaved('/assets');
   rig.server.faults.add('offline');
 
   await press('Report a problem');
