@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import type { Scene } from '../../../dev/rig/scene';
@@ -94,3 +94,11 @@ export async function renderApp({ as, open, only, services }: Options = {}) {
 /** Waits until the phone's storage holds the reply from `path`. */
 export const hasSaved = (path: string) =>
   waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).toContain(path));
+
+/** Mends the server and taps Retry in one step, or the app may fetch again by itself in between. */
+export const retryLoad = () =>
+  waitFor(() => {
+    const retry = screen.getByRole('button', { name: 'Retry', disabled: false });
+    rig.server.faults.clear();
+    fireEvent.press(retry);
+  });

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { gone, type } from '../../../dev/jest/gestures';
-import { renderApp, rig } from '../../../dev/jest/rig';
+import { renderApp, retryLoad, rig } from '../../../dev/jest/rig';
 
 const openLog = () => renderApp({ as: rig.org.admin, open: ['AuditLog'] });
 
@@ -55,8 +55,6 @@ test('offers Retry after a failure, and explains an empty log', async () => {
   rig.server.faults.add('fail', { on: /audit-entries/ });
   await openLog();
 
-  const retry = await screen.findByRole('button', { name: 'Retry' });
-  rig.server.faults.clear();
-  fireEvent.press(retry);
+  await retryLoad();
   expect(await screen.findByText('No changes yet')).toBeOnTheScreen();
 });

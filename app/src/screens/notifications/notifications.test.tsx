@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { BackHandler } from 'react-native';
 import { press } from '../../../dev/jest/gestures';
-import { renderApp, rig } from '../../../dev/jest/rig';
+import { renderApp, retryLoad, rig } from '../../../dev/jest/rig';
 import { NotificationsScreen } from './NotificationsScreen';
 
 const alone = { only: <NotificationsScreen /> };
@@ -97,8 +97,6 @@ test('a delete holds when the app is killed offline before the undo runs out', a
 test('a failed load offers Retry, and an empty list says what will appear', async () => {
   rig.server.faults.add('fail', { on: /^GET \/notifications/ });
   await renderApp({ as: rig.org.admin, ...alone });
-  const retry = await button('Retry');
-  rig.server.faults.clear();
-  fireEvent.press(retry);
+  await retryLoad();
   expect(await screen.findByText('No notifications')).toBeOnTheScreen();
 });

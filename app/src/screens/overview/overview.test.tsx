@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addCooler } from '../../../../dev/rig/cooler';
 import { press } from '../../../dev/jest/gestures';
-import { renderApp, rig } from '../../../dev/jest/rig';
+import { renderApp, retryLoad, rig } from '../../../dev/jest/rig';
 
 test('shows a skeleton until the server answers, then the first step of setting up', async () => {
   rig.server.faults.add('delay', { on: /^GET \/overview/ });
@@ -19,8 +19,7 @@ test('a technician can retry a failed load, and is offered nothing to create', a
   await renderApp({ as: await rig.org.addMember('technician') });
   await screen.findByText('This didn’t load');
 
-  rig.server.faults.clear();
-  await press('Retry');
+  await retryLoad();
 
   expect(await screen.findByText('No work orders yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Create/ })).toBeNull();

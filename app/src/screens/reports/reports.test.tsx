@@ -1,7 +1,7 @@
 import { DAY } from '@domain/durations';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press } from '../../../dev/jest/gestures';
-import { renderApp, rig } from '../../../dev/jest/rig';
+import { renderApp, retryLoad, rig } from '../../../dev/jest/rig';
 
 const openReports = () => renderApp({ as: rig.org.admin, open: ['Reports'] });
 
@@ -77,8 +77,6 @@ test('offers Retry when the report fails to load', async () => {
   rig.server.faults.add('fail', { on: /^GET \/reports/ });
   await openReports();
 
-  const retry = await screen.findByRole('button', { name: 'Retry' });
-  rig.server.faults.clear();
-  fireEvent.press(retry);
+  await retryLoad();
   expect(await screen.findByText('Nothing to report')).toBeOnTheScreen();
 });

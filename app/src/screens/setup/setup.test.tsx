@@ -2,7 +2,7 @@ import { DAY } from '@domain/durations';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { press, type } from '../../../dev/jest/gestures';
-import { addOrganization, renderApp, rig } from '../../../dev/jest/rig';
+import { addOrganization, renderApp, retryLoad, rig } from '../../../dev/jest/rig';
 
 const nora = { email: 'nora@harbour.example' };
 const invite = (fields = {}) =>
@@ -86,8 +86,7 @@ test('an account that fails to load after the code is spent offers Retry', async
   await renderApp({ as: nora });
   await screen.findByText('This didn’t load');
 
-  rig.server.faults.clear();
-  await press('Retry');
+  await retryLoad();
 
   expect(await screen.findByText('Create your organisation')).toBeOnTheScreen();
 });
