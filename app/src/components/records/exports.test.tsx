@@ -57,10 +57,9 @@ test("a sensor's log ends today on a screen that has been open overnight", async
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + DAY);
 
   await press(/^Sensor log/);
-  const chip = screen.queryByRole('radio', { name: 'Last 30 days', checked: true });
-  clock.mockRestore();
+  const chip = screen.findByRole('radio', { name: 'Last 30 days', checked: true });
 
-  expect(chip).not.toBeNull();
+  expect(await chip.finally(() => clock.mockRestore())).toBeOnTheScreen();
 });
 
 test('a file that arrives after its member has signed out is offered to nobody', async () => {

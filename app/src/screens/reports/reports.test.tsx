@@ -66,11 +66,10 @@ test('the last 30 days end today on a phone that has been on overnight', async (
   const { now } = Date;
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + DAY);
 
-  await press('Choose another period');
-  const chip = screen.queryByRole('radio', { name: 'Last 30 days', checked: true });
-  clock.mockRestore();
+  await press('Last 30 days');
+  const chip = screen.findByRole('radio', { name: 'Last 30 days', checked: true });
 
-  expect(chip).not.toBeNull();
+  expect(await chip.finally(() => clock.mockRestore())).toBeOnTheScreen();
 });
 
 test('offers Retry when the report fails to load', async () => {
