@@ -81,6 +81,13 @@ export class TestPhone {
         return () => this.cueHandlers.delete(handler);
       },
     });
+    // A dead process can't answer a 401 with a refresh, which would look like a stolen token.
+    const auth = store.dispatch((_dispatch, _getState, services) => services.auth);
+    const { withAccessToken } = auth;
+    auth.withAccessToken = (identity, call) =>
+      withAccessToken(identity, token =>
+        call(token).finally(() => isDead && new Promise(() => {})),
+      );
     this.store = store;
     running.add(this);
     this.kill = () => {
