@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp, rig } from '../../../dev/jest/rig';
+import { screen } from '@testing-library/react-native';
+import { renderApp, retryLoad, rig } from '../../../dev/jest/rig';
 import { gone, press, type } from '../../../dev/jest/gestures';
 
 test('the list waits, fails, retries, and is searched once it is long', async () => {
@@ -9,11 +9,9 @@ test('the list waits, fails, retries, and is searched once it is long', async ()
   await org.addTeam({ name: 'Lifts' });
   server.faults.add('fail', { on: /^GET \/teams/ });
   await renderApp({ as: org.admin, open: ['Teams'] });
-  const retry = await screen.findByRole('button', { name: 'Retry' });
 
-  server.faults.clear();
-  server.faults.add('delay', { on: /^GET \/teams/ });
-  fireEvent.press(retry);
+  server.faults.once('cleared', () => server.faults.add('delay', { on: /^GET \/teams/ }));
+  await retryLoad();
   expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   server.faults.clear();
   expect(await screen.findByText('1 member')).toBeOnTheScreen();
