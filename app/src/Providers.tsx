@@ -10,13 +10,13 @@ import { colors } from './theme';
 
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
-export function Providers({ services, children }: ComponentProps<typeof StoreProvider>) {
+export function Providers({ store, children }: ComponentProps<typeof StoreProvider>) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         {/* Outside the store, which mounts everything within it afresh at sign-in. */}
         <AppLinks>
-          <StoreProvider services={services}>
+          <StoreProvider store={store}>
             <NavigationContainer theme={theme}>
               <KitProvider>{children}</KitProvider>
             </NavigationContainer>

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Linking } from 'react-native';
 import type { Scene } from '../../../dev/rig/scene';
 import type { StandIn } from '../../../dev/stand-in/stand-in';
@@ -9,8 +9,7 @@ import { Gate } from '../../src/navigation/Gate';
 import { useAppNavigation, useOpenTab } from '../../src/navigation/useAppNavigation';
 import { Providers } from '../../src/Providers';
 import { signIn } from '../../src/redux/session/thunks';
-import { startStore } from '../../src/redux/startStore';
-import type { Platform } from '../../src/services/createServices';
+import { startProcess } from './startProcess';
 
 /** Importing this file gives each test its own stand-in, with one organisation on it. */
 export const rig = {} as { server: StandIn; org: Scene };
@@ -31,14 +30,13 @@ export async function addOrganization(name: string): Promise<Scene> {
 }
 
 /** Leaves the phone's storage as it is after this person has signed in with a mailed code. */
-async function storeSession(email: string, services?: Partial<Platform>) {
+export async function storeSession({ email }: { email: string }) {
   const { server } = rig;
-  const { store, stop } = startStore(services);
+  const { store, kill } = startProcess();
   await server.anonymous.create('/auth/email/start', { email });
   await store.dispatch(signIn({ serverUrl: server.address, email }, server.codeSentTo(email)));
-  const storage = services?.storage ?? AsyncStorage;
-  await waitFor(async () => expect(await storage.getItem('persist:session')).toContain(email));
-  stop();
+  await waitFor(async () => expect(await AsyncStorage.getItem('persist:session')).toContain(email));
+  kill();
 }
 
 /** Hands a `wrenchline://` link to the running app. */
@@ -53,14 +51,13 @@ interface Options {
   open?: [name: string, params?: object];
   /** Shown as the only screen, instead of the app's own. */
   only?: ReactElement;
-  services?: Partial<Platform>;
 }
 
 const Stack = createNativeStackNavigator();
 
-export async function renderApp({ as, open, only, services }: Options = {}) {
+export async function renderApp({ as, open, only }: Options = {}) {
   if (as) {
-    await storeSession(as.email, services);
+    await storeSession(as);
   }
 
   let controls;
@@ -69,8 +66,14 @@ export async function renderApp({ as, open, only, services }: Options = {}) {
     return null;
   }
 
+  const { store, kill } = startProcess();
+  function KilledAtUnmount({ children }) {
+    useEffect(() => kill, []);
+    return <Providers store={store}>{children}</Providers>;
+  }
+
   const app = render(
-    <Providers services={services}>
+    <KilledAtUnmount>
       <Controls />
       {only ? (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -79,7 +82,7 @@ export async function renderApp({ as, open, only, services }: Options = {}) {
       ) : (
         <Gate />
       )}
-    </Providers>,
+    </KilledAtUnmount>,
   );
   await waitFor(() => expect(controls?.navigation.isReady()).toBe(true));
 

@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import { inTurn } from '../services/inTurn';
 import type { StoredTokens, TokenStorage } from '../services/tokenStorage';
 import { ApiError, expectApiError, isRefusal, throwStorageError } from './ApiError';
-import { noReply, send } from './http';
+import { noReply, type Send } from './http';
 import type { ApiRequest, AuthService, Identity } from './types';
 
 export const SESSION_ENDED = 'session_ended';
@@ -12,7 +12,7 @@ export const SESSION_ENDED = 'session_ended';
 export const sessionEnded = () => new ApiError('refused', { status: 401, code: SESSION_ENDED });
 const post = (path: string, body: object): ApiRequest => ({ method: 'POST', path, body });
 
-export function createAuthClient(storage: TokenStorage): AuthService {
+export function createAuthClient(send: Send, storage: TokenStorage): AuthService {
   const withStorage = inTurn();
   const refreshes = new Map<StoredTokens, Promise<void>>();
   /** `undefined` until storage has been read. */

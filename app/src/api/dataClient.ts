@@ -1,7 +1,7 @@
-import { send } from './http';
+import type { Send } from './http';
 import type { AuthService, DataService } from './types';
 
-export function createDataClient(auth: AuthService): DataService {
+export function createDataClient(send: Send, auth: AuthService): DataService {
   return {
     request: (caller, request, schema) =>
       auth.withAccessToken(caller, accessToken => {

@@ -62,6 +62,8 @@ function exchange(url: string, request: ApiRequest): Promise<Answer> {
   });
 }
 
+export type Send = typeof send;
+
 /** One HTTP exchange. Only a reply in the shape that our server gives counts as a success. */
 export async function send<Reply>(
   serverUrl: string,

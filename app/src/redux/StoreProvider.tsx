@@ -1,13 +1,11 @@
-import { Fragment, type PropsWithChildren, useEffect, useState } from 'react';
+import { Fragment, type PropsWithChildren } from 'react';
 import { Provider } from 'react-redux';
-import type { Platform } from '../services/createServices';
 import { useAppSelector } from './hooks';
 import { selectScope } from './session/selectors';
-import { startStore } from './startStore';
+import type { createStore } from './store';
 
 interface Props extends PropsWithChildren {
-  /** Replaces parts of the phone. Read once, at mount. */
-  services?: Partial<Platform>;
+  store: ReturnType<typeof createStore>;
 }
 
 /** Mounts the app afresh for each member, so that no screen or form outlives its owner. */
@@ -17,19 +15,10 @@ function WhenRestored({ children }: PropsWithChildren) {
   return isRestored ? <Fragment key={scope}>{children}</Fragment> : null;
 }
 
-export function StoreProvider({ services, children }: Props) {
-  const [platform] = useState(services);
-  const [store, setStore] = useState<ReturnType<typeof startStore>['store']>();
-
-  useEffect(() => {
-    const running = startStore(platform);
-    setStore(running.store);
-    return running.stop;
-  }, [platform]);
-
-  return store ? (
+export function StoreProvider({ store, children }: Props) {
+  return (
     <Provider store={store}>
       <WhenRestored>{children}</WhenRestored>
     </Provider>
-  ) : null;
+  );
 }

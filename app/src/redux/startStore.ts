@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import { persistStore } from 'redux-persist';
 import { api } from '../api/api';
 import { createServices, type Platform } from '../services/createServices';
@@ -59,3 +59,9 @@ export function startStore(platform?: Partial<Platform>) {
 
   return { store, stop };
 }
+
+/**
+ * Android can close the app's window and open another in the same process. A store for each would
+ * overwrite the other's queue and tokens when a late reply arrived.
+ */
+export const startStoreOnce = once(() => startStore());

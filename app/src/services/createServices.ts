@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAuthClient } from '../api/authClient';
 import { createDataClient } from '../api/dataClient';
+import { type Send, send } from '../api/http';
 import { createLiveClient } from '../api/liveClient';
 import type { AuthService, DataService, LiveService, Reader } from '../api/types';
 import { STATE_VERSION } from '../redux/migrations';
@@ -16,6 +17,7 @@ import { encryptedTokenStorage, type TokenStorage } from './tokenStorage';
 export interface Platform {
   storage: PhoneStorage;
   tokenStorage: TokenStorage;
+  network: Send;
   connectionCues: ConnectionCues;
   push: PushChannel;
 }
@@ -37,16 +39,17 @@ export interface Services {
 export function createServices({
   storage = AsyncStorage,
   tokenStorage = encryptedTokenStorage,
+  network = send,
   connectionCues = phoneConnectionCues,
   push,
 }: Partial<Platform> = {}): Services {
-  const auth = createAuthClient(tokenStorage);
+  const auth = createAuthClient(network, tokenStorage);
   const cacheStorage = createCacheStorage(storage, STATE_VERSION);
   const sessionStorage = guardStorage(storage, cacheStorage.clear);
   const live = createLiveClient(auth);
   return {
     auth,
-    data: createDataClient(auth),
+    data: createDataClient(network, auth),
     live,
     push: push ?? createLivePushChannel(live, sessionStorage),
     sessionStorage,

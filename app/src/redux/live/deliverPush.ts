@@ -6,14 +6,12 @@ import { inTurn } from '../../services/inTurn';
 import { notifier } from '../../services/notifier';
 import { selectIsOnline } from '../connection/slice';
 import { callServer } from '../connection/thunks';
-import { selectScope } from '../session/selectors';
 import { pushChanged } from '../session/slice';
 import type { Job } from '../types';
 import { stopAll, watch } from '../watch';
 
 /** Shows pushed notifications, and keeps the server's record of this phone in step with Settings. */
 export const deliverPush: Job = (store, { push, connectionCues }) => {
-  const scope = selectScope(store.getState());
   const run = inTurn();
   let pushId: string | null = null;
   let registeredAs: boolean | undefined;
@@ -70,10 +68,8 @@ export const deliverPush: Job = (store, { push, connectionCues }) => {
     () => {
       isStopped = true;
       clearTimeout(retry);
-      // They go with their member, but not when Android merely closes the app's window.
-      if (selectScope(store.getState()) !== scope) {
-        notifier.clear().catch(noop);
-      }
+      // Those on show go with their member.
+      notifier.clear().catch(noop);
     },
   ]);
 };
