@@ -3,6 +3,7 @@ export * from './alertLook';
 export * from './ArchiveButton';
 export * from './ArchivedCard';
 export * from './ArchivedList';
+export * from './AssetFact';
 export * from './CardFact';
 export * from './CardFooter';
 export * from './ChangeLine';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useEditSchedule, useSchedule } from '../../../api/schedules';
 import { PencilIcon } from '../../../components/icons';
-import { ArchivedCard, RecordLink } from '../../../components/records';
+import { ArchivedCard, AssetFact } from '../../../components/records';
 import {
   DetailHeader,
   Fact,
@@ -31,7 +31,6 @@ export function ScheduleDetailScreen({ route }: ScreenProps<'ScheduleDetail'>) {
     return <Unloaded title={t('schedules.one')} query={query} />;
   }
 
-  const { assetId } = schedule;
   const openForm = () => navigation.push('ScheduleForm', { id });
   return (
     <Screen>
@@ -53,14 +52,7 @@ export function ScheduleDetailScreen({ route }: ScreenProps<'ScheduleDetail'>) {
         <NextUp schedule={schedule} />
         <SectionHeader title={t('common.details')} />
         <FactGrid>
-          <Fact label={t('schedules.form.asset')}>
-            {assetId && (
-              <RecordLink
-                label={schedule.assetName}
-                onPress={() => navigation.push('AssetDetail', { id: assetId })}
-              />
-            )}
-          </Fact>
+          <AssetFact of={schedule} />
           <Fact label={t('schedules.form.site')}>{schedule.siteName}</Fact>
           <Fact label={t('workflows.form.team')}>{schedule.teamName}</Fact>
           <Fact label={t('workflows.form.assignMode')}>

@@ -3,7 +3,7 @@ import { isLive, isOverdue } from '@domain/work-orders/moves';
 import { timeWorked } from '@domain/work-orders/time-worked';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { RecordLink } from '../../../components/records';
+import { AssetFact, RecordLink } from '../../../components/records';
 import { Avatar, Fact, FactGrid, Row, Text } from '../../../components/ui';
 import { useTime } from '../../../hooks/useTime';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -18,7 +18,7 @@ export function OrderFacts({ order }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const time = useTime(order.timeZone);
-  const { assetId, assigneeName, dueAt, completedAt, followUpOf } = order;
+  const { assigneeName, dueAt, completedAt, followUpOf } = order;
   const { startedAt, worked, runningSince } = timeWorked(order);
   const running = Math.max(0, time.now - (runningSince ?? time.now));
   const overdue = isOverdue(order, time.now);
@@ -28,14 +28,7 @@ export function OrderFacts({ order }: Props) {
       <Fact wide label={t('workOrders.fields.description')}>
         {order.description}
       </Fact>
-      <Fact label={t('workOrders.fields.asset')}>
-        {assetId && (
-          <RecordLink
-            label={order.assetName}
-            onPress={() => navigation.push('AssetDetail', { id: assetId })}
-          />
-        )}
-      </Fact>
+      <AssetFact of={order} />
       <Fact label={t('workOrders.fields.dueAt')}>
         {dueAt !== null && (
           <Row wrap align="baseline" style={styles.due}>
