@@ -5,7 +5,11 @@ import { differenceBy } from 'es-toolkit';
 import type { MemberView, View } from '../../platform/scope';
 import { shareReads } from '../../platform/share-reads';
 import { alertCount } from '../../store/queries/alerts';
-import { selectMemberStanding, selectNextDue } from '../../store/queries/member-standing';
+import {
+  findLatestMove,
+  selectMemberStanding,
+  selectNextDue,
+} from '../../store/queries/member-standing';
 import { selectSetupProgress } from '../../store/queries/setup-progress';
 import { countLiveOrders } from '../../store/queries/work-order-list';
 import { matchOrders } from '../../store/queries/work-order-matches';
@@ -40,6 +44,21 @@ const describeOrganization = shareReads(async view => {
   return { counts, alerts, hasOrders: lastNumber > 0 };
 });
 
+/**
+ * A phone adjusts the counts by each of its moves that is not named, so the names must fit the
+ * shared counts too. If the caller has made a move in between, both are read again.
+ */
+async function describeCounts(
+  view: MemberView,
+): Promise<Omit<Overview, 'nextDue' | 'nextSetupStep'>> {
+  const { db, caller } = view;
+  const { moveIds, ...ownCounts } = await selectMemberStanding(db, caller.id, MOVES_NAMED);
+  const shared = await describeOrganization(view);
+  const latest = await findLatestMove(db, caller.id);
+  if (latest && !moveIds.includes(latest.id)) return describeCounts(view);
+  return { ...shared, counts: { ...shared.counts, ...ownCounts }, countedEventIds: moveIds };
+}
+
 async function findNextSetupStep({ db, caller }: MemberView): Promise<Overview['nextSetupStep']> {
   if (!can(caller.role, 'manageRules')) return null;
   const has = await selectSetupProgress(db, caller);
@@ -47,18 +66,10 @@ async function findNextSetupStep({ db, caller }: MemberView): Promise<Overview['
 }
 
 export async function describeOverview(view: MemberView): Promise<Overview> {
-  const { db, caller } = view;
-  const [shared, { moveIds, ...ownCounts }, nextDue, nextSetupStep] = await Promise.all([
-    describeOrganization(view),
-    selectMemberStanding(db, caller.id, MOVES_NAMED),
-    selectNextDue(db, caller.id, ORDERS_SHOWN),
+  const [counted, nextDue, nextSetupStep] = await Promise.all([
+    describeCounts(view),
+    selectNextDue(view.db, view.caller.id, ORDERS_SHOWN),
     findNextSetupStep(view),
   ]);
-  return {
-    ...shared,
-    counts: { ...shared.counts, ...ownCounts },
-    countedEventIds: moveIds,
-    nextDue,
-    nextSetupStep,
-  };
+  return { ...counted, nextDue, nextSetupStep };
 }

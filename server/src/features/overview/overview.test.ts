@@ -1,7 +1,7 @@
 import { MINUTE } from '@domain/durations';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { Scene } from '../../../../dev/rig/scene';
-import { bringTo, fireRule, test } from '../../../test/crew';
+import { bringTo, fireRule, move, test } from '../../../test/crew';
 
 const overviewOf = async person => (await person.get('/overview')).body;
 
@@ -81,6 +81,28 @@ test('phones that ask at once each get their own counts', async ({ server, org, 
     { counts: { open: 0, assignedToMe: 0, unread: 0 } },
   ]);
 });
+
+test.for(['overdue', 'assignedToMe'])(
+  'a move that arrives just before %s is counted is either in every count and named, or in none',
+  async (count, { server, crew: { tomas, orderFor } }) => {
+    const order = await orderFor(tomas, { dueAt: '2027-01-07T08:00:00Z' });
+    const reader = server.services.store.read.getExecutor();
+    const execute = reader.executeQuery.bind(reader);
+    const spy = vi.spyOn(reader, 'executeQuery').mockImplementation(async statement => {
+      if (statement.sql.includes(`as "${count}"`)) {
+        spy.mockRestore();
+        await move(tomas, order, 'open', 'cancelled', { deviceAt: '2027-01-07T09:00:00Z' });
+      }
+      return execute(statement);
+    });
+
+    const { counts, countedEventIds } = await overviewOf(tomas);
+
+    const live = 1 - countedEventIds.length;
+    expect(counts).toMatchObject({ open: live, overdue: live, assignedToMe: live });
+    expect((await overviewOf(tomas)).countedEventIds).toHaveLength(1);
+  },
+);
 
 test('an active alert stays above a newer one that has ended', async ({ server, org }) => {
   const active = await fireRule(org);

@@ -16,17 +16,28 @@ function liveOrdersOf(db: Db, memberId: string) {
   return db.selectFrom('workOrders').where('assigneeId', '=', memberId).where(isLiveOrder);
 }
 
+function latestMoves(db: Db, memberId: string, count: number) {
+  return db
+    .selectFrom('workOrderEvents')
+    .select('id')
+    .where('actorId', '=', memberId)
+    .where('type', '=', sql.lit('status'))
+    .where('deviceAt', 'is not', null)
+    .orderBy('sequence', 'desc')
+    .limit(sql.lit(count));
+}
+
+export function findLatestMove(db: Db, memberId: string): Promise<{ id: string } | undefined> {
+  return latestMoves(db, memberId, 1).modifyEnd(planOnce).executeTakeFirst();
+}
+
 export async function selectMemberStanding(
   db: Db,
   memberId: string,
   moveCount: number,
 ): Promise<MemberStanding> {
   const moves = sql<string | null>`(
-    select string_agg(id, ',') from (
-      select id from "workOrderEvents"
-      where "actorId" = ${memberId} and type = 'status' and "deviceAt" is not null
-      order by sequence desc limit ${sql.lit(moveCount)}
-    ) as moves
+    select string_agg(id, ',') from ${latestMoves(db, memberId, moveCount)} as moves
   )`;
   const { moveIds, ...counts } = await db
     .selectNoFrom([
