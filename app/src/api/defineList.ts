@@ -2,11 +2,11 @@ import { skipToken, type SkipToken } from '@reduxjs/toolkit/query/react';
 import type { Page } from '@domain/api/paging';
 import type { Draft } from '@reduxjs/toolkit';
 import { useEffect, useMemo, useState } from 'react';
-import { patchSavedReplies } from '../redux/cache/thunks';
+import { patchReplies } from '../redux/cache/thunks';
 import { useAppDispatch } from '../redux/hooks';
 import type { AppThunk } from '../redux/types';
 import { api } from './api';
-import { cacheKey, type ReadDefinition, saveWhenAnswered, useLastGood } from './lastGood';
+import { cacheKey, type ReadDefinition, receiveReply, useLastGood } from './lastGood';
 import { joinPages, type Pages, useListPlace, useMovingWindow, WINDOW_PAGES } from './listWindow';
 import { usePostponing } from './postponing';
 import type { Paged } from './results';
@@ -24,6 +24,7 @@ interface Stretch<Arg> {
 }
 
 const ownId = (item: unknown) => String((item as { id: unknown }).id);
+const firstPages = ({ pages }: Pages) => ({ pages: pages.slice(0, WINDOW_PAGES) });
 
 /** Adds an endpoint that reads a list page by page, and returns its hook. */
 export function defineList<Reply extends Page<unknown>, Arg = void>(
@@ -47,14 +48,8 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
         },
         serializeQueryArgs: ({ queryArgs }) => stretchKey(queryArgs as Stretch<Arg>),
         providesTags: shows,
-        async onQueryStarted({ arg, from }, { dispatch, queryFulfilled }) {
-          if (!from) {
-            const answer = queryFulfilled.then(({ data }) => ({
-              pages: data.pages.slice(0, WINDOW_PAGES),
-            }));
-            await dispatch(saveWhenAnswered(keyOf(arg as Arg), answer));
-          }
-        },
+        onQueryStarted: ({ arg, from }, query) =>
+          query.dispatch(receiveReply(name, query, from ? null : keyOf(arg as Arg), firstPages)),
       }),
     }),
   });
@@ -77,7 +72,7 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
     const head = endpoint.useInfiniteQuery(arg === skipToken ? skipToken : { arg });
     const loaded = useLastGood<Pages>(key, head);
 
-    const [place, setPlace] = useListPlace(key);
+    const [place, setPlace] = useListPlace(name, key);
     const from = place.passed.at(-1)?.nextCursor;
     const stretch = from && arg !== skipToken ? { arg, from } : null;
     const further = endpoint.useInfiniteQuery(stretch ?? skipToken, {
@@ -121,8 +116,9 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
       loadMore() {
         if (nextPage) {
           setWantedPage(nextPage);
+          // A new page would clear the error and leave the others stale, so they come first.
           if (isError) {
-            fetchNextPage();
+            live.refetch();
           }
         }
       },
@@ -150,7 +146,7 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
       return pages.slice(0, WINDOW_PAGES).flatMap(page => page.items);
     };
 
-  /** Edits every page that is live or saved. */
+  /** Edits every page that the phone holds. */
   const patch =
     (edit: (page: Draft<Reply>) => void): AppThunk =>
     (dispatch, getState) => {
@@ -158,7 +154,7 @@ export function defineList<Reply extends Page<unknown>, Arg = void>(
       for (const arg of extended.util.selectCachedArgsForQuery(getState(), name)) {
         dispatch(extended.util.updateQueryData(name, arg, recipe));
       }
-      dispatch(patchSavedReplies(name, recipe));
+      dispatch(patchReplies(name, recipe));
     };
 
   return Object.assign(useList, { keyOf, idOf, fetchAhead, patch });

@@ -1,9 +1,9 @@
 import type { Draft } from '@reduxjs/toolkit';
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query/react';
-import { patchSavedReplies } from '../redux/cache/thunks';
+import { patchReplies } from '../redux/cache/thunks';
 import type { AppThunk } from '../redux/types';
 import { api } from './api';
-import { cacheKey, type ReadDefinition, saveWhenAnswered, useLastGood } from './lastGood';
+import { cacheKey, type ReadDefinition, receiveReply, useLastGood } from './lastGood';
 import type { Loaded } from './results';
 
 /** Adds an endpoint that reads one record, and returns its hook. */
@@ -18,17 +18,8 @@ export function defineQuery<Reply, Arg = void>(definition: ReadDefinition<Arg, R
         query: arg => ({ request: request(arg as Arg), reply }),
         serializeQueryArgs: ({ queryArgs }) => keyOf(queryArgs as Arg),
         providesTags: shows,
-        async onQueryStarted(arg, { dispatch, queryFulfilled, getCacheEntry, updateCachedData }) {
-          const answer = queryFulfilled.then(({ data }) => data);
-          await dispatch(
-            saveWhenAnswered(keyOf(arg as Arg), answer, copy => {
-              // An overtaken reply that no screen shows has been dropped already.
-              if (getCacheEntry().data !== undefined) {
-                updateCachedData(() => copy);
-              }
-            }),
-          );
-        },
+        onQueryStarted: (arg, query) =>
+          query.dispatch(receiveReply(name, query, keyOf(arg as Arg))),
       }),
     }),
   });
@@ -57,7 +48,7 @@ export function defineQuery<Reply, Arg = void>(definition: ReadDefinition<Arg, R
       for (const arg of extended.util.selectCachedArgsForQuery(getState(), name)) {
         dispatch(extended.util.updateQueryData(name, arg, recipe));
       }
-      dispatch(patchSavedReplies(name, recipe));
+      dispatch(patchReplies(name, recipe));
     };
 
   return Object.assign(useQuery, { keyOf, fetchAhead, patch });

@@ -1,9 +1,9 @@
 import type { Resource } from '@domain/resources';
-import type { SerializedError } from '@reduxjs/toolkit';
+import { createNextState, type SerializedError } from '@reduxjs/toolkit';
 import { useCallback } from 'react';
 import type { z } from 'zod';
 import { replyForgotten, replySaved } from '../redux/cache/slice';
-import { isPatched } from '../redux/cache/thunks';
+import { followPatches, type Patch } from '../redux/cache/thunks';
 import { useAppSelector } from '../redux/hooks';
 import { selectScope } from '../redux/session/selectors';
 import type { AppThunk } from '../redux/types';
@@ -30,42 +30,50 @@ export const cacheKey = (name: string, request: ApiRequest): string =>
 /** The server has withdrawn the record, so no earlier copy may stand in for it. */
 const isWithdrawn = (error: unknown) => isRefusal(error, 403, 404);
 
+interface RunningQuery<Reply> {
+  queryFulfilled: Promise<{ data: Reply }>;
+  getCacheEntry: () => { data?: unknown };
+  updateCachedData: (patch: Patch) => void;
+}
+
 /**
- * Saves a reply when it comes. If the saved copy was patched meanwhile, the reply may be older than
- * the patch, so the copy stays and is handed to `onOvertaken`. A refetch follows every patch.
+ * Gives a reply the patches that were made while it was on its way, since it may be older than
+ * they are. With a `key`, it is then saved.
  */
-export const saveWhenAnswered =
-  (
-    key: string,
-    answer: Promise<unknown>,
-    onOvertaken?: (copy: unknown) => void,
+export const receiveReply =
+  <Reply>(
+    name: string,
+    query: RunningQuery<Reply>,
+    key: string | null,
+    partToSave = (reply: Reply): unknown => reply,
   ): AppThunk<Promise<void>> =>
   (dispatch, getState) => {
     const scope = selectScope(getState());
     const isSameMember = () => scope === selectScope(getState());
-    const copyAtStart = getState().cache.entries[key];
+    const missed: Patch[] = [];
+    const catchUp: Patch = draft => missed.forEach(patch => patch(draft));
 
-    function save(data: unknown) {
-      const copy = getState().cache.entries[key];
-      if (copy && copy !== copyAtStart && isPatched(copy)) {
-        onOvertaken?.(copy.data);
-      } else {
-        dispatch(replySaved(key, data, Date.now()));
+    function onReply({ data }: { data: Reply }) {
+      if (!isSameMember()) {
+        return;
+      }
+      // An overtaken reply that no screen shows has been dropped already.
+      if (missed.length > 0 && query.getCacheEntry().data !== undefined) {
+        query.updateCachedData(catchUp);
+      }
+      if (key !== null) {
+        dispatch(replySaved(key, partToSave(createNextState(data, catchUp)), Date.now()));
       }
     }
 
-    return answer.then(
-      data => {
-        if (isSameMember()) {
-          save(data);
-        }
-      },
-      ({ error }: { error: unknown }) => {
-        if (isSameMember() && isWithdrawn(error)) {
-          dispatch(replyForgotten(key));
-        }
-      },
-    );
+    function onFailure({ error }: { error: unknown }) {
+      if (key !== null && isSameMember() && isWithdrawn(error)) {
+        dispatch(replyForgotten(key));
+      }
+    }
+
+    const stopFollowing = dispatch(followPatches(name, patch => missed.push(patch)));
+    return query.queryFulfilled.then(onReply, onFailure).finally(stopFollowing);
   };
 
 function toApiError(error: ApiError | SerializedError): ApiError {

@@ -1,7 +1,9 @@
 import type { Page } from '@domain/api/paging';
+import { createNextState } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { followPatches, type Patch } from '../redux/cache/thunks';
 import { selectIsOnline } from '../redux/connection/slice';
-import { useAppSelector } from '../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import type { QueryState } from './results';
 
 export const WINDOW_PAGES = 4;
@@ -16,7 +18,7 @@ export interface Pages {
 interface ListPlace {
   key: string | null;
   pageInView: number;
-  /** The pages above the window, as they were when it left them. */
+  /** The pages above the window, as it left them and as this phone has changed them since. */
   passed: Page<unknown>[];
   passedAt?: number;
   /** The window opened on rows that may have changed since they were fetched. */
@@ -33,13 +35,21 @@ export function joinPages<Item>(pages: Page<Item>[], idOf: (item: Item) => strin
   return { items, pageOf, pageCount: pages.length };
 }
 
+const patchPassed = (patch: Patch) => (place: ListPlace) =>
+  createNextState(place, draft => patch({ pages: draft.passed }));
+
 /** How far down a list the user is. Another list starts from its top. */
-export function useListPlace(key: string | null) {
+export function useListPlace(name: string, key: string | null) {
+  const dispatch = useAppDispatch();
   const top: ListPlace = { key, pageInView: 0, passed: [], isBehind: false };
   const [place, setPlace] = useState(top);
   if (place.key !== key) {
     setPlace(top);
   }
+  useEffect(
+    () => dispatch(followPatches(name, patch => setPlace(patchPassed(patch)))),
+    [dispatch, name],
+  );
   return [place.key === key ? place : top, setPlace] as const;
 }
 

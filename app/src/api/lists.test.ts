@@ -4,38 +4,55 @@ import { addCrew } from '../../dev/jest/crew';
 import { rig } from '../../dev/jest/rig';
 import { TestPhone, until } from '../../dev/jest/TestPhone';
 import { useWorkOrders } from '../hooks/useWorkOrders';
+import { notificationChange } from '../redux/queue/kinds/notificationChange';
+import { useServerNotifications } from './notifications';
 
 const LENGTH = 29;
 
-/** Fifteen pages of open orders, newest first, read to the end. */
-async function scrollToEnd() {
-  const crew = await addCrew(LENGTH);
-  const phone = await TestPhone.of(rig.org.admin);
+/** Waits for the socket first, since its opening has every list fetched again. */
+async function openList(person, useList, query) {
+  const phone = await TestPhone.of(person);
   await until(() => expect(phone.state.connection.isLive).toBe(true));
-  const { result } = phone.mount(useWorkOrders, { limit: 2, status: ['open'] });
-  const order = number => crew.orders[number - 1];
-  const view = ({ id }) => act(() => result.current.onView([id]));
+  const list = phone.mount(useList, { ...query, limit: 2 }).result;
+  await until(() => expect(list.current.items).toHaveLength(2));
+  return { phone, list, view: ({ id }) => act(() => list.current.onView([id])) };
+}
 
+async function readToEnd({ list, view }) {
   for (let length = 2; length < LENGTH; length += 2) {
-    await until(() => expect(result.current.items).toHaveLength(length));
-    view(result.current.items.at(-1));
-    act(() => result.current.loadMore());
+    await until(() => expect(list.current.items).toHaveLength(length));
+    view(list.current.items.at(-1));
+    act(() => list.current.loadMore());
   }
-  await until(() => expect(result.current.items).toHaveLength(LENGTH));
-  view(order(1));
+  await until(() => expect(list.current.items).toHaveLength(LENGTH));
+  view(list.current.items.at(-1));
+}
+
+/** Open orders, newest first and two to a page. */
+async function openOrders(count) {
+  const crew = await addCrew(count);
+  const { phone, list, view } = await openList(rig.org.admin, useWorkOrders, { status: ['open'] });
   return {
     ...crew,
     phone,
-    list: result,
-    order,
+    list,
     view,
-    numbers: () => result.current.items.map(({ number }) => number),
-    assigneeOf: number => result.current.items.find(row => row.number === number)?.assigneeName,
+    order: number => crew.orders[number - 1],
+    numbers: () => list.current.items.map(({ number }) => number),
+    assigneeOf: number => list.current.items.find(row => row.number === number)?.assigneeName,
   };
 }
 
+async function scrollToEnd() {
+  const opened = await openOrders(LENGTH);
+  await readToEnd(opened);
+  return opened;
+}
+
+const PAGE_REQUEST = /limit=2\b/;
+
 const takePageRequests = () =>
-  rig.server.requests.splice(0).filter(line => /limit=2\b/.test(line)).length;
+  rig.server.requests.splice(0).filter(line => PAGE_REQUEST.test(line)).length;
 
 test('a list is read to its end with one request a page', async () => {
   const { list, numbers } = await scrollToEnd();
@@ -93,4 +110,51 @@ test('with no signal, the rows that were scrolled past stay', async () => {
 
   await until(() => expect(numbers()).toHaveLength(LENGTH - 1));
   expect(numbers()).not.toContain(15);
+});
+
+test('an update that failed is still made when the next page is asked for first', async () => {
+  const { orders, cancel } = await addCrew(5);
+  // With no socket, no hint can make up for the update.
+  rig.server.faults.add('fail', { on: /^GET \/live/ });
+  const phone = await TestPhone.of(rig.org.admin);
+  const list = phone.mount(useWorkOrders, { limit: 2, status: ['open'] }).result;
+  await until(() => expect(list.current.items).toHaveLength(2));
+  await cancel(orders[4]);
+  rig.server.faults.add('fail', { on: PAGE_REQUEST, times: 1 });
+  await act(() => list.current.refresh());
+
+  await until(() => {
+    list.current.loadMore();
+    expect(list.current.items.length).toBeGreaterThan(2);
+  });
+
+  expect(list.current.items.slice(0, 4)).toMatchObject([4, 3, 2, 1].map(number => ({ number })));
+});
+
+test('a page that was on its way does not undo a change that overtook it', async () => {
+  const { phone, list, numbers, order } = await openOrders(4);
+  takePageRequests();
+  rig.server.faults.add('delay', { on: PAGE_REQUEST });
+  act(() => list.current.loadMore());
+  await until(() => expect(takePageRequests()).toBe(1));
+  await phone.changeAsShown(order(4), 'cancelled', 'Not needed');
+  await phone.hasSentAll();
+
+  rig.server.faults.clear();
+  rig.server.faults.add('delay', { on: PAGE_REQUEST });
+
+  await until(() => expect(numbers()).toContain(1));
+  expect(numbers()).toEqual([3, 2, 1]);
+});
+
+test('"Mark all read" reaches the rows that were scrolled past', async () => {
+  const { tomas } = await addCrew(LENGTH);
+  const { phone, list, view } = await openList(tomas, useServerNotifications);
+  await readToEnd({ list, view });
+  const upTo = list.current.items[0].createdAt;
+
+  await phone.store.dispatch(notificationChange.enqueue({ action: 'read', upTo }));
+  await phone.hasSentAll();
+
+  await until(() => expect(list.current.items.filter(row => row.read)).toHaveLength(LENGTH));
 });

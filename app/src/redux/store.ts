@@ -1,4 +1,4 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { noop, pick } from 'es-toolkit';
 import { createMigrate, persistReducer } from 'redux-persist';
 import { api } from '../api/api';
@@ -47,6 +47,6 @@ export function createStore(services: Services) {
         // Failed queries hold an ApiError, and both checks would walk the whole cache on each action.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware),
+      }).concat(createListenerMiddleware().middleware, api.middleware),
   });
 }
