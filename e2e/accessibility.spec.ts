@@ -1,6 +1,7 @@
 import { playHistory } from '../dev/demo/history';
 import { accessibilityFaults } from './accessibility';
 import { expect, test } from './fixtures';
+import { button } from './phone';
 
 test.use({ viewport: { width: 320, height: 900 } });
 
@@ -46,4 +47,31 @@ test('the main screens fit a narrow phone, and can be read and tapped', async ({
     await phone.openFromMore(screen);
     await check(shown);
   }
+});
+
+test('on a short phone, a sheet shows its buttons and a failure covers no field', async ({
+  server,
+  org,
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await phone.signIn(org.admin);
+  await phone.openFromMore('Checklists');
+  await phone.tap('New checklist');
+  await phone.tap('Add step');
+  await page.getByRole('radio', { name: 'Number' }).click();
+  await page.getByRole('textbox', { name: 'What to do or check' }).fill('Coil temperature');
+  await expect(button(page, 'Done')).toBeInViewport({ ratio: 1 });
+  await phone.tap('Done');
+
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await name.fill('Cooler inspection');
+  server.faults.add('fail', { on: /^POST \/checklists/ });
+  await phone.tap('Save');
+  const toast = page.getByRole('alert').filter({ hasText: 'Not saved' });
+  await expect(async () => {
+    const [above, below] = await Promise.all([toast.boundingBox(), name.boundingBox()]);
+    expect(below.y).toBeGreaterThan(above.y + above.height);
+  }).toPass();
 });

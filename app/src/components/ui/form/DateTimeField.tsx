@@ -75,28 +75,31 @@ export function DateTimeField<Values extends FieldValues, Output>({
         title={box.label}
         subtitle={draft ? describe(draft.getTime()) : undefined}
         onClose={() => setDraft(null)}
-      >
-        {draft && (
-          <>
-            <DateTimePicker
-              accessibilityLabel={box.label}
-              mode={dayOnly ? 'date' : 'datetime'}
-              display="inline"
-              themeVariant="light"
-              accentColor={colors.brand}
-              timeZoneName={zoneOnPhone(time.timeZone)}
-              value={draft}
-              onValueChange={(_, date) => setDraft(date)}
-              style={styles.picker}
-            />
+        footer={
+          draft && (
             <Button
+              grow={1}
               label={t('common.done')}
               onPress={() => {
                 choose(draft);
                 setDraft(null);
               }}
             />
-          </>
+          )
+        }
+      >
+        {draft && (
+          <DateTimePicker
+            accessibilityLabel={box.label}
+            mode={dayOnly ? 'date' : 'datetime'}
+            display="inline"
+            themeVariant="light"
+            accentColor={colors.brand}
+            timeZoneName={zoneOnPhone(time.timeZone)}
+            value={draft}
+            onValueChange={(_, date) => setDraft(date)}
+            style={styles.picker}
+          />
         )}
       </Sheet>
     </>

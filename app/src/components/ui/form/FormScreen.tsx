@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWhenFocused } from '../../../hooks/useWhenFocused';
 import { Button } from '../Button';
 import { DetailHeader } from '../DetailHeader';
 import { FooterBar } from '../FooterBar';
 import { OfflineBanner } from '../OfflineBanner';
+import { ToastRoom } from '../overlay/ToastRoom';
 import { Screen } from '../Screen';
 import { ScrollBody } from '../ScrollBody';
 import { Text } from '../Text';
+import { useRoomToPin } from '../useRoomToPin';
 import { LeaveGuard } from './LeaveGuard';
 import { useSubmit } from './useSubmit';
 
@@ -31,9 +33,6 @@ interface Props<Values extends FieldValues, Output, Saved> {
   children: ReactNode;
 }
 
-/** In less height, as over a small phone's keyboard, the footer follows the last field. */
-const ROOM_TO_PIN = 300;
-
 /** The frame of every form: sections over a pinned button, and a question before changes are lost. */
 export function FormScreen<Values extends FieldValues, Output, Saved>({
   title,
@@ -53,9 +52,7 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
   const whenFocused = useWhenFocused();
   const isSaved = useRef(false);
   const { isDirty, errors } = form.formState;
-  const { fontScale } = useWindowDimensions();
-  const [height, setHeight] = useState(Infinity);
-  const isShort = height / fontScale < ROOM_TO_PIN;
+  const { isShort, onLayout } = useRoomToPin();
 
   const { submit, isSubmitting } = useSubmit(form, async values => {
     const saved = await onSubmit(values);
@@ -88,8 +85,10 @@ export function FormScreen<Values extends FieldValues, Output, Saved>({
   return (
     <Screen>
       <DetailHeader title={title} subtitle={subtitle} leave={creating ? 'close' : 'back'} />
-      <OfflineBanner />
-      <View style={styles.body} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      <ToastRoom>
+        <OfflineBanner />
+      </ToastRoom>
+      <View style={styles.body} onLayout={onLayout}>
         <ScrollBody>
           {children}
           {isShort && footer}

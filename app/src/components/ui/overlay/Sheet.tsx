@@ -3,29 +3,23 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { InSheetContext } from '../Input';
 import { OfflineBanner } from '../OfflineBanner';
-import { Row } from '../Row';
 import { useHeaderBottom } from '../useHeaderBottom';
+import { SheetBody, type SheetBodyProps } from './SheetBody';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useOverlay } from './useOverlay';
 
-interface Props extends SheetHeaderProps {
+interface Props extends SheetHeaderProps, SheetBodyProps {
   visible: boolean;
-  /** Buttons, set in a row under the content. */
-  footer?: ReactNode;
-  /** Takes its full height and leaves scrolling to the children, as a searched list needs. */
-  tall?: boolean;
   /** Over a detail screen: keeps its offline banner, which shows this time, above the scrim. */
   savedAt?: number;
-  children: ReactNode;
 }
 
 const TALL = ['80%'];
@@ -78,31 +72,6 @@ function Opening({ visible, onClose, footer, tall, savedAt, children, ...header 
     [bannerTime, top],
   );
 
-  const content = (
-    <InSheetContext value>
-      <View
-        role="dialog"
-        aria-label={header.title}
-        aria-hidden={!visible}
-        onAccessibilityEscape={close}
-        style={[
-          styles.content,
-          { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-          tall && styles.tall,
-          !visible && styles.leaving,
-        ]}
-      >
-        <SheetHeader {...header} onClose={close} />
-        {children}
-        {footer && (
-          <Row gap="md" align="stretch">
-            {footer}
-          </Row>
-        )}
-      </View>
-    </InSheetContext>
-  );
-
   return (
     <BottomSheetModal
       ref={ref}
@@ -123,11 +92,20 @@ function Opening({ visible, onClose, footer, tall, savedAt, children, ...header 
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - sizes.column) / 2) }}
     >
-      {tall ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      )}
+      <InSheetContext value>
+        <View
+          role="dialog"
+          aria-label={header.title}
+          aria-hidden={!visible}
+          onAccessibilityEscape={close}
+          style={[styles.dialog, !visible && styles.leaving]}
+        >
+          <SheetBody footer={footer} tall={tall}>
+            <SheetHeader {...header} onClose={close} />
+            {children}
+          </SheetBody>
+        </View>
+      </InSheetContext>
     </BottomSheetModal>
   );
 }
@@ -149,7 +127,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.handle,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  tall: { flex: 1 },
+  dialog: { flexGrow: 1, flexShrink: 1 },
   leaving: { pointerEvents: 'none' },
 });

@@ -47,6 +47,7 @@ export function ToastHost() {
     <View style={[styles.host, { top }]}>
       <Animated.View
         entering={FadeInUp.duration(200)}
+        onLayout={event => toastStore.setHeight(event.nativeEvent.layout.height)}
         style={[styles.toast, { borderColor: tones[tone].fill }]}
       >
         <Row accessible role="alert" gap="md" style={styles.content}>

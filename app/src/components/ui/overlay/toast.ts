@@ -12,13 +12,21 @@ interface ToastContent {
 }
 
 let current: ToastContent | null = null;
+let height = 0;
 const listeners = new Set<() => void>();
+const notify = () => listeners.forEach(listener => listener());
 
 export const toastStore = {
   get: () => current,
   set(toast: ToastContent | null) {
     current = toast;
-    listeners.forEach(listener => listener());
+    notify();
+  },
+  /** Of the toast that was last drawn. */
+  getHeight: () => height,
+  setHeight(measured: number) {
+    height = measured;
+    notify();
   },
   subscribe(listener: () => void) {
     listeners.add(listener);

@@ -60,7 +60,19 @@ export function AnswerSheet({ step, onSubmit, ...sheet }: Props) {
 
   return (
     <>
-      <Sheet {...sheet} title={step.label}>
+      <Sheet
+        {...sheet}
+        title={step.label}
+        footer={
+          <Button
+            grow={1}
+            variant={isFailing ? 'danger' : 'primary'}
+            label={t(isFailing ? 'checklists.order.confirmFail' : 'common.save')}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        }
+      >
         {kind === 'number' && (
           <NumberField
             {...field}
@@ -76,12 +88,6 @@ export function AnswerSheet({ step, onSubmit, ...sheet }: Props) {
         {isFailing && !step.followUp && (
           <Notice tone="warning" message={t('checklists.order.opensFollowUp')} />
         )}
-        <Button
-          variant={isFailing ? 'danger' : 'primary'}
-          label={t(isFailing ? 'checklists.order.confirmFail' : 'common.save')}
-          loading={isSubmitting}
-          onPress={submit}
-        />
       </Sheet>
       <LeaveGuard hasChanges={form.formState.isDirty} />
     </>
