@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { ChevronLeftIcon, XIcon } from '../icons';
+import { HeaderTitles } from './HeaderTitles';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-import { Text } from './Text';
 
 interface Props {
   title: string;
@@ -27,16 +27,7 @@ export function DetailHeader({ title, subtitle, leave = 'back', actions }: Props
         label={t(`common.${leave}`)}
         onPress={() => navigation.goBack()}
       />
-      <View style={styles.titles}>
-        <Text role="heading" variant="barTitle" numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="meta" color="secondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <HeaderTitles title={title} subtitle={subtitle} variant="barTitle" style={styles.titles} />
       {actions}
     </Row>
   );
@@ -44,5 +35,5 @@ export function DetailHeader({ title, subtitle, leave = 'back', actions }: Props
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  titles: { flex: 1, marginLeft: spacing.xs },
+  titles: { marginLeft: spacing.xs },
 });

@@ -3,30 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import { ChevronLeftIcon } from '../icons';
+import { HeaderTitles } from './HeaderTitles';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-import { Text } from './Text';
 
 interface Props {
   title: string;
+  subtitle?: string;
   onBack?: () => void;
   actions?: ReactNode;
 }
 
 /** The large title of a tab or a list. */
-export function PageHeader({ title, onBack, actions }: Props) {
+export function PageHeader({ title, subtitle, onBack, actions }: Props) {
   const { t } = useTranslation();
   return (
     <Row gap="md" style={styles.header}>
       {onBack && <IconButton icon={ChevronLeftIcon} label={t('common.back')} onPress={onBack} />}
-      <Text
-        role="heading"
-        variant={onBack ? 'barTitle' : 'pageTitle'}
-        numberOfLines={2}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <HeaderTitles title={title} subtitle={subtitle} variant={onBack ? 'barTitle' : 'pageTitle'} />
       {actions}
     </Row>
   );
@@ -34,5 +28,4 @@ export function PageHeader({ title, onBack, actions }: Props) {
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.target, marginTop: spacing.xs, marginHorizontal: spacing.lg },
-  title: { flex: 1 },
 });

@@ -15,7 +15,7 @@ async function addCompleted(fields) {
   }
 }
 
-test('a figure opens just the orders behind it', async () => {
+test('a figure opens just the orders behind it, under its period', async () => {
   await addCompleted({ title: 'Bleed radiators', dueAt: '2020-01-01T00:00:00Z' });
   await addCompleted({ title: 'Oil the hinges', dueAt: '2099-01-01T00:00:00Z' });
   await addCompleted({ title: 'Paint the gate' });
@@ -24,6 +24,7 @@ test('a figure opens just the orders behind it', async () => {
   expect(await screen.findByText('50%')).toBeOnTheScreen();
   await press('Late · 1');
   expect(await screen.findByText('Bleed radiators')).toBeOnTheScreen();
+  expect(screen.getByText(/^\d+ \w+.* – \d+ \w+/)).toBeOnTheScreen();
   expect(screen.queryByText(/Oil the hinges|Paint the gate/)).toBeNull();
 });
 

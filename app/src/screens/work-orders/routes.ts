@@ -18,6 +18,7 @@ declare module '../../navigation/routes' {
     WorkOrderForm: { id?: string; assetId?: string } | undefined;
     FilteredOrders: {
       title: string;
+      subtitle?: string;
       assetId?: string;
       teamId?: string;
       within?: string;

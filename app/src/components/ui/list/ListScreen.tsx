@@ -19,6 +19,7 @@ import type { Filter, ListControls } from './useListControls';
 
 interface Props<Item, Key extends string> extends ListBodyProps<Item> {
   title: string;
+  subtitle?: string;
   onBack?: () => void;
   actions?: ReactNode;
   /** Replaces the title row, as selecting several rows does. */
@@ -42,6 +43,7 @@ interface Props<Item, Key extends string> extends ListBodyProps<Item> {
 /** The frame of every list: a fixed head over rows that page, refresh and explain their absence. */
 export function ListScreen<Item, Key extends string = never>({
   title,
+  subtitle,
   onBack,
   actions,
   header,
@@ -101,7 +103,9 @@ export function ListScreen<Item, Key extends string = never>({
   return (
     <Screen>
       <View style={styles.head}>
-        {header || <PageHeader title={title} onBack={onBack} actions={actions} />}
+        {header || (
+          <PageHeader title={title} subtitle={subtitle} onBack={onBack} actions={actions} />
+        )}
         {!!(toolbar || searchPlaceholder) && <View style={styles.gap} />}
         <OfflineBanner savedAt={list.savedAt} />
         {toolbar && <View style={styles.inset}>{toolbar}</View>}

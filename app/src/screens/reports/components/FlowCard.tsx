@@ -77,6 +77,7 @@ export function FlowCard({ report }: CardProps) {
             label={t(`reports.flow.${name}`)}
             color={color}
             orders={shown[name]}
+            period={shown}
           />
         ))}
       </Divided>

@@ -14,8 +14,9 @@ const LOADS = [
   { name: 'completed', color: 'chartGood' },
 ] as const;
 
-export function MembersCard({ report: { members } }: CardProps) {
+export function MembersCard({ report }: CardProps) {
   const { t } = useTranslation();
+  const { members } = report;
   const loads = LOADS.map(load => ({
     ...load,
     label: t(`reports.members.${load.name}`),
@@ -42,6 +43,7 @@ export function MembersCard({ report: { members } }: CardProps) {
                 label={label}
                 title={joinFacts(member.name, label)}
                 orders={member[name]}
+                period={name === 'completed' ? report : undefined}
               >
                 <Bar parts={[{ count: member[name].count, color }]} outOf={most} />
               </OrdersRow>

@@ -1,7 +1,10 @@
+import type { DayRange } from '@domain/api/day-range';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChevronRightIcon, Icon } from '../../../components/icons';
+import { formatRange } from '../../../components/period';
 import { Row, Text, Titles, Touchable } from '../../../components/ui';
+import { useTime } from '../../../hooks/useTime';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { type ColorName, colors, sizes, spacing } from '../../../theme';
 import { formatNumber, joinFacts } from '../../../utils';
@@ -12,6 +15,8 @@ export interface OrdersRowProps {
   /** Heads the list, when the label would not do alone. */
   title?: string;
   orders: { count: number; query?: string };
+  /** The days that were counted, unless the figure is as of now. */
+  period?: DayRange;
   /** Shown in place of the count. */
   value?: string;
   /** Ties the row to a part of the chart above it. */
@@ -27,11 +32,19 @@ export function OrdersRow({
   detail,
   title = label,
   orders: { count, query },
+  period,
   value = formatNumber(count),
   color,
   children,
 }: OrdersRowProps) {
   const { navigate } = useAppNavigation();
+  const time = useTime();
+  const open = () =>
+    navigate('FilteredOrders', {
+      title,
+      subtitle: period && formatRange(period, time),
+      within: query,
+    });
   const opens = count > 0 && query !== undefined;
   const frame = { 'aria-label': joinFacts(title, value, detail), style: styles.row };
   const content = (
@@ -49,7 +62,7 @@ export function OrdersRow({
   );
 
   return opens ? (
-    <Touchable {...frame} onPress={() => navigate('FilteredOrders', { title, within: query })}>
+    <Touchable {...frame} onPress={open}>
       {content}
     </Touchable>
   ) : (

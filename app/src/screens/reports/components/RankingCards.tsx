@@ -45,6 +45,7 @@ export function AssetsCard({ report }: CardProps) {
         t('reports.assets.every', { duration: formatDuration(minutesBetween * MINUTE) }),
     ),
     orders,
+    period: report,
   }));
   return <ReportCard topic="assets">{renderBars(rows)}</ReportCard>;
 }
@@ -54,6 +55,7 @@ export function RulesCard({ report }: CardProps) {
     label: joinFacts(rule.assetName, rule.subject),
     detail: describeLimit(rule.comparator, rule.threshold, rule.unit),
     orders: rule,
+    period: report,
   }));
   return <ReportCard topic="rules">{renderBars(rows)}</ReportCard>;
 }

@@ -44,7 +44,7 @@ export function RateCards({ report }: CardProps) {
         <Bar parts={shares[topic].map(({ orders, color }) => ({ count: orders.count, color }))} />
         <Divided>
           {shares[topic].map(share => (
-            <OrdersRow key={share.label} {...share} />
+            <OrdersRow key={share.label} {...share} period={report} />
           ))}
         </Divided>
       </ReportCard>

@@ -23,7 +23,7 @@ import { ProblemAssetSheet } from './ProblemAssetSheet';
 interface Props {
   initial: Chosen<OrderFilterKey>;
   /** Confines the list to one asset, team or figure of a report, on a pushed screen. */
-  scope?: { title: string; assetId?: string; teamId?: string; within?: string };
+  scope?: { title: string; subtitle?: string; assetId?: string; teamId?: string; within?: string };
 }
 
 export function OrderList({ initial, scope }: Props) {
@@ -67,6 +67,7 @@ export function OrderList({ initial, scope }: Props) {
     <>
       <ListScreen
         title={title}
+        subtitle={scope?.subtitle}
         actions={
           orders.data?.total !== 0 && (
             <ExportButton
