@@ -74,6 +74,9 @@ test('an answer to an order that was cancelled meanwhile is kept under Not sent'
   await press('Write an answer');
   await type('Answer', 'Ice on the drain line');
   await press('Save');
+  await press('Enter the reading');
+  await type('Reading', '3');
+  await press('Save');
   await press('Pass', 'radio');
   await waitFor(() => expect(rig.server.requests.join()).toContain('answers'));
 
@@ -81,7 +84,8 @@ test('an answer to an order that was cancelled meanwhile is kept under Not sent'
   rig.server.faults.clear();
   await press('Review');
 
-  await waitFor(() => expect(screen.getAllByText(/A cancelled order can't be/).length).toBe(2));
+  await waitFor(() => expect(screen.getAllByText(/A cancelled order can't be/).length).toBe(3));
+  expect(screen.getByText(/Answer to “Air temperature \(°C\)”/)).toBeOnTheScreen();
   expect(screen.getByText('Passed')).toBeOnTheScreen();
   expect(screen.getByText('Ice on the drain line')).toBeOnTheScreen();
 });

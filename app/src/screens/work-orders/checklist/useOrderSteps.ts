@@ -31,11 +31,11 @@ export function useOrderSteps(order: WorkOrderDetail) {
 
   return {
     steps: order.steps.map(overlay),
-    answer: ({ id: stepId, label, kind }: OrderStep, value: AnswerValue, note?: string) =>
+    answer: ({ id: stepId, label, kind, unit }: OrderStep, value: AnswerValue, note?: string) =>
       dispatch(
         stepAnswer.enqueue({
           order: pick(order, ['id', 'number', 'title']),
-          label,
+          label: kind === 'number' && unit ? `${label} (${unit})` : label,
           kind,
           answer: { stepId, value, note },
         }),
