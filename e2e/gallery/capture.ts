@@ -46,7 +46,7 @@ export async function capture(visit: Visit, row: Row, state: State, { file, chec
   const { first = [], before = [], after = [], scrolls } = state;
   const path = [() => phone.open(), ...row.path];
   try {
-    await follow(visit, [...first, ...path.toSpliced(row.loadsAtStart ? 0 : -1, 0, ...before)]);
+    await follow(visit, [...first, ...path.toSpliced(row.loadsAhead ? 0 : -1, 0, ...before)]);
     // React Navigation names the document after the route.
     await expect(page).toHaveTitle(routeOf(row));
     await follow(visit, after);

@@ -52,8 +52,8 @@ export interface Row {
   roles: Who[];
   /** From the first screen that the app shows. */
   path: Step[];
-  /** The app fetches this screen's data as it starts, so a fault has to come before that. */
-  loadsAtStart?: boolean;
+  /** The app fetches this screen's data before it opens, so a fault has to come at the start. */
+  loadsAhead?: boolean;
   /** Only `loaded`, unless given. */
   states?: StateName[];
   /** States of its own, such as a sheet or a form's errors: the steps from the loaded screen. */

@@ -17,7 +17,7 @@ export const home: Row[] = [
     screen: 'Notifications',
     roles: everyone,
     path: ['Notifications'],
-    loadsAtStart: true,
+    loadsAhead: true,
     states: ofList,
     also: {
       unread: [/^Unread · \d/],

@@ -177,6 +177,12 @@ export const organisation: Row[] = [
     path: [...ingestKeys, 'New ingest key'],
     also: { invalid: ['Create key'], issued: [type('Name', 'Roof gateway'), 'Create key'] },
   },
-  { screen: 'HeardDevices', roles: admins, path: [...assetsMenu, 'Heard'], states: ofList },
+  {
+    screen: 'HeardDevices',
+    roles: admins,
+    path: [...assetsMenu, 'Heard'],
+    loadsAhead: true,
+    states: ofList,
+  },
   { screen: 'AuditLog', roles: admins, path: ['More', 'Audit log'], states: ofList },
 ];

@@ -22,13 +22,14 @@ const withPhoto = unfinished('Pressure gauge is sticking');
 const comment = ['Comment', type('Comment', 'The fan motor has seized.'), 'Post comment'];
 const takePhoto = chooseFile('Take photo', 'dev/rig/gauge.jpg');
 const changes = /^POST \/work-orders/;
+const refuseChanges = fault('fail', { on: changes, status: 403 });
 
 export const workOrders: Row[] = [
   {
     screen: 'WorkOrders',
     roles: everyone,
     path: [orders],
-    loadsAtStart: true,
+    loadsAhead: true,
     states: ofList,
     also: { 'no-match': [type('Search', 'zeppelin')] },
   },
@@ -135,8 +136,23 @@ export const workOrders: Row[] = [
   {
     screen: 'NotSent',
     roles: ['technician'],
-    path: [...inProgress, fault('fail', { on: changes, status: 403 }), ...comment, 'Review'],
+    path: [...inProgress, refuseChanges, ...comment, 'Review'],
     states: ['loaded', 'long'],
     also: { discard: ['Discard'], emptied: ['Discard', 'Yes, discard'] },
+  },
+  {
+    screen: 'NotSent.answer',
+    roles: ['admin'],
+    path: [
+      ...finished('Inspect the cooler'),
+      refuseChanges,
+      'Reopen',
+      goOffline,
+      'Reopen',
+      'Change the answer',
+      type('Reading', '3.5'),
+      'Save',
+      /not sent/,
+    ],
   },
 ];
