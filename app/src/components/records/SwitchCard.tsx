@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import type { IconGlyph } from '../icons';
+import { ChevronRightIcon, Icon, type IconGlyph } from '../icons';
 import { Card, IconTile, Row, Switch, Titles } from '../ui';
 import type { usePower } from './usePower';
 
@@ -34,6 +34,7 @@ export function SwitchCard({
         <Row gap="md" style={power && styles.besideSwitch}>
           <IconTile icon={icon} tone={isOn ? 'brand' : 'muted'} />
           <Titles title={title} subtitle={subtitle} color={isOn ? 'ink' : 'muted'} />
+          {!power && <Icon icon={ChevronRightIcon} color="muted" size={18} />}
         </Row>
         {children}
       </Card>

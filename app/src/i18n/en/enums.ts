@@ -15,7 +15,6 @@ export const enums = {
   assignMode: { fixed: 'Fixed member', least_open: 'Least busy', round_robin: 'In turn' },
   stepKind: { tick: 'Tick', pass_fail: 'Pass/fail', number: 'Number', text: 'Text' },
   basis: { calendar: 'Calendar', completion: 'Completion', counter: 'Counter' },
-  scheduleUnit: { day: 'Days', week: 'Weeks', month: 'Months', year: 'Years' },
   auditSubject: {
     organization: 'Organisation',
     member: 'Member',

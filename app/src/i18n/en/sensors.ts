@@ -3,6 +3,7 @@ export const sensors = {
   search: 'Search sensor, asset or device ID',
   archived: 'Archived sensors',
   uncovered: 'Sensors with no rule',
+  uncoveredAdvice: 'Tap a sensor to add a rule for it',
   allCoveredTitle: 'Every sensor has a rule',
   allCoveredMessage: 'A sensor is listed here while no rule that is switched on covers it.',
   state: {

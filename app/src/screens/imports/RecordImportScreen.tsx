@@ -51,6 +51,7 @@ export function RecordImportScreen({ route }: ScreenProps<'RecordImport'>) {
         <Card>
           <AnswerBox
             label={t('imports.site')}
+            hint={t('imports.siteHint')}
             error={questions.siteId}
             options={siteOptions}
             value={answers.siteId}

@@ -21,7 +21,7 @@ test('asks for an unknown column and a site, previews, and only then imports', a
   expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
   await press(/Anlage/);
   await press('Name', 'radio');
-  await press(/Site for rows/);
+  await press(/^Site/);
   await press('Mill Lane', 'radio');
 
   expect(await screen.findByLabelText('New: 1')).toBeOnTheScreen();

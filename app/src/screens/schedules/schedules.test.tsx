@@ -63,7 +63,7 @@ test('an edit shows its due times before it is saved', async () => {
   await open('ScheduleDetail', { id });
   await press('Edit schedule');
   await press(/^Period/);
-  await press('Months', 'radio');
+  await press('Month', 'radio');
   await screen.findByText('31 Mar 2041');
   expect((await saved()).unit).toBe('week');
   await press('Save');

@@ -8,7 +8,15 @@ import {
   PlusIcon,
 } from '../../components/icons';
 import { nothingArchived } from '../../components/records';
-import { Card, IconTile, ListScreen, Row, Titles, useListControls } from '../../components/ui';
+import {
+  Card,
+  Counts,
+  IconTile,
+  ListScreen,
+  Row,
+  Titles,
+  useListControls,
+} from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { joinFacts } from '../../utils';
@@ -32,6 +40,11 @@ export function SensorListScreen({ route }: ScreenProps<'SensorList'>) {
       onBack={navigation.goBack}
       controls={controls}
       searchPlaceholder={t('sensors.search')}
+      summary={
+        needsRules
+          ? list.items.length > 0 && <Counts phrases={[t('sensors.uncoveredAdvice')]} />
+          : undefined
+      }
       list={list}
       keyOf={sensor => sensor.id}
       renderItem={sensor => (

@@ -23,7 +23,6 @@ import { useMember, useServerUrl } from '../../hooks/useSession';
 import { useSessionActions } from '../../hooks/useSessionActions';
 import { enumLabel } from '../../i18n';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { joinFacts } from '../../utils';
 import { NotificationSettings } from './components/NotificationSettings';
 import { OrganizationSettings } from './components/OrganizationSettings';
 import { SignOutRow } from './components/SignOutRow';
@@ -54,7 +53,7 @@ export function SettingsScreen() {
             <Avatar name={member.displayName} size="large" />
             <Titles
               title={member.displayName}
-              subtitle={joinFacts(enumLabel('role', member.role), member.email)}
+              subtitle={`${enumLabel('role', member.role)}\n${member.email}`}
             />
             <Icon icon={ChevronRightIcon} color="muted" size={18} />
           </Row>

@@ -26,7 +26,7 @@ const BASIS_ICONS = { calendar: CalendarIcon, completion: CircleCheckIcon, count
 
 export function TimingSection({ control, place, schedule }: Props) {
   const { t } = useTranslation();
-  const basis = useWatch({ control, name: 'basis' });
+  const [basis, interval, leadDays] = useWatch({ control, name: ['basis', 'every', 'leadDays'] });
   const every = { control, name: 'every', label: t('schedules.form.every') } as const;
 
   return (
@@ -74,7 +74,10 @@ export function TimingSection({ control, place, schedule }: Props) {
               control={control}
               name="unit"
               label={t('schedules.form.unit')}
-              options={enumOptions('scheduleUnit', scheduleUnits)}
+              options={scheduleUnits.map(value => ({
+                value,
+                label: t(`schedules.form.units.${value}`, { count: interval ?? 0 }),
+              }))}
             />
           </FieldRow>
           <DateTimeField
@@ -92,7 +95,7 @@ export function TimingSection({ control, place, schedule }: Props) {
             name="leadDays"
             label={t('schedules.form.leadDays')}
             hint={t('schedules.form.leadHint')}
-            suffix={t('schedules.form.days')}
+            suffix={t('schedules.form.days', { count: leadDays ?? 0 })}
           />
         </>
       )}
