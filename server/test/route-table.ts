@@ -39,6 +39,7 @@ export const routesByAccess = {
     'GET /assets',
     'GET /assets/by-site',
     'GET /assets/categories',
+    'GET /assets/directory',
     'GET /assets/{id}',
     'POST /assets/{id}/problems',
     'GET /checklists',

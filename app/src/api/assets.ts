@@ -1,6 +1,7 @@
 import type { ArchivableQuery } from '@domain/api/archiving';
 import {
   assetDetailSchema,
+  assetDirectorySchema,
   type AssetPatch,
   type AssetQuery,
   type AssetsBySiteQuery,
@@ -51,6 +52,13 @@ export const useAsset = defineQuery({
   request: (id: string) => ({ path: `/assets/${id}` }),
   reply: assetDetailSchema,
   shows: assetsAndTheirState,
+});
+
+export const useAssetDirectory = defineQuery({
+  name: 'assetDirectory',
+  request: () => ({ path: '/assets/directory' }),
+  reply: assetDirectorySchema,
+  shows: ['assets'],
 });
 
 export const useCreateAsset = defineMutation({

@@ -6,6 +6,7 @@ import { TestPhone, until } from '../../dev/jest/TestPhone';
 import { useWorkOrders } from '../hooks/useWorkOrders';
 import { notificationChange } from '../redux/queue/kinds/notificationChange';
 import { useServerNotifications } from './notifications';
+import { useServerOrders } from './workOrders';
 
 const LENGTH = 29;
 
@@ -145,6 +146,8 @@ test('a page that was on its way does not undo a change that overtook it', async
 
   await until(() => expect(numbers()).toContain(1));
   expect(numbers()).toEqual([3, 2, 1]);
+  const saved = phone.state.cache.entries[useServerOrders.keyOf({ limit: 2, status: ['open'] })];
+  expect(saved.data.pages[0].items[0]).toMatchObject({ number: 4, status: 'cancelled' });
 });
 
 test('"Mark all read" reaches the rows that were scrolled past', async () => {

@@ -119,5 +119,19 @@ export const assetsBySiteSchema = pageOf(assetGlanceSchema).extend({
 });
 export type AssetsBySite = z.output<typeof assetsBySiteSchema>;
 
+/** A phone saves the directory as one reply, and saves none of over 0.5 MB. */
+export const ASSET_DIRECTORY_BYTES = 490_000;
+
+export const assetDirectorySchema = z.object({
+  /** Those of the caller's teams first, then by name, for as long as they fit. */
+  items: z.array(
+    assetSchema.pick({ id: true, name: true, siteName: true, location: true, tag: true }),
+  ),
+  /** Of all assets in use. */
+  total: z.int(),
+});
+export type AssetDirectory = z.output<typeof assetDirectorySchema>;
+export type AssetEntry = AssetDirectory['items'][number];
+
 export const categorySchema = z.object({ name: z.string(), assetCount: z.int() });
 export type Category = z.output<typeof categorySchema>;

@@ -1,3 +1,4 @@
+import type { AssetEntry } from '@domain/api/assets';
 import { useAssets } from '../../api/assets';
 import { useMembers } from '../../api/members';
 import { useSensors } from '../../api/sensors';
@@ -21,10 +22,14 @@ export const siteOptions = serverOptions(useSites, bySearch, site => ({
   site,
 }));
 
-export const assetOptions = serverOptions(useAssets, bySearch, asset => ({
+export const assetOption = (asset: AssetEntry) => ({
   value: asset.id,
   label: asset.name,
   detail: joinFacts(asset.siteName, asset.location, asset.tag),
+});
+
+export const assetOptions = serverOptions(useAssets, bySearch, asset => ({
+  ...assetOption(asset),
   asset,
 }));
 

@@ -2,6 +2,9 @@ export const problems = {
   report: 'Report a problem',
   whichAsset: 'Report a problem with…',
   noAssets: 'There are no assets to report on yet. Ask an Admin to add them.',
+  someSaved:
+    'Only {{saved, number}} of {{total, number}} assets are saved. Scan the label of any other.',
+  stillPossible: 'You can still report a problem.',
   one: 'Problem report',
   title: 'What is wrong?',
   titlePlaceholder: 'Such as a door that doesn’t shut',

@@ -41,6 +41,17 @@ test('an order assigned to me, and a comment on it, are saved without being open
   await until(() => expect([...phone.disk.values()].join()).toContain('Key is at the desk'));
 });
 
+test('an asset that is added is named on the phone, even if the first try fails', async () => {
+  const phone = await TestPhone.of(rig.org.admin);
+  await until(() => expect(phone.state.connection.isLive).toBe(true));
+  await until(() => expect([...phone.disk.keys()].join()).toContain('/assets/directory'));
+
+  rig.server.faults.add('fail', { on: /directory/, times: 1 });
+  await rig.org.addAsset({ name: 'Walk-in cooler' });
+
+  await until(() => expect([...phone.disk.values()].join()).toContain('Walk-in cooler'));
+});
+
 test('with 5,000 orders seen, storage stays within its bounds and keeps my own', async () => {
   const { tomas, orders } = await addCrew(1, { description: 'Kühlraum 冷蔵庫 '.repeat(250) });
   const phone = await TestPhone.of(tomas);

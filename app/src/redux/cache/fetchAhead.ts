@@ -2,13 +2,14 @@ import type { WorkOrder } from '@domain/api/work-orders';
 import { MINUTE, SECOND } from '@domain/durations';
 import { liveStatuses } from '@domain/vocabulary';
 import { compact, noop, uniq } from 'es-toolkit';
-import { useAsset, useAssets } from '../../api/assets';
+import { useAsset, useAssetDirectory } from '../../api/assets';
 import { useServerOverview } from '../../api/overview';
 import { useServerOrder, useServerOrders } from '../../api/workOrders';
 import { selectIsOnline } from '../connection/slice';
 import { selectMember } from '../session/selectors';
 import type { AppThunk, Job } from '../types';
 import { stopAll, watch } from '../watch';
+import { keepAssetDirectory } from './keepAssetDirectory';
 import { keysPinned } from './slice';
 
 /** A comment leaves an order's version as it was, so copies are also renewed by age. */
@@ -19,15 +20,18 @@ const REST_BETWEEN_ROUNDS_MS = 2 * SECOND;
  * Keeps ready for when the signal goes: My Work, the detail and asset of each order in it, and the
  * assets that a problem can be reported on.
  */
-export const fetchAhead: Job = (store, { live }) => {
+export const fetchAhead: Job = (store, services) => {
   const { dispatch, getState } = store;
   const myWork = {
     status: [...liveStatuses],
     assigneeId: [selectMember(getState())!.id],
     sort: 'due' as const,
   };
-  const assetListKey = useAssets.keyOf({});
-  const ownKeys = [useServerOverview.keyOf(), useServerOrders.keyOf(myWork), assetListKey];
+  const ownKeys = [
+    useServerOverview.keyOf(),
+    useServerOrders.keyOf(myWork),
+    useAssetDirectory.keyOf(),
+  ];
   const notifiedAt = new Map<string, number>();
   let rest: ReturnType<typeof setTimeout> | undefined;
   let isWanted = false;
@@ -62,7 +66,6 @@ export const fetchAhead: Job = (store, { live }) => {
     const fetches: AppThunk<Promise<unknown>>[] = [
       ...orders.filter(lacksOrder).map(({ id }) => useServerOrder.fetchAhead(id)),
       ...assetIds.filter(lacksAsset).map(useAsset.fetchAhead),
-      ...(freshCopy(assetListKey) ? [] : [useAssets.fetchAhead({})]),
     ];
     for (const fetchOne of fetches) {
       if (canFetch()) {
@@ -93,8 +96,9 @@ export const fetchAhead: Job = (store, { live }) => {
 
   dispatch(keysPinned(ownKeys));
   return stopAll([
+    keepAssetDirectory(store, services),
     watch(store, selectIsOnline, () => void request()),
-    live.onMessage(message => {
+    services.live.onMessage(message => {
       if (message.type === 'notification') {
         notifiedAt.set(message.notification.targetId, Date.now());
         request();

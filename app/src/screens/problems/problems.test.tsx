@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { press, type } from '../../../dev/jest/gestures';
-import { hasSaved, renderApp, rig } from '../../../dev/jest/rig';
+import { hasSaved, renderApp, rig, tapLink } from '../../../dev/jest/rig';
 import { files } from '../../../dev/phoneFiles';
 
 test('a problem reported offline with a photo outlasts a restart and a lost reply', async () => {
@@ -29,20 +30,44 @@ test('a problem reported offline with a photo outlasts a restart and a lost repl
   expect((await org.admin.get(`/work-orders/${items[0].id}`)).body.photos).toHaveLength(1);
 });
 
-test('a technician reports a problem from My Work, choosing its asset with no signal', async () => {
-  const { org } = rig;
-  const { id } = await org.addAsset({ name: 'Boiler 1' });
-  await renderApp({ as: await org.addMember('technician'), open: ['WorkOrders'] });
-  await hasSaved('/assets');
+async function goOfflineAmong(pumpCount: number) {
+  const rows = range(pumpCount).map(number => `Mill,Pump ${number},${'Plant room '.repeat(18)}`);
+  await rig.org.admin.create('/imports/assets', ['Site,Name,Location', ...rows].join('\n'));
+  await renderApp({ as: await rig.org.addMember('technician'), open: ['WorkOrders'] });
+  await hasSaved('/assets/directory');
   rig.server.faults.add('offline');
+}
 
-  await press('Report a problem');
-  await press(/^Boiler 1/, 'radio');
+async function expectToReportOn({ id }) {
   await type('What is wrong?', 'It knocks');
   await press('Send report');
   rig.server.faults.clear();
-
   await waitFor(async () =>
-    expect((await org.admin.get('/work-orders')).body.items).toMatchObject([{ assetId: id }]),
+    expect((await rig.org.admin.get('/work-orders')).body.items).toMatchObject([{ assetId: id }]),
   );
+}
+
+test('with no signal, a technician finds any asset by its tag and reports a problem', async () => {
+  const asset = await rig.org.addAsset({ name: 'Water heater', tag: 'WH-7' });
+  await goOfflineAmong(200);
+
+  await press('Report a problem');
+  await type('Search', 'wh-7');
+  await press(/^Water heater/, 'radio');
+
+  await expectToReportOn(asset);
+});
+
+test('when not all assets fit on the phone it says so, and the label of any other still serves', async () => {
+  const asset = await rig.org.addAsset({ name: 'Water heater' });
+  await goOfflineAmong(1700);
+
+  await press('Report a problem');
+  await screen.findByText(/^Only 1,6\d\d of 1,701 assets/);
+  await press('Close');
+  tapLink(`wrenchline://assets/${asset.id}`);
+  await screen.findByText('You can still report a problem.');
+  await press('Report a problem');
+
+  await expectToReportOn(asset);
 });

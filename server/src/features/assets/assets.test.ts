@@ -34,6 +34,24 @@ test('search finds a name, tag or serial number in any case, and follows an edit
   expect([await found('e552'), await found('f77')]).toEqual([[], ['Kühlraum']]);
 });
 
+test("the directory names the assets in use, those of the caller's teams first", async ({
+  server,
+  org,
+}) => {
+  const [own, other] = [await org.addTeam(), await org.addTeam()];
+  const technician = await org.addMember('technician', { teamIds: [own.id] });
+  await org.addAsset({ name: 'c', teamId: own.id });
+  await org.addAsset({ name: 'B' });
+  await org.addAsset({ name: 'a', teamId: other.id });
+  await org.admin.patch(`/assets/${(await org.addAsset()).id}`, { archived: true });
+  await (await Scene.create(server, 'Birch Lane')).addAsset();
+
+  expect((await technician.get('/assets/directory')).body).toMatchObject({
+    items: [{ name: 'c' }, { name: 'a' }, { name: 'B' }],
+    total: 3,
+  });
+});
+
 test('a tag belongs to one asset in use at each site', async ({ org }) => {
   const first = await org.addAsset({ tag: 'AHU-1' });
   const twin = { siteId: first.siteId, name: 'Twin', tag: 'ahu-1 ' };

@@ -1,9 +1,19 @@
-import type { Asset, AssetDetail, AssetQuery, Category } from '@domain/api/assets';
-import type { Page } from '@domain/api/paging';
-import { notFound } from '../../platform/refusal';
-import type { View } from '../../platform/scope';
 import {
+  ASSET_DIRECTORY_BYTES,
+  type Asset,
+  type AssetDetail,
+  type AssetDirectory,
+  type AssetQuery,
+  type Category,
+} from '@domain/api/assets';
+import type { Page } from '@domain/api/paging';
+import { takeWhile } from 'es-toolkit';
+import { notFound } from '../../platform/refusal';
+import type { MemberView, View } from '../../platform/scope';
+import {
+  countAssets,
   findAsset,
+  selectAssetEntries,
   selectAssetPage,
   selectAssetPageBySite,
   selectCategoryPage,
@@ -12,12 +22,31 @@ import { selectSensorsOfAssets } from '../../store/queries/sensors';
 import { selectWorkloads } from '../../store/queries/workloads';
 import { describeSensors } from '../sensors/read-sensors';
 
+const SHORTEST_ENTRY_BYTES = 95;
+
 export function listAssets({ db, orgId }: View, query: AssetQuery): Promise<Page<Asset>> {
   return selectAssetPage(db, orgId, query);
 }
 
 export function listCategories({ db, orgId }: View, query: AssetQuery): Promise<Page<Category>> {
   return selectCategoryPage(db, orgId, query);
+}
+
+export async function readAssetDirectory({
+  db,
+  orgId,
+  caller,
+}: MemberView): Promise<AssetDirectory> {
+  const [entries, { total }] = await Promise.all([
+    selectAssetEntries(db, caller, Math.ceil(ASSET_DIRECTORY_BYTES / SHORTEST_ENTRY_BYTES)),
+    countAssets(db, orgId),
+  ]);
+  let bytes = 0;
+  const items = takeWhile(entries, entry => {
+    bytes += Buffer.byteLength(`${JSON.stringify(entry)},`);
+    return bytes <= ASSET_DIRECTORY_BYTES;
+  });
+  return { items, total };
 }
 
 export async function readAsset(view: View, id: string): Promise<AssetDetail> {

@@ -1,6 +1,7 @@
 import { archivableQuery } from '@domain/api/archiving';
 import {
   assetDetailSchema,
+  assetDirectorySchema,
   assetPatchSchema,
   assetQuery,
   assetsBySiteQuery,
@@ -15,7 +16,7 @@ import { answerCreated, createdResponses, type Routes } from '../../platform/rou
 import { createAsset } from './create-asset';
 import { editAsset } from './edit-asset';
 import { listAssetsBySite } from './list-by-site';
-import { listAssets, listCategories, readAsset } from './read-assets';
+import { listAssets, listCategories, readAsset, readAssetDirectory } from './read-assets';
 
 export const assetRoutes: Routes = api => {
   api.get('/assets', {
@@ -46,6 +47,15 @@ export const assetRoutes: Routes = api => {
       response: { 200: pageOf(categorySchema) },
     },
     handler: ({ view, query }) => view(listCategories, query),
+  });
+
+  api.get('/assets/directory', {
+    config: { access: 'member' },
+    schema: {
+      summary: 'Name as many assets as a phone can save, those of my teams first',
+      response: { 200: assetDirectorySchema },
+    },
+    handler: ({ view }) => view(readAssetDirectory),
   });
 
   api.post('/assets', {

@@ -1,7 +1,14 @@
-import type { Asset, AssetQuery, AssetsBySiteQuery, Category } from '@domain/api/assets';
+import type {
+  Asset,
+  AssetEntry,
+  AssetQuery,
+  AssetsBySiteQuery,
+  Category,
+} from '@domain/api/assets';
 import type { Page } from '@domain/api/paging';
 import { foldCase } from '@domain/fold-case';
 import { inUse } from '../archived';
+import { countOf, selectCounts } from '../counts';
 import type { Db, Row } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
 import { isOfOrganization } from '../dialects/is-of-organization';
@@ -45,6 +52,27 @@ export const byName = [
 
 export function selectAssetPage(db: Db, orgId: string, query: AssetQuery): Promise<Page<Asset>> {
   return selectPage(described(matching(db, orgId, query)), { keys: [...byName] }, query);
+}
+
+/** Those of the member's teams first, then by name. */
+export function selectAssetEntries(
+  db: Db,
+  { id, orgId }: Row<'members'>,
+  limit: number,
+): Promise<AssetEntry[]> {
+  const ownTeams = db.selectFrom('teamMembers').select('teamId').where('memberId', '=', id);
+  return matching(db, orgId, {})
+    .innerJoin('sites', 'sites.id', 'assets.siteId')
+    .select(['assets.id', 'assets.name', 'sites.name as siteName', 'location', 'tag'])
+    .orderBy(eb => eb.case().when('assets.teamId', 'in', ownTeams).then(0).else(1).end())
+    .orderBy('assets.foldedName')
+    .orderBy('assets.id')
+    .limit(limit)
+    .execute();
+}
+
+export function countAssets(db: Db, orgId: string): Promise<{ total: number }> {
+  return selectCounts(db, { total: countOf(matching(db, orgId, {}).select('id')) });
 }
 
 export function selectAssetPageBySite(

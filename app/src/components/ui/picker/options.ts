@@ -1,4 +1,5 @@
 import { foldCase } from '@domain/fold-case';
+import { once } from 'es-toolkit';
 import type { Paged } from '../../../api/results';
 import { type EnumName, enumLabel } from '../../../i18n';
 import type { IconGlyph } from '../../icons';
@@ -38,12 +39,14 @@ export function serverOptions<Query, Item, Choice extends Option>(
 export function localSearch<Choice extends Option>(
   options: readonly Choice[],
 ): OptionSearch<Choice> {
+  const folded = once(() =>
+    options.map(({ label, detail = '' }) => foldCase(`${label} ${detail}`)),
+  );
   return {
-    useSearch: text => ({
-      items: options.filter(({ label, detail = '' }) =>
-        foldCase(`${label} ${detail}`).includes(foldCase(text)),
-      ),
-    }),
+    useSearch(text) {
+      const wanted = foldCase(text);
+      return { items: options.filter((_, index) => !wanted || folded()[index]?.includes(wanted)) };
+    },
   };
 }
 

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { isFinal } from '../../../api/ApiError';
 import { useAsset, useEditAsset } from '../../../api/assets';
-import { PencilIcon, QrCodeIcon, TriangleAlertIcon } from '../../../components/icons';
+import { PencilIcon, QrCodeIcon } from '../../../components/icons';
 import { ArchivedCard } from '../../../components/records';
 import { SensorBones } from '../../../components/sensors';
 import {
-  Button,
   DetailHeader,
-  FooterBar,
   IconButton,
   OfflineBanner,
   Screen,
@@ -23,6 +22,8 @@ import { AssetOrders } from './AssetOrders';
 import { AssetProblems } from './AssetProblems';
 import { AssetSchedules } from './AssetSchedules';
 import { AssetSensors } from './AssetSensors';
+import { ReportFooter } from './ReportFooter';
+import { UnsavedAsset } from './UnsavedAsset';
 
 export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
   const { t } = useTranslation();
@@ -34,6 +35,9 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
   const { data: asset, ...query } = useAsset(id);
   const refresh = useRefreshWith(query.refresh, ['sensors', 'workOrders']);
   const [edit] = useEditAsset();
+  if (query.error && !isFinal(query.error)) {
+    return <UnsavedAsset id={id} error={query.error} onRetry={query.refresh} />;
+  }
   if (!asset) {
     return (
       <Unloaded title={t('assets.one')} query={query}>
@@ -45,7 +49,6 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
   const canEdit = canManage && !asset.archivedAt;
   const openForm = () => navigation.navigate('AssetForm', { id });
   const printLabel = () => navigation.navigate('Labels', { assetId: id });
-  const report = () => navigation.navigate('ReportProblem', { assetId: id, assetName: asset.name });
   const restore = () => edit({ id, archived: false });
   return (
     <Screen>
@@ -72,17 +75,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
         {canPlan && !asset.archivedAt && <AssetSchedules asset={asset} />}
         <AssetFacts asset={asset} />
       </ScrollBody>
-      {!asset.archivedAt && (
-        <FooterBar>
-          <Button
-            grow={1}
-            variant="quiet"
-            icon={TriangleAlertIcon}
-            label={t('problems.report')}
-            onPress={report}
-          />
-        </FooterBar>
-      )}
+      {!asset.archivedAt && <ReportFooter assetId={id} assetName={asset.name} />}
     </Screen>
   );
 }
