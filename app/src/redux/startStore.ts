@@ -4,6 +4,7 @@ import { api } from '../api/api';
 import { createServices, type Platform } from '../services/createServices';
 import { deleteSharedFile } from '../services/sharedFiles';
 import { fetchAhead } from './cache/fetchAhead';
+import { keepAssetDirectory } from './cache/keepAssetDirectory';
 import { saveCache } from './cache/saveCache';
 import { monitorConnection } from './connection/monitorConnection';
 import { deliverPush } from './live/deliverPush';
@@ -18,7 +19,15 @@ import type { Job, RootState, Stop } from './types';
 import { stopAll, watch } from './watch';
 
 const ACCOUNT_JOBS: Job[] = [monitorConnection, keepAccountFresh];
-const MEMBER_JOBS: Job[] = [saveCache, sendQueue, sweepPhotos, keepLive, deliverPush, fetchAhead];
+const MEMBER_JOBS: Job[] = [
+  saveCache,
+  sendQueue,
+  sweepPhotos,
+  keepLive,
+  deliverPush,
+  fetchAhead,
+  keepAssetDirectory,
+];
 
 /** Makes the store, restores it from the phone, and runs its background work until `stop`. */
 export function startStore(platform?: Partial<Platform>) {

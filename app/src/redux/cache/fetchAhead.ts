@@ -9,18 +9,14 @@ import { selectIsOnline } from '../connection/slice';
 import { selectMember } from '../session/selectors';
 import type { AppThunk, Job } from '../types';
 import { stopAll, watch } from '../watch';
-import { keepAssetDirectory } from './keepAssetDirectory';
 import { keysPinned } from './slice';
 
 /** A comment leaves an order's version as it was, so copies are also renewed by age. */
 const FRESH_FOR_MS = 10 * MINUTE;
 const REST_BETWEEN_ROUNDS_MS = 2 * SECOND;
 
-/**
- * Keeps ready for when the signal goes: My Work, the detail and asset of each order in it, and the
- * assets that a problem can be reported on.
- */
-export const fetchAhead: Job = (store, services) => {
+/** Keeps My Work, and the detail and asset of each order in it, ready for when the signal goes. */
+export const fetchAhead: Job = (store, { live }) => {
   const { dispatch, getState } = store;
   const myWork = {
     status: [...liveStatuses],
@@ -96,9 +92,8 @@ export const fetchAhead: Job = (store, services) => {
 
   dispatch(keysPinned(ownKeys));
   return stopAll([
-    keepAssetDirectory(store, services),
     watch(store, selectIsOnline, () => void request()),
-    services.live.onMessage(message => {
+    live.onMessage(message => {
       if (message.type === 'notification') {
         notifiedAt.set(message.notification.targetId, Date.now());
         request();
