@@ -21,7 +21,7 @@ test('a Manager plans weekly work and prints its label, and a technician gets th
   await button('Asset: No asset').click();
   await page.getByRole('radio', { name: 'Ice machine' }).click();
   await button('Period').click();
-  await page.getByRole('radio', { name: 'Weeks' }).click();
+  await page.getByRole('radio', { name: 'Week' }).click();
   await button('First due').click();
   await page
     .locator('[type=datetime-local]')
