@@ -82,9 +82,10 @@ test('an answer to an order that was cancelled meanwhile is kept under Not sent'
 
   await cancel(orders[0]);
   rig.server.faults.clear();
-  await press('Review');
+  await press('3 changes not sent');
 
   await waitFor(() => expect(screen.getAllByText(/A cancelled order can't be/).length).toBe(3));
+  expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
   expect(screen.getByText(/Answer to “Air temperature \(°C\)”/)).toBeOnTheScreen();
   expect(screen.getByText('Passed')).toBeOnTheScreen();
   expect(screen.getByText('Ice on the drain line')).toBeOnTheScreen();

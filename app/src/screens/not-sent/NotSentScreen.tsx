@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckCheckIcon, RotateCcwIcon, Trash2Icon } from '../../components/icons';
 import {
@@ -7,6 +7,7 @@ import {
   DetailHeader,
   Dialog,
   EmptyState,
+  hideToast,
   Screen,
   ScrollBody,
   SectionHeader,
@@ -22,6 +23,8 @@ export function NotSentScreen() {
   const refused = useAppSelector(selectNotSent);
   const waiting = useAppSelector(selectWaiting);
   const [discardingId, setDiscardingId] = useState<string>();
+  // A refusal's toast would cover the very card that it points to.
+  useEffect(hideToast, []);
 
   function discard(id: string) {
     setDiscardingId(undefined);

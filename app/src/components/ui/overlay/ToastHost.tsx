@@ -10,7 +10,7 @@ import { Row } from '../Row';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';
 import { useHeaderBottom } from '../useHeaderBottom';
-import { toastStore } from './toast';
+import { hideToast, toastStore } from './toast';
 
 const ICONS = {
   success: CheckIcon,
@@ -19,21 +19,19 @@ const ICONS = {
   brand: InfoIcon,
 };
 
-const hide = () => toastStore.set(null);
-
 /** Draws the toast under the header, so Back stays in view. Only its action takes touches. */
 export function ToastHost() {
   const toast = useSyncExternalStore(toastStore.subscribe, toastStore.get);
   const top = useHeaderBottom();
 
-  useEffect(() => hide, []);
+  useEffect(() => hideToast, []);
   useEffect(() => {
     if (!toast) {
       return;
     }
     AccessibilityInfo.announceForAccessibility(joinFacts(toast.title, toast.message));
     const timer = setTimeout(
-      hide,
+      hideToast,
       toast.duration ?? (toast.action || toast.message ? 8 : 3.5) * SECOND,
     );
     return () => clearTimeout(timer);
@@ -65,7 +63,7 @@ export function ToastHost() {
           <TextLink
             label={action.label}
             onPress={() => {
-              hide();
+              hideToast();
               action.onPress();
             }}
           />

@@ -34,12 +34,14 @@ export const toastStore = {
   },
 };
 
+export const hideToast = () => toastStore.set(null);
+
 /** Replaces the toast on screen. Returns a function that takes this one away early. */
 export function showToast(toast: ToastContent): () => void {
   toastStore.set(toast);
   return () => {
     if (current === toast) {
-      toastStore.set(null);
+      hideToast();
     }
   };
 }
