@@ -108,6 +108,25 @@ test('high and urgent assignments are mailed too, with the title as text and a l
   expect(mails[1].html).toContain('&lt;b&gt;Pump');
 });
 
+test('orders that go back to their team together are mailed if any is pressing', async ({
+  server,
+  org,
+  crew,
+}) => {
+  const { tomas, aiko, nora, orderFor } = crew;
+  for (const member of [aiko, aiko, tomas]) await orderFor(member, { priority: 'low' });
+  await orderFor(tomas, { priority: 'urgent', title: 'Vaccine fridge' });
+  for (const { id } of [aiko, tomas]) await org.admin.create(`/members/${id}/deactivate`);
+  await server.pass();
+  const mails = server.mail.sentTo(nora.email).filter(({ subject }) => subject.includes('need'));
+  expect(mails).toMatchObject([
+    {
+      subject: '2 orders need an assignee',
+      text: expect.stringContaining('Urgent: #4 Vaccine fridge'),
+    },
+  ]);
+});
+
 test('the mail about a site gone silent links to the alerts', async ({ server, org }) => {
   const gateway = await org.addGateway();
   const sensors = [await org.addSensor(), await org.addSensor()];

@@ -35,9 +35,12 @@ export function orderMail(order: NamedOrder, headline: string): Message['mail'] 
   };
 }
 
+export function isPressing({ priority }: NamedOrder): boolean {
+  return priority === 'high' || priority === 'urgent';
+}
+
 function mailIfPressing(order: NamedOrder, headline: string): Message['mail'] {
-  const isPressing = order.priority === 'high' || order.priority === 'urgent';
-  return isPressing ? orderMail(order, headline) : undefined;
+  return isPressing(order) ? orderMail(order, headline) : undefined;
 }
 
 export function nowYours(order: NamedOrder, actorName: string | undefined): Message {

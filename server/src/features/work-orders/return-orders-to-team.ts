@@ -1,10 +1,10 @@
-import { uniq } from 'es-toolkit';
+import { capitalize, sortBy, uniq } from 'es-toolkit';
 import { requireOwned } from '../../platform/ownership';
 import type { MemberChange } from '../../platform/scope';
 import { unassignLiveOrders, type NamedOrder } from '../../store/queries/work-orders';
 import { notifyEach, type Delivery, type Message } from '../notifications/notify';
 import { teamManagers } from '../notifications/recipients';
-import { needsAssignee } from './order-messages';
+import { isPressing, needsAssignee } from './order-messages';
 import { addToTimelines } from './timeline';
 
 const nameList = new Intl.ListFormat('en-GB');
@@ -12,12 +12,18 @@ const nameList = new Intl.ListFormat('en-GB');
 function describeReturn(first: NamedOrder, orders: NamedOrder[], memberName: string): Message {
   if (orders.length === 1 || !first.teamId) return needsAssignee(first, `${memberName} had it.`);
   const teamNames = uniq(orders.flatMap(({ teamName }) => teamName ?? []));
+  const title = `${orders.length} orders need an assignee`;
+  const facts = sortBy(orders.filter(isPressing), ['number']).map((order): [string, string] => [
+    capitalize(order.priority),
+    `#${order.number} ${order.title}`,
+  ]);
   return {
     kind: 'assigned',
-    title: `${orders.length} orders need an assignee`,
+    title,
     body: `The orders that ${memberName} had went back to ${nameList.format(teamNames)}.`,
     targetType: 'team',
     targetId: first.teamId,
+    mail: facts.length > 0 ? { subject: title, facts } : undefined,
   };
 }
 
