@@ -1,22 +1,20 @@
 import type { Reading } from '@domain/rules/condition';
 import { cooldownEndsAt, dueAtFor } from '@domain/rules/timing';
 import { fillTitle } from '@domain/rules/title';
-import { keyBy, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { Change } from '../../platform/scope';
-import { selectPlacedSensors } from '../../store/queries/sensor-places';
+import { dropHolds } from '../../store/queries/held-alerts';
 import {
   linkAlerts,
   renewLinkedAlerts,
   type RuleOrder,
   saveFirings,
-  selectLiveOrdersOfRules,
-  selectRulesById,
   selectWaitingAlerts,
 } from '../../store/queries/threshold-alerts';
 import { dealOrders } from '../work-orders/choose-assignee';
 import { type Opening, openWorkOrders } from '../work-orders/open-work-order';
 import type { Incident } from './incident';
+import { pairOf, readSurroundings } from './surroundings';
 import { alertWording, type Facts, orderDescription } from './threshold-wording';
 
 export interface Outcome extends Facts {
@@ -25,11 +23,15 @@ export interface Outcome extends Facts {
   isNewOrder: boolean;
 }
 
-function pairOf({ ruleId, sensorId }: Incident | RuleOrder): string {
-  return [ruleId, sensorId].join();
+interface Evidence extends Facts {
+  incident: Incident;
 }
 
-function planOrder({ now }: Change, facts: Facts, assigneeId: string | null): Opening & RuleOrder {
+function planOrder(
+  { now }: Change,
+  facts: Evidence,
+  assigneeId: string | null,
+): Opening & RuleOrder {
   const { rule, sensor, incident } = facts;
   const { comparator, threshold, priority, teamId, escalateAfterMinutes } = rule;
   return {
@@ -69,24 +71,18 @@ export async function openDueOrders(
   stillFiring: Incident[] = [],
 ): Promise<Map<string, Outcome>> {
   const { db, now } = change;
-  const rules = keyBy(await selectRulesById(db, ruleIds), rule => rule.id);
   const waiting = (await selectWaitingAlerts(db, ruleIds)).map(alert => ({
     ...alert,
     trigger: JSON.parse(alert.waitingTrigger) as Reading,
   }));
 
   const incidents = [...waiting, ...stillFiring];
-  const ids = uniq(incidents.map(({ sensorId }) => sensorId));
-  const sensors = keyBy(await selectPlacedSensors(db, { ids }), sensor => sensor.id);
-  const liveOrders: Record<string, RuleOrder> = keyBy(
-    await selectLiveOrdersOfRules(db, ruleIds),
-    pairOf,
-  );
+  const { rules, sensors, liveOrders } = await readSurroundings(db, ruleIds, incidents);
 
   const chooseAssignee = dealOrders(change);
   const firedRules = new Set<Facts['rule']>();
   const openings: Opening[] = [];
-  async function fire(facts: Facts): Promise<RuleOrder> {
+  async function fire(facts: Evidence): Promise<RuleOrder> {
     const { assigneeId, rrCursor } = await chooseAssignee(facts.rule);
     firedRules.add(Object.assign(facts.rule, { lastFiredAt: now, rrCursor }));
     change.announce({ type: 'changed', resource: 'rules' });
@@ -97,6 +93,7 @@ export async function openDueOrders(
 
   const outcomes = new Map<string, Outcome>();
   const links = [];
+  const toldByOrder = [];
   for (const incident of incidents) {
     const { id, ruleId, sensorId } = incident;
     const [rule, sensor] = [rules[ruleId], sensors[sensorId]];
@@ -109,6 +106,7 @@ export async function openDueOrders(
     if (!order) continue;
     liveOrders[pairOf(incident)] = order;
     links.push({ id, workOrderId: order.id });
+    if (isNewOrder) toldByOrder.push(id);
   }
 
   await saveFirings(db, [...firedRules]);
@@ -116,6 +114,7 @@ export async function openDueOrders(
   const followedUp = stillFiring.map(({ id }) => id).filter(id => outcomes.get(id)?.isNewOrder);
   await renewLinkedAlerts(db, followedUp);
   await linkAlerts(db, links);
+  await dropHolds(db, toldByOrder);
   if (links.length > 0) change.announce({ type: 'changed', resource: 'alerts' });
   return outcomes;
 }

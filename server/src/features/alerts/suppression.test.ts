@@ -90,3 +90,63 @@ test('new runs join the live order, and notify at most once an hour', async ({ s
   await fridge.send('30:9');
   expect((await plant.toldTo(plant.manager)).at(-1).body).toContain('#2');
 });
+
+/** An order, a repeat that is told of, and half an hour later one that is held back. */
+async function heldBack(server, plant, rule?) {
+  const fridge = await plant.addFridge({ sustainMinutes: 0, priority: 'high', ...rule });
+  await fridge.send('9 4 9 4');
+  await server.pass(30 * MINUTE);
+  await fridge.send('30:9');
+  return fridge;
+}
+
+const alertsTo = async (plant, person) =>
+  (await plant.toldTo(person)).filter(({ kind }) => kind === 'alert');
+
+test('a repeat that was held back and goes on is told of when its hour is up', async ({
+  server,
+  plant,
+}) => {
+  const fridge = await heldBack(server, plant);
+  await fridge.send('45:14');
+  await server.restart();
+  for (const wait of [30 * MINUTE - 1, 1]) await server.pass(wait);
+  await fridge.send('61:4 9');
+  for (const wait of [HOUR - 1, 1, 2 * HOUR]) await server.pass(wait);
+  expect(await alertsTo(plant, plant.technician)).toMatchObject([
+    { createdAt: '2027-01-07T09:00:00.000Z' },
+    { createdAt: '2027-01-07T10:00:00.000Z', body: expect.stringContaining('14 °C. Order #1') },
+    { createdAt: '2027-01-07T11:00:00.000Z' },
+  ]);
+});
+
+test('a held-back repeat is told of during a long cooldown too', async ({ server, plant }) => {
+  await heldBack(server, plant, { cooldownMinutes: 1440 });
+  await plant.cancel((await plant.orders())[0]);
+  await server.pass(30 * MINUTE);
+  expect((await alertsTo(plant, plant.manager)).at(-1).body).toContain('cooldown until 8 Jan');
+});
+
+test.for(['has ended', 'is acknowledged', 'has opened an order'])(
+  'a held-back repeat that %s needs no message',
+  async (outcome, { server, plant }) => {
+    const fridge = await heldBack(server, plant);
+    if (outcome === 'is acknowledged') {
+      await plant.manager.create(`/alerts/${(await fridge.alerts()).at(-1).id}/acknowledge`);
+    }
+    if (outcome === 'has opened an order') await plant.cancel((await plant.orders())[0]);
+    await fridge.send(outcome === 'has ended' ? '31:4' : '31:9');
+
+    const before = await plant.toldTo(plant.manager);
+    await server.pass(HOUR);
+    expect(await plant.toldTo(plant.manager)).toEqual(before);
+  },
+);
+
+test('of the repeats in a backlog, people hear of the one that goes on', async ({ plant }) => {
+  await (await plant.addFridge({ sustainMinutes: 0 })).send('9 4 10 4 11');
+  expect((await plant.toldTo(plant.manager)).map(({ title }) => title)).toEqual([
+    expect.stringContaining('was above 8 °C'),
+    expect.stringContaining('is above 8 °C'),
+  ]);
+});

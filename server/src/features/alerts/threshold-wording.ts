@@ -11,7 +11,7 @@ import { pastLimit, quantity } from './phrases';
 export interface Facts {
   rule: Row<'workflowRules'>;
   sensor: PlacedSensor;
-  incident: Incident;
+  incident: Omit<Incident, 'trigger'>;
 }
 
 /** An order keeps these words for good, so they must stay true after the excursion has ended. */

@@ -6,6 +6,7 @@ import { pick, uniq } from 'es-toolkit';
 import { perServer } from '../../platform/per-server';
 import type { Services } from '../../platform/services';
 import { changeEachOrganization, type Timer } from '../../platform/timers';
+import { selectAlertsPastHold } from '../../store/queries/held-alerts';
 import { selectSensorsToJudge } from '../../store/queries/late-readings';
 import { selectUntoldSilences } from '../../store/queries/offline-alerts';
 import { selectHoldingSensors, selectWatches } from '../../store/queries/rule-states';
@@ -17,6 +18,7 @@ import { judgeBackfills } from './late-readings';
 import { markOffline, OFFLINE_NOTIFICATION_INTERVAL, reportSilences } from './mark-offline';
 import { openDueOrders } from './open-due-orders';
 import { recordFindings } from './record-findings';
+import { tellOfHeldAlerts } from './tell-of-alerts';
 
 function keysOf(sensors: DueSensor[]): number[] {
   return sensors.map(({ sensorKey }) => sensorKey);
@@ -88,6 +90,15 @@ const followClosedOrders: Timer = {
   },
 };
 
+const releaseHeldAlerts: Timer = {
+  name: 'release held alerts',
+  every: 15 * SECOND,
+  async run(services) {
+    const due = await selectAlertsPastHold(services.store.read, services.clock.now());
+    await changeEachOrganization(services, due, tellOfHeldAlerts);
+  },
+};
+
 const lastOutageOf = perServer(({ startedAt }) => ({ endedAt: startedAt, failedWrites: 0 }));
 
 /** While the database takes no writes, no reading gets in either, so that counts as being down. */
@@ -121,5 +132,6 @@ export const alertTimers = [
   holdLastValues,
   endCooldowns,
   followClosedOrders,
+  releaseHeldAlerts,
   noticeSilentSensors,
 ];

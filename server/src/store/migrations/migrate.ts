@@ -11,6 +11,7 @@ import * as hosting from './0007-hosting';
 import * as proofOfWork from './0008-proof-of-work';
 import * as schedules from './0009-schedules';
 import * as listIndexes from './0010-list-indexes';
+import * as heldAlerts from './0011-held-alerts';
 
 export const migrations: Record<string, Migration> = {
   '0001-accounts': accounts,
@@ -23,6 +24,7 @@ export const migrations: Record<string, Migration> = {
   '0008-proof-of-work': proofOfWork,
   '0009-schedules': schedules,
   '0010-list-indexes': listIndexes,
+  '0011-held-alerts': heldAlerts,
 };
 
 async function selectApplied(db: Db): Promise<string[]> {

@@ -69,6 +69,8 @@ export interface MonitoringTables {
     workOrderId: string | null;
     /** When people were told that the sensor is offline. */
     offlineNotifiedAt: number | null;
+    /** Set while the message of a repeat is held back. */
+    heldUntil: number | null;
     acknowledgedBy: string | null;
     acknowledgedAt: number | null;
   };
