@@ -1,7 +1,7 @@
 import type { Trigger } from '@domain/api/work-orders';
 import { breaches, worseValue, type Limit, type Reading } from '@domain/rules/condition';
 import { isExcursion } from '@domain/rules/evaluate';
-import { sortBy } from 'es-toolkit';
+import { sortBy, unionBy } from 'es-toolkit';
 import type { Days } from '../../platform/days';
 import type { View } from '../../platform/scope';
 import { readHistory, selectLatestReadings } from '../../store/queries/reading-history';
@@ -62,10 +62,9 @@ async function findInReadings(
 ): Promise<LoggedExcursion[]> {
   const range = await withWholeRuns(view, sensor, condition, period);
   const history = readHistory(view.db, sensor, range);
-  const whole = { startedAt: period.since, endedAt: period.before };
   const found: LoggedExcursion[] = [];
   for await (const runs of replay(condition, history, Math.min(range.until, view.now))) {
-    const during = runs.filter(run => isExcursion(run) && overlap(run, whole));
+    const during = runs.filter(run => isExcursion(run) && isDuring(run, period));
     found.push(...during.map(run => ({ ...condition, ...run })));
     requireListable(found, 'excursions');
   }
@@ -76,6 +75,10 @@ type Stretch = Pick<LoggedExcursion, 'startedAt' | 'endedAt'>;
 
 function overlap(a: Stretch, b: Stretch): boolean {
   return a.startedAt < (b.endedAt ?? Infinity) && b.startedAt < (a.endedAt ?? Infinity);
+}
+
+function isDuring(stretch: Stretch, { since, before }: Days): boolean {
+  return overlap(stretch, { startedAt: since, endedAt: before });
 }
 
 /** An alert names only its latest order. Those before it are known by their triggering readings. */
@@ -107,6 +110,23 @@ async function wasCutShort(
   return last.some(({ value }) => breaches(limit, value));
 }
 
+/** A spell may have several alerts: of rules that share its limit, or of one edited during it. */
+function oncePerSpell(excursions: LoggedExcursion[]): LoggedExcursion[] {
+  const spells = new Map<string, LoggedExcursion>();
+  for (const excursion of excursions) {
+    const key = [excursion.comparator, excursion.threshold, excursion.startedAt].join();
+    const spell = spells.get(key) ?? excursion;
+    spell.endedAt &&= excursion.endedAt && Math.max(spell.endedAt, excursion.endedAt);
+    spell.peak = worseValue(spell.comparator, spell.peak, excursion.peak);
+    spell.orders &&= sortBy(
+      unionBy(spell.orders, excursion.orders ?? [], ({ id }) => id),
+      ['number'],
+    );
+    spells.set(key, spell);
+  }
+  return [...spells.values()];
+}
+
 /**
  * The alerts that were raised, under the limits of their day, and what today's rules find in the
  * readings besides.
@@ -120,32 +140,32 @@ export async function findExcursions(
   const alerts = await selectAlertsDuring(view.db, sensor.id, period);
   requireListable(alerts, 'excursions');
   const ordersOf = await orderFinder(view, sensor, alerts);
-  const raised = alerts.map(alert => ({
-    ...alert,
-    alert,
-    orders: ordersOf(alert),
-    wasCutShort: false,
-  }));
-  const unraised: LoggedExcursion[] = [];
+  const since = Math.min(period.since, alerts[0]?.startedAt ?? Infinity);
+  const unmatched = new Set(alerts);
+  const found: LoggedExcursion[] = [];
 
   for (const watch of watches) {
-    for (const run of await findInReadings(view, sensor, watch, period)) {
+    for (const run of await findInReadings(view, sensor, watch, { ...period, since })) {
       const hasItsLimit = ({ comparator, threshold }: Limit): boolean =>
         comparator === run.comparator && threshold === run.threshold;
-      const known = raised.filter(
-        other => overlap(other.alert, run) && (other.ruleId === watch.ruleId || hasItsLimit(other)),
+      const known = alerts.filter(
+        alert => overlap(alert, run) && (alert.ruleId === watch.ruleId || hasItsLimit(alert)),
       );
-      if (known.length === 0) unraised.push(run);
+      if (known.length === 0) found.push(run);
 
-      // An alert knows nothing of readings that were imported, or that came before its rule.
-      for (const excursion of known.filter(hasItsLimit)) {
-        excursion.startedAt = Math.min(excursion.startedAt, run.startedAt);
-        excursion.endedAt &&= run.endedAt && Math.max(excursion.endedAt, run.endedAt);
-        excursion.peak = worseValue(run.comparator, excursion.peak, run.peak);
+      // The run gives the times: an alert's take no account of readings that came late or by import.
+      for (const alert of known.filter(hasItsLimit)) {
+        found.push({ ...run, orders: ordersOf(alert) });
+        unmatched.delete(alert);
       }
     }
   }
-  for (const excursion of raised)
+
+  const asRaised = oncePerSpell(
+    [...unmatched].map(alert => ({ ...alert, orders: ordersOf(alert) })),
+  );
+  for (const excursion of asRaised)
     excursion.wasCutShort = await wasCutShort(view, sensor, excursion);
-  return sortBy([...raised, ...unraised], ['startedAt']);
+  const all = [...asRaised, ...oncePerSpell(found).filter(run => isDuring(run, period))];
+  return sortBy(all, ['startedAt']);
 }

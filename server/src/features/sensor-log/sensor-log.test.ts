@@ -114,12 +114,46 @@ test('an alert is dated from the imported readings that began it', async ({ org,
   );
 });
 
+test("an alert that spans an outage has the spells that the logger's file shows", async ({
+  org,
+  plant,
+}) => {
+  const fridge = await plant.addFridge();
+  await fridge.send('9x11 1400:4');
+  await importHistory(org, fridge, timeline('20:4 60:12 90:12 100:4', plant.origin));
+  expect(await wordsOfLog(org, fridge)).toMatch(
+    /Excursions 2 1 h in all.* 20 min 9 °C above 8 °C #1 .* 40 min 12 °C above 8 °C #1 /,
+  );
+  expect(await wordsOfLog(org, fridge, '2027-01-07')).toContain('Excursions None');
+});
+
 test('raising a limit hides no excursion that was alerted', async ({ org, plant }) => {
   const fridge = await plant.addFridge();
   await fridge.send('9x12 4');
   await org.admin.patch(`/workflow-rules/${fridge.rule.id}`, { threshold: 20 });
   expect(await wordsOfLog(org, fridge)).toMatch(
     /Above 20 °C for 10 min.*12 min 9 °C above 8 °C #1/,
+  );
+});
+
+test('an excursion whose rule was edited halfway counts once', async ({ org, plant }) => {
+  const fridge = await plant.addFridge();
+  await fridge.send('9x11');
+  await org.admin.patch(`/workflow-rules/${fridge.rule.id}`, { sustainMinutes: 5 });
+  await fridge.send('11:12x6 4');
+
+  const words = await wordsOfLog(org, fridge);
+  expect(words).toMatch(/Excursions 1 .*09:17 17 min 12 °C/);
+  expect(words.match(/#\d/g)).toEqual(['#1']);
+});
+
+test('two rules with one limit share each excursion', async ({ org, plant }) => {
+  const fridge = await plant.addFridge();
+  await plant.addRule({ sensorId: fridge.id, sustainMinutes: 20 });
+  await importHistory(org, fridge, timeline('9x21 4', plant.origin));
+  await fridge.send('60:9x21 4');
+  expect((await wordsOfLog(org, fridge)).match(/Excursions \d|Found in|#\d/g).join()).toBe(
+    'Excursions 2,Found in,#1,#2',
   );
 });
 
