@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -11,11 +13,14 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a role, and pressed and disabled looks. */
-export function Touchable({ style, disabled, ...rest }: TouchableProps) {
+export function Touchable({ style, disabled, onPress, ...rest }: TouchableProps) {
+  const screen = use(NavigationContext);
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      // A second tap can arrive after the first has left the screen, and would open or close another.
+      onPress={event => screen?.isFocused() !== false && onPress?.(event)}
       {...rest}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
     />
