@@ -1,6 +1,6 @@
 import { enumLabel } from '../i18n';
-import { formatValue } from './numbers';
+import { formatTyped } from './numbers';
 
 /** Such as "Above 8 °C". */
 export const describeLimit = (comparator: string, threshold: number, unit: string): string =>
-  `${enumLabel('comparator', comparator)} ${formatValue(threshold, unit)}`;
+  `${enumLabel('comparator', comparator)} ${formatTyped(threshold, unit)}`;

@@ -1,6 +1,6 @@
 import type { NewStep } from '@domain/api/checklists';
 import { i18next } from '../i18n';
-import { formatNumber, formatValue } from './numbers';
+import { formatTyped } from './numbers';
 
 export function describeRange({
   min = null,
@@ -11,9 +11,9 @@ export function describeRange({
   if (max === null) {
     return min === null
       ? undefined
-      : t('checklists.order.atLeast', { min: formatValue(min, unit) });
+      : t('checklists.order.atLeast', { min: formatTyped(min, unit) });
   }
   return min === null
-    ? t('checklists.order.atMost', { max: formatValue(max, unit) })
-    : t('checklists.order.between', { min: formatNumber(min), max: formatValue(max, unit) });
+    ? t('checklists.order.atMost', { max: formatTyped(max, unit) })
+    : t('checklists.order.between', { min: formatTyped(min), max: formatTyped(max, unit) });
 }

@@ -2,16 +2,26 @@ import { round } from 'es-toolkit';
 
 const ordinary = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 2 });
 const tiny = new Intl.NumberFormat('en-GB', { maximumSignificantDigits: 3 });
+const exact = new Intl.NumberFormat('en-GB', { maximumSignificantDigits: 15 });
+
+const signed = (value: number, digits: Intl.NumberFormat) =>
+  (value < 0 ? '−' : '') + digits.format(Math.abs(value));
+
+const withUnit = (number: string, unit: string) => `${number}\u00A0${unit}`.trimEnd();
 
 /** A count or a sensor's value without float noise: 8.300000001 is "8.3", and 0.0042 is not "0". */
 export function formatNumber(value: number): string {
-  const size = Math.abs(value);
-  return (value < 0 ? '−' : '') + (size < 1 ? tiny : ordinary).format(size);
+  return signed(value, Math.abs(value) < 1 ? tiny : ordinary);
 }
 
 /** Such as "9.1 °C", never split across lines. */
 export function formatValue(value: number, unit: string): string {
-  return `${formatNumber(value)}\u00A0${unit}`.trimEnd();
+  return withUnit(formatNumber(value), unit);
+}
+
+/** A limit or an answer that someone typed, of which every decimal is meant: "2.275 V". */
+export function formatTyped(value: number, unit = ''): string {
+  return withUnit(signed(value, exact), unit);
 }
 
 /** Rounds a figure worked out from readings, so that it looks no more exact than they do. */

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Line } from 'react-native-svg';
 import { colors, spacing } from '../../theme';
-import { formatValue } from '../../utils';
+import { formatTyped } from '../../utils';
 import { Bands } from './Bands';
 import { ChartLabel, LABEL_HEIGHT } from './ChartLabel';
 import { Marker } from './Marker';
@@ -58,7 +58,7 @@ export function SensorMarks({
             frame={frame}
             runs={runs}
             value={limit}
-            label={hasRoom ? t('charts.threshold', { value: formatValue(limit, unit) }) : undefined}
+            label={hasRoom ? t('charts.threshold', { value: formatTyped(limit, unit) }) : undefined}
           />
         );
       })}

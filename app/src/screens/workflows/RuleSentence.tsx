@@ -3,7 +3,7 @@ import { MINUTE } from '@domain/durations';
 import { Trans, useTranslation } from 'react-i18next';
 import { Strong, Text } from '../../components/ui';
 import { enumLabel, i18next } from '../../i18n';
-import { formatDuration, formatValue } from '../../utils';
+import { formatDuration, formatTyped } from '../../utils';
 
 interface Props {
   rule: Rule;
@@ -15,7 +15,7 @@ export function conditionWords(rule: Rule) {
   return {
     subject:
       rule.sensorName ?? i18next.t('workflows.sentence.anyOfMetric', { metric: rule.metric ?? '' }),
-    limit: `${comparator} ${formatValue(rule.threshold, rule.unit ?? '')}`,
+    limit: `${comparator} ${formatTyped(rule.threshold, rule.unit ?? '')}`,
   };
 }
 

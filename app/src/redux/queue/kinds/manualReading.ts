@@ -6,7 +6,7 @@ import {
 } from '@domain/api/sensors';
 import { useAsset } from '../../../api/assets';
 import { useSensor } from '../../../api/sensors';
-import { formatValue, joinFacts } from '../../../utils';
+import { formatTyped, joinFacts } from '../../../utils';
 import { defineKind } from '../defineKind';
 
 interface EnteredReading {
@@ -29,7 +29,7 @@ export const manualReading = defineKind<EnteredReading, SensorDetail>({
   describe: ({ sensor, value }, t) => ({
     title: t('manualReadings.reading'),
     subject: joinFacts(sensor.name, sensor.assetName),
-    text: formatValue(value, sensor.unit),
+    text: formatTyped(value, sensor.unit),
   }),
 
   onSent: sensor => dispatch => {

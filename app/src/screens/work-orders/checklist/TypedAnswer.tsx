@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PencilIcon } from '../../../components/icons';
 import { Button, IconButton, Pill, Row, Text } from '../../../components/ui';
-import { describeRange, formatValue } from '../../../utils';
+import { describeRange, formatTyped } from '../../../utils';
 
 interface Props {
   step: OrderStep;
@@ -40,7 +40,7 @@ export function TypedAnswer({ step, disabled, onOpen }: Props) {
           {typeof value === 'number' ? (
             <Row wrap style={styles.shrink}>
               <Text variant="greeting" color={hasFailed ? 'danger' : 'ink'}>
-                {formatValue(value, step.unit)}
+                {formatTyped(value, step.unit)}
               </Text>
               {hasFailed && <Pill tone="danger" label={t('checklists.order.outOfRange')} />}
             </Row>
