@@ -1,10 +1,10 @@
 import { isEqual, mapValues } from 'es-toolkit';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useZodForm } from '../components/ui';
-import { newId } from '../services/newId';
 import { useChangedFields } from './useChangedFields';
+import { useCreateOnce } from './useCreateOnce';
 
 interface RecordForm<Input, Output, Saved> {
   schema: z.ZodType<Output, Input>;
@@ -28,8 +28,7 @@ export function useRecordForm<Input extends FieldValues, Output extends FieldVal
   const start = (record ? mapValues(fields, (_, name) => record[name]) : blank) as typeof blank;
   const form = useZodForm(schema, start);
   const { isDirty, isSubmitted, defaultValues } = form.formState;
-  const [id] = useState(newId);
-  const attempts = useRef(0);
+  const createOnce = useCreateOnce<Output, Saved>(create, edit);
   const changedFields = useChangedFields<Output>();
 
   // The form may open on the phone's saved copy, with the server's still on its way.
@@ -39,15 +38,10 @@ export function useRecordForm<Input extends FieldValues, Output extends FieldVal
     }
   });
 
-  async function save(values: Output): Promise<Saved> {
-    if (record) {
-      return edit({ ...changedFields(values, defaultValues ?? {}), id: record.id });
-    }
-    attempts.current += 1;
-    const created = await create({ ...values, id });
-    // After a lost reply, the server answers with the record as it was first sent.
-    return attempts.current > 1 ? edit({ ...values, id }) : created;
-  }
+  const save = (values: Output): Promise<Saved> =>
+    record
+      ? edit({ ...changedFields(values, defaultValues ?? {}), id: record.id })
+      : createOnce(values);
 
   return { form, control: form.control, save };
 }

@@ -128,6 +128,22 @@ describe('the detail', () => {
     expect(await screen.findByRole('button', { name: /^Reassign/ })).toBeOnTheScreen();
   });
 
+  test("a step's range and its answer keep every decimal that was typed", async () => {
+    const { id: checklistId } = await rig.org.admin.create('/checklists', {
+      name: 'Battery',
+      steps: [{ label: 'Cell', kind: 'number', min: 2.225, max: 2.275, unit: 'V' }],
+    });
+    const { id } = await rig.org.addOrder({ checklistId });
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderDetail', { id }] });
+
+    await press(/^Enter/);
+    await type('Reading', '2.268');
+    await press('Save');
+
+    expect(await screen.findByText('2.268 V')).toBeOnTheScreen();
+    expect(await screen.findByText(/2\.225.*2\.275 V/)).toBeOnTheScreen();
+  });
+
   test('a comment is marked pending until the server has it', async () => {
     const order = await rig.org.addOrder();
     rig.server.faults.add('delay', { on: /events$/ });
@@ -171,6 +187,34 @@ describe('the form', () => {
 
     await screen.findByRole('heading', { name: 'Swap both gaskets' });
     expect((await rig.org.admin.get('/work-orders')).body.total).toBe(1);
+  });
+
+  test('Retry after a lost reply leaves alone what a colleague has since done to the order', async () => {
+    rig.server.faults.add('drop-reply', { on: /^POST \/work-orders$/, times: 1 });
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderForm'] });
+    await type('Title', 'Swap gasket');
+    await press('Create work order');
+    await screen.findByText('Not saved');
+    const [{ id, version }] = (await rig.org.admin.get('/work-orders')).body.items;
+    const theirs = { priority: 'urgent', teamId: (await rig.org.addTeam()).id };
+    await rig.org.admin.patch(`/work-orders/${id}`, { ...theirs, version });
+
+    await gone('Offline');
+    await press('Retry');
+
+    await screen.findByRole('heading', { name: 'Swap gasket' });
+    expect(await onServer({ id })).toMatchObject(theirs);
+  });
+
+  test('a double tap on Edit opens one form, so saving returns to the order', async () => {
+    const { id } = await rig.org.addOrder();
+    await renderApp({ as: rig.org.admin, open: ['WorkOrderDetail', { id }] });
+
+    await pressTwice('Edit');
+    await type('Title', 'Swap gasket');
+    await press('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Swap gasket' })).toBeOnTheScreen();
   });
 
   test('a refusal by the server shows at its field', async () => {

@@ -7,25 +7,22 @@ import { useState } from 'react';
 import { expectApiError } from '../../../api/ApiError';
 import { useCreateWorkOrder, useEditWorkOrder } from '../../../api/workOrders';
 import { useChangedFields } from '../../../hooks/useChangedFields';
-import { newId } from '../../../services/newId';
+import { useCreateOnce } from '../../../hooks/useCreateOnce';
 
 /** Creates an order, or sends the fields that differ from the one the form was opened with. */
 export function useSaveOrder(order: WorkOrderDetail | undefined) {
   const [create] = useCreateWorkOrder();
   const [edit] = useEditWorkOrder();
-  const [id] = useState(newId);
+  const createOnce = useCreateOnce<NewWorkOrder, WorkOrderDetail>(create, (changes, { version }) =>
+    edit({ ...changes, version }),
+  );
   const [opened] = useState(order);
   const [newerVersion, setNewerVersion] = useState<number>();
   const changedFields = useChangedFields<NewWorkOrder>();
 
   async function save(values: NewWorkOrder): Promise<WorkOrderDetail> {
     if (!opened) {
-      // After a lost reply, the server answers with the order as it was first sent.
-      const created = await create({ ...values, id });
-      const changes = changedFields(values, created);
-      return Object.keys(changes).length > 0
-        ? edit({ ...changes, id, version: created.version })
-        : created;
+      return createOnce(values);
     }
     try {
       return await edit({
