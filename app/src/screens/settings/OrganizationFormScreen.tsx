@@ -1,8 +1,9 @@
-import { organizationEditSchema } from '@domain/api/organizations';
+import { type OrganizationEdit, organizationEditSchema } from '@domain/api/organizations';
 import { useTranslation } from 'react-i18next';
 import { useEditOrganization } from '../../api/settings';
 import { OrganizationFields, pickedTimeZone } from '../../components/pickers';
 import { FormScreen, FormSection, useZodForm } from '../../components/ui';
+import { useChangedFields } from '../../hooks/useChangedFields';
 import { useOrganization } from '../../hooks/useSession';
 import { useSessionActions } from '../../hooks/useSessionActions';
 
@@ -14,13 +15,15 @@ export function OrganizationFormScreen() {
   const { reloadAccount } = useSessionActions();
   const [editOrganization] = useEditOrganization();
   const form = useZodForm(schema, { name, timeZone });
+  const changedFields = useChangedFields<OrganizationEdit>();
+
+  async function save(values: OrganizationEdit) {
+    await editOrganization({ ...changedFields(values, form.formState.defaultValues ?? {}), id });
+    await reloadAccount();
+  }
 
   return (
-    <FormScreen
-      title={t('settings.organization.title')}
-      form={form}
-      onSubmit={edit => editOrganization({ ...edit, id }).then(() => reloadAccount())}
-    >
+    <FormScreen title={t('settings.organization.title')} form={form} onSubmit={save}>
       <FormSection>
         <OrganizationFields control={form.control} />
       </FormSection>
