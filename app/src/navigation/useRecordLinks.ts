@@ -1,9 +1,11 @@
 import { StackActions } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { showToast } from '../components/ui';
 import { useMemberships, useOrganization, useServerUrl } from '../hooks/useSession';
 import { useSessionActions } from '../hooks/useSessionActions';
+import { useSwitchWarning } from '../hooks/useSwitchWarning';
 import { useAppLink } from './AppLinks';
 import { features } from './features';
 import { useAppNavigation } from './useAppNavigation';
@@ -30,6 +32,7 @@ export function useRecordLinks() {
   const memberships = useMemberships();
   const ownHost = useServerUrl()?.split('/')[2] ?? '';
   const { switchOrganization } = useSessionActions();
+  const switchWarning = useSwitchWarning();
 
   function moveTo({ id, name }: typeof current, putBack: () => void) {
     const move = () => {
@@ -37,13 +40,15 @@ export function useRecordLinks() {
       switchOrganization(id);
     };
     // Switching closes every screen over the tabs, and one of them may hold unsaved text.
-    if (navigation.getState().index === 0) {
+    const closing = navigation.getState().index > 0 && t('navigation.link.switchCloses');
+    const message = compact([closing, switchWarning]).join(' ');
+    if (!message) {
       return move();
     }
     showToast({
       tone: 'brand',
       title: t('navigation.link.belongsTo', { name }),
-      message: t('navigation.link.switchCloses'),
+      message,
       action: { label: t('navigation.link.switch'), onPress: move },
     });
   }

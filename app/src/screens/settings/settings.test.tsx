@@ -2,7 +2,7 @@ import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { HOUR } from '@domain/durations';
-import { addOrganization, renderApp, rig } from '../../../dev/jest/rig';
+import { addOrganization, renderApp, rig, tapLink } from '../../../dev/jest/rig';
 import { openFromMore, press, type } from '../../../dev/jest/gestures';
 
 const openSettings = as => renderApp({ as, open: ['Settings'] });
@@ -41,6 +41,18 @@ test("an Admin changes the organisation's name and time zone", async () => {
   );
 });
 
+test("renaming the organisation keeps a colleague's change of its time zone", async () => {
+  const { admin, id } = rig.org;
+  await openSettings(admin);
+  await press('Alder Quay');
+  await type('Organisation name', 'Alder Wharf');
+  await admin.patch(`/organizations/${id}`, { timeZone: 'Asia/Tokyo' });
+  await press('Save');
+
+  await screen.findByRole('button', { name: 'Alder Wharf' });
+  expect((await membership(admin)).organization.timeZone).toBe('Asia/Tokyo');
+});
+
 test('the alert mail switch springs back when its save fails, and warns once it is off', async () => {
   await openSettings(rig.org.admin);
   rig.server.faults.add('fail', { on: /^PATCH \/me/, times: 1 });
@@ -66,6 +78,28 @@ test('an invitation is accepted from Settings, which can then switch back', asyn
   await press('Switch organisation');
   await press('Alder Quay', 'radio');
   expect(await screen.findByRole('tab', { name: 'Teams' })).toBeOnTheScreen();
+});
+
+test('neither a link nor Settings switches organisation without a word of unsent changes', async () => {
+  const { admin } = rig.org;
+  const birch = await addOrganization('Birch Hall');
+  const [here, there] = await Promise.all([rig.org.addOrder(), birch.addOrder()]);
+  const invitation = await birch.admin.create('/invitations', {
+    email: admin.email,
+    role: 'admin',
+  });
+  await admin.create(`/invitations/${invitation.id}/accept`, {});
+  await renderApp({ as: admin, open: ['WorkOrderDetail', { id: here.id }] });
+  rig.server.faults.add('fail', { on: /^POST .*events/ });
+  await comment('Gasket ordered');
+  await press('Back');
+  await openFromMore('Settings');
+
+  tapLink(`wrenchline://work-orders/${there.id}?org=${birch.id}`);
+  await screen.findByText('That belongs to Birch Hall');
+  await press('Switch organisation');
+
+  await waitFor(() => expect(screen.getAllByText(/^1 unsent change/)).toHaveLength(2));
 });
 
 test.each([

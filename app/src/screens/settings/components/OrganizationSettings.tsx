@@ -14,6 +14,7 @@ import { timeZoneLabel } from '../../../components/pickers';
 import { MenuRow, type Option, PickerSheet, RowsCard } from '../../../components/ui';
 import { useAccount, useMember, useMemberships } from '../../../hooks/useSession';
 import { useSessionActions } from '../../../hooks/useSessionActions';
+import { useSwitchWarning } from '../../../hooks/useSwitchWarning';
 import { enumLabel } from '../../../i18n';
 import { useAppNavigation, useOpenTab } from '../../../navigation/useAppNavigation';
 
@@ -31,6 +32,7 @@ export function OrganizationSettings() {
   const memberships = useMemberships();
   const invitations = useAccount()?.invitations.filter(({ status }) => status === 'pending');
   const { switchOrganization } = useSessionActions();
+  const switchWarning = useSwitchWarning();
   const [isSwitching, setSwitching] = useState(false);
   const { organization, role } = member;
   const canEdit = can(role, 'manageOrganization');
@@ -98,6 +100,7 @@ export function OrganizationSettings() {
       <PickerSheet
         visible={isSwitching}
         title={t('settings.organization.switch')}
+        subtitle={switchWarning}
         options={memberships.map(toOption)}
         chosen={[toOption(member)]}
         onChoose={([choice]) => choice && switchOrganization(choice.value)}
