@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { press, type } from '../../../dev/jest/gestures';
+import { press, pressTwice, type } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 
 const email = 'nora@harbour.example';
@@ -32,6 +32,16 @@ test('a wrong code says so, and the mailed one signs in however it is pasted', a
   );
 
   expect(await screen.findByText('Create your organisation')).toBeOnTheScreen();
+});
+
+test('a double tap mails one code', async () => {
+  await fillIn();
+  const before = rig.server.requests.length;
+
+  await pressTwice('Email me a code');
+
+  await screen.findByLabelText('Sign-in code');
+  expect(rig.server.requests.slice(before)).toEqual(['GET /health', 'POST /auth/email/start']);
 });
 
 test('an empty form names both fields', async () => {

@@ -6,6 +6,7 @@ import { expectApiError } from '../../api/ApiError';
 import { isUnencrypted, parseServerAddress } from '../../api/serverAddress';
 import { useZodForm } from '../../components/ui';
 import { useServerUrl } from '../../hooks/useSession';
+import { useUnlessBusy } from '../../hooks/useUnlessBusy';
 import { i18next } from '../../i18n';
 import { useAppDispatch } from '../../redux/hooks';
 import { checkServer, sendCode } from '../../redux/session/thunks';
@@ -30,6 +31,7 @@ export function useSignInForm(onReady: (params: SignInRoutes['Code']) => void) {
   const dispatch = useAppDispatch();
   const form = useZodForm(schema, { serverUrl: useServerUrl() ?? '', email: '' });
   const [busyWith, setBusyWith] = useState<CodeSource>();
+  const unlessBusy = useUnlessBusy();
 
   function showProblem(error: unknown, serverUrl: string) {
     const { kind } = expectApiError(error);
@@ -45,21 +47,23 @@ export function useSignInForm(onReady: (params: SignInRoutes['Code']) => void) {
   }
 
   const proceed = (source: CodeSource) =>
-    form.handleSubmit(async identity => {
-      setBusyWith(source);
-      try {
-        // First, so that a mistyped address never learns the email.
-        await dispatch(checkServer(identity.serverUrl));
-        if (source === 'mail') {
-          await dispatch(sendCode(identity));
+    unlessBusy(
+      form.handleSubmit(async identity => {
+        setBusyWith(source);
+        try {
+          // First, so that a mistyped address never learns the email.
+          await dispatch(checkServer(identity.serverUrl));
+          if (source === 'mail') {
+            await dispatch(sendCode(identity));
+          }
+          onReady({ identity, sentAt: source === 'mail' ? Date.now() : undefined });
+        } catch (error) {
+          showProblem(error, identity.serverUrl);
+        } finally {
+          setBusyWith(undefined);
         }
-        onReady({ identity, sentAt: source === 'mail' ? Date.now() : undefined });
-      } catch (error) {
-        showProblem(error, identity.serverUrl);
-      } finally {
-        setBusyWith(undefined);
-      }
-    })();
+      }),
+    );
 
   return { form, busyWith, proceed };
 }
