@@ -31,5 +31,6 @@ export function describeNext(schedule: Schedule, time: TimeFormat): string {
   if (next) {
     return i18next.t('schedules.nextDue', { when: time.day(next, { midSentence: true }) });
   }
-  return schedule.enabled ? describeCount(schedule) : i18next.t('schedules.paused');
+  const isRunning = schedule.enabled && !schedule.placeArchivedAt;
+  return isRunning ? describeCount(schedule) : i18next.t('schedules.paused');
 }
