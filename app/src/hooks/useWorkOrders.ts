@@ -17,6 +17,7 @@ import {
   type ShownOrderDetail,
   type ShownOverview,
 } from '../redux/queue/orderOverlays';
+import { selectWaiting } from '../redux/queue/selectors';
 import { changeQueue } from '../redux/queue/thunks';
 import type { QueueItem } from '../services/queueStorage';
 import { useMember } from './useSession';
@@ -53,6 +54,15 @@ export function useWorkOrder(id: string | SkipToken): Loaded<ShownOrderDetail> {
   );
   return { ...query, data: shown };
 }
+
+/**
+ * An edit or a handover is not queued, so it must wait for what is: by going first, it could take
+ * away the member's right to make those changes.
+ */
+export const useHasUnsentChanges = (order: WorkOrder | undefined): boolean =>
+  useAppSelector(
+    state => !!order && selectWaiting(state).some(({ lane }) => lane === orderLane(order.id)),
+  );
 
 /** Changes to an order as it is shown. Each resolves once it is stored on the phone. */
 export function useOrderChanges(order: WorkOrder) {

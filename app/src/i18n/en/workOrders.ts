@@ -64,6 +64,7 @@ export const workOrders = {
     managersOnly: 'Only a Manager or Admin can change this.',
     checklistBegun: 'It can’t be changed once a step is answered.',
     create: 'Create work order',
+    unsentFirst: 'Your earlier changes to this order must reach the server first.',
     stale:
       'Someone else changed this order while you were editing. Save again to put your changes on top of theirs.',
   },

@@ -1,9 +1,11 @@
 import { type WorkOrder, workOrderSchema } from '@domain/api/work-orders';
 import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../api/ApiError';
 import { useAssignWorkOrder } from '../../../api/workOrders';
-import { Button, showFailure, useSubmit, useZodForm } from '../../../components/ui';
+import { Button, Notice, showFailure, useSubmit, useZodForm } from '../../../components/ui';
 import { useContentId } from '../../../hooks/useContentId';
+import { useHasUnsentChanges } from '../../../hooks/useWorkOrders';
 import { AssignmentFields } from '../AssignmentFields';
 
 interface Props {
@@ -16,8 +18,11 @@ interface Props {
 const assignmentSchema = workOrderSchema.pick({ teamId: true, assigneeId: true });
 
 export function ReassignForm({ order, submitLabel, canChangeTeam, onDone }: Props) {
+  const { t } = useTranslation();
+  const mustWait = useHasUnsentChanges(order);
   const [assign] = useAssignWorkOrder();
   const form = useZodForm(assignmentSchema, { teamId: order.teamId, assigneeId: order.assigneeId });
+  const { isDirty } = form.formState;
   const idOf = useContentId();
 
   const { submit, isSubmitting } = useSubmit(form, async choice => {
@@ -40,9 +45,10 @@ export function ReassignForm({ order, submitLabel, canChangeTeam, onDone }: Prop
   return (
     <FormProvider {...form}>
       <AssignmentFields order={order} canChangeTeam={canChangeTeam} />
+      {mustWait && <Notice tone="warning" message={t('workOrders.form.unsentFirst')} />}
       <Button
         label={submitLabel}
-        disabled={!form.formState.isDirty}
+        disabled={mustWait || !isDirty}
         loading={isSubmitting}
         onPress={submit}
       />

@@ -14,6 +14,7 @@ import {
   useZodForm,
 } from '../../../components/ui';
 import { useCan } from '../../../hooks/useSession';
+import { useHasUnsentChanges } from '../../../hooks/useWorkOrders';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { AssignmentFields } from '../AssignmentFields';
 import { PlaceSection } from './PlaceSection';
@@ -29,6 +30,8 @@ export function OrderForm({ order, startingAsset }: Props) {
   const navigation = useAppNavigation();
   const canManage = useCan('manageOrders');
   const { save, wasOvertaken } = useSaveOrder(order);
+  const mustWait = useHasUnsentChanges(order);
+  const warning = mustWait ? 'unsentFirst' : wasOvertaken && 'stale';
   const start = order ?? startingAsset;
   const [asset, setAsset] = useState(startingAsset);
 
@@ -62,7 +65,8 @@ export function OrderForm({ order, startingAsset }: Props) {
       subtitle={order && t('workOrders.number', { number: order.number })}
       form={form}
       submitLabel={order ? undefined : t('workOrders.form.create')}
-      footerNote={wasOvertaken && <Notice tone="warning" message={t('workOrders.form.stale')} />}
+      submitDisabled={mustWait}
+      footerNote={warning && <Notice tone="warning" message={t(`workOrders.form.${warning}`)} />}
       onSubmit={save}
       onSaved={order ? undefined : ({ id }) => navigation.replace('WorkOrderDetail', { id })}
     >
