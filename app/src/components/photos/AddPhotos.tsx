@@ -1,6 +1,7 @@
 import { MOST_PHOTOS } from '@domain/api/photos';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useUnlessBusy } from '../../hooks/useUnlessBusy';
 import { type PhotoSource, pickPhotos } from '../../services/photoPicker';
 import { CameraIcon, ImageIcon } from '../icons';
 import { Button, FieldRow, showToast } from '../ui';
@@ -15,6 +16,8 @@ const MOST_AT_ONCE = 10;
 
 export function AddPhotos({ count, onPicked }: Props) {
   const { t } = useTranslation();
+  // The picker remembers one request, so a second made meanwhile would lose a photo.
+  const unlessBusy = useUnlessBusy();
 
   async function pick(source: PhotoSource) {
     const { paths, failure } = await pickPhotos(
@@ -44,7 +47,7 @@ export function AddPhotos({ count, onPicked }: Props) {
       icon={source === 'camera' ? CameraIcon : ImageIcon}
       label={t(`photos.${source}`)}
       disabled={count >= MOST_PHOTOS}
-      onPress={() => pick(source)}
+      onPress={() => unlessBusy(() => pick(source))}
     />
   );
 

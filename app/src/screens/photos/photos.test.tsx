@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { launchCamera } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 import { addCrew } from '../../../dev/jest/crew';
-import { openFromMore, press } from '../../../dev/jest/gestures';
+import { openFromMore, press, pressTwice } from '../../../dev/jest/gestures';
 import { renderApp, rig } from '../../../dev/jest/rig';
 import { files } from '../../../dev/phoneFiles';
 
@@ -17,8 +17,9 @@ async function openOrder() {
 test('a photo waits in lasting storage, leaves no file once sent, and opens in the viewer', async () => {
   const onServer = await openOrder();
   rig.server.faults.add('delay', { on: /^POST .*photos/ });
-  await press('Take photo');
+  await pressTwice('Take photo');
   await screen.findByRole('button', { name: 'Photo 1, pending' });
+  expect(launchCamera).toHaveBeenCalledTimes(1);
   await filesAre([expect.stringMatching(/^\/documents\//)]);
 
   rig.server.faults.clear();
