@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { manualReading } from '../../redux/queue/kinds/manualReading';
 import { formatAge, formatValue } from '../../utils';
 import { CheckIcon, CloudUploadIcon, PencilIcon } from '../icons';
-import { Button, Notice, NumberField, Sheet, useSubmit, useZodForm } from '../ui';
+import { Button, LeaveGuard, Notice, NumberField, Sheet, useSubmit, useZodForm } from '../ui';
 
 interface Props {
   sensor: Sensor;
@@ -30,14 +30,18 @@ export function ReadingEntry({ sensor }: Props) {
     .number()
     .min(validMin ?? -Infinity)
     .max(validMax ?? Infinity);
-  const form = useZodForm(z.object({ value: valid }), {});
+  const form = useZodForm(z.object({ value: z.number().nullable().pipe(valid) }), { value: null });
   const { submit, isSubmitting } = useSubmit(form, async ({ value }) => {
     await dispatch(
       manualReading.enqueue({ sensor: pick(sensor, ['id', 'name', 'assetName', 'unit']), value }),
     );
+    finish();
+  });
+
+  function finish() {
     close();
     form.reset();
-  });
+  }
   const previous =
     lastValue === null || lastReadingAt === null
       ? undefined
@@ -71,7 +75,7 @@ export function ReadingEntry({ sensor }: Props) {
         onClose={close}
         footer={
           <>
-            <Button grow={1} variant="quiet" label={t('common.cancel')} onPress={close} />
+            <Button grow={1} variant="quiet" label={t('common.cancel')} onPress={finish} />
             <Button
               grow={2}
               icon={CheckIcon}
@@ -91,6 +95,7 @@ export function ReadingEntry({ sensor }: Props) {
           hint={previous}
         />
       </Sheet>
+      <LeaveGuard hasChanges={form.formState.isDirty} />
     </>
   );
 }

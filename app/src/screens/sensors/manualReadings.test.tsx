@@ -40,4 +40,13 @@ test("a technician's reading is checked, waits while replies are lost, and is st
   await press('Enter reading');
   expect(await screen.findByText(/Last time: .4.5 °C/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Reading')).toHaveDisplayValue('');
+
+  await type('Reading', '5');
+  await press('Close');
+  await press('Back');
+  await press('Keep editing');
+  await press('Enter reading');
+  await press('Cancel');
+  await press('Back');
+  expect(await screen.findByRole('tab', { name: 'My Work' })).toBeOnTheScreen();
 });
