@@ -1,6 +1,13 @@
 import type { Trigger } from '@domain/api/work-orders';
-import { breaches, worseValue, type Limit, type Reading } from '@domain/rules/condition';
-import { isExcursion } from '@domain/rules/evaluate';
+import { MINUTE } from '@domain/durations';
+import {
+  breaches,
+  worseValue,
+  type Condition,
+  type Limit,
+  type Reading,
+} from '@domain/rules/condition';
+import { isExcursion, type JudgedRun } from '@domain/rules/evaluate';
 import { sortBy, unionBy } from 'es-toolkit';
 import type { Days } from '../../platform/days';
 import type { View } from '../../platform/scope';
@@ -54,18 +61,54 @@ async function withWholeRuns(
   return { since, until: Infinity };
 }
 
+/**
+ * Every live reading during an alert was past the limit. So unless the probe had fallen silent, a
+ * recovery in it is a logger's second opinion, which must not cut it into pieces too short to list.
+ */
+async function* joinDisputedRuns(
+  batches: AsyncIterable<JudgedRun[]>,
+  alerts: LoggedAlert[],
+  { offlineAfterMinutes }: SensorWithState,
+): AsyncGenerator<JudgedRun> {
+  const alertDisputing = (startedAt: number, endedAt: number): LoggedAlert | undefined =>
+    endedAt - startedAt <= offlineAfterMinutes * MINUTE
+      ? alerts.find(alert => covers(alert, { startedAt, endedAt }))
+      : undefined;
+
+  let spell: JudgedRun | undefined;
+  for await (const runs of batches) {
+    for (const run of runs) {
+      const alert = spell?.endedAt && alertDisputing(spell.endedAt, run.startedAt);
+      if (spell && alert) {
+        spell.firedAt ??= run.startedAt;
+        spell.endedAt = run.endedAt;
+        spell.peak = worseValue(alert.comparator, spell.peak, run.peak);
+      } else {
+        if (spell) yield spell;
+        spell = run;
+      }
+    }
+  }
+  if (spell) yield spell;
+}
+
 async function findInReadings(
   view: View,
   sensor: SensorWithState,
-  { condition }: Watch,
+  condition: Condition,
   period: Days,
+  alerts: LoggedAlert[],
 ): Promise<LoggedExcursion[]> {
   const range = await withWholeRuns(view, sensor, condition, period);
   const history = readHistory(view.db, sensor, range);
+  const runs = replay(condition, history, Math.min(range.until, view.now));
+  const raisedAlert = (run: JudgedRun): boolean =>
+    alerts.some(({ firedAt }) => covers(run, { startedAt: firedAt, endedAt: firedAt }));
+
   const found: LoggedExcursion[] = [];
-  for await (const runs of replay(condition, history, Math.min(range.until, view.now))) {
-    const during = runs.filter(run => isExcursion(run) && isDuring(run, period));
-    found.push(...during.map(run => ({ ...condition, ...run })));
+  for await (const run of joinDisputedRuns(runs, alerts, sensor)) {
+    if (!isDuring(run, period) || !(isExcursion(run) || raisedAlert(run))) continue;
+    found.push({ ...condition, ...run });
     requireListable(found, 'excursions');
   }
   return found;
@@ -75,6 +118,12 @@ type Stretch = Pick<LoggedExcursion, 'startedAt' | 'endedAt'>;
 
 function overlap(a: Stretch, b: Stretch): boolean {
   return a.startedAt < (b.endedAt ?? Infinity) && b.startedAt < (a.endedAt ?? Infinity);
+}
+
+function covers(outer: Stretch, inner: Stretch): boolean {
+  return (
+    outer.startedAt <= inner.startedAt && (inner.endedAt ?? Infinity) <= (outer.endedAt ?? Infinity)
+  );
 }
 
 function isDuring(stretch: Stretch, { since, before }: Days): boolean {
@@ -140,21 +189,27 @@ export async function findExcursions(
   const alerts = await selectAlertsDuring(view.db, sensor.id, period);
   requireListable(alerts, 'excursions');
   const ordersOf = await orderFinder(view, sensor, alerts);
-  const since = Math.min(period.since, alerts[0]?.startedAt ?? Infinity);
+  const withWholeAlerts = {
+    ...period,
+    since: Math.min(period.since, ...alerts.map(({ startedAt }) => startedAt)),
+    before: Math.max(period.before, ...alerts.map(({ endedAt }) => endedAt ?? view.now)),
+  };
   const unmatched = new Set(alerts);
   const found: LoggedExcursion[] = [];
 
-  for (const watch of watches) {
-    for (const run of await findInReadings(view, sensor, watch, { ...period, since })) {
-      const hasItsLimit = ({ comparator, threshold }: Limit): boolean =>
-        comparator === run.comparator && threshold === run.threshold;
-      const known = alerts.filter(
-        alert => overlap(alert, run) && (alert.ruleId === watch.ruleId || hasItsLimit(alert)),
+  for (const { ruleId, condition } of watches) {
+    const ofLimit = alerts.filter(
+      alert => alert.comparator === condition.comparator && alert.threshold === condition.threshold,
+    );
+    for (const run of await findInReadings(view, sensor, condition, withWholeAlerts, ofLimit)) {
+      const raised = ofLimit.filter(alert => overlap(alert, run));
+      const isListedUnderOldLimit = alerts.some(
+        alert => alert.ruleId === ruleId && covers(alert, run),
       );
-      if (known.length === 0) found.push(run);
+      if (raised.length === 0 && !isListedUnderOldLimit) found.push(run);
 
       // The run gives the times: an alert's take no account of readings that came late or by import.
-      for (const alert of known.filter(hasItsLimit)) {
+      for (const alert of raised) {
         found.push({ ...run, orders: ordersOf(alert) });
         unmatched.delete(alert);
       }

@@ -118,13 +118,43 @@ test("an alert that spans an outage has the spells that the logger's file shows"
   org,
   plant,
 }) => {
-  const fridge = await plant.addFridge();
+  const fridge = await plant.addFridge({}, { offlineAfterMinutes: 15 });
   await fridge.send('9x11 1400:4');
-  await importHistory(org, fridge, timeline('20:4 60:12 90:12 100:4', plant.origin));
+  await importHistory(org, fridge, timeline('20:4 60:12 90:12 100:4 200:9 4', plant.origin));
   expect(await wordsOfLog(org, fridge)).toMatch(
     /Excursions 2 1 h in all.* 20 min 9 °C above 8 °C #1 .* 40 min 12 °C above 8 °C #1 /,
   );
   expect(await wordsOfLog(org, fridge, '2027-01-07')).toContain('Excursions None');
+});
+
+test('a logger that disagrees with the probe shortens no alert', async ({ org, plant }) => {
+  const fridge = await plant.addFridge({}, { offlineAfterMinutes: 15 });
+  await fridge.send('9x12 14 9x47 4 9x3 4');
+  const logger = range(0.5, 60, 5).map(minute => `${minute}:${minute > 45 ? 8.2 : 7.5}`);
+  await importHistory(org, fridge, timeline(logger.join(' '), plant.origin));
+  expect(await wordsOfLog(org, fridge)).toMatch(/Excursions 1 .*10:00 1 h 14 °C above 8 °C #1/);
+});
+
+test('the spell that raised an alert is listed however short it proves', async ({ org, plant }) => {
+  const fridge = await plant.addFridge({}, { offlineAfterMinutes: 15 });
+  await fridge.send('9x11 600:4');
+  await importHistory(org, fridge, timeline('20:4 60:12 90:12 100:4', plant.origin));
+  await org.admin.patch(`/workflow-rules/${fridge.rule.id}`, { sustainMinutes: 30 });
+  expect(await wordsOfLog(org, fridge)).toContain('Excursions 2 1 h in all');
+});
+
+test('an alert under a laxer limit hides no longer spell past the present one', async ({
+  org,
+  plant,
+}) => {
+  const fridge = await plant.addFridge({ threshold: 10 });
+  await fridge.send('9 60:11x15 9 300:4');
+  await org.admin.patch(`/workflow-rules/${fridge.rule.id}`, { threshold: 8 });
+  expect(await wordsOfLog(org, fridge)).toMatch(
+    /5 h in all.* 5 h 11 °C above 8 °C Found in.* 15 min 11 °C above 10 °C #1/,
+  );
+  await org.admin.patch(`/workflow-rules/${fridge.rule.id}`, { threshold: 10.5 });
+  expect(await wordsOfLog(org, fridge)).toContain('Excursions 1 15 min in all');
 });
 
 test('raising a limit hides no excursion that was alerted', async ({ org, plant }) => {

@@ -5,7 +5,8 @@ import { isAnyOf } from '../dialects/is-any-of';
 function thresholdAlerts(db: Db) {
   return db
     .selectFrom('alerts')
-    .select(['ruleId', 'comparator', 'threshold', 'startedAt', 'endedAt', 'peak', 'workOrderId'])
+    .select(['ruleId', 'comparator', 'threshold', 'peak', 'workOrderId'])
+    .select(['startedAt', 'firedAt', 'endedAt'])
     .where('kind', '=', 'threshold')
     .$narrowType<{ comparator: NotNull; threshold: NotNull; peak: NotNull }>();
 }
