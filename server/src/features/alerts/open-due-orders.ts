@@ -6,7 +6,7 @@ import type { Change } from '../../platform/scope';
 import { dropHolds } from '../../store/queries/held-alerts';
 import {
   linkAlerts,
-  renewLinkedAlerts,
+  renewAlertsOfClosedOrders,
   type RuleOrder,
   saveFirings,
   selectWaitingAlerts,
@@ -111,8 +111,8 @@ export async function openDueOrders(
 
   await saveFirings(db, [...firedRules]);
   await openWorkOrders(change, openings);
-  const followedUp = stillFiring.map(({ id }) => id).filter(id => outcomes.get(id)?.isNewOrder);
-  await renewLinkedAlerts(db, followedUp);
+  const relinked = stillFiring.map(({ id }) => id).filter(id => outcomes.get(id)?.order);
+  await renewAlertsOfClosedOrders(db, relinked);
   await linkAlerts(db, links);
   await dropHolds(db, toldByOrder);
   if (links.length > 0) change.announce({ type: 'changed', resource: 'alerts' });

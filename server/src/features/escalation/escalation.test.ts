@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '@domain/durations';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
+import { timeline } from '../../../../dev/rig/timeline';
 import { fireRule, inboxOf, move, test } from '../../../test/crew';
 
 const escalationsOf = async person =>
@@ -57,6 +58,31 @@ test('acknowledging an order does not silence the one that follows it', async ({
 
   await crew.nora.create(`/alerts/${order.alert.id}/acknowledge`);
   expect(await escalationsAfter(HOUR, org, crew)).toEqual({ manager: 1, admin: 0 });
+});
+
+test('an acknowledged alert does not silence the order of a later one that it joins', async ({
+  server,
+  org,
+  crew,
+}) => {
+  const { order, sensor } = await fireRule(org, { teamId: crew.teamId });
+  await crew.tomas.create(`/alerts/${order.alert.id}/acknowledge`);
+  await move(crew.nora, order, 'open', 'cancelled');
+  const backlog = timeline('1:9 4 12', server.clock.now());
+  await server.pass(5 * MINUTE);
+  const gateway = await org.addGateway();
+  await gateway.create(
+    '/ingest',
+    backlog.map(reading => ({ ...reading, externalDeviceId: sensor.externalDeviceId })),
+  );
+  expect(await escalationsAfter(15 * MINUTE, org, crew)).toEqual({ manager: 1, admin: 0 });
+});
+
+test('further readings leave an order acknowledged', async ({ org, crew }) => {
+  const { order, report } = await fireRule(org, { teamId: crew.teamId });
+  await crew.tomas.create(`/alerts/${order.alert.id}/acknowledge`);
+  await report(9.5);
+  expect(await escalationsAfter(HOUR, org, crew)).toEqual({ manager: 0, admin: 0 });
 });
 
 test('with every app closed, the assignee gone, mail down and a restart, the alert and its escalation arrive', async ({

@@ -1,8 +1,11 @@
 import type { KnownAlert } from '@domain/rules/late';
+import { liveStatuses } from '@domain/vocabulary';
 import type { NotNull } from 'kysely';
 import { updateBulk } from '../bulk';
 import type { Db, Row } from '../db';
 import { isAnyOf } from '../dialects/is-any-of';
+import { sendAlong } from '../dialects/send-along';
+import { lookUp } from '../look-up';
 import type { Watch } from './rule-states';
 import { isLiveOrder } from './work-orders';
 
@@ -25,14 +28,14 @@ export function linkAlerts(db: Db, links: { id: string; workOrderId: string }[])
 }
 
 /** An acknowledgement answers for the order that the alert had then, and not for the next one. */
-export async function renewLinkedAlerts(db: Db, ids: string[]): Promise<void> {
+export async function renewAlertsOfClosedOrders(db: Db, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
-  await db
+  const renewal = db
     .updateTable('alerts')
     .set({ acknowledgedBy: null, acknowledgedAt: null })
     .where(isAnyOf(db, 'id', ids))
-    .where('workOrderId', 'is not', null)
-    .execute();
+    .where(lookUp('workOrders.status', 'alerts.workOrderId'), 'not in', liveStatuses);
+  await sendAlong(db, renewal.compile());
 }
 
 /** The alerts of one rule and sensor that had not ended before `since`. */
