@@ -1,3 +1,4 @@
+import { HOUR } from '@domain/durations';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { bringTo, fireRule, inboxOf, move, reread, test as base } from '../../../test/crew';
@@ -97,6 +98,24 @@ test('a failed step opens one linked follow-up, however often it is sent or fail
     steps: [],
   });
   expect(await inboxOf(nora)).toMatchObject([{ targetId: followUp.id }]);
+});
+
+test("an answer that waited for signal does not replace someone else's newer one", async ({
+  server,
+  crew: { tomas, nora },
+  order,
+}) => {
+  const shownAfter = async (value, time) => {
+    const { body } = await answer(tomas, order, 2, value, { deviceAt: `2027-01-07T${time}:00Z` });
+    return body.steps[2].answer.value;
+  };
+  await server.pass(2 * HOUR);
+  await answer(nora, order, 2, 12);
+  await server.pass(2 * HOUR);
+  expect(await shownAfter(4, '10:00')).toBe(12);
+  expect(await shownAfter(5, '12:00')).toBe(5);
+  // His own answers come in order, whatever his clock says.
+  expect(await shownAfter(6, '11:30')).toBe(6);
 });
 
 test('a number fails only outside its range', async ({ crew: { tomas }, order }) => {
