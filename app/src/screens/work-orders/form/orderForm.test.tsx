@@ -106,3 +106,19 @@ test('a title that is put back after a lost reply is saved as put back', async (
   await screen.findByRole('tab', { name: 'More' });
   expect((await onServer({ id })).title).toBe('Oil the hinges');
 });
+
+test("an edit waits for the member's own Start, and does not take it for someone else's change", async () => {
+  const { id } = await rig.org.addOrder();
+  rig.server.faults.add('delay', { on: /events$/ });
+  await renderApp({ as: rig.org.admin, open: ['WorkOrderDetail', { id }] });
+  await press('Start');
+  await screen.findByText('Pending');
+  await press('Edit');
+  await type('Title', 'Swap gasket');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+
+  rig.server.faults.clear();
+  await press('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Swap gasket' })).toBeOnTheScreen();
+});
