@@ -5,7 +5,7 @@ import type { Change } from '../../platform/scope';
 import { selectLatestReadings } from '../../store/queries/reading-history';
 import type { NamedSchedule } from '../../store/queries/schedules';
 import { updateRow } from '../../store/rows';
-import { openOccurrence, recordMissed, type Progress } from './occurrences';
+import { openOccurrence, recordMissed, takeBackMissed, type Progress } from './occurrences';
 import {
   countedSoFar,
   followCompletion,
@@ -41,10 +41,12 @@ async function followSeries(
   const { now } = change;
   const { leadDays } = schedule;
   const isBusy = hasLiveOrder(schedule);
+  const isLastOwed = await takeBackMissed(change, schedule, series.dueAt(schedule.turn - 1));
+  const first = schedule.turn - (isLastOwed ? 1 : 0);
 
   // Of the times that have passed, the latest can still get an order, unless one is live.
-  const current = Math.max(schedule.turn, series.firstTurnAfter(now) - (isBusy ? 0 : 1));
-  const passed = range(schedule.turn, current).map(turn => series.dueAt(turn));
+  const current = Math.max(first, series.firstTurnAfter(now) - (isBusy ? 0 : 1));
+  const passed = range(first, current).map(turn => series.dueAt(turn));
   const missed = await recordMissed(change, schedule, passed);
   const opens = !isBusy && series.opensAt(current, leadDays) <= now;
   const opened = opens && (await openOccurrence(change, schedule, series.dueAt(current)));

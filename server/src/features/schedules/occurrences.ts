@@ -2,7 +2,7 @@ import { pick } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { Change } from '../../platform/scope';
 import type { Row } from '../../store/db';
-import type { NamedSchedule } from '../../store/queries/schedules';
+import { deleteMissedOccurrence, type NamedSchedule } from '../../store/queries/schedules';
 import { insertRow, insertRows } from '../../store/rows';
 import { chooseAssignee } from '../work-orders/choose-assignee';
 import { openWorkOrder } from '../work-orders/open-work-order';
@@ -27,6 +27,16 @@ export async function recordMissed(
   const rows = dueTimes.map(dueAt => occurrence(schedule, dueAt));
   await insertRows(db, 'scheduleOccurrences', rows);
   return { lastDueAt: dueTimes.at(-1) };
+}
+
+/** An occurrence was not missed if the order in its way had been completed without signal. */
+export async function takeBackMissed(
+  { db }: Change,
+  { id, orderDueAt, orderCompletedAt }: NamedSchedule,
+  dueAt: number,
+): Promise<boolean> {
+  if (dueAt === orderDueAt || dueAt <= (orderCompletedAt ?? Infinity)) return false;
+  return deleteMissedOccurrence(db, id, dueAt);
 }
 
 export async function openOccurrence(

@@ -102,6 +102,21 @@ test('while the last order is live, occurrences are missed and do not pile up', 
   expect(await schedule.opened()).toEqual(['2027-01-11T08:00', '2027-02-01T08:00']);
 });
 
+test.for(['calendar', 'completion'])(
+  'a %s schedule loses no day when a completion waits overnight for signal',
+  async (basis, { server, org }) => {
+    const schedule = await plan(org, { basis, unit: 'day' });
+    for (const time of ['11T08:00', '12T08:30']) await passUntil(server, `2027-01-${time}`);
+    const order = await schedule.lastOrder();
+    await move(org.admin, order, 'open', 'in_progress', { deviceAt: '2027-01-11T15:00:00Z' });
+    await move(org.admin, order, 'in_progress', 'completed', { deviceAt: '2027-01-11T16:00:00Z' });
+    await server.pass();
+    expect(await schedule.opened()).toEqual(['2027-01-11T08:00', '2027-01-12T08:00']);
+    expect(await schedule.missed()).toEqual([]);
+    expect(await schedule.next()).toEqual(['2027-01-13T08:00']);
+  },
+);
+
 test('an occurrence in its lead time waits for the last order, and opens once that is done', async ({
   server,
   org,

@@ -171,6 +171,19 @@ export async function hasSchedules(db: Db, orgId: string, teamId: string): Promi
   return schedule !== undefined;
 }
 
+/** Returns whether there was one. */
+export async function deleteMissedOccurrence(
+  db: Db,
+  scheduleId: string,
+  dueAt: number,
+): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('scheduleOccurrences')
+    .where(eb => eb.and({ scheduleId, dueAt, outcome: 'missed' }))
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}
+
 export function selectOccurrencePage(
   db: Db,
   scheduleId: string,
