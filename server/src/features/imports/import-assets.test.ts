@@ -165,6 +165,21 @@ test('rows that change different fields keep the rest, and are found by their ne
   expect(await listed(org.admin, '/assets?q=cellar', 'name')).toEqual(['Fan']);
 });
 
+test('what a spreadsheet has spoilt neither doubles an asset nor replaces its fields', async ({
+  org,
+}) => {
+  const file = cells => lines('Site;Name;Tag;Serial Number', `A;Fan;${cells}`);
+  await send(org, file('5012345678900;356938035643809'));
+
+  for (const cells of ['5.01235E+12;', ';3,56938E+14']) {
+    expect((await report(org, file(cells))).errors).toEqual([
+      { row: 2, message: expect.stringContaining('lost digits') },
+    ]);
+  }
+  expect(await report(org, file('#REF!;#N/A'))).toMatchObject({ unchanged: 1 });
+  expect(await stored(org, 'tag', 'serialNumber')).toEqual([['5012345678900', '356938035643809']]);
+});
+
 test('two existing assets cannot be given one tag', async ({ org }) => {
   await send(org, lines('Site,Name', 'A,Fan', 'A,Lift'));
   expect((await report(org, lines('Site,Name,Tag', 'A,Fan,T1', 'A,Lift,t1'))).errors).toEqual([

@@ -15,6 +15,9 @@ export interface Records<Kind extends RecordKind = RecordKind> extends Findings 
 
 // Letters that an earlier program lost, or a word of another script spelt in Western accents.
 const garbled = /\uFFFD|[\x80-\xFF]{5}/;
+// How a spreadsheet saves a barcode or a serial number of twelve digits or more.
+const shortened = /^\d([.,]\d+)?E\+\d\d$/i;
+const failedFormula = /^#(N\/A|REF!|NAME\?|VALUE!)$/;
 
 function wordIssue(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.input === undefined) return 'Must not be empty';
@@ -41,8 +44,11 @@ function rowReader(
     const given: Record<string, string | number> = {};
     for (const [field, index] of matching) {
       const cell = cells[index];
-      if (!cell) continue;
+      if (!cell || failedFormula.test(cell)) continue;
       if (garbled.test(cell)) return `"${excerpt(cell)}" is garbled. Save the file as CSV UTF-8.`;
+      if (shortened.test(cell) && !numeric.includes(field)) {
+        return `${cell} has lost digits in a spreadsheet. Format the column as text, and fill it in again.`;
+      }
       const isPlainNumber = numeric.includes(field) && isNumber(cell) && !unitAfterNumber(cell);
       given[field] = isPlainNumber && mark ? parseNumber(cell, mark) : cell;
     }
