@@ -21,6 +21,10 @@ function ownOrder([first = '', second = '']: string[]): DateOrder | undefined {
   return /\D/.test(second) ? 'dmy' : undefined;
 }
 
+export function needsOrder(date: string): boolean {
+  return !ownOrder(partsOf(date));
+}
+
 /** Midnight of that date, as if in UTC. It is invalid if the calendar has no such day. */
 export function parseDate(date: string, fileOrder: DateOrder): DateTime {
   const parts = partsOf(date);
@@ -42,7 +46,7 @@ export function settleDateOrder(
   allDates: string[],
   heading: string,
 ): { order?: DateOrder; example?: string; choices: ReadingReport['dateChoices'] } {
-  const dates = uniq(allDates).filter(date => !ownOrder(partsOf(date)));
+  const dates = uniq(allDates).filter(needsOrder);
   const failures = (order: DateOrder): number =>
     dates.filter(date => !parseDate(date, order).isValid).length;
 

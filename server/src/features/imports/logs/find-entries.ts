@@ -1,8 +1,11 @@
 import type { RowError } from '@domain/api/imports';
+import { HOUR } from '@domain/durations';
+import { inRange, uniq } from 'es-toolkit';
 import { isNumber } from '../table/numbers';
 import { excerpt, type Table } from '../table/table';
 import { isHeadingRow, stampOf, type Layout } from './find-layout';
 import type { Stamp } from './stamps';
+import { isUnitHeading } from './units';
 
 /** A row that has a time. */
 export interface Entry extends Stamp {
@@ -15,7 +18,7 @@ const sourceHeading = /^(sensor|device|entity|channel|logger|probe|metric|unit)s
 /** Readings of several sensors, one below the other, must not become one sensor's history. */
 function findSecondSource(entries: Entry[], headings: string[]): RowError[] {
   return headings.flatMap((heading, column) => {
-    if (!sourceHeading.test(heading)) return [];
+    if (!sourceHeading.test(heading) && !isUnitHeading(heading)) return [];
     const named = entries.filter(({ cells }) => cells[column]);
     const first = named[0]?.cells[column] ?? '';
     const isValues = !/(id|name)$/i.test(heading) && isNumber(first);
@@ -25,12 +28,25 @@ function findSecondSource(entries: Entry[], headings: string[]): RowError[] {
   });
 }
 
-/** With times of day in a form that was not recognised, one reading a day would be left. */
-function findLostClock(entries: Entry[]): RowError[] {
-  if (entries.some(({ sinceMidnight }) => sinceMidnight > 0)) return [];
-  const repeat = entries.find(({ date }, at) => date === entries[at - 1]?.date);
-  const message = 'Its date repeats, with no time of day. Write times like 13:30.';
-  return repeat ? [{ row: repeat.row, message }] : [];
+/** `width` is that of the headings. Some loggers write remarks beyond it. */
+function hasSplitValue(cells: string[], width: number, date: number): boolean {
+  if (cells.length <= width || cells.some(cell => /^-?\d+\.\d+$/.test(cell))) return false;
+  return /\|-?\d+\|\d+\|/.test(`|${cells.with(date, '').join('|')}|`);
+}
+
+/** AM and PM may have a column of their own. One that holds only either may be someone's initials. */
+function applyHalfDays(entries: Entry[]): void {
+  const column = entries[0]?.cells.findIndex(cell => /^[ap]m$/i.test(cell)) ?? -1;
+  const fitsTwelveHours = ({ sinceMidnight }: Entry): boolean =>
+    inRange(sinceMidnight, HOUR, 13 * HOUR);
+  if (column < 0 || !entries.every(fitsTwelveHours)) return;
+  const halves = entries.map(({ cells }) => cells[column]?.toLowerCase());
+  if (uniq(halves).sort().join() !== 'am,pm') return;
+
+  for (const [at, entry] of entries.entries()) {
+    entry.sinceMidnight %= 12 * HOUR;
+    if (halves[at] === 'pm') entry.sinceMidnight += 12 * HOUR;
+  }
 }
 
 /** Passes over remarks, repeated headings and whatever follows the table, such as totals. */
@@ -42,7 +58,7 @@ export function findEntries(
   const end = rows.findLastIndex(cells => stampOf(cells, layout));
   const above = rows.slice(0, start);
   const known = new Set(above.map(String));
-  const width = above.findLast(isHeadingRow)?.length ?? Infinity;
+  const width = above.some(isHeadingRow) ? layout.headedWidth : Infinity;
   const entries: Entry[] = [];
   const errors: RowError[] = [];
 
@@ -64,7 +80,7 @@ export function findEntries(
     if (!stamp) {
       const message = problemWithout(cells, row > end);
       if (message) errors.push({ row, message });
-    } else if (separator === ',' && /^-?\d+\|\d+$/.test(cells.slice(width - 1).join('|'))) {
+    } else if (separator === ',' && hasSplitValue(cells, width, date)) {
       const message =
         'A decimal comma has split a value in two. Export with decimal points, or with semicolons between the cells.';
       errors.push({ row, message });
@@ -73,8 +89,6 @@ export function findEntries(
       entries.push({ row, cells, date: stamp.date, sinceMidnight, offset });
     }
   }
-  return {
-    entries,
-    errors: [...errors, ...findSecondSource(entries, headings), ...findLostClock(entries)],
-  };
+  applyHalfDays(entries);
+  return { entries, errors: [...errors, ...findSecondSource(entries, headings)] };
 }

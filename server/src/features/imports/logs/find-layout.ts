@@ -14,6 +14,8 @@ export interface Layout extends TimeColumns {
   /** The index of the first row below the headings. */
   start: number;
   headings: string[];
+  /** How many columns the rows of headings span. */
+  headedWidth: number;
   /** How many of the opening rows are readings in this layout. */
   size: number;
 }
@@ -94,9 +96,8 @@ export function findLayout(rows: Rows): Layout | undefined {
   if (!first) return undefined;
 
   const headingRows = findHeadingRows(rows, first.at, first.named, first.date);
-  const width = Math.max(
-    ...[...headingRows, ...table.map(({ at }) => at)].map(at => rows[at]?.length ?? 0),
-  );
+  const headedWidth = Math.max(0, ...headingRows.map(at => rows[at]?.length ?? 0));
+  const width = Math.max(headedWidth, ...table.map(({ cells }) => cells.length));
   const headings = range(width).map(column => {
     const [name = `Column ${column + 1}`, ...notes] = headingRows.flatMap(
       at => rows[at]?.[column] || [],
@@ -112,6 +113,7 @@ export function findLayout(rows: Rows): Layout | undefined {
     ),
     start: (headingRows.at(-1) ?? first.at - 1) + 1,
     headings,
+    headedWidth,
     size: table.length,
   };
 }

@@ -8,8 +8,9 @@ import { isNumber, settleDecimalMark } from '../table/numbers';
 import { readTable } from '../table/read-table';
 import { OPENING_ROWS, unreadable } from '../table/table';
 import { settleDateOrder } from './dates';
-import { findEntries } from './find-entries';
+import { findEntries, type Entry } from './find-entries';
 import { findLayout } from './find-layout';
+import { findLostClock, findSecondTime, findSharedTimes, findSwappedDates } from './misread-times';
 import { findStatedOffset, readTimes } from './read-times';
 import { readValues } from './read-values';
 import { conversion, isSameUnit } from './units';
@@ -46,6 +47,7 @@ function summarise({ times, values }: Series): ReadingReport['summary'] {
 /** Of two readings for one instant, the first in the file stays. */
 function withReadings(
   log: Log,
+  entries: Entry[],
   times: number[],
   values: number[],
   sensor: LogSettings['sensor'],
@@ -57,6 +59,16 @@ function withReadings(
   const kept = valid
     .sort((a, b) => timeAt(a) - timeAt(b))
     .filter((place, at) => timeAt(place) !== timeAt(valid[at - 1]));
+
+  const clashes: [number, number][] = [];
+  valid.forEach((place, at) => {
+    const previous = valid[at - 1] ?? place;
+    if (timeAt(place) !== timeAt(previous) || valueAt(place) === valueAt(previous)) return;
+    clashes.push([entries[previous]?.row ?? 0, entries[place]?.row ?? 0]);
+  });
+  const errors = findSharedTimes(clashes, valid.length);
+  if (errors.length > 0) return { ...log, errors };
+
   const series = { times: kept.map(timeAt), values: kept.map(valueAt) };
   return {
     ...log,
@@ -85,6 +97,7 @@ export async function readLog(
   if (!layout)
     throw unreadable('No row has both a date and a number, so there is nothing to read.');
   const { entries, errors } = findEntries(table, layout);
+  errors.push(...findLostClock(entries), ...findSwappedDates(entries));
   const questions: Log['questions'] = {};
 
   const columns = findValueColumns(entries, layout);
@@ -139,9 +152,9 @@ export async function readLog(
 
   const { times, errors: ofTimes } = readTimes(entries, { order, statedOffset, timeZone, now });
   const { values, errors: ofValues } = readValues(entries, column.index, mark);
-  log.errors = [...errors, ...ofTimes, ...ofValues];
+  log.errors = [errors, ofTimes, ofValues, findSecondTime(entries, layout, columns, column)].flat();
   if (log.errors.length > 0) return log;
 
   const convert = (query.convert && conversion(column.unit ?? '', sensor.unit)) || identity;
-  return withReadings(log, times, values.map(convert), sensor);
+  return withReadings(log, entries, times, values.map(convert), sensor);
 }

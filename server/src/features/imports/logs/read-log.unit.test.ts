@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { lines, workbook } from '../../../../test/imports';
 import { readLog } from './read-log';
@@ -175,6 +176,66 @@ test("two sensors' readings are not mixed", async () => {
   expect((await read(file)).errors).toMatchObject([{ row: 3 }]);
 });
 
+test.for([
+  ['two sensors', (time, n) => `${time(n >> 1)},${n % 2 ? 'Freezer,-18' : 'Fridge,4'}`],
+  ['the time of its export first', (time, n) => `${time(59)},${time(n)},${n}`],
+])('a file with %s does not lose readings as duplicates', async ([, write]) => {
+  const time = minute => new Date(Date.UTC(2026, 2, 14, 9, minute)).toISOString();
+  const { errors } = await read(lines('Time,Of,Value', ...range(50).map(n => write(time, n))));
+  expect(errors).toEqual([{ row: 3, message: expect.stringContaining('the time of row 2') }]);
+});
+
+test.for([
+  ['Time,Fridge,Time,Freezer', '2026-03-14 13:00,4.5,2026-03-20 09:00,-18'],
+  ['Date,Morning,Fridge,Evening,Freezer', '2026-03-14,13:00,4.5,17:00,-18'],
+])("in %s, the second value does not take the first one's time", async rows => {
+  expect((await read(lines(...rows), { column: 'Fridge' })).readings).toEqual([two[0]]);
+  expect((await read(lines(...rows), { column: 'Freezer' })).errors).toEqual([
+    { row: 2, message: expect.stringContaining('second time') },
+  ]);
+});
+
+test('a column of AM and PM counts, unless it may hold rounds or initials', async () => {
+  const hoursOf = async (...cells) => {
+    const file = lines('Date,Time,,Value', ...cells.map(pair => `2026-03-14,${pair},4`));
+    return (await read(file)).readings.map(reading => reading.slice(11, 16)).join(' ');
+  };
+  expect(await hoursOf('12:10,AM', '8:00,AM', '12:10,PM', '5:00,pm')).toBe(
+    '00:10 08:00 12:10 17:00',
+  );
+  expect(await hoursOf('12:10,AM', '17:00,PM')).toBe('12:10 17:00');
+  expect(await hoursOf('8:00,PM', '9:00,PM')).toBe('08:00 09:00');
+});
+
+test('a workbook whose spreadsheet swapped days and months is refused', async () => {
+  const withDate = date =>
+    workbook({
+      Log: [
+        ['Time', 'Value'],
+        [new Date(date), 4],
+        ['14/03/2026 10:00', 5],
+      ],
+    });
+  expect((await read(await withDate('2026-12-03T10:00Z'))).errors).toEqual([
+    { row: 2, message: expect.stringContaining('swapped') },
+  ]);
+  expect((await read(await withDate('2026-03-13T10:00Z'))).readings).toHaveLength(2);
+});
+
+test.for([
+  ['8,9,60,5', 1],
+  ['8,9,OK', 1],
+  ['8.9,60,1015,Door open', 0],
+])('the cells %s under two headings make %i mistakes', async ([cells, count]) => {
+  const { errors } = await read(lines('Time,Air,Other', `2026-03-14 13:00,${cells}`));
+  expect(errors).toHaveLength(count);
+});
+
+test('a short row of units does not make whole numbers look split', async () => {
+  const file = lines('TIMESTAMP,RECORD,Air,Damp', 'TS,RN', '2026-03-14 13:30,0,-18,60');
+  expect((await read(file, { column: 'Air' })).readings).toEqual([two[1]]);
+});
+
 test('readings do not collapse onto midnight when their times are not understood', async () => {
   const file = lines('Date,Time,Value', '2026-03-14,09h00,4', '2026-03-14,09h30,5');
   expect((await read(file)).errors).toMatchObject([{ row: 3 }]);
@@ -229,6 +290,33 @@ test.for([
     unitMismatch: { file: '°F', canConvert: true },
     readings: [two[0]],
   });
+});
+
+test.for([
+  ['Time,TempF', '40.1'],
+  ['Time,Temp. F', '40.1'],
+  ['Time,"Temp, *F"', '40.1'],
+  ['Time,Temp,Temp Unit', '40.1,F'],
+  ['Time,Damp,Unit,Temp,Unit', '45,%RH,40.1,DEGREE F'],
+])('%s with %s is in Fahrenheit', async ([headings, cells]) => {
+  const file = lines(headings, `2026-03-14 13:00,${cells}`);
+  expect((await read(file, { column: 'Temp', convert: true })).readings).toEqual([two[0]]);
+});
+
+test('a unit that changes on the way is a mistake', async () => {
+  const file = lines('Time,Ch1_Value,Ch1_Unit', '2026-03-14 09:00,4,C', '2026-03-14 09:01,39,F');
+  expect((await read(file)).errors).toMatchObject([{ row: 3 }]);
+});
+
+test.for([
+  ['GMT/BST', '12:00'],
+  ['GMT Standard Time', '12:00'],
+  ['UTC−05:00', '18:00'],
+  ['GMT', '13:00'],
+])('in a London summer, 13:00 under the heading %s is %s UTC', async ([zone, time]) => {
+  const file = lines(`Date-Time (${zone}),Value`, '2026-07-01 13:00,4');
+  const { readings } = await read(file, { timeZone: 'Europe/London' });
+  expect(readings).toEqual([`2026-07-01T${time} 4`]);
 });
 
 test('an offset with no sign is not taken for UTC', async () => {

@@ -10,12 +10,15 @@ import { followWallClock } from './wall-clock';
 
 const zoneInHeading =
   /(?<![a-z])(?:UTC|GMT)(?! ?[0:]*[1-9])(?: ?[+-] ?\d\d?(?::?\d\d)?)?(?![a-z])/i;
+// "GMT/BST" and Windows' "GMT Standard Time" name a zone whose clocks change.
+const changingZone = /GMT\W+([BI]ST|Standard|Daylight|Summer)|[BI]ST ?\/ ?GMT/i;
 const zoneSetting = /^time ?zone\W+((?:UTC|GMT)(?: ?[+-]\d\d?(?::?\d\d)?)?)$/i;
 
 /** The offset that a file states for all its times: in their heading, or on a line above. */
 export function findStatedOffset(timeHeading: string, above: Rows): number | undefined {
+  if (changingZone.test(timeHeading)) return undefined;
   const zone =
-    zoneInHeading.exec(timeHeading)?.[0] ??
+    zoneInHeading.exec(timeHeading.replace(/[−–]/g, '-'))?.[0] ??
     above.map(cells => zoneSetting.exec(cells.join(' '))?.[1]).find(Boolean);
   return zone === undefined ? undefined : parseOffset(zone);
 }

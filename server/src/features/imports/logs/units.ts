@@ -2,8 +2,8 @@ import { foldCase } from '@domain/fold-case';
 import { round } from 'es-toolkit';
 
 const spellings: Record<string, RegExp> = {
-  '°C': /(°|\bo|\bdeg(rees?)?) ?c\b|celsius|centigrade|^c(el)?$|[([]c[)\]]|\btemp\w* c$/,
-  '°F': /(°|\bdeg(rees?)?) ?f\b|fahrenheit|^o?f$|[([]o?f[)\]]|\btemp\w* o?f$/,
+  '°C': /([°*]|\bo|\bdeg(rees?)?) ?c\b|celsius|centigrade|^c(el)?$|[([]c[)\]]|\btemp(\w*\W+|erature)?c$/,
+  '°F': /([°*]|\bdeg(rees?)?) ?f\b|fahrenheit|^o?f$|[([]o?f[)\]]|\btemp(\w*\W+|erature)?o?f$/,
   '%': /%|\brh\b|percent/,
   hPa: /\b(hpa|mbar)\b/,
   kPa: /\bkpa\b/,
@@ -29,6 +29,10 @@ export function usualSpelling(unit: string): string {
 export function unitInHeading(heading: string): string | undefined {
   const bracketed = /[([](?!-|(?:avg|min|max|mean)\b)([^\s\d()[\]][^\s()[\]]{0,6})[)\]]$/i;
   return knownUnitIn(heading) ?? bracketed.exec(heading)?.[1];
+}
+
+export function isUnitHeading(heading = ''): boolean {
+  return /^((ch\d+|temp\w*|value)[ _])?units?$/i.test(heading);
 }
 
 export function isSameUnit(one: string, other: string): boolean {

@@ -2,9 +2,9 @@ import { foldCase } from '@domain/fold-case';
 import { unitAfterNumber } from '../table/numbers';
 import type { Entry } from './find-entries';
 import { isValue, type Layout } from './find-layout';
-import { unitInHeading, usualSpelling } from './units';
+import { isUnitHeading, unitInHeading, usualSpelling } from './units';
 
-interface ValueColumn {
+export interface ValueColumn {
   index: number;
   heading: string;
   example: string;
@@ -26,12 +26,13 @@ export function findValueColumns(
   entries: Entry[],
   { headings, date, clock }: Layout,
 ): ValueColumn[] {
-  const unitColumn = headings.findIndex(heading => /^units?$/i.test(heading));
+  const sharedUnits = headings.findIndex(heading => /^units?$/i.test(heading));
   return headings.flatMap((heading, index) => {
     if (index === date || index === clock) return [];
     const cells = entries.find(entry => isValue(entry.cells[index] ?? ''))?.cells;
     const example = cells?.[index];
     if (!example) return [];
+    const unitColumn = isUnitHeading(headings[index + 1]) ? index + 1 : sharedUnits;
     const unit = unitAfterNumber(example) ?? unitInHeading(heading) ?? cells[unitColumn];
     const isShared = headings.indexOf(heading) !== headings.lastIndexOf(heading);
     return {
