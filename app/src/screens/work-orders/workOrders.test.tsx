@@ -66,12 +66,15 @@ describe('the detail', () => {
     await screen.findByText(/still reads 9/);
     rig.server.faults.add('fail', { on: /^GET \/work-orders\// });
 
+    // A reading sent before the socket opens reaches nobody, so each is repeated.
     await waitFor(async () => {
       await cooler.reads(8.4);
       expect(screen.getByText(/still reads 8.4/)).toBeOnTheScreen();
     });
-    await cooler.reads(4);
-    await screen.findByText(/^Latest 4/, { includeHiddenElements: true });
+    await waitFor(async () => {
+      await cooler.reads(4);
+      expect(screen.getByText(/^Latest 4/, { includeHiddenElements: true })).toBeOnTheScreen();
+    });
     expect(screen.queryByText(/still reads/)).toBeNull();
   });
 
