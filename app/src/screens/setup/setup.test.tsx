@@ -15,8 +15,14 @@ test('creating an organisation survives a lost reply, and makes only one', async
   await type('Organisation name', 'Harbour Estates');
   await type('Your name', 'Nora Lind');
 
+  // Or the app would find the organisation by itself on reconnecting.
+  rig.server.faults.add('delay', { on: /^GET \/me/ });
   await press('Create organisation');
+  await screen.findByText('Not saved');
+  rig.server.requests.length = 0;
   await press('Retry');
+  await waitFor(() => expect(rig.server.requests).toContain('POST /organizations'));
+  rig.server.faults.clear();
 
   await screen.findByRole('tab', { name: 'More' });
   const names = await rig.server.services.store.read
