@@ -41,7 +41,8 @@ describe.skipIf(isOnPostgres)('on SQLite', () => {
     const sound = await readFile(file);
     expect((await installation.run(['backup', file])).stderr).toContain('already exists');
 
-    for (const bad of ['', sound.subarray(0, -8192), Buffer.from(sound).fill(7, 20_480, 24_576)]) {
+    const cutShort = [-8192, -1].map(end => sound.subarray(0, end));
+    for (const bad of ['', ...cutShort, Buffer.from(sound).fill(7, 20_480, 24_576)]) {
       await writeFile(join(installation.folder, 'bad.db'), bad);
       expect(await installation.run(['restore', 'bad.db'])).toMatchObject({
         exitCode: 1,

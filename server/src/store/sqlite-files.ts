@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
+import { stat } from 'node:fs/promises';
 import { withSqliteFile } from './dialects/sqlite';
 import { readMigrationState } from './migrations/migrate';
 
@@ -17,8 +18,12 @@ export function verifyFile(file: string): Promise<void> {
   return withSqliteFile({ file, readonly: true }, async db => {
     const { applied } = await readMigrationState(db);
     if (applied.length === 0) throw new Error('It is not a Wrenchline database.');
+    // SQLite reads the missing end of a last page as zeros, which may pass for part of a photo.
+    const { size } = await stat(file);
     const { rows } = await sql<{ fault: string }>`
-      select integrity_check as fault from pragma_integrity_check where integrity_check <> 'ok'
+      select 'its end is missing' as fault from pragma_page_size where ${size} % page_size > 0
+      union all
+      select integrity_check from pragma_integrity_check where integrity_check <> 'ok'
       union all
       select 'a row of ' || "table" || ' has lost its parent' from pragma_foreign_key_check
       limit 1`.execute(db);
