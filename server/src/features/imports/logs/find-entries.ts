@@ -13,7 +13,8 @@ export interface Entry extends Stamp {
   cells: string[];
 }
 
-const sourceHeading = /^(sensor|device|entity|channel|logger|probe|metric|unit)s?[ _]?(id|name)?$/i;
+const sourceHeading =
+  /^(sensor|device|entity|channel|logger|probe|metric|unit|asset|location|room)s?[ _]?(id|name)?$/i;
 
 /** Readings of several sensors, one below the other, must not become one sensor's history. */
 function findSecondSource(entries: Entry[], headings: string[]): RowError[] {

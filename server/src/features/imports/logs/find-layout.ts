@@ -22,6 +22,7 @@ export interface Layout extends TimeColumns {
 
 const MOST_HEADING_ROWS = 6;
 const timeWords = /date|time|^ts$|epoch|yy|recorded|datum|zeit|fecha|hora|heure|tijd|last.changed/i;
+const durationWords = /elapsed|duration|interval|uptime|run.?time/i;
 
 export function stampOf(
   cells: string[],
@@ -62,9 +63,12 @@ export function isValue(cell: string): boolean {
 }
 
 /** A column of times of day, which counts only beside dates that have none of their own. */
-function findClock(readings: Rows, columns: TimeColumns): number | undefined {
+function findClock(readings: Rows, columns: TimeColumns, headings: string[]): number | undefined {
   if (readings.some(cells => stampOf(cells, columns)?.sinceMidnight)) return undefined;
-  const clock = readings[0]?.findIndex(cell => parseClock(cell)) ?? -1;
+  const clock =
+    readings[0]?.findIndex(
+      (cell, at) => parseClock(cell) && !durationWords.test(headings[at] ?? ''),
+    ) ?? -1;
   return clock < 0 ? undefined : clock;
 }
 
@@ -110,6 +114,7 @@ export function findLayout(rows: Rows): Layout | undefined {
     clock: findClock(
       table.map(({ cells }) => cells),
       first,
+      headings,
     ),
     start: (headingRows.at(-1) ?? first.at - 1) + 1,
     headings,

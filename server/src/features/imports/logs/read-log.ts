@@ -13,7 +13,7 @@ import { findLayout } from './find-layout';
 import { findLostClock, findSecondTime, findSharedTimes, findSwappedDates } from './misread-times';
 import { findStatedOffset, readTimes } from './read-times';
 import { readValues } from './read-values';
-import { conversion, isSameUnit } from './units';
+import { conversion, findStatedUnit, isSameUnit } from './units';
 import { findValueColumns, narrowColumns } from './value-columns';
 
 interface LogSettings extends ReadingImportQuery {
@@ -129,7 +129,9 @@ export async function readLog(
     questions.dateOrder = `Is ${dates.example ?? ''} ${meanings}?`;
   }
 
-  const statedOffset = findStatedOffset(timeHeading, table.rows.slice(0, layout.start));
+  const above = table.rows.slice(0, layout.start);
+  const unit = column && (column.unit ?? findStatedUnit(above));
+  const statedOffset = findStatedOffset(timeHeading, above);
   const needsZone =
     statedOffset === undefined && entries.some(({ offset }) => offset === undefined);
   const timeZone = query.timeZone ?? sensor.timeZone;
@@ -145,7 +147,7 @@ export async function readLog(
       column: column?.heading ?? null,
       dateChoices: dates.choices,
       timeZone: needsZone ? timeZone : null,
-      unitMismatch: compareUnits(column?.unit, sensor.unit),
+      unitMismatch: compareUnits(unit, sensor.unit),
     },
   };
   if (!column || !mark || !order) return log;
@@ -155,6 +157,6 @@ export async function readLog(
   log.errors = [errors, ofTimes, ofValues, findSecondTime(entries, layout, columns, column)].flat();
   if (log.errors.length > 0) return log;
 
-  const convert = (query.convert && conversion(column.unit ?? '', sensor.unit)) || identity;
+  const convert = (query.convert && conversion(unit ?? '', sensor.unit)) || identity;
   return withReadings(log, entries, times, values.map(convert), sensor);
 }

@@ -297,10 +297,37 @@ test.for([
   ['Time,Temp. F', '40.1'],
   ['Time,"Temp, *F"', '40.1'],
   ['Time,Temp,Temp Unit', '40.1,F'],
+  ['Time,Temp,UOM', '40.1,F'],
+  ['Unit: °F\nTime,Temp', '40.1'],
+  ['Temperature Units,Fahrenheit\nTime,Temp', '40.1'],
+  ['Unit:,°C\nTime,Temp (°F)', '40.1'],
   ['Time,Damp,Unit,Temp,Unit', '45,%RH,40.1,DEGREE F'],
 ])('%s with %s is in Fahrenheit', async ([headings, cells]) => {
   const file = lines(headings, `2026-03-14 13:00,${cells}`);
   expect((await read(file, { column: 'Temp', convert: true })).readings).toEqual([two[0]]);
+});
+
+test('a line that names unit F of the plant is not about Fahrenheit', async () => {
+  const file = lines('Unit: F', 'Time,Temp', '2026-03-14 13:00,4.5');
+  expect((await read(file, { convert: true })).readings).toEqual([two[0]]);
+});
+
+test('elapsed time is not taken for the time of day', async () => {
+  const file = lines(
+    'Date,Elapsed Time,Time,Value',
+    '2026-03-14,0:00:00,13:00,4.5',
+    '2026-03-14,0:30:00,13:30,-18',
+  );
+  expect((await read(file)).readings).toEqual(two);
+});
+
+test('readings from two places are not mixed', async () => {
+  const file = lines(
+    'Time,Location,Value',
+    '2026-03-14 13:00,Fridge,4',
+    '2026-03-14 13:01,Freezer,-18',
+  );
+  expect((await read(file)).errors).toMatchObject([{ row: 3 }]);
 });
 
 test('a unit that changes on the way is a mistake', async () => {
@@ -312,6 +339,9 @@ test.for([
   ['GMT/BST', '12:00'],
   ['GMT Standard Time', '12:00'],
   ['UTC−05:00', '18:00'],
+  ['UTC+5.5', '07:30'],
+  ['UTC+5.30', '07:30'],
+  ['GMT+5.75', '07:15'],
   ['GMT', '13:00'],
 ])('in a London summer, 13:00 under the heading %s is %s UTC', async ([zone, time]) => {
   const file = lines(`Date-Time (${zone}),Value`, '2026-07-01 13:00,4');

@@ -14,12 +14,24 @@ const zoneInHeading =
 const changingZone = /GMT\W+([BI]ST|Standard|Daylight|Summer)|[BI]ST ?\/ ?GMT/i;
 const zoneSetting = /^time ?zone\W+((?:UTC|GMT)(?: ?[+-]\d\d?(?::?\d\d)?)?)$/i;
 
+const minutesOfFraction: Record<string, string> = { 0: '00', 5: '30', 50: '30', 75: '45' };
+
+/** India's offset is also written +5.5 and +5.30. */
+function withPlainOffset(text: string): string {
+  return text
+    .replace(/[−–]/g, '-')
+    .replace(
+      /(?<=\d)[.,](\d\d?)\b/g,
+      (_, digits: string) => `:${minutesOfFraction[digits] ?? digits}`,
+    );
+}
+
 /** The offset that a file states for all its times: in their heading, or on a line above. */
 export function findStatedOffset(timeHeading: string, above: Rows): number | undefined {
   if (changingZone.test(timeHeading)) return undefined;
   const zone =
-    zoneInHeading.exec(timeHeading.replace(/[−–]/g, '-'))?.[0] ??
-    above.map(cells => zoneSetting.exec(cells.join(' '))?.[1]).find(Boolean);
+    zoneInHeading.exec(withPlainOffset(timeHeading))?.[0] ??
+    above.map(cells => zoneSetting.exec(withPlainOffset(cells.join(' ')))?.[1]).find(Boolean);
   return zone === undefined ? undefined : parseOffset(zone);
 }
 

@@ -1,5 +1,6 @@
 import { foldCase } from '@domain/fold-case';
 import { round } from 'es-toolkit';
+import type { Rows } from '../table/table';
 
 const spellings: Record<string, RegExp> = {
   '°C': /([°*]|\bo|\bdeg(rees?)?) ?c\b|celsius|centigrade|^c(el)?$|[([]c[)\]]|\btemp(\w*\W+|erature)?c$/,
@@ -32,7 +33,15 @@ export function unitInHeading(heading: string): string | undefined {
 }
 
 export function isUnitHeading(heading = ''): boolean {
-  return /^((ch\d+|temp\w*|value)[ _])?units?$/i.test(heading);
+  return /^((ch\d+|temp\w*|value)[ _])?(units?|uom)$/i.test(heading);
+}
+
+/** From a setting such as "Unit: °F". A lone letter may as well name a piece of equipment. */
+export function findStatedUnit(above: Rows): string | undefined {
+  return above
+    .map(cells => /^(?:temp\w* )?units?[\s:=]+(\S.+)$/i.exec(cells.join(' ').trim())?.[1] ?? '')
+    .map(knownUnitIn)
+    .find(Boolean);
 }
 
 export function isSameUnit(one: string, other: string): boolean {

@@ -26,7 +26,7 @@ export function findValueColumns(
   entries: Entry[],
   { headings, date, clock }: Layout,
 ): ValueColumn[] {
-  const sharedUnits = headings.findIndex(heading => /^units?$/i.test(heading));
+  const sharedUnits = headings.findIndex(heading => /^(units?|uom)$/i.test(heading));
   return headings.flatMap((heading, index) => {
     if (index === date || index === clock) return [];
     const cells = entries.find(entry => isValue(entry.cells[index] ?? ''))?.cells;
